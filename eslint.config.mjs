@@ -1,0 +1,63 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+const forbidImports = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
+
+export default defineConfig(
+  globalIgnores(['dist', '.cache', '.data', '.expo', 'ios', 'android']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      // The compiler checks these, and far faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\./|yup$)', message: 'core imports only yup.' }] },
+      ],
+      'no-restricted-globals': ['error', 'Intl'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[property.name='now']",
+          message: 'core has no clock. Take today as an argument.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['server/**'],
+    ignores: TESTS,
+    rules: forbidImports(['**/src/**'], 'The server shares only core with the app.'),
+  },
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: forbidImports(['**/server/**'], 'The app shares only core with the server.'),
+  },
+  {
+    files: ['src/screens/**', 'src/components/**'],
+    ignores: TESTS,
+    rules: forbidImports(['**/server/**', '**/services/**', 'axios'], 'Screens reach services through hooks.'),
+  },
+);
