@@ -1,0 +1,5 @@
+export type Flag = 0 | 1;
+/** An instant, in milliseconds since 1970. */
+export type Millis = number;
+
+export const toFlag = (on: boolean): Flag => (on ? 1 : 0);
