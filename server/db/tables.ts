@@ -1,5 +1,5 @@
 // Days are text, instants are epoch milliseconds and flags are 0 or 1, so both databases store them alike.
-import type { Generated } from 'kysely';
+import type { Generated, Kysely, Selectable } from 'kysely';
 import type {
   BillWindow,
   PayRhythm,
@@ -41,6 +41,8 @@ interface MembersTable {
   ledger_revision: Generated<number>;
   last_arrival: Generated<number>;
   last_message: Generated<number>;
+  /** Kept by triggers on `transactions`, so that no write can leave it behind. */
+  to_review_count: Generated<number>;
 }
 
 interface TransactionsTable {
@@ -146,6 +148,18 @@ interface SessionsTable {
   last_used_at: Millis;
 }
 
+interface SignInFailuresTable {
+  /** A digest of the email and the address that it was tried from. */
+  source: string;
+  failures: number;
+  expires_at: Millis;
+}
+
+interface InstallationTable {
+  name: 'key_fingerprint';
+  value: string;
+}
+
 interface ThreadsTable {
   id: string;
   member_id: string;
@@ -164,6 +178,8 @@ interface ThreadMessagesTable {
 }
 
 export interface Tables extends BankTables {
+  installation: InstallationTable;
+  sign_in_failures: SignInFailuresTable;
   members: MembersTable;
   sessions: SessionsTable;
   transactions: TransactionsTable;
@@ -177,3 +193,7 @@ export interface Tables extends BankTables {
   threads: ThreadsTable;
   thread_messages: ThreadMessagesTable;
 }
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

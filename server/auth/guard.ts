@@ -1,0 +1,37 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import type { Row } from '../db/tables';
+import { forbidden, notSignedIn } from '../http/refusals';
+import { digest, memberOfSession } from './sessions';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Unless a route says otherwise, it needs a signed-in member. */
+    access?: 'public' | 'staff';
+  }
+
+  interface FastifyRequest {
+    /** Absent on public routes. */
+    member: Row<'members'>;
+    tokenHash: string;
+  }
+}
+
+export const PUBLIC = { config: { access: 'public' } } as const;
+export const STAFF_ONLY = { config: { access: 'staff' } } as const;
+
+export function requireSignIn(app: FastifyInstance, context: Context): void {
+  app.decorateRequest('member');
+  app.decorateRequest('tokenHash', '');
+  app.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw notSignedIn();
+    request.tokenHash = digest(token);
+    const member = await memberOfSession(context, request.tokenHash);
+    if (!member) throw notSignedIn();
+    if (access === 'staff' && member.role !== 'staff') throw forbidden('This part is for support staff.');
+    request.member = member;
+  });
+}

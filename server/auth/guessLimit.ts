@@ -1,0 +1,41 @@
+import { sql } from 'kysely';
+import { countOf } from '../../core/text';
+import type { Db } from '../db/tables';
+import { tooMany } from '../http/refusals';
+import { passwordMatches } from './passwords';
+import { digest } from './sessions';
+
+const MOST_FAILURES = 20;
+const WINDOW_MS = 15 * 60_000;
+
+interface Guess {
+  email: string;
+  /** Counted apart for each address, so that a stranger cannot lock a member out. */
+  address: string;
+  password: string;
+}
+
+/** Each guess is counted as a failure before it is checked, so guesses sent together cannot slip past the limit. */
+export async function checkGuess(db: Db, stored: string | undefined, guess: Guess): Promise<boolean> {
+  const now = Date.now();
+  const source = digest(`${guess.email} ${guess.address}`);
+  const lapsed = sql`sign_in_failures.expires_at <= ${now}`;
+  const counted = await db
+    .insertInto('sign_in_failures')
+    .values({ source, failures: 1, expires_at: now + WINDOW_MS })
+    .onConflict((conflict) =>
+      conflict.column('source').doUpdateSet({
+        failures: sql`case when ${lapsed} then 1 else sign_in_failures.failures + 1 end`,
+        expires_at: sql`case when ${lapsed} then excluded.expires_at else sign_in_failures.expires_at end`,
+      }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (counted.failures > MOST_FAILURES) {
+    const seconds = Math.ceil((counted.expires_at - now) / 1000);
+    throw tooMany(`That’s a lot of tries. Try again in ${countOf(Math.ceil(seconds / 60), 'minute')}.`, seconds);
+  }
+  if (!(await passwordMatches(stored, guess.password))) return false;
+  await db.deleteFrom('sign_in_failures').where('source', '=', source).execute();
+  return true;
+}

@@ -1,0 +1,36 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { Context } from '../context';
+import type { Db, Row } from '../db/tables';
+
+const HOUR_MS = 3_600_000;
+export const SESSION_MS = 30 * 24 * HOUR_MS;
+
+export const digest = (text: string): string => createHash('sha256').update(text).digest('base64url');
+
+export async function startSession(tx: Db, memberId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await tx
+    .insertInto('sessions')
+    .values({ token_hash: digest(token), member_id: memberId, last_used_at: Date.now() })
+    .execute();
+  return token;
+}
+
+/** The member whom this sign-in belongs to, while it lasts. */
+export async function memberOfSession({ db, jobs }: Context, tokenHash: string): Promise<Row<'members'> | undefined> {
+  const now = Date.now();
+  const found = await db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.id', 'sessions.member_id')
+    .selectAll('members')
+    .select('last_used_at')
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!found || found.last_used_at < now - SESSION_MS) return undefined;
+  if (found.last_used_at < now - HOUR_MS) {
+    // Apart from the request, so that reading still works on a full disk.
+    const recording = db.updateTable('sessions').set({ last_used_at: now }).where('token_hash', '=', tokenHash);
+    jobs.inBackground('record a use', recording.execute());
+  }
+  return found;
+}

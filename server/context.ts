@@ -1,0 +1,17 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { PushSender } from '../core/pushChannel';
+import type { Db } from './db/tables';
+import type { ServerSettings } from './environment';
+import type { JobRunner } from './jobs/runner';
+import type { Sealer } from './secrets/sealer';
+
+/** What every feature is given. */
+export interface Context {
+  db: Db;
+  settings: ServerSettings;
+  log: FastifyBaseLogger;
+  sealer: Sealer;
+  push: PushSender;
+  jobs: JobRunner;
+  provider: { name: 'practice' | 'plaid' };
+}

@@ -1,0 +1,74 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import BetterSqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  SqliteAdapter,
+  type SqliteDatabase,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type TransactionSettings,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const BUSY_WAIT_MS = 10_000;
+
+class AtomicMigrationsAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class WriteLockingDriver extends SqliteDriver {
+  constructor(private readonly file: BetterSqlite.Database) {
+    super({ database: withCachedStatements(file) });
+  }
+
+  // A plain `begin` that goes on to write fails at once if another process wrote meanwhile.
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+
+  // SQLite rolls back by itself on a full disk, and a second rollback would hide that cause.
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
+function withCachedStatements(file: BetterSqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, BetterSqlite.Statement>({
+    maxSize: 400_000,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: (text) => file.prepare(text),
+  });
+  return { prepare: (text) => statements.memo(text), close: () => file.close() };
+}
+
+/** Changing the journal mode does not wait its turn as other statements do, so processes that start together retry. */
+async function enterWalMode(file: BetterSqlite.Database, triesLeft = 100): Promise<void> {
+  try {
+    file.pragma('journal_mode = WAL');
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'SQLITE_BUSY' || !triesLeft) throw error;
+    await sleep(50);
+    await enterWalMode(file, triesLeft - 1);
+  }
+}
+
+export async function sqliteDialect(path: string): Promise<Dialect> {
+  const file = new BetterSqlite(path, { timeout: BUSY_WAIT_MS });
+  await enterWalMode(file);
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+  file.pragma('temp_store = MEMORY');
+  file.pragma('journal_size_limit = 67108864');
+  return {
+    createAdapter: () => new AtomicMigrationsAdapter(),
+    createDriver: () => new WriteLockingDriver(file),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+  };
+}

@@ -1,0 +1,47 @@
+import type { Day } from '../../core/days';
+import type { Context } from '../context';
+import type { Db, Row } from '../db/tables';
+import { notSignedIn } from '../http/refusals';
+import { todayOf } from './clock';
+
+export interface MemberChange {
+  /** Use this and never the context's `db`, and make no network call while it is open. */
+  tx: Db;
+  /** The row as it was when the lock was taken. */
+  member: Row<'members'>;
+  today: Day;
+  /** Call it when transactions, accounts, institutions, bills or their marks change in a way that matching could see. */
+  ledgerChanged(): Promise<void>;
+  /** Runs in the background once the change is committed. */
+  afterCommit(work: (context: Context) => unknown): void;
+}
+
+/**
+ * Every write to a member's records goes through here: one transaction, and one at a time for each member.
+ * For a member who has been deleted it throws the 401 refusal.
+ */
+export async function changeMember<Result>(
+  context: Context,
+  memberId: string,
+  work: (change: MemberChange) => Promise<Result>,
+): Promise<Result> {
+  const followUps: ((context: Context) => unknown)[] = [];
+  const result = await context.db.transaction().execute(async (tx) => {
+    const raise = (column: 'revision' | 'ledger_revision') =>
+      tx
+        .updateTable('members')
+        .set(column, (eb) => eb(column, '+', 1))
+        .where('id', '=', memberId);
+    const member = await raise('revision').returningAll().executeTakeFirst();
+    if (!member) throw notSignedIn();
+    return work({
+      tx,
+      member,
+      today: todayOf(member),
+      ledgerChanged: async () => void (await raise('ledger_revision').execute()),
+      afterCommit: (followUp) => void followUps.push(followUp),
+    });
+  });
+  for (const followUp of followUps) context.jobs.inBackground('after commit', Promise.resolve(context).then(followUp));
+  return result;
+}

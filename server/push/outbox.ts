@@ -1,0 +1,98 @@
+import type { PushMessage } from '../../core/api';
+import type { Context } from '../context';
+import { toInstant } from '../db/columns';
+import { newId } from '../db/ids';
+import { insertMany, isAnyOf, skipLocked } from '../db/portable';
+import type { Row } from '../db/tables';
+import type { Job } from '../jobs/runner';
+import type { MemberChange } from '../members/changeMember';
+
+const RESEND_AFTER_MS = 30_000;
+const MEMBERS_PER_RESEND = 20;
+
+type OutboxRow = Row<'outbox'>;
+
+export interface MessageDraft extends Pick<PushMessage, 'kind' | 'body' | 'transactionId'> {
+  id?: string;
+}
+
+export function messageOf(row: OutboxRow): PushMessage {
+  const { id, kind, body } = row;
+  return { id, kind, body, transactionId: row.transaction_id, createdAt: toInstant(row.created_at) };
+}
+
+/** The messages commit with the change that caused them, in this order, and then go to the push channel. */
+export async function enqueueMessages(change: MemberChange, drafts: readonly MessageDraft[]): Promise<PushMessage[]> {
+  if (!drafts.length) return [];
+  const { tx, member } = change;
+  const { last_message: last } = await tx
+    .updateTable('members')
+    .set('last_message', (eb) => eb('last_message', '+', drafts.length))
+    .where('id', '=', member.id)
+    .returning('last_message')
+    .executeTakeFirstOrThrow();
+  const now = Date.now();
+  const rows = drafts.map(({ id = newId(), kind, body, transactionId }, index) => ({
+    member_id: member.id,
+    position: last - drafts.length + index + 1,
+    id,
+    kind,
+    body,
+    transaction_id: transactionId,
+    created_at: now,
+    send_at: now + RESEND_AFTER_MS,
+  }));
+  await insertMany(tx, 'outbox', rows);
+  change.afterCommit((context) => handOver(context, member, rows));
+  return rows.map(messageOf);
+}
+
+async function handOver(
+  { db, push }: Context,
+  member: Pick<Row<'members'>, 'id' | 'push_token'>,
+  rows: readonly OutboxRow[],
+): Promise<void> {
+  await push.send({ memberId: member.id, pushToken: member.push_token }, rows.map(messageOf));
+  // Waiting devices are answered before this write reaches the disk.
+  await new Promise((resolve) => setImmediate(resolve));
+  const positions = rows.map(({ position }) => position);
+  await db
+    .updateTable('outbox')
+    .set({ send_at: null })
+    .where('member_id', '=', member.id)
+    .where(isAnyOf(db, 'position', positions))
+    .execute();
+}
+
+/** Hands over the messages that a crash or a failing channel left behind. */
+export function resendJob(context: Context): Job<OutboxRow[]> {
+  const { db } = context;
+  return {
+    name: 'resend',
+    concurrency: MEMBERS_PER_RESEND,
+    async claim(room) {
+      const now = Date.now();
+      const due = db.selectFrom('outbox').select(['member_id', 'position']).where('send_at', '<=', now);
+      const rows = await db
+        .updateTable('outbox')
+        .set({ send_at: now + RESEND_AFTER_MS })
+        .where(({ eb, refTuple }) =>
+          eb(
+            refTuple('member_id', 'position'),
+            'in',
+            skipLocked(db, due.orderBy('send_at').orderBy('position').limit(room)).$asTuple('member_id', 'position'),
+          ),
+        )
+        .returningAll()
+        .execute();
+      rows.sort((one, other) => one.position - other.position);
+      const memberIds = new Set(rows.map((row) => row.member_id));
+      return [...memberIds].map((memberId) => rows.filter((row) => row.member_id === memberId));
+    },
+    async run(rows) {
+      const owner = db.selectFrom('members').select(['id', 'push_token']);
+      const member = await owner.where('id', '=', rows[0]?.member_id ?? '').executeTakeFirst();
+      if (member) await handOver(context, member, rows);
+    },
+  };
+}

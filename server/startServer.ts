@@ -1,0 +1,66 @@
+import type { FastifyInstance } from 'fastify';
+import type { PushSender } from '../core/pushChannel';
+import { PUBLIC, requireSignIn } from './auth/guard';
+import { authRoutes } from './auth/routes';
+import { addBankFeed, chooseProvider } from './banks/feed';
+import type { Context } from './context';
+import { openDatabase } from './db/open';
+import type { ServerSettings } from './environment';
+import { createApp } from './http/createApp';
+import { createJobRunner } from './jobs/runner';
+import { OperatorError } from './operatorError';
+import { resendJob } from './push/outbox';
+import { openSealer } from './secrets/installationKey';
+
+export interface Substitutes {
+  push?: PushSender;
+  provider?: typeof chooseProvider;
+  /** Sees the server before it has any hook or route. */
+  prepare?: (app: FastifyInstance) => void;
+}
+
+export interface RunningServer {
+  app: FastifyInstance;
+  context: Context;
+  /** Finishes the work in hand, then closes the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(settings: ServerSettings, substitutes: Substitutes = {}): Promise<RunningServer> {
+  const db = await openDatabase(settings);
+  const app = createApp(settings);
+  const jobs = createJobRunner(app.log);
+  const stop = async (): Promise<void> => {
+    await app.close();
+    await jobs.stop();
+    await db.destroy();
+  };
+  try {
+    const push = substitutes.push ?? { send: async () => {} };
+    const basics = { db, settings, log: app.log, jobs, push, sealer: await openSealer(db, settings) };
+    const context: Context = { ...basics, provider: await (substitutes.provider ?? chooseProvider)(basics) };
+    substitutes.prepare?.(app);
+    requireSignIn(app, context);
+    app.get('/health', PUBLIC, async () => ({ status: 'ok' }));
+    authRoutes(app, context);
+    await addBankFeed(app, context);
+    jobs.add(resendJob(context));
+    await listen(app, settings);
+    jobs.start();
+    return { app, context, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
+
+async function listen(app: FastifyInstance, { host, port }: ServerSettings): Promise<void> {
+  await app.ready();
+  await app.listen({ host, port }).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop what is using it, or set PORT to another.`
+        : `The server cannot listen on ${host}, port ${port} (${code}). Check HOST and PORT.`,
+    );
+  });
+}
