@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '../../constants/icons';
+import { CORNER, SPACE } from '../../constants/tokens';
+import { themedStyles } from '../../hooks/usePalette';
+import { Icon } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+import { Words } from './Words';
+
+interface ChipProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  selected?: boolean;
+  dense?: boolean;
+}
+
+/** On its own, a chip is a small button. */
+export function Chip({ label, icon, selected, dense, style, ...tappable }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const tone = selected ? 'onFill' : 'text';
+  return (
+    <Tappable aria-label={label} {...tappable} style={[styles.target, style]}>
+      <View
+        style={[styles.chip, dense && styles.dense, selected && styles.selected, tappable.disabled && styles.disabled]}
+      >
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+        <Words variant={dense ? 'caption' : 'label'} weight="medium" tone={tone} style={styles.label}>
+          {label}
+        </Words>
+      </View>
+    </Tappable>
+  );
+}
+
+interface ChipGroupProps<Value> {
+  /** What a screen reader calls the group. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Smaller text, and the chips share the whole width. */
+  fill?: boolean;
+  disabled?: boolean;
+}
+
+/** One choice among a few. The chips wrap when they run out of room. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  fill,
+  disabled,
+}: ChipGroupProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          selected={option.value === value}
+          label={option.label}
+          icon={option.icon}
+          dense={fill}
+          disabled={disabled}
+          style={fill && styles.fill}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  target: { maxWidth: '100%', paddingVertical: SPACE.xs, borderRadius: CORNER.round },
+  fill: { flexGrow: 1 },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: CORNER.round,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  dense: { paddingHorizontal: SPACE.sm },
+  selected: { backgroundColor: palette.blue, borderColor: palette.blue },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+}));

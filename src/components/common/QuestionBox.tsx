@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { CORNER, SPACE } from '../../constants/tokens';
+import { themedStyles } from '../../hooks/usePalette';
+import { ActionButton } from './ActionButton';
+import { Words } from './Words';
+
+interface QuestionBoxProps {
+  question: string;
+  detail: string;
+  yesLabel: string;
+  onYes: () => unknown;
+  onNo: () => unknown;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function QuestionBox({
+  question,
+  detail,
+  yesLabel,
+  onYes,
+  onNo,
+  disabled,
+  style,
+}: QuestionBoxProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={question} style={[styles.box, style]}>
+      <Words variant="small" weight="semibold">
+        {question}
+      </Words>
+      <Words variant="small">{detail}</Words>
+      <View style={styles.answers}>
+        <ActionButton compact label={yesLabel} onPress={onYes} disabled={disabled} style={styles.answer} />
+        <ActionButton compact variant="secondary" label="No" onPress={onNo} disabled={disabled} style={styles.answer} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: { padding: SPACE.md, paddingBottom: SPACE.sm, borderRadius: CORNER.sm, backgroundColor: palette.blueTint },
+  answers: { flexDirection: 'row', gap: SPACE.sm, marginTop: 6 },
+  answer: { flex: 1 },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Animated, View } from 'react-native';
+import { CORNER } from '../../constants/tokens';
+import { useGlide } from '../../hooks/useGlide';
+import { themedStyles } from '../../hooks/usePalette';
+
+const TRAVEL = 18;
+
+/** Only the picture of a switch. The row around it is the control. */
+export function SwitchFace({ on, disabled }: { on: boolean; disabled?: boolean }): ReactElement {
+  const styles = useStyles();
+  const translateX = useGlide(on ? TRAVEL : 0);
+  return (
+    <View style={[styles.track, on && styles.on, disabled && styles.disabled]}>
+      <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: { width: 28 + TRAVEL, height: 28, padding: 2, borderRadius: CORNER.round, backgroundColor: palette.switchOff },
+  on: { backgroundColor: palette.blue },
+  disabled: { opacity: 0.3 },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: CORNER.round,
+    backgroundColor: palette.onBand,
+    boxShadow: palette.shadow,
+  },
+}));

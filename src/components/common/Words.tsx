@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { Tone } from '../../constants/palettes';
+import { TEXT_VARIANTS, WEIGHTS } from '../../constants/typography';
+import { usePalette } from '../../hooks/usePalette';
+
+export interface WordsProps extends TextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  weight?: keyof typeof WEIGHTS;
+  tone?: Tone;
+  align?: 'center' | 'right';
+  /** Makes it a heading. A page's title is level 1. */
+  level?: 1 | 2 | 3;
+}
+
+/** All text. When nested, it takes nothing from the text around it, so repeat the variant and tone. */
+export function Words({
+  variant = 'body',
+  weight,
+  tone = 'text',
+  align,
+  level,
+  style,
+  ...text
+}: WordsProps): ReactElement {
+  const palette = usePalette();
+  const heading = level && { role: 'heading' as const, 'aria-level': level };
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...heading}
+      {...text}
+      style={[variants[variant], weight && weights[weight], { color: palette[tone], textAlign: align }, style]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(TEXT_VARIANTS);
+const weights = StyleSheet.create(WEIGHTS);

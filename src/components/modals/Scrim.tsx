@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Animated, Platform, StyleSheet } from 'react-native';
+import { useGlide } from '../../hooks/useGlide';
+import { usePalette } from '../../hooks/usePalette';
+
+/** The dimmed ground behind a sheet or dialog. It is not a `Pressable`, which would take the keyboard's focus. */
+export function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+  const opacity = useGlide(1, 0);
+  const backgroundColor = usePalette().scrim;
+  const press: object =
+    Platform.OS === 'web'
+      ? { onClick: onPress }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: onPress };
+  return <Animated.View aria-hidden {...press} style={[StyleSheet.absoluteFill, { opacity, backgroundColor }]} />;
+}

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
+import { useGlide } from '../../hooks/useGlide';
+import { themedStyles } from '../../hooks/usePalette';
+import { IconButton } from '../common/IconButton';
+import { Words } from '../common/Words';
+import { Scrim } from './Scrim';
+
+interface SheetProps {
+  title: string;
+  /** Called by the cross, the scrim, Escape and Android's back button. */
+  onClose: () => void;
+  /** Stays in view above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const translateY = useGlide(0, SPACE.xxxl);
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + SPACE.xl }]}>
+        <Scrim onPress={onClose} />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[COLUMN, styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+        >
+          <View style={styles.grabber} />
+          <View style={styles.header}>
+            <Words level={2} variant="heading" style={styles.title}>
+              {title}
+            </Words>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: CORNER.lg,
+    borderTopRightRadius: CORNER.lg,
+  },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: SPACE.sm,
+    borderRadius: CORNER.round,
+    backgroundColor: palette.border,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, paddingRight: 6 },
+  title: { flex: 1 },
+  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm },
+  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.sm },
+}));
