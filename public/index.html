@@ -1,0 +1,69 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#2563EB" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1E3A8A" media="(prefers-color-scheme: dark)" />
+    <title>Mindful Budgeting</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #f9fafb;
+        /* Each weight of Inter is its own family, which the browser must not embolden again. */
+        font-synthesis: none;
+        -webkit-font-smoothing: antialiased;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0f172a;
+        }
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #8b919e transparent;
+      }
+      /* Two rings, so that one shows on any ground. Fields draw their own. */
+      :focus-visible {
+        outline: 2px solid #2563eb;
+        outline-offset: -2px;
+        box-shadow: 0 0 0 2px #fff;
+        border-radius: 12px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+        box-shadow: none;
+        border-radius: 0;
+      }
+      #announcements {
+        position: fixed;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
+      #announcements p::before {
+        content: attr(data-words);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Mindful Budgeting needs JavaScript.</noscript>
+    <div id="root"></div>
+    <div id="announcements" aria-live="polite"></div>
+  </body>
+</html>

@@ -1,0 +1,93 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { type ReactElement, useContext } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../components/common/Icon';
+import { Tappable } from '../components/common/Tappable';
+import { Words } from '../components/common/Words';
+import { COLUMN, CORNER, SPACE } from '../constants/tokens';
+import { themedStyles } from '../hooks/usePalette';
+import type { TabRoutes } from './types';
+
+const TABS = {
+  HomeTab: { label: 'Home', icon: 'home' },
+  InboxTab: { label: 'Inbox', icon: 'file-tray' },
+  AccountsTab: { label: 'Accounts', icon: 'wallet' },
+  SettingsTab: { label: 'Settings', icon: 'settings' },
+} as const;
+
+const LARGEST_COUNT = 99;
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  toReviewCount,
+}: BottomTabBarProps & { toReviewCount: number }): ReactElement {
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+
+  return (
+    <View
+      role="navigation"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <View role="tablist" style={[COLUMN, styles.tabs]}>
+        {state.routes.map((route, index) => {
+          const { label, icon } = TABS[route.name as keyof TabRoutes];
+          const active = index === state.index;
+          const tone = active ? 'blue' : 'secondary';
+          const count = route.name === 'InboxTab' ? toReviewCount : 0;
+
+          function open(): void {
+            // The tab's stack hears this, and returns to its first page if the tab is already in view.
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!active) navigation.navigate(route.name);
+          }
+
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-selected={active}
+              aria-label={count ? `${label}, ${count} to review` : label}
+              onPress={open}
+              style={styles.tab}
+            >
+              <Icon name={active ? icon : `${icon}-outline`} size={24} tone={tone} />
+              <Words variant="caption" weight={active ? 'semibold' : 'medium'} tone={tone} maxFontSizeMultiplier={1.3}>
+                {label}
+              </Words>
+              {count > 0 && (
+                <View style={styles.count}>
+                  <Words variant="caption" weight="bold" tone="onFill" align="center" allowFontScaling={false}>
+                    {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+                  </Words>
+                </View>
+              )}
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.border },
+  tabs: { flexDirection: 'row', paddingHorizontal: SPACE.sm },
+  tab: { flex: 1, alignItems: 'center', gap: SPACE.xs, paddingTop: 10, paddingBottom: SPACE.sm },
+  count: {
+    position: 'absolute',
+    top: 3,
+    left: '50%',
+    marginLeft: 5,
+    minWidth: 22,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 1,
+    borderRadius: CORNER.round,
+    borderWidth: 2,
+    borderColor: palette.card,
+    backgroundColor: palette.blue,
+  },
+}));

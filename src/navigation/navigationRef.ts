@@ -1,0 +1,5 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import type { RootRoutes } from './types';
+
+/** For opening a screen from outside one, as a tapped notification does. */
+export const navigationRef = createNavigationContainerRef<RootRoutes>();
