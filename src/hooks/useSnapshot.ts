@@ -1,0 +1,22 @@
+import { useSyncExternalStore } from 'react';
+import type { Day } from '../../core/days';
+import type { LiveSnapshot, SnapshotView } from '../services/snapshotStore';
+import { deviceDay } from '../utils/deviceClock';
+import { useMemberScope } from './useSession';
+
+/** The whole snapshot with its age and any failure. It redraws on every change. */
+export function useSnapshotView(): SnapshotView {
+  const { view } = useMemberScope().snapshots;
+  return useSyncExternalStore(view.subscribe, view.get);
+}
+
+/** Redraws only when that part changes. `pick` must return a part of the snapshot or a plain value, never a new object. */
+export function useSnapshot<Part>(pick: (snapshot: LiveSnapshot) => Part): Part | undefined {
+  const { view } = useMemberScope().snapshots;
+  return useSyncExternalStore(view.subscribe, () => {
+    const { snapshot } = view.get();
+    return snapshot ? pick(snapshot) : undefined;
+  });
+}
+
+export const useToday = (): Day => useSnapshot(({ today }) => today) ?? deviceDay(new Date());

@@ -1,0 +1,71 @@
+import { createStore } from '../utils/store';
+import { type EmailAndPassword, endToken, type Entrance, postCredentials } from './api/auth';
+import { changeShelf } from './deviceStorage';
+import { type MemberScope, openScope } from './memberScope';
+import { forgetSession, readSession, type StoredSession, writeSession } from './storedSession';
+
+export type SessionState =
+  | { status: 'starting' }
+  /** `expiredEmail` is set when the server, not the member, ended the sign-in. */
+  | { status: 'signedOut'; expiredEmail?: string }
+  | { status: 'signedIn'; session: StoredSession; scope: MemberScope };
+
+/** Who is signed in on this device, and the moves between signed in and out. */
+export class SessionKeeper {
+  readonly state = createStore<SessionState>({ status: 'starting' });
+
+  async resume(): Promise<void> {
+    const session = await readSession().catch(() => null);
+    if (session) await this.open(session);
+    else this.state.set({ status: 'signedOut' });
+  }
+
+  async enter(entrance: Entrance, credentials: EmailAndPassword): Promise<void> {
+    const { token, member } = await postCredentials(entrance, credentials);
+    const session = { token, member, onboarding: entrance === 'signup' };
+    await writeSession(session);
+    await this.open(session);
+  }
+
+  async finishOnboarding(): Promise<void> {
+    const state = this.state.get();
+    if (state.status !== 'signedIn') return;
+    const session = { ...state.session, onboarding: false };
+    this.state.set({ ...state, session });
+    await writeSession(session);
+  }
+
+  /** Clears the device, unsent changes included. Offline, the server's token is left to run out. */
+  async signOut(): Promise<void> {
+    const session = await this.forget();
+    if (!session) return;
+    await changeShelf(session.member.id).clear();
+    this.state.set({ status: 'signedOut' });
+    endToken(session.token).catch(() => undefined);
+  }
+
+  /** Stops all work and leaves storage as it is, as when the app is closed. */
+  suspend(): void {
+    const state = this.state.get();
+    if (state.status === 'signedIn') state.scope.close();
+  }
+
+  private async open(session: StoredSession): Promise<void> {
+    const scope = await openScope(session, () => void this.expire());
+    this.state.set({ status: 'signedIn', session, scope });
+  }
+
+  private async expire(): Promise<void> {
+    const session = await this.forget();
+    if (session) this.state.set({ status: 'signedOut', expiredEmail: session.member.email });
+  }
+
+  private async forget(): Promise<StoredSession | null> {
+    const state = this.state.get();
+    if (state.status !== 'signedIn') return null;
+    state.scope.close();
+    this.state.set({ status: 'starting' });
+    await forgetSession(state.session);
+    return state.session;
+  }
+}
