@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/usePalette';
@@ -14,14 +14,24 @@ interface ChipProps extends Omit<TappableProps, 'children'> {
   dense?: boolean;
 }
 
+/** Below this width, three chips fit on a line only with less padding. */
+const NARROW_SCREEN = 360;
+
 /** On its own, a chip is a small button. */
 export function Chip({ label, icon, selected, dense, style, ...tappable }: ChipProps): ReactElement {
   const styles = useStyles();
+  const narrow = useWindowDimensions().width < NARROW_SCREEN;
   const tone = selected ? 'onFill' : 'text';
   return (
     <Tappable aria-label={label} {...tappable} style={[styles.target, style]}>
       <View
-        style={[styles.chip, dense && styles.dense, selected && styles.selected, tappable.disabled && styles.disabled]}
+        style={[
+          styles.chip,
+          narrow && styles.narrow,
+          dense && styles.dense,
+          selected && styles.selected,
+          tappable.disabled && styles.disabled,
+        ]}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Words variant={dense ? 'caption' : 'label'} weight="medium" tone={tone} style={styles.label}>
@@ -89,7 +99,8 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  dense: { paddingHorizontal: SPACE.sm },
+  narrow: { paddingHorizontal: 10 },
+  dense: { paddingHorizontal: SPACE.xs },
   selected: { backgroundColor: palette.blue, borderColor: palette.blue },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
