@@ -25,7 +25,9 @@ export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement
       ref={navigationRef}
       theme={theme}
       linking={ADDRESSES}
-      documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · ${APP_NAME}` }}
+      documentTitle={{
+        formatter: (options, route) => `${options?.title ?? route?.name.replace(/Tab$/, '')} · ${APP_NAME}`,
+      }}
       onReady={hideSplash}
     >
       <Root.Navigator screenOptions={{ headerShown: false }}>
