@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { LookProviders } from './src/contexts/LookProviders';
-import { RootNavigator } from './src/navigation/RootNavigator';
+import { SessionProvider } from './src/contexts/SessionProvider';
+import { SessionSwitch } from './src/navigation/SessionSwitch';
 
 export function App(): ReactElement {
   return (
     <LookProviders>
-      <RootNavigator signedIn />
+      <SessionProvider>
+        <SessionSwitch />
+      </SessionProvider>
     </LookProviders>
   );
 }

@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App';
+import { configureNetInfo } from './src/services/connection';
 
+configureNetInfo();
 // The navigator hides the splash once it has a screen to show.
 void preventAutoHideAsync();
 registerRootComponent(App);

@@ -5,10 +5,8 @@ import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONT_FILES } from '../constants/typography';
 import { AppearanceProvider } from './AppearanceContext';
-import { ConfirmationProvider } from './ConfirmationContext';
-import { ToasterProvider } from './ToasterContext';
 
-/** All that the kit needs around it: fonts, safe areas, the palette, the toast and the confirmation. */
+/** All that the kit needs around it: fonts, safe areas and the palette. */
 export function LookProviders({ children }: PropsWithChildren): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   // A phone cannot swap a face in later, and reads its fonts from disk in a moment. A browser never waits.
@@ -16,11 +14,7 @@ export function LookProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />
-      <AppearanceProvider>
-        <ConfirmationProvider>
-          <ToasterProvider>{ready && children}</ToasterProvider>
-        </ConfirmationProvider>
-      </AppearanceProvider>
+      <AppearanceProvider>{ready && children} </AppearanceProvider>
     </SafeAreaProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import type { Instant } from '../../core/api';
 import type { Day } from '../../core/days';
 import type { LiveSnapshot, SnapshotView } from '../services/snapshotStore';
 import { deviceDay } from '../utils/deviceClock';
@@ -20,3 +21,9 @@ export function useSnapshot<Part>(pick: (snapshot: LiveSnapshot) => Part): Part 
 }
 
 export const useToday = (): Day => useSnapshot(({ today }) => today) ?? deviceDay(new Date());
+
+/** How old the snapshot is, and whether the server is being slow or failing to give a newer one. */
+export function useSnapshotLag(): { fetchedAt: Instant | null; lagging: boolean } {
+  const { fetchedAt, slow, failure } = useSnapshotView();
+  return { fetchedAt, lagging: slow || failure !== null };
+}

@@ -13,7 +13,7 @@ import type { RootRoutes } from './types';
 
 const Root = createNativeStackNavigator<RootRoutes>();
 
-export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement {
+export function RootNavigator({ stage }: { stage: 'welcome' | 'onboarding' | 'tabs' }): ReactElement {
   const { scheme, page } = usePalette();
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: page } }),
@@ -31,14 +31,17 @@ export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement
       onReady={hideSplash}
     >
       <Root.Navigator screenOptions={{ headerShown: false }}>
-        {signedIn ? (
+        {stage !== 'welcome' ? (
           <>
-            <Root.Screen name="Tabs" component={Tabs} />
-            <Root.Screen
-              name="Onboarding"
-              component={laterScreen('Onboarding')}
-              options={{ title: 'Getting started' }}
-            />
+            {stage === 'onboarding' ? (
+              <Root.Screen
+                name="Onboarding"
+                component={laterScreen('Onboarding')}
+                options={{ title: 'Getting started' }}
+              />
+            ) : (
+              <Root.Screen name="Tabs" component={Tabs} />
+            )}
             <Root.Screen
               name="TransactionDetail"
               component={laterScreen('TransactionDetail')}

@@ -6,6 +6,7 @@ import { Tappable } from '../components/common/Tappable';
 import { Words } from '../components/common/Words';
 import { COLUMN, CORNER, SPACE } from '../constants/tokens';
 import { themedStyles } from '../hooks/usePalette';
+import { useSnapshot } from '../hooks/useSnapshot';
 import type { TabRoutes } from './types';
 
 const TABS = {
@@ -17,13 +18,9 @@ const TABS = {
 
 const LARGEST_COUNT = 99;
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  toReviewCount,
-}: BottomTabBarProps & { toReviewCount: number }): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const toReviewCount = useSnapshot(({ inbox }) => inbox.toReviewCount) ?? 0;
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (

@@ -73,7 +73,7 @@ const SettingsTab = (): ReactElement => (
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(bar) => <TabBar {...bar} toReviewCount={0} />}>
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(bar) => <TabBar {...bar} />}>
       <Tab.Screen name="HomeTab" component={HomeTab} />
       <Tab.Screen name="InboxTab" component={InboxTab} />
       <Tab.Screen name="AccountsTab" component={AccountsTab} />
