@@ -137,6 +137,9 @@ export const settingsSchema = object({
   bills: inclusions,
 });
 
+/** An id that the app makes up, so that a write is safe to send twice. */
+export const chosenIdSchema = object({ id: id.required(NOT_AN_ID) });
+
 export const linkSchema = object({ institutionId: id.nullable(), bankId: id.nullable() });
 
 export const accountChangeSchema = object({

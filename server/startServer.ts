@@ -1,16 +1,17 @@
 import type { FastifyInstance } from 'fastify';
 import type { PushSender } from '../core/pushChannel';
-import { PUBLIC, requireSignIn } from './auth/guard';
-import { authRoutes } from './auth/routes';
-import { addBankFeed, chooseProvider } from './banks/feed';
+import { chooseProvider } from './banks/feed';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import type { ServerSettings } from './environment';
+import { addFeatures } from './features';
 import { createApp } from './http/createApp';
 import { createJobRunner } from './jobs/runner';
 import { OperatorError } from './operatorError';
-import { resendJob } from './push/outbox';
+import { createOutboxChannel } from './push/outboxChannel';
 import { openSealer } from './secrets/installationKey';
+
+const DRAIN_MS = 5000;
 
 export interface Substitutes {
   push?: PushSender;
@@ -30,21 +31,18 @@ export async function startServer(settings: ServerSettings, substitutes: Substit
   const db = await openDatabase(settings);
   const app = createApp(settings);
   const jobs = createJobRunner(app.log);
+  const channel = createOutboxChannel({ db, settings, jobs });
   const stop = async (): Promise<void> => {
-    await app.close();
+    await Promise.all([channel.close(), drain(app)]);
     await jobs.stop();
     await db.destroy();
   };
   try {
-    const push = substitutes.push ?? { send: async () => {} };
+    const push = substitutes.push ?? channel;
     const basics = { db, settings, log: app.log, jobs, push, sealer: await openSealer(db, settings) };
     const context: Context = { ...basics, provider: await (substitutes.provider ?? chooseProvider)(basics) };
     substitutes.prepare?.(app);
-    requireSignIn(app, context);
-    app.get('/health', PUBLIC, async () => ({ status: 'ok' }));
-    authRoutes(app, context);
-    await addBankFeed(app, context);
-    jobs.add(resendJob(context));
+    await addFeatures(app, context, channel);
     await listen(app, settings);
     jobs.start();
     return { app, context, stop };
@@ -63,4 +61,13 @@ async function listen(app: FastifyInstance, { host, port }: ServerSettings): Pro
         : `The server cannot listen on ${host}, port ${port} (${code}). Check HOST and PORT.`,
     );
   });
+}
+
+/** Lets the requests in hand finish. A kept-alive connection would otherwise stay open long after its last reply. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
 }

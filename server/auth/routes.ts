@@ -1,18 +1,20 @@
 import type { FastifyInstance } from 'fastify';
 import type { SignedIn } from '../../core/api';
-import { normalEmail, signInSchema, signUpSchema } from '../../core/schemas';
+import { normalEmail, passwordChangeSchema, signInSchema, signUpSchema } from '../../core/schemas';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import type { Db, Row } from '../db/tables';
-import { Refused, unauthorized } from '../http/refusals';
+import { invalid, Refused, unauthorized } from '../http/refusals';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
 import { assertTimeZone } from '../members/clock';
 import { FIRST_SETTINGS, memberOf, settingsColumns } from '../members/memberRows';
+import { saveSettings } from '../members/settings';
+import type { OutboxChannel } from '../push/outboxChannel';
 import { PUBLIC } from './guard';
 import { checkGuess } from './guessLimit';
 import { hashPassword } from './passwords';
-import { startSession } from './sessions';
+import { replacePassword, startSession } from './sessions';
 
 const EMAIL_TAKEN = 'There’s already an account with this email. Try signing in.';
 const NO_MATCH = 'That email and password don’t match an account.';
@@ -21,10 +23,11 @@ async function signedIn(tx: Db, member: Row<'members'>): Promise<SignedIn> {
   return { token: await startSession(tx, member.id), role: member.role, member: memberOf(member) };
 }
 
-export function authRoutes(app: FastifyInstance, context: Context): void {
+export function authRoutes(app: FastifyInstance, context: Context, channel: OutboxChannel): void {
   const { db } = context;
+  const signUps = { max: context.settings.perMinute.signUps, timeWindow: 60_000 };
 
-  app.post('/auth/signup', PUBLIC, async (request): Promise<SignedIn> => {
+  app.post('/auth/signup', { config: { ...PUBLIC.config, rateLimit: signUps } }, async (request): Promise<SignedIn> => {
     const { email, password, timeZone = FIRST_SETTINGS.timeZone } = validate(signUpSchema, request.body);
     assertTimeZone(timeZone);
     const identity = { id: newId(), email: normalEmail(email), password_hash: await hashPassword(password) };
@@ -52,10 +55,33 @@ export function authRoutes(app: FastifyInstance, context: Context): void {
     const known = await db.selectFrom('members').selectAll().where('email', '=', email).executeTakeFirst();
     const matches = await checkGuess(db, known?.password_hash, { email, password, address: request.ip });
     if (!known || !matches) throw unauthorized(NO_MATCH);
-    return changeMember(context, known.id, async ({ tx, member }) => {
+    return changeMember(context, known.id, async (change) => {
+      const { tx, member } = change;
       // The password may have been changed while this one was being checked.
       if (member.password_hash !== known.password_hash) throw unauthorized(NO_MATCH);
+      if (timeZone) await saveSettings(change, { timeZone });
       return signedIn(tx, member);
     });
+  });
+
+  app.post('/auth/logout', async ({ member, tokenHash }, reply) => {
+    await changeMember(context, member.id, async ({ tx, afterCommit }) => {
+      await tx.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+      afterCommit(() => channel.wake(member.id));
+    });
+    return reply.code(204).send();
+  });
+
+  app.put('/me/password', async ({ member, tokenHash, body, ip }, reply) => {
+    const { currentPassword: password, newPassword } = validate(passwordChangeSchema, body);
+    const notCurrent = invalid({ currentPassword: 'That isn’t your current password.' });
+    if (!(await checkGuess(db, member.password_hash, { email: member.email, password, address: ip }))) throw notCurrent;
+    const passwordHash = await hashPassword(newPassword);
+    await changeMember(context, member.id, async (change) => {
+      if (change.member.password_hash !== member.password_hash) throw notCurrent;
+      await replacePassword(change.tx, member.id, passwordHash, tokenHash);
+      change.afterCommit(() => channel.wake(member.id));
+    });
+    return reply.code(204).send();
   });
 }

@@ -34,3 +34,14 @@ export async function memberOfSession({ db, jobs }: Context, tokenHash: string):
   }
   return found;
 }
+
+/** Also ends every sign-in but the one named. */
+export async function replacePassword(
+  tx: Db,
+  memberId: string,
+  passwordHash: string,
+  keptTokenHash = '',
+): Promise<void> {
+  await tx.updateTable('members').set({ password_hash: passwordHash }).where('id', '=', memberId).execute();
+  await tx.deleteFrom('sessions').where('member_id', '=', memberId).where('token_hash', '!=', keptTokenHash).execute();
+}

@@ -63,3 +63,8 @@ function placeholders(db: Db, rowCount: number, columnCount: number): string {
   const next = isPostgres(db) ? () => `$${++count}` : () => '?';
   return Array.from({ length: rowCount }, () => `(${Array.from({ length: columnCount }, next).join()})`).join();
 }
+
+/** `column = value` for a column that would otherwise draw SQLite to a worse index than the one meant. */
+export function equalsUnindexed(column: string, value: string): Expression<SqlBool> {
+  return sql`${sql.ref(column)} || '' = ${value}`;
+}

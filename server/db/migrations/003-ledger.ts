@@ -33,7 +33,7 @@ create index transactions_by_state on transactions (member_id, state, date, arri
 
 create index transactions_with_notes on transactions (member_id, date, arrival) where note_folded is not null;
 
-create index transactions_in on transactions (member_id, date) where amount_cents > 0;
+create index transactions_in on transactions (member_id, date, arrival) where amount_cents > 0;
 
 create index transactions_paying_cards on transactions (member_id, date) where card_payment = 1;
 

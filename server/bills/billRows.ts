@@ -1,0 +1,42 @@
+import type { Bill } from '../../core/api';
+import { toFlag } from '../db/columns';
+import type { Db, Row } from '../db/tables';
+import { notFound } from '../http/refusals';
+
+function billOf(row: Row<'bills'>): Bill {
+  return {
+    id: row.id,
+    name: row.name,
+    amountCents: row.amount_cents,
+    dueDay: row.due_day,
+    accountId: row.account_id,
+    includedInSmartBalance: row.included === 1,
+    paysCardId: row.pays_card_id,
+    addedOn: row.added_on,
+  };
+}
+
+export function billColumns(bill: Bill): Omit<Row<'bills'>, 'member_id'> {
+  return {
+    id: bill.id,
+    name: bill.name,
+    amount_cents: bill.amountCents,
+    due_day: bill.dueDay,
+    account_id: bill.accountId,
+    included: toFlag(bill.includedInSmartBalance),
+    pays_card_id: bill.paysCardId,
+    added_on: bill.addedOn,
+  };
+}
+
+const billsOf = (db: Db, memberId: string) => db.selectFrom('bills').selectAll().where('member_id', '=', memberId);
+
+export async function readBills(db: Db, memberId: string): Promise<Bill[]> {
+  return (await billsOf(db, memberId).orderBy('due_day').orderBy('id').execute()).map(billOf);
+}
+
+export async function ownBill(db: Db, memberId: string, id: string): Promise<Bill> {
+  const row = await billsOf(db, memberId).where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('bill');
+  return billOf(row);
+}

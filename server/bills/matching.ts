@@ -1,0 +1,85 @@
+import { sql } from 'kysely';
+import type { Bill, Occurrence, Transaction, TransactionDetails } from '../../core/api';
+import { matchBills, matchingSpan, type OccurrenceRuling } from '../../core/billMatching';
+import { dayInMonth, type Month, monthOf, shiftMonth } from '../../core/days';
+import { createMemberCache } from '../members/memberCache';
+import type { MemberView } from '../members/readMember';
+import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
+import { readBills } from './billRows';
+
+const keptOccurrences = createMemberCache<Occurrence[]>();
+
+export function currentOccurrences(view: MemberView, bills: Bill[]): Promise<Occurrence[]> {
+  return keptOccurrences(view.member.id, view.ledgerStamp, () => occurrencesAround(view, bills, monthOf(view.today)));
+}
+
+async function occurrencesAround(view: MemberView, bills: Bill[], month: Month): Promise<Occurrence[]> {
+  if (!bills.length) return [];
+  const { tx, member, liveAccounts: accounts } = view;
+  const { from, through } = matchingSpan(month);
+  const liveIds = new Set(accounts.map(({ id }) => id));
+  const rows = await tx
+    .selectFrom('transactions')
+    .select(MOVEMENT_COLUMNS)
+    .where('member_id', '=', member.id)
+    .where((eb) => eb.between('date', from, through))
+    .where('amount_cents', '<', sql.lit(0))
+    .where('released_from', 'is', null)
+    .execute();
+  const outflows = rows.filter((row) => liveIds.has(row.account_id)).map(movementOf);
+  return matchBills({ month, bills, accounts, outflows, rulings: await readRulings(view, liveIds) });
+}
+
+/** A mark that names a payment is void while that payment is released or its institution is retired. */
+async function readRulings({ tx, member }: MemberView, liveIds: Set<string>): Promise<OccurrenceRuling[]> {
+  const rulings = new Map<string, OccurrenceRuling>();
+  const rulingFor = ({ bill_id: billId, month }: { bill_id: string; month: Month }): OccurrenceRuling => {
+    const ruling = rulings.get(billId + month) ?? { billId, month, mark: null, payment: null, rejectedIds: [] };
+    rulings.set(billId + month, ruling);
+    return ruling;
+  };
+
+  const marks = tx
+    .selectFrom('bill_marks')
+    .select(['bill_id', 'month', 'mark'])
+    .where('bill_marks.member_id', '=', member.id);
+  for (const row of await marks.where('transaction_id', 'is', null).execute()) rulingFor(row).mark = row.mark;
+
+  const payments = await marks
+    .innerJoin('transactions', 'transactions.id', 'transaction_id')
+    .select(MOVEMENT_COLUMNS)
+    .where('released_from', 'is', null)
+    .execute();
+  for (const row of payments) {
+    if (liveIds.has(row.account_id)) Object.assign(rulingFor(row), { mark: row.mark, payment: movementOf(row) });
+  }
+
+  const rejections = tx.selectFrom('bill_rejections').selectAll().where('member_id', '=', member.id);
+  for (const row of await rejections.orderBy('transaction_id').execute())
+    rulingFor(row).rejectedIds.push(row.transaction_id);
+  return [...rulings.values()];
+}
+
+export async function billPaidBy(view: MemberView, transaction: Transaction): Promise<TransactionDetails['paidBill']> {
+  if (transaction.amountCents >= 0 || transaction.released) return null;
+  const bills = await readBills(view.tx, view.member.id);
+  const paid = await monthPaidBy(view, bills, transaction);
+  const bill = bills.find(({ id }) => id === paid?.billId);
+  return paid && bill ? { id: bill.id, name: bill.name, dueDate: dayInMonth(paid.month, bill.dueDay) } : null;
+}
+
+async function monthPaidBy(view: MemberView, bills: Bill[], { id, date }: Transaction) {
+  const marks = view.tx.selectFrom('bill_marks').select(['bill_id as billId', 'month']);
+  const named = await marks.where('transaction_id', '=', id).executeTakeFirst();
+  if (named) return named;
+
+  const isPaidByIt = ({ paidBy }: Occurrence): boolean => paidBy?.id === id;
+  const thisMonth = monthOf(view.today);
+  let occurrence = (await currentOccurrences(view, bills)).find(isPaidByIt);
+  if (!occurrence && monthOf(date) < thisMonth) {
+    // The snapshot has the last word from last month on.
+    const earlier = await occurrencesAround(view, bills, monthOf(date));
+    occurrence = earlier.filter(({ dueDate }) => monthOf(dueDate) < shiftMonth(thisMonth, -1)).find(isPaidByIt);
+  }
+  return occurrence && { billId: occurrence.billId, month: monthOf(occurrence.dueDate) };
+}

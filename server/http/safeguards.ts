@@ -1,0 +1,67 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+import type { ServerSettings } from '../environment';
+import { tooMany } from './refusals';
+
+const BUGSNAG = ['https://notify.bugsnag.com', 'https://sessions.bugsnag.com'];
+const NEVER_TURNED_AWAY = new Set(['/health', '/webhooks/bank']);
+
+export async function addReplyHeaders(
+  app: FastifyInstance,
+  { publicUrl, webCrashReports }: ServerSettings,
+): Promise<void> {
+  const secure = publicUrl.startsWith('https:');
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:'],
+        connectSrc: ["'self'", ...(webCrashReports ? BUGSNAG : [])],
+        objectSrc: ["'none'"],
+        frameSrc: ["'none'"],
+        frameAncestors: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        upgradeInsecureRequests: secure ? [] : null,
+      },
+    },
+    strictTransportSecurity: secure && { includeSubDomains: false },
+    // The app opens a blank tab on the tap, and sends it to the bank's page when the address arrives.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    xFrameOptions: { action: 'deny' },
+  });
+
+  // Any origin may call, since a sign-in is a bearer token that no browser sends by itself.
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['etag', 'retry-after', 'content-disposition'],
+    maxAge: 7200,
+  });
+
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+}
+
+/** Counted in this process: by member once signed in, and otherwise by address. */
+export async function limitRates(app: FastifyInstance, { perMinute }: ServerSettings): Promise<void> {
+  await app.register(rateLimit, {
+    timeWindow: 60_000,
+    max: ({ tokenHash }) => (tokenHash ? perMinute.memberRequests : perMinute.visitorRequests),
+    keyGenerator: (request) => (request.tokenHash ? request.member.id : request.ip),
+    allowList: ({ routeOptions }) => NEVER_TURNED_AWAY.has(routeOptions.url ?? ''),
+    errorResponseBuilder: (_request, { ttl }) =>
+      tooMany('That’s a lot at once. Try again in a minute.', Math.ceil(ttl / 1000)),
+  });
+}

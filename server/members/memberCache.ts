@@ -1,0 +1,17 @@
+import { LRUCache } from 'lru-cache';
+
+/** Gives the value kept for a member while its stamp is the same, and otherwise works it out and keeps it. */
+export type MemberCache<Value> = (memberId: string, stamp: string, workOut: () => Promise<Value>) => Promise<Value>;
+
+const MOST_MEMBERS = 500;
+
+export function createMemberCache<Value>(): MemberCache<Value> {
+  const kept = new LRUCache<string, { stamp: string; value: Value }>({ max: MOST_MEMBERS });
+  return async (memberId, stamp, workOut) => {
+    const entry = kept.get(memberId);
+    if (entry?.stamp === stamp) return entry.value;
+    const value = await workOut();
+    kept.set(memberId, { stamp, value });
+    return value;
+  };
+}

@@ -1,0 +1,34 @@
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../../core/api';
+import { settingsSchema } from '../../core/schemas';
+import { readHoldings } from '../banks/holdings';
+import { queueMemberRevocations } from '../banks/revocations';
+import type { Context } from '../context';
+import { validate } from '../http/validate';
+import type { OutboxChannel } from '../push/outboxChannel';
+import { changeMember } from './changeMember';
+import { assertTimeZone, todayOf } from './clock';
+import { saveInclusions, saveSettings } from './settings';
+
+export function memberRoutes(app: FastifyInstance, context: Context, channel: OutboxChannel): void {
+  app.put('/settings', async ({ member, body }): Promise<Settings> => {
+    const { accounts, bills, ...changes } = validate(settingsSchema, body, { today: todayOf(member) });
+    assertTimeZone(changes.timeZone);
+    return changeMember(context, member.id, async (change) => {
+      await saveInclusions(change, await readHoldings(change.tx, member.id, context.provider.name), {
+        accounts,
+        bills,
+      });
+      return saveSettings(change, changes);
+    });
+  });
+
+  app.delete('/me', async ({ member }, reply) => {
+    await changeMember(context, member.id, async (change) => {
+      await queueMemberRevocations(change);
+      await change.tx.deleteFrom('members').where('id', '=', member.id).execute();
+      change.afterCommit(() => channel.wake(member.id));
+    });
+    return reply.code(204).send();
+  });
+}

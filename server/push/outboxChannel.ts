@@ -1,0 +1,121 @@
+import { LIMITS_OF_USE } from '../../core/limits';
+import type { PushSender } from '../../core/pushChannel';
+import type { Context } from '../context';
+import { isAnyOf } from '../db/portable';
+import { notSignedIn, tooMany } from '../http/refusals';
+import { listenToPostgres, type NewsListener, watchSqlite } from './otherProcesses';
+
+export interface Poll {
+  memberId: string;
+  tokenHash: string;
+  /** The position of the last message that the device has. */
+  after: number;
+  seconds: number;
+  /** Ends the wait early, as when the device hangs up. */
+  signal: AbortSignal;
+}
+
+/** The channel that phones read over HTTP. Its messages are already in the outbox, so sending only wakes devices. */
+export interface OutboxChannel extends PushSender {
+  /** Makes the member's waiting devices, on every process, look again. */
+  wake(memberId: string): Promise<void>;
+  /** True as soon as there is a newer message, and false when the wait is over. Throws 401 if the sign-in ends. */
+  waitForMessage(poll: Poll): Promise<boolean>;
+  /** Releases every waiting device. */
+  close(): Promise<void>;
+}
+
+interface Waiter extends Poll {
+  wake(): void;
+}
+
+export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' | 'settings' | 'jobs'>): OutboxChannel {
+  const waiting = new Map<string, Set<Waiter>>();
+  let closed = false;
+
+  const everyone = (): Waiter[] => [...waiting.values()].flatMap((waiters) => [...waiters]);
+  const wakeHere = (memberId: string): void => waiting.get(memberId)?.forEach((waiter) => waiter.wake());
+
+  /** By token, and with no entry for a sign-in that has ended. */
+  async function lastPositions(polls: Poll[]): Promise<Map<string, number>> {
+    const rows = await db
+      .selectFrom('sessions')
+      .innerJoin('members', 'members.id', 'member_id')
+      .select(['token_hash', 'last_message'])
+      .where(
+        isAnyOf(
+          db,
+          'token_hash',
+          polls.map(({ tokenHash }) => tokenHash),
+        ),
+      )
+      .execute();
+    return new Map(rows.map((row) => [row.token_hash, row.last_message]));
+  }
+
+  async function wakeThoseWithNews(): Promise<void> {
+    const waiters = everyone();
+    if (!waiters.length) return;
+    const positions = await lastPositions(waiters);
+    for (const waiter of waiters) if (positions.get(waiter.tokenHash) !== waiter.after) waiter.wake();
+  }
+
+  const listener: NewsListener = { onNews: wakeHere, onDoubt: () => jobs.inBackground('push', wakeThoseWithNews()) };
+  const others = settings.databaseUrl
+    ? listenToPostgres(db, settings.databaseUrl, listener)
+    : watchSqlite(db, listener);
+
+  async function wake(memberId: string): Promise<void> {
+    wakeHere(memberId);
+    await others.tell(memberId);
+  }
+
+  function enrol(waiter: Waiter): () => void {
+    const waiters = waiting.get(waiter.memberId) ?? new Set();
+    if (waiters.size >= LIMITS_OF_USE.waitingPollsPerMember) {
+      throw tooMany('Too many of your devices are listening at once.', LIMITS_OF_USE.pollSeconds);
+    }
+    waiting.set(waiter.memberId, waiters.add(waiter));
+    return () => {
+      waiters.delete(waiter);
+      if (!waiters.size) waiting.delete(waiter.memberId);
+    };
+  }
+
+  async function waitForMessage(poll: Poll): Promise<boolean> {
+    const waiter: Waiter = { ...poll, wake: () => {} };
+    const leave = enrol(waiter);
+    let over = poll.signal.aborted;
+    const end = (): void => {
+      over = true;
+      waiter.wake();
+    };
+    const timer = setTimeout(end, poll.seconds * 1000);
+    poll.signal.addEventListener('abort', end);
+    try {
+      while (!over && !closed) {
+        // Made before looking, so that a message which lands during the look is not slept through.
+        const woken = new Promise<void>((resolve) => (waiter.wake = resolve));
+        const last = (await lastPositions([poll])).get(poll.tokenHash);
+        if (last === undefined) throw notSignedIn();
+        if (last > poll.after) return true;
+        await woken;
+      }
+      return false;
+    } finally {
+      clearTimeout(timer);
+      leave();
+    }
+  }
+
+  return {
+    send: ({ memberId }) => wake(memberId),
+    wake,
+    waitForMessage,
+    async close() {
+      closed = true;
+      for (const waiter of everyone()) waiter.wake();
+      await others.close();
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { object, string } from 'yup';
+import { sampleAlert } from '../../core/alerts';
+import type { Listing, MessagePage, PushMessage } from '../../core/api';
+import { LIMITS_OF_USE, PAGE_SIZE } from '../../core/limits';
+import type { Context } from '../context';
+import { givenValues } from '../http/params';
+import { validate } from '../http/validate';
+import { changeMember } from '../members/changeMember';
+import { settingsOf } from '../members/memberRows';
+import { enqueueMessages, messageOf } from './outbox';
+import type { OutboxChannel } from './outboxChannel';
+
+const MESSAGES_PER_PAGE = 500;
+
+const pollSchema = object({
+  after: string().matches(/^(now|\d{1,15})$/, 'That cursor isn’t one we can read.'),
+  wait: string().matches(/^\d+(\.\d+)?$/, 'This should be a number of seconds.'),
+});
+
+export function pushRoutes(app: FastifyInstance, context: Context, channel: OutboxChannel): void {
+  const outboxOf = (memberId: string) => context.db.selectFrom('outbox').selectAll().where('member_id', '=', memberId);
+
+  async function pageAfter(memberId: string, position: number, cursorIfNone: number): Promise<MessagePage> {
+    const newer = outboxOf(memberId).where('position', '>', position);
+    const rows = await newer.orderBy('position').limit(sql.lit(MESSAGES_PER_PAGE)).execute();
+    return { messages: rows.map(messageOf), cursor: String(rows.at(-1)?.position ?? cursorIfNone) };
+  }
+
+  app.get('/push/messages', async ({ member, tokenHash, query }, reply): Promise<MessagePage> => {
+    const { after = '0', wait = '0' } = validate(pollSchema, givenValues(query));
+    const last = member.last_message;
+    // A cursor from ahead of the outbox, as after a restored backup, goes on from its end.
+    const isBehind = after !== 'now' && Number(after) < last;
+    const page = isBehind ? await pageAfter(member.id, Number(after), last) : { messages: [], cursor: String(last) };
+    const seconds = Math.min(Number(wait), LIMITS_OF_USE.pollSeconds);
+    if (page.messages.length || !seconds) return page;
+
+    const hangUp = new AbortController();
+    if (reply.raw.destroyed) hangUp.abort();
+    reply.raw.once('close', () => hangUp.abort());
+    const poll = { memberId: member.id, tokenHash, after: last, seconds, signal: hangUp.signal };
+    return (await channel.waitForMessage(poll)) ? pageAfter(member.id, last, last) : page;
+  });
+
+  app.get('/push/recent', async ({ member }): Promise<Listing<PushMessage>> => {
+    const rows = await outboxOf(member.id).orderBy('position', 'desc').limit(PAGE_SIZE).execute();
+    return { items: rows.map(messageOf) };
+  });
+
+  app.post('/push/test', async ({ member }): Promise<PushMessage | undefined> => {
+    const [message] = await changeMember(context, member.id, (change) =>
+      enqueueMessages(change, [{ kind: 'test', body: sampleAlert(settingsOf(change.member)), transactionId: null }]),
+    );
+    return message;
+  });
+}

@@ -1,0 +1,119 @@
+import { sql } from 'kysely';
+import { REMINDER_HOUR, reminderAlert, reminderMessageId } from '../../core/alerts';
+import type { Day } from '../../core/days';
+import type { Context } from '../context';
+import type { Millis } from '../db/columns';
+import { isAnyOf, skipLocked } from '../db/portable';
+import type { Db } from '../db/tables';
+import type { Job } from '../jobs/runner';
+import { changeMember, type MemberChange } from '../members/changeMember';
+import { hourOnDay } from '../members/clock';
+import { settingsOf } from '../members/memberRows';
+import { enqueueMessages } from '../push/outbox';
+import { IS_OPEN, readReminders } from './reading';
+
+export const RING_JOB = 'reminders';
+
+const LEASE_MS = 20_000;
+
+interface DueMember {
+  memberId: string;
+  reminderIds: string[];
+  leasedUntil: Millis;
+}
+
+export const ringTime = (dueDate: Day, timeZone: string): Millis =>
+  hourOnDay({ time_zone: timeZone }, dueDate, REMINDER_HOUR);
+
+export async function moveRingsToZone(tx: Db, memberId: string, timeZone: string): Promise<void> {
+  const unrung = await tx
+    .selectFrom('reminders')
+    .select(['id', 'due_date'])
+    .where('member_id', '=', memberId)
+    .where(IS_OPEN)
+    .where('notified_at', 'is', null)
+    .execute();
+  for (const { id, due_date } of unrung) {
+    const moved = tx.updateTable('reminders').set({ ring_at: ringTime(due_date, timeZone) });
+    await moved.where('member_id', '=', memberId).where('id', '=', id).execute();
+  }
+}
+
+/** The lease is `ring_at` itself, moved a little later. */
+export function ringJob(context: Context): Job<DueMember> {
+  const { db } = context;
+  return {
+    name: RING_JOB,
+    concurrency: 8,
+    async claim(room) {
+      const now = Date.now();
+      const leasedUntil = now + LEASE_MS;
+      const due = db
+        .selectFrom('reminders')
+        .select(['member_id', 'id'])
+        .where('ring_at', '<=', now)
+        .orderBy('ring_at')
+        .limit(room);
+      const rows = await db
+        .updateTable('reminders')
+        .set({ ring_at: leasedUntil })
+        .where(({ eb, refTuple }) =>
+          eb(refTuple('member_id', 'id'), 'in', skipLocked(db, due).$asTuple('member_id', 'id')),
+        )
+        .returning(['member_id', 'id'])
+        .execute();
+      return [...new Set(rows.map((row) => row.member_id))].map((memberId) => ({
+        memberId,
+        leasedUntil,
+        reminderIds: rows.filter((row) => row.member_id === memberId).map(({ id }) => id),
+      }));
+    },
+    run: (due) => changeMember(context, due.memberId, (change) => ring(change, due)),
+  };
+}
+
+async function ring(change: MemberChange, { reminderIds, leasedUntil }: DueMember): Promise<void> {
+  const { tx, member } = change;
+  // One that was closed or given a new date since the claim no longer carries the lease.
+  const rung = await tx
+    .updateTable('reminders')
+    .set({ ring_at: null, notified_at: Date.now() })
+    .where('member_id', '=', member.id)
+    .where(isAnyOf(tx, 'id', reminderIds))
+    .where('ring_at', '=', leasedUntil)
+    .returning('id')
+    .execute();
+  const reminders = await readReminders(
+    tx,
+    member.id,
+    isAnyOf(
+      tx,
+      'reminders.id',
+      rung.map(({ id }) => id),
+    ),
+  );
+  const drafts = reminders.map((reminder) => ({
+    id: reminderMessageId(reminder.id, reminder.dueDate),
+    kind: 'reminder' as const,
+    body: reminderAlert(reminder, reminder.transaction.merchant, settingsOf(member)),
+    transactionId: reminder.transactionId,
+  }));
+  // A date that was changed and then changed back has had its message.
+  const sent = await tx
+    .selectFrom('outbox')
+    .select('id')
+    .where('member_id', '=', member.id)
+    .where('kind', '=', sql.lit('reminder' as const))
+    .where(
+      isAnyOf(
+        tx,
+        'id',
+        drafts.map(({ id }) => id),
+      ),
+    )
+    .execute();
+  await enqueueMessages(
+    change,
+    drafts.filter((draft) => !sent.some(({ id }) => id === draft.id)),
+  );
+}

@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+import type { Deposit, Reminder } from '../../core/api';
+import { type Day, earlierDay } from '../../core/days';
+import { likelyRepayments } from '../../core/repayments';
+import { isAnyOf } from '../db/portable';
+import type { Db } from '../db/tables';
+import { createMemberCache } from '../members/memberCache';
+import type { MemberView } from '../members/readMember';
+import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
+import type { PlainReminder } from './reading';
+
+/** Only the newest are asked about, so that a long history costs no more than a short one. */
+const DEPOSITS_LOOKED_AT = 500;
+
+const keptSuggestions = createMemberCache<Deposit[][]>();
+
+export async function withLikelyRepayments(view: MemberView, reminders: PlainReminder[]): Promise<Reminder[]> {
+  if (!reminders.length) return [];
+  const { tx, member } = view;
+  const claims = await readClaims(tx, member.id);
+  const declined = await tx
+    .selectFrom('declined_deposits')
+    .select(['reminder_id', 'transaction_id'])
+    .where('member_id', '=', member.id)
+    .where(
+      isAnyOf(
+        tx,
+        'reminder_id',
+        reminders.map(({ id }) => id),
+      ),
+    )
+    .execute();
+
+  const owed = reminders.map(({ id, remainingCents, fromWhom, repayments }) => [
+    id,
+    remainingCents,
+    fromWhom,
+    repayments,
+  ]);
+  const stamp = JSON.stringify([view.ledgerStamp, owed, declined, [...claims]]);
+  const suggestions = await keptSuggestions(member.id, stamp, async () => {
+    const since = reminders.map(({ transaction }) => transaction.date).reduce(earlierDay);
+    const deposits = await readDeposits(view, since, claims);
+    return reminders.map((reminder) => {
+      const noTo = new Set(declined.filter((row) => row.reminder_id === reminder.id).map((row) => row.transaction_id));
+      return likelyRepayments(
+        reminder,
+        deposits.filter(({ id }) => !noTo.has(id)),
+      );
+    });
+  });
+  return reminders.map((reminder, index) => ({ ...reminder, likelyRepayments: suggestions[index] ?? [] }));
+}
+
+/** How much of each deposit is already counted as a repayment. */
+export async function readClaims(db: Db, memberId: string): Promise<Map<string | null, number>> {
+  const rows = await db
+    .selectFrom('repayments')
+    .select(({ fn }) => ['transaction_id', fn.sum<number>('amount_cents').as('cents')])
+    .where('member_id', '=', memberId)
+    .groupBy('transaction_id')
+    .execute();
+  return new Map(rows.map((row) => [row.transaction_id, row.cents]));
+}
+
+async function readDeposits(view: MemberView, since: Day, claims: Map<string | null, number>): Promise<Deposit[]> {
+  const liveIds = new Set(view.liveAccounts.map(({ id }) => id));
+  const rows = await view.tx
+    .selectFrom('transactions')
+    .select(MOVEMENT_COLUMNS)
+    .where('member_id', '=', view.member.id)
+    .where('amount_cents', '>', sql.lit(0))
+    .where('date', '>=', since)
+    .where('released_from', 'is', null)
+    .where('card_payment', '=', sql.lit(0))
+    .orderBy('date', 'desc')
+    .orderBy('arrival', 'desc')
+    .limit(sql.lit(DEPOSITS_LOOKED_AT))
+    .execute();
+  return rows
+    .filter((row) => liveIds.has(row.account_id))
+    .map((row) => ({ ...movementOf(row), unclaimedCents: row.amount_cents - (claims.get(row.id) ?? 0) }));
+}

@@ -1,0 +1,61 @@
+import type { FastifyInstance } from 'fastify';
+import type { Listing, StaffThread, Thread } from '../../core/api';
+import { supportReplySchema, threadChangeSchema, threadSchema } from '../../core/schemas';
+import { STAFF_ONLY } from '../auth/guard';
+import type { Context } from '../context';
+import type { WithParams } from '../http/params';
+import { notFound, Refused } from '../http/refusals';
+import { validate } from '../http/validate';
+import { changeMember, type MemberChange } from '../members/changeMember';
+import {
+  addReply,
+  ofMember,
+  ownerOfThread,
+  readThreads,
+  setStatus,
+  startThread,
+  UNRESOLVED,
+  withoutEmail,
+} from './threads';
+
+export function supportRoutes(app: FastifyInstance, context: Context): void {
+  const { db } = context;
+
+  app.get('/support/threads', async ({ member }): Promise<Listing<Thread>> => {
+    return { items: (await readThreads(db, ofMember(member.id))).map(withoutEmail) };
+  });
+
+  app.post('/support/threads', async ({ member, body }): Promise<Thread> => {
+    const fields = validate(threadSchema, body);
+    return withoutEmail(await changeMember(context, member.id, (change) => startThread(change, fields)));
+  });
+
+  app.post<WithParams>('/support/threads/:id/messages', async ({ member, params, body }): Promise<Thread> => {
+    const { text } = validate(supportReplySchema, body);
+    if ((await ownerOfThread(db, params.id)) !== member.id) throw notFound('conversation');
+    return withoutEmail(
+      await changeMember(context, member.id, (change) => addReply(change, params.id, 'member', text)),
+    );
+  });
+
+  async function asStaff(threadId: string, work: (change: MemberChange) => Promise<StaffThread>): Promise<StaffThread> {
+    return changeMember(context, await ownerOfThread(db, threadId), work).catch((error: unknown) => {
+      // It is the thread's member who has just gone, which must not sign the staff member out.
+      throw error instanceof Refused && error.status === 401 ? notFound('conversation') : error;
+    });
+  }
+
+  app.get('/staff/threads', STAFF_ONLY, async (): Promise<Listing<StaffThread>> => {
+    return { items: await readThreads(db, UNRESOLVED) };
+  });
+
+  app.post<WithParams>('/staff/threads/:id/messages', STAFF_ONLY, async ({ params, body }) => {
+    const { text } = validate(supportReplySchema, body);
+    return asStaff(params.id, (change) => addReply(change, params.id, 'staff', text));
+  });
+
+  app.patch<WithParams>('/staff/threads/:id', STAFF_ONLY, async ({ params, body }) => {
+    const { status } = validate(threadChangeSchema, body);
+    return asStaff(params.id, (change) => setStatus(change, params.id, status));
+  });
+}

@@ -1,0 +1,71 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { ReviewState, Transaction } from '../../core/api';
+import { foldText } from '../../core/text';
+import { equalsUnindexed, isAnyOf } from '../db/portable';
+import { notFound } from '../http/refusals';
+import type { MemberChange } from '../members/changeMember';
+import { TRANSACTION_COLUMNS, transactionOf } from './transactionRows';
+
+interface Marking {
+  state: RawBuilder<ReviewState>;
+  released_from: RawBuilder<ReviewState | null>;
+  review_batch: null;
+}
+
+/** A released item stays under Reviewed, and the mark applies if its successor arrives. */
+function marking(state: ReviewState): Marking {
+  return {
+    state: sql`case when released_from is null then ${state} else state end`,
+    released_from: sql`case when released_from is not null then ${state} end`,
+    review_batch: null,
+  };
+}
+
+export async function changeTransaction(
+  { tx, member }: MemberChange,
+  id: string,
+  { state, note }: { state?: ReviewState; note?: string | null },
+): Promise<Transaction> {
+  const kept = note?.trim() ? note : null;
+  const row = await tx
+    .updateTable('transactions')
+    .set({
+      // An update must set something, even when the request names nothing.
+      ...(state ? marking(state) : { pending: sql.ref('pending') }),
+      ...(note !== undefined && { note: kept, note_folded: kept && foldText(kept) }),
+    })
+    .where('id', '=', id)
+    .where('member_id', '=', member.id)
+    .returning(TRANSACTION_COLUMNS)
+    .executeTakeFirst();
+  if (!row) throw notFound('transaction');
+  return transactionOf(row);
+}
+
+export async function reviewSeveral({ tx, member }: MemberChange, ids: string[], state: ReviewState): Promise<void> {
+  await tx
+    .updateTable('transactions')
+    .set(marking(state))
+    .where(isAnyOf(tx, 'id', ids))
+    .where(equalsUnindexed('member_id', member.id))
+    .execute();
+}
+
+export async function reviewAll({ tx, member }: MemberChange, batchId: string, throughArrival: number): Promise<void> {
+  await tx
+    .updateTable('transactions')
+    .set({ state: 'reviewed', review_batch: batchId })
+    .where('member_id', '=', member.id)
+    .where('state', '=', 'toReview')
+    .where('arrival', '<=', throughArrival)
+    .execute();
+}
+
+export async function undoReviewAll({ tx, member }: MemberChange, batchId: string): Promise<void> {
+  await tx
+    .updateTable('transactions')
+    .set(marking('toReview'))
+    .where('member_id', '=', member.id)
+    .where('review_batch', '=', batchId)
+    .execute();
+}
