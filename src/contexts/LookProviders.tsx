@@ -14,7 +14,7 @@ export function LookProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />
-      <AppearanceProvider>{ready && children} </AppearanceProvider>
+      <AppearanceProvider>{ready && children}</AppearanceProvider>
     </SafeAreaProvider>
   );
 }
