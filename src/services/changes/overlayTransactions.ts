@@ -17,6 +17,8 @@ class Replay {
   readonly known: Map<string, Transaction>;
   private readonly batchOf = new Map<string, string>();
   private readonly clearedBy = new Map<string, number>();
+  /** An undo brings back rows that the reply does not hold, so up to here their absence says nothing. */
+  private restoredThrough = 0;
 
   /** `unlisted` gives the server's view, as far as it can be told, of one that the reply does not hold. */
   constructor(
@@ -38,7 +40,7 @@ class Replay {
   }
 
   private current(seen: Transaction): Transaction {
-    return this.known.get(seen.id) ?? this.unlisted(seen);
+    return this.known.get(seen.id) ?? (seen.arrival <= this.restoredThrough ? seen : this.unlisted(seen));
   }
 
   private mark(seen: Transaction, state: ReviewState): void {
@@ -65,12 +67,13 @@ class Replay {
     if (before > later) this.clearedBy.set(id, before - later);
   }
 
-  private undoReviewAll({ id, head, count }: ReviewBatch): void {
+  private undoReviewAll({ id, head, count, throughArrival }: ReviewBatch): void {
     const before = this.toReviewCount;
     const marked = [...this.known.values()].filter((item) => this.batchOf.get(item.id) === id);
     const alreadyUndone = head.every((seen) => this.known.get(seen.id)?.state === 'toReview');
     for (const seen of marked.length ? marked : head) this.mark(seen, 'toReview');
     this.toReviewCount = before + (this.clearedBy.get(id) ?? (alreadyUndone ? 0 : count));
+    if (!this.clearedBy.has(id)) this.restoredThrough = throughArrival;
   }
 
   private note(id: string, note: string | null): void {

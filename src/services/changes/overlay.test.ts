@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import type { InboxHead, Transaction } from '../../../core/api';
+import { aMovement, aReminder, aTransaction, SEEDED } from '../../../core/testing/builders';
+import type { Change, ReviewBatch } from '../../types/changes';
+import { overlayReminders } from './overlayReminders';
+import { overlayInbox, overlayList } from './overlayTransactions';
+
+const HEAD_SIZE = 4;
+const ledger = (count: number) =>
+  Array.from({ length: count }, (_, index) => aTransaction({ id: `t${count - index}`, arrival: count - index }));
+const toReview = (all: Transaction[]) => all.filter(({ state }) => state === 'toReview');
+const ids = (items: Transaction[]) => items.map(({ id }) => id);
+
+function headOf(all: Transaction[]): InboxHead {
+  const open = toReview(all);
+  return {
+    items: open.slice(0, HEAD_SIZE),
+    nextCursor: open.length > HEAD_SIZE ? 'more' : null,
+    toReviewCount: open.length,
+    lastArrival: all.length,
+  };
+}
+
+/** Plays moves as a member could make them, and keeps what the server would hold after each. */
+function play(count: number, moves: (number | 'all' | 'allThenUndo')[]) {
+  const states = [ledger(count)];
+  const changes: Change[] = [];
+  const step = (change: Change, next: Transaction[]) => void (changes.push(change), states.push(next));
+  for (const move of moves) {
+    const all = states.at(-1)!;
+    if (typeof move === 'number') {
+      const seen = all[move % count];
+      const state = seen.state === 'toReview' ? 'reviewed' : 'toReview';
+      step(
+        { kind: 'review', transactions: [seen], state },
+        all.map((item) => (item === seen ? { ...item, state } : item)),
+      );
+    } else if (toReview(all).length) {
+      const { items, toReviewCount } = headOf(all);
+      const batch: ReviewBatch = { id: `b${changes.length}`, throughArrival: count, count: toReviewCount, head: items };
+      step(
+        { kind: 'reviewAll', batch },
+        all.map((item) => ({ ...item, state: 'reviewed' })),
+      );
+      if (move === 'allThenUndo') step({ kind: 'undoReviewAll', batch }, all);
+    }
+  }
+  return { states, changes };
+}
+
+test('whichever earlier reply the changes are laid over, the count is the one that the server will reach', () => {
+  const moves = fc.array(
+    fc.oneof({ weight: 6, arbitrary: fc.nat(11) }, fc.constantFrom('all' as const, 'allThenUndo' as const)),
+    { maxLength: 12 },
+  );
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 12 }), moves, fc.nat(), (count, played, pick) => {
+      const { states, changes } = play(count, played);
+      const sent = pick % states.length;
+      const shown = overlayInbox(headOf(states[sent]), changes.slice(sent));
+      const open = toReview(states.at(-1)!);
+      expect(shown.toReviewCount).toBe(open.length);
+      expect(ids(open)).toEqual(expect.arrayContaining(ids(shown.items)));
+    }),
+    { ...SEEDED, numRuns: 2000 },
+  );
+});
+
+test('a mark that the reply already holds is not counted twice', () => {
+  const { states, changes } = play(3, [0]);
+  expect(overlayInbox(headOf(states[1]), changes).toReviewCount).toBe(2);
+});
+
+test('what arrives after the count was seen outlasts "Review all"', () => {
+  const { changes } = play(10, ['all']);
+  const shown = overlayInbox(headOf(ledger(11)), changes);
+  expect([shown.toReviewCount, ids(shown.items)]).toEqual([1, ['t11']]);
+});
+
+test('a reviewed row joins the reviewed list in its place, with its note', () => {
+  const [newest, middle, oldest] = ledger(3);
+  const page = { items: [newest, oldest].map((item) => ({ ...item, state: 'reviewed' as const })), nextCursor: null };
+  const shown = overlayList(page, 'reviewed', [
+    { kind: 'review', transactions: [middle], state: 'reviewed' },
+    { kind: 'note', transactionId: middle.id, merchant: middle.merchant, note: 'A gift' },
+  ]);
+  expect(shown.map(({ id, note }) => [id, note])).toEqual([
+    ['t3', null],
+    ['t2', 'A gift'],
+    ['t1', null],
+  ]);
+});
+
+test('a reminder can be set, edited, repaid, closed and reopened before the server knows of it', () => {
+  const reminder = aReminder();
+  const repay: Change = {
+    kind: 'repay',
+    reminder,
+    repayment: { id: 'r', amountCents: 1000, transactionId: null, date: '2027-03-10' },
+  };
+  const changes: Change[] = [
+    { kind: 'setReminder', reminder, terms: { dueDate: '2027-03-17', amountCents: null, fromWhom: 'Sam' } },
+    { kind: 'changeReminder', reminder, fields: { amountCents: 3000 } },
+    repay,
+    repay,
+  ];
+  const [open] = overlayReminders([], changes);
+  expect([open.amountCents, open.remainingCents, open.followsTransaction]).toEqual([3000, 2000, false]);
+
+  changes.push({ kind: 'changeReminder', reminder: open, fields: { state: 'done' } });
+  expect(overlayReminders([], changes)).toEqual([]);
+  expect(
+    overlayReminders([], [...changes, { kind: 'changeReminder', reminder: open, fields: { state: 'open' } }]),
+  ).toEqual([open]);
+});
+
+test('a deposit that one reminder used up is no longer asked about for another', () => {
+  const deposit = { ...aMovement({ id: 'deposit', amountCents: 6000, merchant: 'Sam' }), unclaimedCents: 6000 };
+  const [dinner, taxi] = ['dinner', 'taxi'].map((transactionId) =>
+    aReminder({ transactionId, likelyRepayments: [deposit] }),
+  );
+  const repayment = { id: 'r', amountCents: 6000, transactionId: 'deposit', date: '2027-03-10' };
+  const shown = overlayReminders([dinner, taxi], [{ kind: 'repay', reminder: dinner, repayment }]);
+  expect(shown.map(({ likelyRepayments }) => likelyRepayments)).toEqual([[], []]);
+});

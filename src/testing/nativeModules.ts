@@ -1,0 +1,46 @@
+// Stands in for the native halves of libraries. Everything above them is the real app.
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+axios.defaults.adapter = 'http';
+axios.defaults.proxy = false;
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes: Uint8Array) => jest.requireActual('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+
+jest.mock('react-native-keychain', () => {
+  const entries = new Map();
+  return {
+    ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock' },
+    getGenericPassword: async ({ service }) => entries.get(service) ?? false,
+    setGenericPassword: async (username, password, { service }) => entries.set(service, { username, password }),
+    resetGenericPassword: async ({ service }) => entries.delete(service),
+  };
+});
+jest.requireActual('react-native').NativeModules.RNKeychainManager = {};
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
+}));
