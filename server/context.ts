@@ -3,6 +3,7 @@ import type { PushSender } from '../core/pushChannel';
 import type { Db } from './db/tables';
 import type { ServerSettings } from './environment';
 import type { JobRunner } from './jobs/runner';
+import type { BankProvider } from './providers/bankProvider';
 import type { Sealer } from './secrets/sealer';
 
 /** What every feature is given. */
@@ -13,5 +14,5 @@ export interface Context {
   sealer: Sealer;
   push: PushSender;
   jobs: JobRunner;
-  provider: { name: 'practice' | 'plaid' };
+  provider: BankProvider;
 }

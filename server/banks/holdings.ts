@@ -1,13 +1,12 @@
 import type { Account, Institution } from '../../core/api';
 import { toInstant } from '../db/columns';
 import type { Db, Row } from '../db/tables';
+import type { ProviderName } from '../providers/bankProvider';
 
 export interface Holdings {
   institutions: Institution[];
   accounts: Account[];
 }
-
-type ProviderName = Row<'institutions'>['provider'];
 
 export async function readHoldings(db: Db, memberId: string, providerInUse: ProviderName): Promise<Holdings> {
   const institutions = await db
@@ -33,7 +32,7 @@ function institutionOf(row: Row<'institutions'>, providerInUse: ProviderName): I
     id: row.id,
     name: row.name,
     status: row.status,
-    problem: row.problem,
+    problem: row.problem ?? (row.expiring ? 'expiringSoon' : null),
     lastSyncAt: row.last_sync_at === null ? null : toInstant(row.last_sync_at),
     dataAsOf: row.data_as_of === null ? null : toInstant(row.data_as_of),
     practice: row.provider === 'practice',
@@ -41,7 +40,7 @@ function institutionOf(row: Row<'institutions'>, providerInUse: ProviderName): I
   };
 }
 
-function accountOf(row: Row<'accounts'>): Account {
+export function accountOf(row: Row<'accounts'>): Account {
   return {
     id: row.id,
     institutionId: row.institution_id,

@@ -1,4 +1,69 @@
+import type { Context } from '../context';
+import { newId } from '../db/ids';
+import { skipLocked } from '../db/portable';
+import type { Db, Row } from '../db/tables';
+import type { Job } from '../jobs/runner';
 import type { MemberChange } from '../members/changeMember';
+import { troubleOf } from '../providers/bankProvider';
+import { createPracticeProvider } from '../providers/practice/practiceProvider';
+import { nextTryAt } from '../sync/retries';
+import { logTrouble } from '../sync/standing';
+
+const LEASE_MS = 2 * 60_000;
+
+type Connection = Pick<Row<'revocations'>, 'provider' | 'sealed_token'>;
+
+/** The provider bills until it confirms, so the token is kept until then, apart from whose it was. */
+export async function queueRevocation(tx: Db, { provider, sealed_token }: Connection): Promise<void> {
+  const revocation = { id: newId(), provider, sealed_token, due_at: Date.now(), failures: 0 };
+  await tx.insertInto('revocations').values(revocation).execute();
+}
 
 /** Queues the revoking of every connection that the member has. Called just before their row is deleted. */
-export async function queueMemberRevocations(_change: MemberChange): Promise<void> {}
+export async function queueMemberRevocations({ tx, member }: MemberChange): Promise<void> {
+  const linked = tx.selectFrom('institutions').select(['provider', 'sealed_token']).where('member_id', '=', member.id);
+  const halfLinked = tx
+    .selectFrom('link_grants')
+    .select(['provider', 'sealed_token'])
+    .where('member_id', '=', member.id)
+    .where('provider_item_id', 'is not', null)
+    .where('sealed_token', 'is not', null)
+    .$narrowType<{ sealed_token: string }>();
+  for (const connection of await linked.unionAll(halfLinked).execute()) await queueRevocation(tx, connection);
+}
+
+export function revocationJob(context: Context): Job<Row<'revocations'>> {
+  const { db, provider, sealer, log } = context;
+  // The practice bank can always be reached. Plaid's tokens wait for its keys.
+  const practice = createPracticeProvider(context);
+  return {
+    name: 'revoke',
+    concurrency: 16,
+    claim(room) {
+      const now = Date.now();
+      const due = db
+        .selectFrom('revocations')
+        .select('id')
+        .where('due_at', '<=', now)
+        .where('provider', 'in', [provider.name, practice.name])
+        .orderBy('due_at')
+        .limit(room);
+      const leasing = db.updateTable('revocations').set({ due_at: now + LEASE_MS });
+      return leasing.where('id', 'in', skipLocked(db, due)).returningAll().execute();
+    },
+    async run({ id, ...revocation }) {
+      try {
+        const holder = revocation.provider === provider.name ? provider : practice;
+        await holder.revoke(sealer.unseal(revocation.sealed_token));
+      } catch (error) {
+        if (troubleOf(error) !== 'gone') {
+          logTrouble(log, 'revoke', error);
+          const failures = revocation.failures + 1;
+          const retry = { failures, due_at: nextTryAt(failures) };
+          return void (await db.updateTable('revocations').set(retry).where('id', '=', id).execute());
+        }
+      }
+      await db.deleteFrom('revocations').where('id', '=', id).execute();
+    },
+  };
+}

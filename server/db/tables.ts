@@ -50,6 +50,10 @@ interface TransactionsTable {
   member_id: string;
   account_id: string;
   provider_txn_id: string;
+  /** The provider's id for it while it was pending, if that was another. */
+  hold_txn_id: string | null;
+  /** Its account's generation when it was last reported. A lower one means that its ids are an old connection's. */
+  generation: Generated<number>;
   arrival: number;
   amount_cents: number;
   merchant: string;

@@ -1,7 +1,7 @@
 import type { Day } from '../../core/days';
 import type { Context } from '../context';
 import type { Db, Row } from '../db/tables';
-import { notSignedIn } from '../http/refusals';
+import { notSignedIn, Refused } from '../http/refusals';
 import { todayOf } from './clock';
 
 export interface MemberChange {
@@ -44,4 +44,16 @@ export async function changeMember<Result>(
   });
   for (const followUp of followUps) context.jobs.inBackground('after commit', Promise.resolve(context).then(followUp));
   return result;
+}
+
+/** For background work, which simply ends when its member has been deleted. */
+export function changeIfMember<Result>(
+  context: Context,
+  memberId: string,
+  work: (change: MemberChange) => Promise<Result>,
+): Promise<Result | undefined> {
+  return changeMember(context, memberId, work).catch((error: unknown) => {
+    if (error instanceof Refused && error.status === 401) return undefined;
+    throw error;
+  });
 }

@@ -8,6 +8,8 @@ create table transactions (
   member_id text not null references members on delete cascade,
   account_id text not null references accounts on delete cascade,
   provider_txn_id text not null,
+  hold_txn_id text,
+  generation integer not null default 0,
   arrival bigint not null,
   amount_cents bigint not null,
   merchant text not null,
@@ -36,6 +38,10 @@ create index transactions_with_notes on transactions (member_id, date, arrival) 
 create index transactions_in on transactions (member_id, date, arrival) where amount_cents > 0;
 
 create index transactions_paying_cards on transactions (member_id, date) where card_payment = 1;
+
+create index transactions_pending on transactions (account_id, released_from, date) where pending = 1;
+
+create index transactions_by_hold on transactions (account_id, hold_txn_id) where hold_txn_id is not null;
 
 create index transactions_by_batch on transactions (member_id, review_batch) where review_batch is not null;
 

@@ -1,0 +1,40 @@
+import { isSpendingType, whyNotCountable } from '../../core/accounts';
+import type { Account } from '../../core/api';
+import { toFlag } from '../db/columns';
+import { invalid, notFound } from '../http/refusals';
+import type { MemberChange } from '../members/changeMember';
+import { balanceOf } from './balances';
+import { accountOf } from './holdings';
+
+type AccountChange = Partial<Pick<Account, 'type' | 'includedInSmartBalance' | 'alertsMuted'>>;
+
+export async function changeAccount(change: MemberChange, id: string, wanted: AccountChange): Promise<Account> {
+  const { tx, member } = change;
+  const accounts = tx.selectFrom('accounts').selectAll().where('member_id', '=', member.id);
+  const stored = await accounts.where('id', '=', id).executeTakeFirst();
+  if (!stored) throw notFound('account');
+
+  const account = { ...accountOf(stored), ...wanted };
+  const { type } = account;
+  if (account.foreign && type !== stored.type) {
+    throw invalid({ type: 'This account isn’t in US dollars, so its type stays as it is.' });
+  }
+  const whyNot = wanted.includedInSmartBalance && whyNotCountable(account);
+  if (whyNot) throw invalid({ includedInSmartBalance: `${whyNot}.` });
+
+  const row = await tx
+    .updateTable('accounts')
+    .set({
+      type,
+      type_chosen: wanted.type ? 1 : stored.type_chosen,
+      balance_cents: type === stored.type ? stored.balance_cents : balanceOf({ ...stored, type }),
+      included: toFlag(account.includedInSmartBalance && isSpendingType(type)),
+      alerts_muted: toFlag(account.alertsMuted),
+      updated_at: Date.now(),
+    })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (row.type !== stored.type || row.included !== stored.included) await change.ledgerChanged();
+  return accountOf(row);
+}

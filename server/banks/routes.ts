@@ -1,0 +1,94 @@
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+import type { Account, BankChoice, LinkProgress, LinkStarted, Listing } from '../../core/api';
+import { accountChangeSchema, linkSchema, searchText } from '../../core/schemas';
+import { singleLine } from '../../core/text';
+import type { Context } from '../context';
+import { conflict, notFound, unauthorized, unavailable } from '../http/refusals';
+import { validate } from '../http/validate';
+import { changeMember } from '../members/changeMember';
+import { BankTrouble } from '../providers/bankProvider';
+import { openControlPage } from '../providers/practice/visits';
+import { logTrouble } from '../sync/standing';
+import { changeAccount } from './accounts';
+import { hearBankEvent } from './events';
+import { ownInstitution, refreshInstitutions, removeInstitution } from './institutions';
+import { linkProgress, startLink } from './links';
+
+export const WEBHOOK_PATH = '/webhooks/bank';
+
+interface ById {
+  Params: { id: string };
+}
+
+const searchSchema = object({ q: searchText });
+
+export function bankRoutes(app: FastifyInstance, context: Context): void {
+  const { db, provider, log } = context;
+
+  const providerAway = (error: unknown): never => {
+    if (!(error instanceof BankTrouble)) throw error;
+    logTrouble(log, 'a request', error);
+    throw unavailable('We can’t reach the bank service right now. Please try again in a little while.');
+  };
+
+  app.get('/banks', async ({ query }): Promise<Listing<BankChoice>> => {
+    const { q = '' } = validate(searchSchema, query);
+    return { items: await provider.searchBanks(singleLine(q)).catch(providerAway) };
+  });
+
+  app.post('/links', async ({ member, body }): Promise<LinkStarted> => {
+    const { institutionId, bankId } = validate(linkSchema, body);
+    const repairing = institutionId ? await ownInstitution(db, member.id, institutionId) : undefined;
+    if (repairing && repairing.provider !== provider.name) {
+      throw conflict('This bank is no longer connected. You can remove it and link another.');
+    }
+    return startLink(context, member.id, { bankId, repairing }).catch(providerAway);
+  });
+
+  app.get<ById>('/links/:id', async ({ member, params }): Promise<LinkProgress> => {
+    const links = db.selectFrom('links').selectAll().where('member_id', '=', member.id);
+    const link = await links.where('id', '=', params.id).executeTakeFirst();
+    if (!link) throw notFound('link');
+    return linkProgress(context, link);
+  });
+
+  app.post('/institutions/refresh', async ({ member }, reply) => {
+    await refreshInstitutions(context, member.id);
+    return reply.code(204).send();
+  });
+
+  app.delete<ById>('/institutions/:id', async ({ member, params }, reply) => {
+    await changeMember(context, member.id, (change) => removeInstitution(change, params.id));
+    return reply.code(204).send();
+  });
+
+  app.post<ById>('/institutions/:id/practice-page', async ({ member, params }): Promise<{ url: string }> => {
+    const institution = await ownInstitution(db, member.id, params.id);
+    if (institution.provider !== 'practice' || provider.name !== 'practice') {
+      throw conflict('Only a practice bank that is in use has this page.');
+    }
+    return { url: await openControlPage(context, member.id, context.sealer.unseal(institution.sealed_token)) };
+  });
+
+  app.patch<ById>('/accounts/:id', async ({ member, params, body }): Promise<Account> => {
+    const wanted = validate(accountChangeSchema, body);
+    return changeMember(context, member.id, (change) => changeAccount(change, params.id, wanted));
+  });
+
+  app.register(async (scope) => {
+    // The signature covers the body's exact bytes.
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request: unknown, body: Buffer) => body);
+    scope.post<{ Body?: Buffer }>(
+      WEBHOOK_PATH,
+      { config: { access: 'public', rateLimit: false } },
+      async ({ body, headers }) => {
+        const verdict = await provider.readWebhook(body ?? Buffer.alloc(0), headers).catch(providerAway);
+        if (!verdict.verified) throw unauthorized('That signature does not hold.');
+        if (verdict.event) await hearBankEvent(context, verdict.event);
+        return {};
+      },
+    );
+  });
+}

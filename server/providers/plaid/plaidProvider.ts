@@ -1,0 +1,122 @@
+import { CountryCode, type LinkTokenCreateRequest, Products } from 'plaid';
+import { type BankChange, type BankChanges, type BankProvider, BankTrouble, type LinkOpening } from '../bankProvider';
+import { createPlaidCall, type PlaidAccess, type PlaidCall } from './client';
+import { readAccounts, readChangePage, readItem, readText, readToken, readVisit } from './replies';
+import { unreadableReply } from './troubles';
+import { createWebhookReader } from './webhooks';
+
+interface PlaidSetup extends PlaidAccess {
+  webhookUrl: string;
+}
+
+const IN_THE_US = { country_codes: [CountryCode.Us] };
+const PAGE_ROWS = 500;
+const MOST_PAGES = 5_000;
+const PASS_ATTEMPTS = 3;
+const UNNAMED_BANK = 'Your bank';
+
+export function createPlaidProvider(setup: PlaidSetup): BankProvider {
+  const call = createPlaidCall(setup);
+
+  const nameOfBank = (bankId: string, signal?: AbortSignal): Promise<string | null> =>
+    call(
+      (api, options) => api.institutionsGetById({ institution_id: bankId, ...IN_THE_US }, options),
+      ({ institution }) => readText(institution.name),
+      { signal },
+    ).catch(() => null);
+
+  return {
+    name: 'plaid',
+
+    async searchBanks(query) {
+      if (!query) return [];
+      return call(
+        (api, options) => api.institutionsSearch({ query, products: [Products.Transactions], ...IN_THE_US }, options),
+        ({ institutions }) =>
+          institutions.map((bank) => ({
+            id: readToken(bank.institution_id),
+            name: readText(bank.name) ?? UNNAMED_BANK,
+          })),
+      );
+    },
+
+    startLink: (opening) =>
+      call(
+        (api, options) => api.linkTokenCreate(linkRequest(setup, opening), options),
+        (reply) => ({ linkToken: readToken(reply.link_token), url: readToken(reply.hosted_link_url) }),
+      ),
+
+    readLink: (linkToken) => call((api, options) => api.linkTokenGet({ link_token: linkToken }, options), readVisit),
+
+    exchange: (publicToken) =>
+      call(
+        (api, options) => api.itemPublicTokenExchange({ public_token: publicToken }, options),
+        (reply) => ({ accessToken: readToken(reply.access_token), itemId: readToken(reply.item_id) }),
+      ),
+
+    async describe(accessToken, signal) {
+      const item = await call((api, options) => api.itemGet({ access_token: accessToken }, options), readItem, {
+        signal,
+      });
+      const bankName = item.bankName ?? (item.bankId && (await nameOfBank(item.bankId, signal)));
+      return { ...item, bankName: bankName ?? UNNAMED_BANK };
+    },
+
+    listAccounts: (accessToken, signal) =>
+      call((api, options) => api.accountsGet({ access_token: accessToken }, options), readAccounts, { signal }),
+
+    async readChanges(accessToken, cursor, signal) {
+      for (let attempt = 1; ; attempt++) {
+        try {
+          return await readPass(call, accessToken, cursor, signal);
+        } catch (error) {
+          const moved = error instanceof BankTrouble && error.code === 'TRANSACTIONS_SYNC_MUTATION_DURING_PAGINATION';
+          if (!moved || attempt === PASS_ATTEMPTS) throw error;
+        }
+      }
+    },
+
+    revoke: (accessToken) =>
+      call(
+        (api, options) => api.itemRemove({ access_token: accessToken }, options),
+        (reply) => void readToken(reply.request_id),
+      ),
+
+    readWebhook: createWebhookReader(call),
+  };
+}
+
+function linkRequest(setup: PlaidSetup, { memberId, accessToken }: LinkOpening): LinkTokenCreateRequest {
+  return {
+    client_name: 'Mindful Budgeting',
+    language: 'en',
+    ...IN_THE_US,
+    user: { client_user_id: memberId },
+    webhook: setup.webhookUrl,
+    ...(accessToken
+      ? { access_token: accessToken, update: { account_selection_enabled: true } }
+      : { products: [Products.Transactions] }),
+    ...(setup.redirectUri
+      ? { redirect_uri: setup.redirectUri, hosted_link: { is_mobile_app: true } }
+      : { hosted_link: {} }),
+  };
+}
+
+/** A cursor from the middle of a pass is worthless once the pass fails, so only the last one is given out. */
+async function readPass(
+  call: PlaidCall,
+  accessToken: string,
+  start: string | null,
+  signal?: AbortSignal,
+): Promise<BankChanges> {
+  const changes: BankChange[] = [];
+  for (let cursor = start, pages = 0; pages < MOST_PAGES; pages++) {
+    const request = { access_token: accessToken, count: PAGE_ROWS, ...(cursor && { cursor }) };
+    const page = await call((api, options) => api.transactionsSync(request, options), readChangePage, { signal });
+    for (const change of page.changes) changes.push(change);
+    if (!page.more) return { changes, cursor: page.cursor ?? cursor, historyComplete: page.historyComplete };
+    if (!page.cursor || page.cursor === cursor) break;
+    cursor = page.cursor;
+  }
+  throw unreadableReply();
+}

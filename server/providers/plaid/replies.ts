@@ -1,0 +1,133 @@
+// Plaid's replies in our terms. Anything that does not hold together is refused whole.
+import type { AccountBase, ItemGetResponse, LinkTokenGetResponse, Transaction, TransactionsSyncResponse } from 'plaid';
+import type { AccountType } from '../../../core/api';
+import { type Day, isDay } from '../../../core/days';
+import { centsFromDollars } from '../../../core/money';
+import { singleLine } from '../../../core/text';
+import type { BankAccount, BankChange, BankTransaction, LinkVisit } from '../bankProvider';
+import { troubleFromCode, unreadableReply } from './troubles';
+
+const LONGEST_TEXT = 200;
+const LARGEST_DOLLARS = 1e11;
+const TOKEN_SHAPE = /^[^\0]{1,2048}$/;
+
+const CHECKING_SUBTYPES = ['checking', 'cash management', 'prepaid', 'paypal'];
+const SAVINGS_SUBTYPES = ['savings', 'money market', 'cd', 'hsa'];
+
+export function readToken(value: unknown): string {
+  if (typeof value !== 'string' || !TOKEN_SHAPE.test(value)) throw unreadableReply();
+  return value;
+}
+
+/** One bounded line that both databases can store, or null when nothing is left. */
+export function readText(value: unknown): string | null {
+  if (value === null || value === undefined) return null;
+  if (typeof value !== 'string') throw unreadableReply();
+  const line = singleLine(value);
+  const short = line.length > LONGEST_TEXT ? `${line.slice(0, LONGEST_TEXT - 1)}…` : line;
+  return short.replace(/\p{Surrogate}/gu, '') || null;
+}
+
+function readCents(dollars: unknown): number {
+  if (typeof dollars !== 'number' || !(Math.abs(dollars) < LARGEST_DOLLARS)) throw unreadableReply();
+  return centsFromDollars(dollars);
+}
+
+function readDay(value: unknown): Day {
+  if (typeof value !== 'string' || !isDay(value)) throw unreadableReply();
+  return value;
+}
+
+const readBalance = (dollars: unknown): number | null =>
+  dollars === null || dollars === undefined ? null : readCents(dollars);
+
+function accountTypeOf(type: string, subtype: string): AccountType {
+  if (type === 'credit') return 'creditCard';
+  if (type === 'investment' || type === 'brokerage') return 'investment';
+  if (type === 'depository' && CHECKING_SUBTYPES.includes(subtype)) return 'checking';
+  return type === 'depository' && SAVINGS_SUBTYPES.includes(subtype) ? 'savings' : 'other';
+}
+
+function readAccount({ balances, ...account }: AccountBase): BankAccount {
+  const type = readToken(account.type);
+  return {
+    id: readToken(account.account_id),
+    name: readText(account.name) ?? readText(account.official_name) ?? 'Account',
+    mask: readText(account.mask),
+    type: accountTypeOf(type, account.subtype ?? ''),
+    debt: type === 'credit' || type === 'loan',
+    currency: readText(balances.iso_currency_code ?? balances.unofficial_currency_code),
+    currentCents: readBalance(balances.current),
+    availableCents: readBalance(balances.available),
+  };
+}
+
+export function readAccounts({ accounts }: { accounts: AccountBase[] }): BankAccount[] {
+  return [...new Map(accounts.map(readAccount).map((account) => [account.id, account])).values()];
+}
+
+function readTransaction(row: Transaction): BankTransaction {
+  if (typeof row.pending !== 'boolean') throw unreadableReply();
+  return {
+    id: readToken(row.transaction_id),
+    accountId: readToken(row.account_id),
+    pendingId: row.pending_transaction_id ? readToken(row.pending_transaction_id) : null,
+    // Plaid counts money out as positive.
+    amountCents: 0 - readCents(row.amount),
+    merchant: readText(row.merchant_name) ?? readText(row.name) ?? 'Unnamed transaction',
+    date: readDay(row.authorized_date ?? row.date),
+    pending: row.pending,
+    cardPayment: row.personal_finance_category?.detailed === 'LOAN_PAYMENTS_CREDIT_CARD_PAYMENT',
+  };
+}
+
+export interface ChangePage {
+  changes: BankChange[];
+  /** Null until Plaid has anything to give. */
+  cursor: string | null;
+  more: boolean;
+  historyComplete: boolean;
+}
+
+export function readChangePage(page: TransactionsSyncResponse): ChangePage {
+  if (typeof page.has_more !== 'boolean') throw unreadableReply();
+  return {
+    changes: [
+      ...page.added.map(readTransaction),
+      ...page.modified.map(readTransaction),
+      ...page.removed.map((row) => ({ removedId: readToken(row.transaction_id) })),
+    ],
+    cursor: page.next_cursor === '' ? null : readToken(page.next_cursor),
+    more: page.has_more,
+    historyComplete: String(page.transactions_update_status) === 'HISTORICAL_UPDATE_COMPLETE',
+  };
+}
+
+interface ItemFacts {
+  bankId: string | null;
+  bankName: string | null;
+  dataAsOf: number | null;
+}
+
+export function readItem({ item, status }: ItemGetResponse): ItemFacts {
+  // Plaid goes on serving its stored data after a login has lapsed, so the item's own error has to be heard.
+  const standing = item.error && troubleFromCode(item.error.error_code);
+  if (standing && standing.trouble !== 'hiccup' && standing.trouble !== 'outage') throw standing;
+  return {
+    bankId: readText(item.institution_id),
+    bankName: readText(item.institution_name),
+    dataAsOf: Date.parse(status?.transactions?.last_successful_update ?? '') || null,
+  };
+}
+
+/** One link can be visited several times, such as in the app and then in a browser. */
+export function readVisit({ link_sessions: sessions = [] }: LinkTokenGetResponse): LinkVisit {
+  const added = sessions.flatMap(({ results }) => results?.item_add_results ?? []);
+  const publicTokens = added.map((result) => readToken(result.public_token));
+  const ended = sessions.filter((session) => session.finished_at || session.exit);
+  if (ended.some(({ exit, results }) => !exit || results?.item_add_results?.length)) {
+    return { state: 'finished', publicTokens };
+  }
+  if (!ended.length || ended.length < sessions.length) return { state: 'open', publicTokens };
+  return { state: ended.some(({ exit }) => exit?.error) ? 'unavailable' : 'cancelled', publicTokens };
+}

@@ -1,0 +1,87 @@
+// One institution has one sync at a time: the one whose id is in its `lease_id`.
+import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
+import type { Context } from '../context';
+import type { Millis } from '../db/columns';
+import { newId } from '../db/ids';
+import { skipLocked } from '../db/portable';
+import type { Db, Row, Tables } from '../db/tables';
+
+const LEASE_MS = 45_000;
+export const RENEW_EVERY_MS = 10_000;
+
+export type Leased = Row<'institutions'>;
+export type InstitutionFilter = (eb: ExpressionBuilder<Tables, 'institutions'>) => Expression<SqlBool>;
+
+const isFree = (now: Millis): Expression<SqlBool> => sql`coalesce(leased_until, 0) <= ${now}`;
+
+export function leaseDue({ db, provider }: Context, room: number): Promise<Leased[]> {
+  const now = Date.now();
+  const due = db
+    .selectFrom('institutions')
+    .select('id')
+    .where('provider', '=', provider.name)
+    .where('next_sync_at', '<=', now)
+    .where(isFree(now))
+    .orderBy('next_sync_at')
+    .limit(room);
+  return db
+    .updateTable('institutions')
+    .set({ lease_id: newId(), leased_until: now + LEASE_MS, sync_again: 0 })
+    .where('id', 'in', skipLocked(db, due))
+    .returningAll()
+    .execute();
+}
+
+/** In one write, leases those that are free and leaves word for those that are syncing to go again. */
+export async function leaseOrLeaveWord({ db, provider }: Context, which: InstitutionFilter): Promise<Leased[]> {
+  const now = Date.now();
+  const leaseId = newId();
+  const rows = await db
+    .updateTable('institutions')
+    .set({
+      next_sync_at: now,
+      lease_id: sql`case when ${isFree(now)} then ${leaseId} else lease_id end`,
+      leased_until: sql`case when ${isFree(now)} then ${now + LEASE_MS} else leased_until end`,
+      sync_again: sql`case when ${isFree(now)} then 0 else 1 end`,
+    })
+    .where('provider', '=', provider.name)
+    .where(which)
+    .returningAll()
+    .execute();
+  return rows.filter((row) => row.lease_id === leaseId);
+}
+
+/** False once the lease is another's, or the institution has been removed or linked again. */
+export async function renewLease(db: Db, { id, lease_id }: Leased): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('institutions')
+    .set({ leased_until: Date.now() + LEASE_MS })
+    .where('id', '=', id)
+    .where('lease_id', '=', lease_id)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/**
+ * Records how a sync ended, or gives nothing if the lease was lost. If word came meanwhile the lease is kept, and the
+ * row that comes back is ready for one more sync.
+ */
+export function endLease(
+  tx: Db,
+  { id, lease_id }: Leased,
+  { next_sync_at, ...outcome }: Partial<Leased> & Pick<Leased, 'next_sync_at'>,
+): Promise<Leased | undefined> {
+  return tx
+    .updateTable('institutions')
+    .set({
+      ...outcome,
+      next_sync_at: sql`case when sync_again = 1 then next_sync_at else ${next_sync_at} end`,
+      lease_id: sql`case when sync_again = 1 then lease_id end`,
+      leased_until: sql`case when sync_again = 1 then cast(${Date.now() + LEASE_MS} as bigint) end`,
+      sync_again: 0,
+    })
+    .where('id', '=', id)
+    .where('lease_id', '=', lease_id)
+    .returningAll()
+    .executeTakeFirst();
+}

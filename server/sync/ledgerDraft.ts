@@ -1,0 +1,119 @@
+import { shiftDay } from '../../core/days';
+import type { AccountRow } from '../db/bankTables';
+import { toFlag } from '../db/columns';
+import type { Row } from '../db/tables';
+import type { BankTransaction } from '../providers/bankProvider';
+import type { Report } from './foldChanges';
+
+/** The columns of a transaction that a sync decides. */
+export const FEED_COLUMNS = [
+  'account_id',
+  'provider_txn_id',
+  'hold_txn_id',
+  'generation',
+  'amount_cents',
+  'merchant',
+  'date',
+  'pending',
+  'state',
+  'released_from',
+  'alert_spent',
+  'card_payment',
+  'earlier_amount_cents',
+  'earlier_pending',
+] as const;
+
+export type FeedRow = Pick<Row<'transactions'>, 'id' | 'arrival' | (typeof FEED_COLUMNS)[number]>;
+
+export type FedAccount = Pick<
+  AccountRow,
+  'id' | 'provider_account_id' | 'name' | 'alerts_muted' | 'linked_on' | 'quiet_through' | 'generation'
+>;
+
+/** A transaction while a sync works on it. */
+export interface Draft {
+  row: FeedRow;
+  /** Null when it is new. */
+  stored: FeedRow | null;
+  account: FedAccount;
+  /** Where the bank first mentioned it in this sync. */
+  position: number;
+}
+
+export interface Arrival extends Report {
+  account: FedAccount;
+}
+
+const DAYS_OF_RECENT_HISTORY = 7;
+
+/** It is known only under an earlier connection's id. */
+export const isInherited = ({ row, account }: Draft): boolean => row.generation < account.generation;
+
+export const isQuiet = ({ quiet_through }: FedAccount, date: string): boolean =>
+  quiet_through !== null && date <= quiet_through;
+
+function isOldHistory({ linked_on }: FedAccount, date: string): boolean {
+  return date < linked_on && date < shiftDay(linked_on, -DAYS_OF_RECENT_HISTORY);
+}
+
+/** Its id and arrival are given once the plan is whole. */
+export function newDraft(arrival: Arrival): Draft {
+  const { account, position } = arrival;
+  const first = arrival.hold ?? arrival.item;
+  const old = isOldHistory(account, first.date);
+  const row: FeedRow = {
+    id: '',
+    arrival: 0,
+    account_id: account.id,
+    provider_txn_id: first.id,
+    hold_txn_id: first.pendingId,
+    generation: account.generation,
+    amount_cents: first.amountCents,
+    merchant: first.merchant,
+    date: first.date,
+    pending: toFlag(first.pending),
+    state: old ? 'reviewed' : 'toReview',
+    released_from: null,
+    alert_spent: toFlag(old || isQuiet(account, first.date)),
+    card_payment: toFlag(first.cardPayment),
+    earlier_amount_cents: null,
+    earlier_pending: null,
+  };
+  const draft = { row, stored: null, account, position };
+  if (arrival.hold) revise(draft, arrival);
+  return draft;
+}
+
+/** Takes the bank's latest word and keeps all that the member did. */
+export function revise(draft: Draft, { item, account, position }: Arrival): void {
+  const { row } = draft;
+  draft.position = Math.min(draft.position, position);
+  if (item.pending && !row.pending) return rememberHold(row, item);
+  draft.account = account;
+  if (item.amountCents !== row.amount_cents) {
+    row.earlier_amount_cents = row.amount_cents;
+    row.earlier_pending = row.pending;
+  }
+  const replacesHold = row.pending && row.provider_txn_id !== item.id;
+  row.hold_txn_id = item.pendingId ?? (replacesHold ? row.provider_txn_id : row.hold_txn_id);
+  row.provider_txn_id = item.id;
+  row.account_id = account.id;
+  row.generation = account.generation;
+  row.amount_cents = item.amountCents;
+  row.merchant = item.merchant;
+  row.date = item.date;
+  row.pending = toFlag(item.pending);
+  row.card_payment = toFlag(item.cardPayment);
+  row.state = row.released_from ?? row.state;
+  row.released_from = null;
+}
+
+/** What has posted never goes back to pending, even when a slower connection still shows the hold. */
+function rememberHold(row: FeedRow, hold: BankTransaction): void {
+  if (hold.id !== row.provider_txn_id) row.hold_txn_id = hold.id;
+}
+
+export function release({ row }: Draft): void {
+  row.released_from ??= row.state;
+  row.state = 'reviewed';
+}
