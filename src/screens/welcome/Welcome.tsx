@@ -1,6 +1,96 @@
 import type { ReactElement } from 'react';
-import { TabPage } from '../../components/common/TabPage';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LIMITS_OF_USE } from '../../../core/limits';
+import { ActionButton } from '../../components/common/ActionButton';
+import { Notice } from '../../components/common/Notice';
+import { PageFrame } from '../../components/common/PageFrame';
+import { Panel } from '../../components/common/Panel';
+import { TextLink } from '../../components/common/TextLink';
+import { Words } from '../../components/common/Words';
+import { FormError } from '../../components/forms/FormError';
+import { FormField } from '../../components/forms/FormField';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { APP_NAME, COLUMN, SPACE } from '../../constants/tokens';
+import { useEntranceForm } from '../../hooks/useEntranceForm';
+import { themedStyles } from '../../hooks/usePalette';
+import { usePasswordHelp } from '../../hooks/usePasswordHelp';
+import { WelcomeIntro } from './WelcomeIntro';
 
 export function Welcome(): ReactElement {
-  return <TabPage title="Mindful Budgeting" />;
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { form, creating, expired, unmatched, busy, problem, submitAs, switchEntrance } = useEntranceForm();
+  const { help, askForHelp } = usePasswordHelp();
+  const submit = (): void => void submitAs(creating);
+
+  return (
+    <PageFrame>
+      <View style={[styles.statusBar, { height: top }]} />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <WelcomeIntro />
+        <View style={[COLUMN, styles.content]}>
+          <Panel raised style={styles.card}>
+            <Words level={2} variant="heading">
+              {creating ? 'Create your account' : 'Sign in'}
+            </Words>
+            {expired && !creating && (
+              <Notice icon="time-outline" message="Your sign-in has ended. Sign in again to carry on." />
+            )}
+            <FormField
+              control={form.control}
+              name="email"
+              label="Email"
+              icon="mail-outline"
+              inputMode="email"
+              autoComplete="email"
+              textContentType="username"
+              autoCapitalize="none"
+              autoCorrect={false}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('password')}
+            />
+            <FormField
+              as={PasswordField}
+              control={form.control}
+              name="password"
+              label="Password"
+              hint={creating ? `At least ${LIMITS_OF_USE.passwordLength.min} characters.` : undefined}
+              autoComplete={creating ? 'new-password' : 'current-password'}
+              enterKeyHint="go"
+              onSubmitEditing={submit}
+            />
+            <FormError message={problem} />
+            <ActionButton label={creating ? 'Create account' : 'Sign in'} busy={busy} onPress={submit} />
+            {!creating && <TextLink inline label="Forgot your password?" onPress={askForHelp} style={styles.forgot} />}
+            {!creating && help ? <Notice icon="key-outline" message={help} /> : null}
+          </Panel>
+          {unmatched ? (
+            <ActionButton
+              variant="secondary"
+              label="Create an account with this email"
+              onPress={() => submitAs(true)}
+            />
+          ) : (
+            <ActionButton
+              variant="secondary"
+              label={creating ? 'I already have an account' : 'Create an account'}
+              onPress={switchEntrance}
+            />
+          )}
+          <Words variant="caption" tone="secondary" align="center">
+            {APP_NAME} is free to use.
+          </Words>
+        </View>
+      </ScrollView>
+    </PageFrame>
+  );
 }
+
+const useStyles = themedStyles((palette) => ({
+  statusBar: { backgroundColor: palette.band },
+  content: { marginTop: -SPACE.xl, gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl },
+  card: { gap: SPACE.lg },
+  forgot: { alignSelf: 'center' },
+}));

@@ -1,0 +1,6 @@
+import type { About } from '../../../core/api';
+import { createHttp } from '../http';
+
+export async function getAbout(): Promise<About> {
+  return (await createHttp().get<About>('/about')).data;
+}
