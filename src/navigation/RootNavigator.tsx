@@ -5,7 +5,7 @@ import { type ReactElement, useMemo } from 'react';
 import { APP_NAME } from '../constants/tokens';
 import { usePalette } from '../hooks/usePalette';
 import { Welcome } from '../screens/welcome/Welcome';
-import { ADDRESSES } from './addresses';
+import { ADDRESSES, ONBOARDING_ADDRESSES } from './addresses';
 import { laterScreen } from './laterScreen';
 import { navigationRef } from './navigationRef';
 import { Tabs } from './Tabs';
@@ -24,7 +24,7 @@ export function RootNavigator({ stage }: { stage: 'welcome' | 'onboarding' | 'ta
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={ADDRESSES}
+      linking={stage === 'onboarding' ? ONBOARDING_ADDRESSES : ADDRESSES}
       documentTitle={{
         formatter: (options, route) => `${options?.title ?? route?.name.replace(/Tab$/, '')} · ${APP_NAME}`,
       }}

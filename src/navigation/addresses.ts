@@ -44,3 +44,9 @@ export const ADDRESSES: LinkingOptions<RootRoutes> = {
     },
   },
 };
+
+/** The tabs do not exist yet, so a page that is reloaded goes back to Onboarding. */
+export const ONBOARDING_ADDRESSES: LinkingOptions<RootRoutes> = {
+  ...ADDRESSES,
+  config: ADDRESSES.config && { ...ADDRESSES.config, initialRouteName: 'Onboarding' },
+};

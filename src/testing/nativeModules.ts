@@ -44,3 +44,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
 }));
+
+jest.mock('expo-notifications', () => jest.requireActual('./systemNotifications'));
+jest.mock('expo-task-manager', () => jest.requireActual('./backgroundTasks'));
+jest.mock('expo-background-task', () => jest.requireActual('./backgroundTasks'));
+beforeEach(() => jest.requireActual('./systemNotifications').notificationCentre.reset());

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sampleAlert } from '../../../core/alerts';
+import { APP_NAME, SPACE } from '../../constants/tokens';
+import { AppMark } from './Sunrise';
+import { Words } from './Words';
+
+/** An alert as the system would draw it. */
+export function SampleAlert({ hideAlertDetails = false }: { hideAlertDetails?: boolean }): ReactElement {
+  return (
+    <View style={styles.alert}>
+      <AppMark size={40} />
+      <View style={styles.wording}>
+        <View style={styles.top}>
+          <Words variant="label" weight="semibold" style={styles.name}>
+            {APP_NAME}
+          </Words>
+          <Words variant="caption" tone="secondary">
+            Sample
+          </Words>
+        </View>
+        <Words variant="small">{sampleAlert({ hideAlertDetails })}</Words>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two lines high either way, so the switches under it stay put when the wording changes.
+  alert: {
+    minHeight: 88,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  wording: { flex: 1 },
+  top: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
+  name: { flex: 1 },
+});

@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+import type { Readable } from '../../utils/store';
+
+/** Whether the member can see the app. In a browser, whether its tab is visible. */
+export const inFront: Readable<boolean> = {
+  get: () => AppState.currentState !== 'background' && AppState.currentState !== 'inactive',
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};
