@@ -293,6 +293,8 @@ export interface ReminderRequest {
 
 export interface ReminderChange extends Partial<Omit<ReminderRequest, 'id'>> {
   state?: ReminderState;
+  /** Takes back a snooze: `dueDate` is one that it has rung for, so it may be past and stays silent. */
+  alreadyRang?: boolean;
 }
 
 export interface RepaymentRequest {

@@ -204,7 +204,12 @@ const reminderFields = {
 };
 
 export const reminderSchema = object({ id, dueDate: dueDate.required('Choose a date.'), ...reminderFields });
-export const reminderChangeSchema = object({ state: choiceOf(REMINDER_STATES), dueDate, ...reminderFields });
+export const reminderChangeSchema = object({
+  state: choiceOf(REMINDER_STATES),
+  dueDate: dueDate.when('alreadyRang', { is: true, then: () => day }),
+  alreadyRang: flag,
+  ...reminderFields,
+});
 
 export const repaymentSchema = object({
   amountCents: positiveCents.required('Enter an amount.'),

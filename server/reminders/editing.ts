@@ -80,14 +80,16 @@ async function save(
 ): Promise<void> {
   const { state = before.state, dueDate = before.due_date } = changes;
   const { amountCents = before.amount_cents, fromWhom = before.from_whom } = changes;
-  const notifiedAt = dueDate === before.due_date ? before.notified_at : null;
+  const ringsAt = ringTime(dueDate, member.time_zone);
+  const rangBefore = changes.alreadyRang && ringsAt <= Date.now() ? ringsAt : null;
+  const notifiedAt = dueDate === before.due_date ? before.notified_at : rangBefore;
   const columns = {
     state,
     due_date: dueDate,
     amount_cents: amountCents,
     from_whom: singleLine(fromWhom ?? '') || null,
     notified_at: notifiedAt,
-    ring_at: state === 'open' && notifiedAt === null ? ringTime(dueDate, member.time_zone) : null,
+    ring_at: state === 'open' && notifiedAt === null ? ringsAt : null,
     updated_at: Date.now(),
   };
   await tx

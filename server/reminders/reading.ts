@@ -13,6 +13,9 @@ const PAYERS_LOOKED_AT = 200;
 /** Written out, as SQLite uses the index of open reminders only for a literal. */
 export const IS_OPEN = sql<SqlBool>`reminders.state = 'open'`;
 
+export const isRepaidBy = (depositId: string): Expression<SqlBool> =>
+  sql`(reminders.member_id, reminders.id) in (select member_id, reminder_id from repayments where transaction_id = ${depositId})`;
+
 export type PlainReminder = Omit<Reminder, 'likelyRepayments'>;
 
 /** The member's reminders that meet a condition, soonest first. */

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { Reminder } from '../../core/api';
+import type { Deposit, Listing, Reminder } from '../../core/api';
 import { chosenIdSchema, repaymentSchema } from '../../core/schemas';
 import type { Context } from '../context';
 import { isAnyOf } from '../db/portable';
@@ -8,10 +8,11 @@ import { notFound } from '../http/refusals';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
 import { readMember } from '../members/readMember';
+import { findTransaction } from '../transactions/transactionRows';
 import { editReminder, setReminder } from './editing';
-import { readReminders } from './reading';
+import { isRepaidBy, readReminders } from './reading';
 import { addRepayment, declineDeposit, removeRepayment } from './repayments';
-import { withLikelyRepayments } from './suggestions';
+import { readRecentDeposits, withLikelyRepayments } from './suggestions';
 
 type RepaymentParams = WithParams<'id' | 'repaymentId'>;
 
@@ -50,5 +51,17 @@ export function reminderRoutes(app: FastifyInstance, context: Context): void {
   app.put<WithParams<'id' | 'transactionId'>>('/reminders/:id/declined/:transactionId', async ({ member, params }) => {
     await changeMember(context, member.id, (change) => declineDeposit(change, params.id, params.transactionId));
     return reminderReply(member.id, params.id);
+  });
+
+  app.get('/deposits', async ({ member }): Promise<Listing<Deposit>> => {
+    return { items: await readMember(context, member.id, readRecentDeposits) };
+  });
+
+  app.get<WithParams>('/deposits/:id/reminders', async ({ member, params }): Promise<Listing<Reminder>> => {
+    return readMember(context, member.id, async ({ tx }) => {
+      if (!(await findTransaction(tx, member.id, params.id))) throw notFound('deposit');
+      const repaid = await readReminders(tx, member.id, isRepaidBy(params.id));
+      return { items: repaid.map((reminder) => ({ ...reminder, likelyRepayments: [] })) };
+    });
   });
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Deposit, Reminder } from '../../core/api';
-import { type Day, earlierDay } from '../../core/days';
+import { type Day, earlierDay, shiftDay } from '../../core/days';
+import { PAGE_SIZE } from '../../core/limits';
 import { likelyRepayments } from '../../core/repayments';
 import { isAnyOf } from '../db/portable';
 import type { Db } from '../db/tables';
@@ -11,6 +12,7 @@ import type { PlainReminder } from './reading';
 
 /** Only the newest are asked about, so that a long history costs no more than a short one. */
 const DEPOSITS_LOOKED_AT = 500;
+const RECENT_DAYS = 90;
 
 const keptSuggestions = createMemberCache<Deposit[][]>();
 
@@ -50,6 +52,13 @@ export async function withLikelyRepayments(view: MemberView, reminders: PlainRem
     });
   });
   return reminders.map((reminder, index) => ({ ...reminder, likelyRepayments: suggestions[index] ?? [] }));
+}
+
+/** The latest deposits that a repayment could still be tied to, newest first. */
+export async function readRecentDeposits(view: MemberView): Promise<Deposit[]> {
+  const claims = await readClaims(view.tx, view.member.id);
+  const deposits = await readDeposits(view, shiftDay(view.today, -RECENT_DAYS), claims);
+  return deposits.filter(({ unclaimedCents }) => unclaimedCents > 0).slice(0, PAGE_SIZE);
 }
 
 /** How much of each deposit is already counted as a repayment. */
