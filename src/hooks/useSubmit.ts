@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { failureMessage, RequestFailure } from '../utils/requestFailure';
 
-interface Submission {
+export interface Submission {
   submit(): Promise<void>;
   busy: boolean;
   /** A refusal or failure that belongs to no one field. */

@@ -1,6 +1,6 @@
 // What a member can do offline. Each change carries what the screen needs to show it before the server has it.
 import type { Reminder, ReminderChange, Repayment, ReviewState, Transaction } from '../../core/api';
-import type { Day } from '../../core/days';
+import type { ReminderTerms } from '../../core/reminders';
 
 export interface ReviewBatch {
   id: string;
@@ -20,13 +20,6 @@ interface NoteChange {
   transactionId: string;
   merchant: string;
   note: string | null;
-}
-
-export interface ReminderTerms {
-  dueDate: Day;
-  /** Null follows the transaction. */
-  amountCents: number | null;
-  fromWhom: string | null;
 }
 
 /** `reminder` is the reminder as the member saw it, or for `setReminder` as it starts out. */

@@ -1,4 +1,4 @@
-import type { Reminder, ReminderChange, ReminderRequest, Repayment } from '../../../core/api';
+import type { Deposit, Listing, Reminder, ReminderChange, ReminderRequest, Repayment } from '../../../core/api';
 import type { Http } from '../http';
 
 export async function postReminder(http: Http, transactionId: string, request: ReminderRequest): Promise<Reminder> {
@@ -20,4 +20,12 @@ export async function deleteRepayment(http: Http, reminderId: string, repaymentI
 
 export async function putDeclinedDeposit(http: Http, reminderId: string, transactionId: string): Promise<void> {
   await http.put(`/reminders/${reminderId}/declined/${transactionId}`, {});
+}
+
+export async function getRecentDeposits(http: Http): Promise<Deposit[]> {
+  return (await http.get<Listing<Deposit>>('/deposits')).data.items;
+}
+
+export async function getRepaidReminders(http: Http, depositId: string): Promise<Reminder[]> {
+  return (await http.get<Listing<Reminder>>(`/deposits/${depositId}/reminders`)).data.items;
 }

@@ -1,5 +1,5 @@
 import type { Deposit, Reminder, ReminderChange } from '../../../core/api';
-import { sumCents } from '../../../core/money';
+import { repaidCents } from '../../../core/reminders';
 import { likelyRepayments, remainingCents } from '../../../core/repayments';
 import type { Change, ReminderEdit } from '../../types/changes';
 import { overlayTransaction } from './overlayTransactions';
@@ -22,7 +22,7 @@ export function overlayReminders(reminders: Reminder[], changes: readonly Change
 
     if ('repayment' in edit && edit.repayment.transactionId) {
       const depositId = edit.repayment.transactionId;
-      claimed.set(depositId, (claimed.get(depositId) ?? 0) + repaid(after) - repaid(before));
+      claimed.set(depositId, (claimed.get(depositId) ?? 0) + repaidCents(after) - repaidCents(before));
     }
   }
 
@@ -40,14 +40,35 @@ export function overlayReminders(reminders: Reminder[], changes: readonly Change
   });
 }
 
-const repaid = ({ repayments }: Reminder): number => sumCents(repayments, ({ amountCents }) => amountCents);
+/** The reminders that a deposit has repaid, each with only those repayments. `open` has the changes already. */
+export function overlayRepaid(
+  depositId: string,
+  fetched: readonly Reminder[],
+  open: readonly Reminder[],
+  changes: readonly Change[],
+): Reminder[] {
+  const known = new Map(fetched.map((reminder) => [reminder.id, reminder]));
+  for (const edit of changes.filter((change) => 'reminder' in change)) {
+    known.set(edit.reminder.id, edited(known.get(edit.reminder.id) ?? edit.reminder, edit));
+  }
+  for (const reminder of open) known.set(reminder.id, reminder);
+  return [...known.values()]
+    .map((reminder) => ({
+      ...reminder,
+      repayments: reminder.repayments.filter(({ transactionId }) => transactionId === depositId),
+    }))
+    .filter(({ repayments }) => repayments.length);
+}
 
 function edited(reminder: Reminder, edit: ReminderEdit): Reminder {
   switch (edit.kind) {
     case 'setReminder':
       return withFields(reminder, edit.terms);
-    case 'changeReminder':
-      return withFields(reminder, edit.fields);
+    case 'changeReminder': {
+      const { alreadyRang, ...fields } = edit.fields;
+      const changed = withFields(reminder, fields);
+      return alreadyRang ? { ...changed, notifiedAt: edit.reminder.notifiedAt } : changed;
+    }
     case 'repay':
     case 'undoRepay': {
       const others = reminder.repayments.filter(({ id }) => id !== edit.repayment.id);

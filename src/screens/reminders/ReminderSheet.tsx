@@ -1,0 +1,79 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import type { Transaction } from '../../../core/api';
+import { shortDay } from '../../../core/dayWords';
+import { changedTerms, type ReminderTerms, termsOf, weekAfter } from '../../../core/reminders';
+import type { SchemaContext } from '../../../core/schemas';
+import { Amount } from '../../components/common/Amount';
+import { ListRow } from '../../components/common/ListRow';
+import { Panel } from '../../components/common/Panel';
+import { themedStyles } from '../../hooks/usePalette';
+import { useReminderActions } from '../../hooks/useReminderActions';
+import { useReminderOn } from '../../hooks/useReminders';
+import { useToday } from '../../hooks/useSnapshot';
+import { useSubmit } from '../../hooks/useSubmit';
+import { DueDateField } from './DueDateField';
+import { FormSheet, NOT_STORED } from './FormSheet';
+import { OwedAmountField } from './OwedAmountField';
+import { PayerField } from './PayerField';
+import { reminderFormSchema, type ReminderValues, termsFrom, valuesFrom } from './reminderForm';
+
+interface ReminderSheetProps {
+  transaction: Transaction;
+  onClose: () => void;
+}
+
+/** Sets a reminder on the transaction, or edits its open one. */
+export function ReminderSheet({ transaction, onClose }: ReminderSheetProps): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+  const actions = useReminderActions();
+  const open = useReminderOn(transaction.id);
+  const [edited] = useState(open);
+  const fullCents = Math.abs(transaction.amountCents);
+  const start: ReminderTerms = edited
+    ? termsOf(edited)
+    : { dueDate: weekAfter(today), amountCents: null, fromWhom: null };
+
+  const form = useForm<ReminderValues, SchemaContext>({
+    defaultValues: valuesFrom(start, fullCents),
+    resolver: yupResolver(reminderFormSchema(fullCents)),
+    context: { today, currentDueDate: edited?.dueDate },
+  });
+
+  async function save(terms: ReminderTerms): Promise<boolean> {
+    if (!open || !edited) return actions.set(transaction, terms);
+    const fields = changedTerms(start, terms);
+    return Object.keys(fields).length === 0 || actions.edit(open, fields);
+  }
+
+  const submission = useSubmit(form, async (values) => {
+    if (await save(termsFrom(values))) onClose();
+    else form.setError('root', NOT_STORED);
+  });
+
+  return (
+    <FormSheet
+      title={edited ? 'Edit reminder' : 'Get reimbursed'}
+      saveLabel={edited ? 'Save reminder' : 'Set reminder'}
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <Panel flush style={styles.transaction}>
+        <ListRow
+          icon="card-outline"
+          title={transaction.merchant}
+          subtitle={shortDay(transaction.date, today)}
+          trailing={<Amount movement cents={transaction.amountCents} />}
+        />
+      </Panel>
+      <DueDateField control={form.control} current={edited} />
+      <OwedAmountField control={form.control} fullCents={fullCents} pending={transaction.pending} />
+      <PayerField control={form.control} onDone={submission.submit} />
+    </FormSheet>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({ transaction: { backgroundColor: palette.page, boxShadow: 'none' } }));

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { groupByPayer, owedCents, type PayerGroup } from '../../../core/reminders';
+import { ActionButton } from '../../components/common/ActionButton';
+import { Amount } from '../../components/common/Amount';
+import { EmptyView, LoadingView } from '../../components/common/PageStates';
+import { Panel } from '../../components/common/Panel';
+import { SectionHeading } from '../../components/common/SectionHeading';
+import { Words } from '../../components/common/Words';
+import { SPACE } from '../../constants/tokens';
+import { useReminders } from '../../hooks/useReminders';
+import { ReminderCard } from './ReminderCard';
+import { useReminderSheets } from './useReminderSheets';
+
+/** The inbox's Reminders filter. */
+export function RemindersList(): ReactElement {
+  const reminders = useReminders();
+  const [sheet, openSheet] = useReminderSheets();
+  if (!reminders) return <LoadingView />;
+
+  const sections = groupByPayer(reminders).map((group) => ({
+    ...group,
+    key: `:${group.name ?? ''}`,
+    data: group.reminders,
+  }));
+  return (
+    <>
+      <SectionList
+        sections={sections}
+        keyExtractor={({ transactionId }) => transactionId}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={reminders.length ? <Total cents={owedCents(reminders)} /> : null}
+        ListEmptyComponent={NoReminders}
+        renderSectionHeader={({ section }) => <PayerHeading group={section} />}
+        renderItem={({ item }) => (
+          <View style={styles.spaced}>
+            <ReminderCard reminder={item} openSheet={openSheet} />
+          </View>
+        )}
+      />
+      {sheet}
+    </>
+  );
+}
+
+function Total({ cents }: { cents: number }): ReactElement {
+  return (
+    <Panel flush style={styles.total}>
+      <View>
+        <Words variant="caption" weight="medium" tone="secondary">
+          Owed to you
+        </Words>
+        <Amount variant="title" cents={cents} />
+      </View>
+      <Words variant="caption" tone="secondary" align="right" style={styles.aside}>
+        Not part of your{'\n'}smart balance
+      </Words>
+    </Panel>
+  );
+}
+
+function PayerHeading({ group }: { group: PayerGroup }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <SectionHeading
+        quiet
+        title={group.name ?? 'No name given'}
+        trailing={<Amount variant="small" weight="regular" tone="secondary" cents={group.owedCents} />}
+      />
+    </View>
+  );
+}
+
+function NoReminders(): ReactElement {
+  const navigation = useNavigation();
+  const showInbox = (): void =>
+    navigation.navigate('Tabs', { screen: 'InboxTab', params: { screen: 'Inbox', params: { filter: 'toReview' } } });
+  return (
+    <EmptyView
+      icon="alarm-outline"
+      title="No reminders."
+      message="Paid for someone? Swipe that transaction left, and we’ll remind you to get it back."
+    >
+      <ActionButton variant="quiet" label="See your transactions" onPress={showInbox} />
+    </EmptyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The foot leaves room for a toast under the last card's actions.
+  content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: 72 },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  aside: { flexGrow: 1 },
+  heading: { marginTop: SPACE.md },
+  spaced: { marginTop: SPACE.sm },
+});

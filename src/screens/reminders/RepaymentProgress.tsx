@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Reminder } from '../../../core/api';
+import { nearDay } from '../../../core/dayWords';
+import { formatCents } from '../../../core/money';
+import { repaidCents } from '../../../core/reminders';
+import { Icon } from '../../components/common/Icon';
+import { Meter } from '../../components/common/Meter';
+import { Tappable } from '../../components/common/Tappable';
+import { Words } from '../../components/common/Words';
+import { SPACE } from '../../constants/tokens';
+import { useToday } from '../../hooks/useSnapshot';
+import { RepaymentRow } from './RepaymentRow';
+
+/** How much has come back. A tap lists the repayments, each with its undo. */
+export function RepaymentProgress({ reminder, startOpen }: { reminder: Reminder; startOpen: boolean }): ReactElement {
+  const today = useToday();
+  const [open, setOpen] = useState(startOpen);
+  const backCents = repaidCents(reminder);
+  const back = `${formatCents(backCents)} back`;
+  const whole = `of ${formatCents(reminder.amountCents)}`;
+
+  return (
+    <View style={styles.progress}>
+      <Meter share={backCents / reminder.amountCents} label="Paid back" />
+      <Tappable
+        aria-label={`${back} ${whole}, repayments`}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={styles.summary}
+      >
+        <Words variant="caption" weight="medium" tone="green">
+          {back}
+        </Words>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} tone="green" />
+        <Words variant="caption" tone="secondary" align="right" style={styles.whole}>
+          {whole}
+        </Words>
+      </Tappable>
+      {open &&
+        reminder.repayments.map((repayment) => (
+          <RepaymentRow
+            key={repayment.id}
+            reminder={reminder}
+            repayment={repayment}
+            detail={`${nearDay(repayment.date, today)} · ${repayment.transactionId ? 'Deposit' : 'Typed in'}`}
+          />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: SPACE.lg },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACE.xs,
+    marginTop: -6,
+  },
+  whole: { flexGrow: 1 },
+});

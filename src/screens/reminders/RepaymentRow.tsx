@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Reminder, Repayment } from '../../../core/api';
+import { formatCents } from '../../../core/money';
+import { Amount } from '../../components/common/Amount';
+import { Rule } from '../../components/common/Panel';
+import { TextLink } from '../../components/common/TextLink';
+import { Words } from '../../components/common/Words';
+import { SPACE } from '../../constants/tokens';
+import { useReminderActions } from '../../hooks/useReminderActions';
+
+interface RepaymentRowProps {
+  reminder: Reminder;
+  repayment: Repayment;
+  detail: string;
+}
+
+export function RepaymentRow({ reminder, repayment, detail }: RepaymentRowProps): ReactElement {
+  const { undoRepayment } = useReminderActions();
+  return (
+    <>
+      <Rule />
+      <View style={styles.row}>
+        <Words variant="small" tone="secondary" style={styles.detail}>
+          {detail}
+        </Words>
+        <Amount variant="label" cents={repayment.amountCents} />
+        <TextLink
+          label="Undo"
+          aria-label={`Undo the ${formatCents(repayment.amountCents)} repayment`}
+          onPress={() => undoRepayment(reminder, repayment)}
+          style={styles.undo}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  detail: { flex: 1, paddingVertical: SPACE.sm },
+  undo: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,2 @@
+/** `shared` also covers a share sheet that the member closed. */
+export type ShareOutcome = 'shared' | 'copied';
