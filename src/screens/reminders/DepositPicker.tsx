@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Deposit, Reminder } from '../../../core/api';
 import { nearDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
@@ -12,7 +12,6 @@ import { Words } from '../../components/common/Words';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { SPACE } from '../../constants/tokens';
 import { useDepositChoices } from '../../hooks/useDeposits';
-import { themedStyles } from '../../hooks/usePalette';
 import { useToday } from '../../hooks/useSnapshot';
 
 const SHOWN_AT_FIRST = 3;
@@ -70,7 +69,6 @@ interface ChoiceProps {
 }
 
 function Choice({ title, detail, cents, checked, onPress }: ChoiceProps): ReactElement {
-  const styles = useStyles();
   return (
     <Tappable role="radio" aria-checked={checked} onPress={onPress} style={styles.choice}>
       <Icon name={checked ? 'radio-button-on' : 'radio-button-off'} size={22} tone={checked ? 'blue' : 'secondary'} />
@@ -89,7 +87,7 @@ function Choice({ title, detail, cents, checked, onPress }: ChoiceProps): ReactE
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   choice: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md, paddingHorizontal: 14 },
   wording: { flex: 1 },
-}));
+});

@@ -2,13 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Transaction } from '../../../core/api';
-import { shortDay } from '../../../core/dayWords';
 import { changedTerms, type ReminderTerms, termsOf, weekAfter } from '../../../core/reminders';
 import type { SchemaContext } from '../../../core/schemas';
-import { Amount } from '../../components/common/Amount';
-import { ListRow } from '../../components/common/ListRow';
-import { Panel } from '../../components/common/Panel';
-import { themedStyles } from '../../hooks/usePalette';
+import { TransactionRow } from '../../components/lists/TransactionRow';
 import { useReminderActions } from '../../hooks/useReminderActions';
 import { useReminderOn } from '../../hooks/useReminders';
 import { useToday } from '../../hooks/useSnapshot';
@@ -26,7 +22,6 @@ interface ReminderSheetProps {
 
 /** Sets a reminder on the transaction, or edits its open one. */
 export function ReminderSheet({ transaction, onClose }: ReminderSheetProps): ReactElement {
-  const styles = useStyles();
   const today = useToday();
   const actions = useReminderActions();
   const open = useReminderOn(transaction.id);
@@ -61,19 +56,10 @@ export function ReminderSheet({ transaction, onClose }: ReminderSheetProps): Rea
       dirty={form.formState.isDirty}
       onClose={onClose}
     >
-      <Panel flush style={styles.transaction}>
-        <ListRow
-          icon="card-outline"
-          title={transaction.merchant}
-          subtitle={shortDay(transaction.date, today)}
-          trailing={<Amount movement cents={transaction.amountCents} />}
-        />
-      </Panel>
+      <TransactionRow showDate transaction={transaction} />
       <DueDateField control={form.control} current={edited} />
       <OwedAmountField control={form.control} fullCents={fullCents} pending={transaction.pending} />
       <PayerField control={form.control} onDone={submission.submit} />
     </FormSheet>
   );
 }
-
-const useStyles = themedStyles((palette) => ({ transaction: { backgroundColor: palette.page, boxShadow: 'none' } }));
