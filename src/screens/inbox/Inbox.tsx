@@ -1,6 +1,125 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ReviewState, Transaction } from '../../../core/api';
+import { groupDigits } from '../../../core/text';
+import { ActionButton } from '../../components/common/ActionButton';
+import { ChipGroup } from '../../components/common/Chips';
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { TabPage } from '../../components/common/TabPage';
+import type { RowAction } from '../../components/lists/InboxRow';
+import { TransactionList } from '../../components/lists/TransactionList';
+import { SPACE } from '../../constants/tokens';
+import { useFirstUseHint } from '../../hooks/useFirstUseHint';
+import { useKeys } from '../../hooks/useKeys';
+import { otherState, useReviewing } from '../../hooks/useReviewing';
+import { useSnapshot } from '../../hooks/useSnapshot';
+import { useTransactionList } from '../../hooks/useTransactionList';
+import type { InboxFilter, InboxPageProps } from '../../navigation/types';
+import { announce } from '../../utils/announce';
+import { ReminderSheet } from '../reminders/ReminderSheet';
+import { RemindersList } from '../reminders/RemindersList';
+import { KeysHint, SwipeHint } from './Hints';
+import { ListEndNote, NoRows } from './ListStates';
+import { SearchBar } from './SearchBar';
+import { SelectionBar } from './SelectionBar';
+import { useRowKeys } from './useRowKeys';
+import { useSelection } from './useSelection';
 
-export function Inbox(): ReactElement {
-  return <TabPage title="Inbox" />;
+const FILTERS: { value: InboxFilter; label: string }[] = [
+  { value: 'toReview', label: 'To review' },
+  { value: 'reviewed', label: 'Reviewed' },
+  { value: 'reminders', label: 'Reminders' },
+];
+
+const countWords = (count: number): string => (count ? `${groupDigits(count)} to review` : 'Nothing to review');
+
+export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
+  const filter = route.params?.filter ?? 'toReview';
+  const listed = filter !== 'reminders';
+  const state: ReviewState = listed ? filter : 'toReview';
+  const inbox = useSnapshot((snapshot) => snapshot.inbox);
+  const [search, setSearch] = useState('');
+  const [reminding, setReminding] = useState<Transaction | null>(null);
+  const [currentId, point] = useState<string | null>(null);
+  const { rows, end, loadMore, refresh } = useTransactionList(state, search);
+  const { mark, reviewAll, undo } = useReviewing();
+  const selection = useSelection(rows, filter);
+  const swipeHint = useFirstUseHint('swipe');
+  const searching = search.trim() !== '';
+  const count = inbox && countWords(inbox.toReviewCount);
+
+  const announced = useRef(count);
+  useEffect(() => {
+    if (count && announced.current && count !== announced.current && navigation.isFocused()) announce(count);
+    announced.current = count;
+  }, [count, navigation]);
+
+  function act(action: RowAction, transaction: Transaction): void {
+    const { id } = transaction;
+    if (action === 'open') navigation.navigate('TransactionDetail', { id, walk: state === 'toReview' && !searching });
+    else if (action === 'move') void mark([transaction], otherState(transaction.state));
+    else if (action === 'remind') setReminding(transaction);
+    else if (action === 'select') selection.toggle(transaction);
+    else if (action === 'point') point(id);
+  }
+
+  async function moveSelected(): Promise<void> {
+    if (await mark(selection.chosen, otherState(state))) selection.stop();
+  }
+
+  useRowKeys({ rows: listed ? rows : [], currentId, point, act, moveSelected: selection.ids && moveSelected });
+  useKeys({ z: undo, escape: selection.ids ? selection.stop : undefined });
+
+  function bandAction(): ReactElement | null {
+    if (selection.ids) return <ActionButton variant="band" label="Cancel" onPress={selection.stop} />;
+    // Beside search results, "all" could be read two ways.
+    if (filter !== 'toReview' || searching || !inbox?.toReviewCount) return null;
+    return <ActionButton variant="band" icon="checkmark-done" label="Review all" onPress={() => reviewAll(inbox)} />;
+  }
+
+  const show = (next: InboxFilter): void => navigation.setParams({ filter: next });
+  const listState = { state, end, searching, onRetry: refresh };
+
+  return (
+    <TabPage
+      title="Inbox"
+      subtitle={selection.ids ? `${groupDigits(selection.chosen.length)} selected` : count}
+      action={bandAction()}
+      banner={<ConnectionBanner />}
+      scroll={false}
+      footer={selection.ids && <SelectionBar state={state} selection={selection} onMove={moveSelected} />}
+    >
+      <View style={styles.controls}>
+        <ChipGroup label="Show" options={FILTERS} value={filter} onChange={show} />
+        {listed && (rows.length > 0 || search !== '') && (
+          <SearchBar text={search} onChange={setSearch} onSelect={selection.ids ? undefined : selection.start} />
+        )}
+      </View>
+      {listed ? (
+        <TransactionList
+          key={`${state} ${search.trim()}`}
+          rows={rows}
+          selectedIds={selection.ids}
+          currentId={currentId}
+          header={
+            swipeHint.shown && state === 'toReview' && !searching ? <SwipeHint onDismiss={swipeHint.dismiss} /> : null
+          }
+          footer={<ListEndNote {...listState} />}
+          empty={<NoRows {...listState} onClearSearch={() => setSearch('')} onShowReviewed={() => show('reviewed')} />}
+          onAction={act}
+          onSwiped={swipeHint.dismiss}
+          onEndReached={loadMore}
+          onRefresh={refresh}
+        />
+      ) : (
+        <RemindersList />
+      )}
+      {listed && rows.length > 0 && <KeysHint state={state} />}
+      {reminding && <ReminderSheet transaction={reminding} onClose={() => setReminding(null)} />}
+    </TabPage>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+});

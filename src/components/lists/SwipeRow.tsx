@@ -1,0 +1,135 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { IconName } from '../../constants/icons';
+import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
+import { usePalette } from '../../hooks/usePalette';
+import { Icon } from '../common/Icon';
+import { Words } from '../common/Words';
+
+export const SLIDE_MS = 180;
+const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
+const SLOP = 12;
+const FAR_ENOUGH = 96;
+const LEAST_FLICK = 40;
+/** How far ahead, in seconds, the finger's speed is counted. */
+const THROW_S = 0.08;
+
+export type Side = 'right' | 'left';
+
+export interface SwipeFace {
+  label: string;
+  icon: IconName;
+  ground: 'green' | 'blue';
+}
+
+interface SwipeRowProps {
+  /** The item in the row. A list reuses rows, so every callback names the item that was touched. */
+  id: string;
+  enabled: boolean;
+  /** What each swipe uncovers. A swipe right sends the row away, and with no `right` it stays put. */
+  right: SwipeFace | null;
+  left: SwipeFace;
+  /** True from a swipe right until the list has dropped the row. */
+  leaving: boolean;
+  onGrab: (id: string) => void;
+  onRelease: (id: string, side: Side | null) => void;
+  children: ReactNode;
+}
+
+export function SwipeRow(props: SwipeRowProps): ReactElement {
+  const { id, enabled, right, left, leaving, onGrab, onRelease, children } = props;
+  const offset = useSharedValue(0);
+  const heading = useSharedValue<Side | null>(null);
+  const [uncovered, setUncovered] = useState<{ id: string; side: Side } | null>(null);
+  const goesRight = right !== null;
+
+  useLayoutEffect(() => {
+    if (!leaving) offset.set(0);
+  }, [id, leaving, offset]);
+
+  const pan = useMemo(() => {
+    const uncover = (side: Side | null): void => setUncovered(side && { id, side });
+    function release(side: Side | null): void {
+      onRelease(id, side);
+      if (side && Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    }
+
+    return Gesture.Pan()
+      .withTestId(`swipe-${id}`)
+      .enabled(enabled)
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-SLOP, SLOP])
+      .onStart(() => {
+        heading.set(null);
+        scheduleOnRN(onGrab, id);
+      })
+      .onUpdate(({ translationX }) => {
+        offset.set(goesRight ? translationX : Math.min(translationX, 0));
+        const side = translationX > 0 ? 'right' : 'left';
+        if (side !== heading.get()) scheduleOnRN(uncover, side);
+        heading.set(side);
+      })
+      .onEnd(({ translationX, velocityX }, completed) => {
+        const thrown = Math.sign(translationX) * (translationX + velocityX * THROW_S);
+        const meant = completed && Math.abs(translationX) >= LEAST_FLICK && thrown >= FAR_ENOUGH;
+        const side = !meant ? null : translationX < 0 ? 'left' : goesRight ? 'right' : null;
+        scheduleOnRN(release, side);
+        offset.set(
+          withTiming(side === 'right' ? COLUMN.maxWidth : 0, SLIDE, (finished) => {
+            if (side !== 'right' && finished) scheduleOnRN(uncover, null);
+          }),
+        );
+      });
+  }, [id, enabled, goesRight, onGrab, onRelease, offset, heading]);
+
+  const slid = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const [wasLeaving, setWasLeaving] = useState(leaving);
+  if (wasLeaving !== leaving) {
+    setWasLeaving(leaving);
+    if (!leaving) setUncovered(null);
+  }
+  const side = uncovered?.id === id ? uncovered.side : null;
+  const face = side && props[side];
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={styles.track}>
+        {face && <Underlay {...face} atEnd={face === left} />}
+        <Animated.View style={slid}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+function Underlay({ label, icon, ground, atEnd }: SwipeFace & { atEnd: boolean }): ReactElement {
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={[styles.underlay, atEnd && styles.atEnd, { backgroundColor: palette[ground] }]}>
+      <Icon name={icon} size={22} tone="onFill" />
+      <Words variant="label" weight="semibold" tone="onFill">
+        {label}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { overflow: 'hidden', paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  underlay: {
+    position: 'absolute',
+    top: 0,
+    bottom: SPACE.sm,
+    left: SPACE.lg,
+    right: SPACE.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: CORNER.md,
+  },
+  atEnd: { flexDirection: 'row-reverse' },
+});

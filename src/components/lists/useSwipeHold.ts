@@ -1,0 +1,58 @@
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import type { Transaction } from '../../../core/api';
+import { type Side, SLIDE_MS } from './SwipeRow';
+
+interface SwipeHandlers {
+  onSwipe: (transaction: Transaction, side: Side) => void;
+  /** Once the list has closed up after a swipe. */
+  onSwiped: () => void;
+}
+
+interface SwipeHold {
+  shown: Transaction[];
+  leavingIds: readonly string[];
+  isHeld: () => boolean;
+  onGrab: (id: string) => void;
+  onRelease: (id: string, side: Side | null) => void;
+}
+
+const NONE: readonly string[] = [];
+
+/** Keeps the list still from the start of a swipe until its row has slid away, so that nothing moves under the finger. */
+export function useSwipeHold(rows: Transaction[], handlers: SwipeHandlers): SwipeHold {
+  const [held, setHeld] = useState<Transaction[] | null>(null);
+  const [leavingIds, setLeavingIds] = useState(NONE);
+  const latest = useRef({ rows, ...handlers });
+  const touched = useRef<Transaction | undefined>(undefined);
+  const holding = useRef(false);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useLayoutEffect(() => {
+    latest.current = { rows, ...handlers };
+  });
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  const onGrab = useCallback((id: string) => {
+    const { rows: now } = latest.current;
+    clearTimeout(timer.current);
+    holding.current = true;
+    touched.current = now.find((row) => row.id === id);
+    setHeld((before) => before ?? now);
+  }, []);
+
+  const onRelease = useCallback((id: string, side: Side | null) => {
+    const { rows: now, onSwipe, onSwiped } = latest.current;
+    if (side === 'right') setLeavingIds((ids) => [...ids, id]);
+    if (side && touched.current?.id === id) onSwipe(now.find((row) => row.id === id) ?? touched.current, side);
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => {
+      holding.current = false;
+      setHeld(null);
+      setLeavingIds(NONE);
+      if (side) onSwiped();
+    }, SLIDE_MS);
+  }, []);
+
+  const isHeld = useCallback(() => holding.current, []);
+  return { shown: held ?? rows, leavingIds, isHeld, onGrab, onRelease };
+}

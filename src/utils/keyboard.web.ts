@@ -1,0 +1,23 @@
+export const hasKeyboard = (): boolean => matchMedia('(hover: hover) and (pointer: fine)').matches;
+
+export const focusCameByKeyboard = (): boolean => document.activeElement?.matches(':focus-visible') ?? false;
+
+const inFieldOrDialog = (): boolean =>
+  Boolean(document.activeElement?.matches('input, textarea, select') || document.querySelector('[aria-modal]'));
+
+export function focusById(id: string): void {
+  if (!inFieldOrDialog()) document.getElementById(id)?.focus({ preventScroll: true });
+}
+
+/** Keys typed into a field, with a modifier or under a dialog are left alone. Returns the function that stops it. */
+export function listenForKeys(actionFor: (key: string, held: boolean) => (() => unknown) | undefined): () => void {
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.ctrlKey || event.metaKey || event.altKey || inFieldOrDialog()) return;
+    const action = actionFor(event.key.toLowerCase(), event.repeat);
+    if (!action) return;
+    event.preventDefault();
+    action();
+  }
+  document.addEventListener('keydown', onKeyDown);
+  return () => document.removeEventListener('keydown', onKeyDown);
+}
