@@ -1,0 +1,33 @@
+import type { Locator } from 'playwright-core';
+
+const STEPS = 8;
+const SWIPE_PX = 220;
+
+/** Puts a real finger on an element, through the browser's own touch input. */
+export async function touch(target: Locator, across = 0.5) {
+  // A trial tap waits until the element is still and uncovered.
+  await target.tap({ trial: true });
+  const box = (await target.boundingBox())!;
+  const point = { x: box.x + box.width * across, y: box.y + box.height / 2 };
+  const session = await target.page().context().newCDPSession(target.page());
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });
+  return {
+    async move(dx: number, dy = 0) {
+      for (let step = 0; step < STEPS; step += 1) {
+        point.x += dx / STEPS;
+        point.y += dy / STEPS;
+        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+      }
+    },
+    async lift() {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      await session.detach();
+    },
+  };
+}
+
+export async function swipe(row: Locator, side: 'right' | 'left') {
+  const finger = await touch(row, side === 'right' ? 0.2 : 0.8);
+  await finger.move(side === 'right' ? SWIPE_PX : -SWIPE_PX);
+  await finger.lift();
+}
