@@ -58,6 +58,11 @@ export function RootNavigator({ stage }: { stage: 'welcome' | 'onboarding' | 'ta
                 component={laterScreen('LinkAccount')}
                 options={{ title: 'Link account' }}
               />
+              <Root.Screen
+                name="PracticeBank"
+                component={laterScreen('PracticeBank')}
+                options={{ title: 'Practice bank' }}
+              />
               <Root.Screen name="NewThread" component={laterScreen('NewThread')} options={{ title: 'New message' }} />
             </Root.Group>
           </>

@@ -19,6 +19,7 @@ export const ADDRESSES: LinkingOptions<RootRoutes> = {
       // A draft holds a merchant and an amount, which stay out of the browser's history.
       BillEditor: { path: 'bill/:billId?', stringify: { draft: () => '' }, parse: { draft: () => undefined } },
       LinkAccount: 'link',
+      PracticeBank: 'practice/:institutionId',
       TransactionDetail: { path: 'transactions/:id', parse: { walk: (text) => text === 'true' } },
       NewThread: { path: 'message', parse: { category: oneOf(SUPPORT_CATEGORIES) } },
       Tabs: {

@@ -1,5 +1,6 @@
 import { Accounts } from '../screens/accounts/Accounts';
 import { LinkAccount } from '../screens/accounts/LinkAccount';
+import { PracticeBank } from '../screens/accounts/PracticeBank';
 import { BillEditor } from '../screens/bills/BillEditor';
 import { Bills } from '../screens/bills/Bills';
 import { Formula } from '../screens/home/Formula';
@@ -31,6 +32,7 @@ export const LATER_SCREENS = {
   LinkAccount,
   NewThread,
   Onboarding,
+  PracticeBank,
   RecentAlerts,
   Settings,
   StaffConsole,

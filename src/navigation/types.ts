@@ -34,6 +34,7 @@ export type RootRoutes = {
   Formula: undefined;
   BillEditor: { billId?: string; draft?: Partial<BillFields> } | undefined;
   LinkAccount: { institutionId?: string } | undefined;
+  PracticeBank: { institutionId: string };
   /** With `walk`, reviewing it goes on to the next one to review. */
   TransactionDetail: { id: string; walk?: boolean };
   NewThread: { category?: SupportCategory; institutionName?: string } | undefined;

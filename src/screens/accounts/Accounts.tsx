@@ -1,6 +1,71 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countOf } from '../../../core/text';
+import { ActionButton } from '../../components/common/ActionButton';
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
+import { OfflineHint } from '../../components/common/OfflineHint';
+import { EmptyView, FailedView, LoadingView } from '../../components/common/PageStates';
 import { TabPage } from '../../components/common/TabPage';
+import { SPACE } from '../../constants/tokens';
+import { useInstitutionActions } from '../../hooks/useInstitutionActions';
+import { useOnline } from '../../hooks/useOnline';
+import { useSnapshotView } from '../../hooks/useSnapshot';
+import type { AccountsPageProps } from '../../navigation/types';
+import { InstitutionSection } from './InstitutionSection';
 
-export function Accounts(): ReactElement {
-  return <TabPage title="Accounts" />;
+export function Accounts({ navigation }: AccountsPageProps): ReactElement {
+  const { snapshot, failure } = useSnapshotView();
+  const { update } = useInstitutionActions();
+  const online = useOnline();
+  const { institutions = [], accounts = [] } = snapshot ?? {};
+  const linked = institutions.length > 0;
+
+  const actions = (
+    <View style={styles.actions}>
+      <ActionButton
+        icon="add"
+        label="Link account"
+        disabled={!online}
+        onPress={() => navigation.navigate('LinkAccount')}
+      />
+      <ActionButton
+        variant="quiet"
+        label="Can’t find my bank"
+        onPress={() => navigation.navigate('NewThread', { category: 'missingInstitution' })}
+      />
+      <OfflineHint doing="Linking" />
+    </View>
+  );
+
+  return (
+    <TabPage
+      title="Accounts"
+      subtitle={
+        linked ? `${countOf(accounts.length, 'account')} at ${countOf(institutions.length, 'bank')}` : undefined
+      }
+      banner={<ConnectionBanner />}
+      onRefresh={update}
+    >
+      {!snapshot && (failure ? <FailedView onRetry={update} /> : <LoadingView />)}
+      {snapshot && !linked && (
+        <EmptyView
+          icon="wallet-outline"
+          title="No accounts yet"
+          message="Link a bank or card to see what’s left. We can only look, never move money."
+        >
+          {actions}
+        </EmptyView>
+      )}
+      {institutions.map((institution) => (
+        <InstitutionSection
+          key={institution.id}
+          institution={institution}
+          accounts={accounts.filter(({ institutionId }) => institutionId === institution.id)}
+        />
+      ))}
+      {linked && actions}
+    </TabPage>
+  );
 }
+
+const styles = StyleSheet.create({ actions: { gap: SPACE.xs, marginTop: SPACE.md } });

@@ -1,0 +1,35 @@
+import type { Institution } from '../../core/api';
+import { deleteInstitution, refreshInstitutions } from '../services/api/banks';
+import { removalWords } from '../utils/accountWords';
+import { useConfirmation } from './useConfirmation';
+import { useFailureToast } from './useFailureToast';
+import { useServerAction } from './useServerAction';
+import { useMemberScope } from './useSession';
+import { useShowToast } from './useShowToast';
+
+interface InstitutionActions {
+  /** Asks every bank for news. */
+  update(): Promise<void>;
+  /** Asks the member first. */
+  remove(institution: Institution): Promise<void>;
+}
+
+export function useInstitutionActions(): InstitutionActions {
+  const { snapshots } = useMemberScope();
+  const confirm = useConfirmation();
+  const showToast = useShowToast();
+  const showFailure = useFailureToast();
+  const sendRefresh = useServerAction(refreshInstitutions);
+  const sendRemoval = useServerAction(deleteInstitution);
+
+  return {
+    update: () => sendRefresh().catch(showFailure),
+    async remove({ id, name }) {
+      const { snapshot } = snapshots.view.get();
+      if (!snapshot) return;
+      const message = removalWords(id, snapshot);
+      if (!(await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', destructive: true }))) return;
+      await sendRemoval(id).then(() => showToast({ message: `${name} was removed.` }), showFailure);
+    },
+  };
+}

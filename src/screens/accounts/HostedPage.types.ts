@@ -1,0 +1,6 @@
+export interface HostedPageProps {
+  title: string;
+  url: string;
+  /** In place of going back. */
+  onLeave?: () => void;
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Institution } from '../../../core/api';
+import { OfflineHint } from '../../components/common/OfflineHint';
+import { RowGroup } from '../../components/common/RowGroup';
+import { LinkRow } from '../../components/common/SettingRows';
+import { Sheet } from '../../components/modals/Sheet';
+import { useInstitutionActions } from '../../hooks/useInstitutionActions';
+import { useOnline } from '../../hooks/useOnline';
+
+export function InstitutionMenu({
+  institution,
+  onClose,
+}: {
+  institution: Institution;
+  onClose: () => void;
+}): ReactElement {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { update, remove } = useInstitutionActions();
+  const { id, name, retired } = institution;
+  const closeThen = (action: () => unknown) => ({
+    disabled: !online,
+    onPress() {
+      onClose();
+      action();
+    },
+  });
+
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <RowGroup>
+        {!retired && (
+          <LinkRow icon="refresh-outline" label="Check for updates" chevron={false} {...closeThen(update)} />
+        )}
+        {!retired && (
+          <LinkRow
+            icon="link-outline"
+            label="Reconnect"
+            hint="Sign in to this bank again"
+            {...closeThen(() => navigation.navigate('LinkAccount', { institutionId: id }))}
+          />
+        )}
+        <LinkRow
+          icon="help-buoy-outline"
+          label="Ask us for help"
+          {...closeThen(() => navigation.navigate('NewThread', { category: 'problem', institutionName: name }))}
+        />
+        <LinkRow
+          icon="trash-outline"
+          tone="danger"
+          label="Remove this bank"
+          chevron={false}
+          {...closeThen(() => remove(institution))}
+        />
+      </RowGroup>
+      <OfflineHint doing="Managing a bank" />
+    </Sheet>
+  );
+}
