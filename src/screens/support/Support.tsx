@@ -1,6 +1,39 @@
 import type { ReactElement } from 'react';
+import { ActionButton } from '../../components/common/ActionButton';
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
+import { EmptyView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
+import { useThreads } from '../../hooks/useThreads';
+import type { SettingsPageProps } from '../../navigation/types';
+import { ThreadRow } from './ThreadRow';
+import { ThreadsPending } from './ThreadsPending';
 
-export function Support(): ReactElement {
-  return <StackPage title="Support" />;
+export function Support({ navigation }: SettingsPageProps<'Support'>): ReactElement {
+  const threads = useThreads('support');
+  return (
+    <StackPage
+      title="Support"
+      banner={<ConnectionBanner />}
+      onRefresh={threads.refetch}
+      footer={
+        <ActionButton icon="create-outline" label="New message" onPress={() => navigation.navigate('NewThread')} />
+      }
+    >
+      <ThreadsPending threads={threads} />
+      {threads.data?.length === 0 && (
+        <EmptyView
+          icon="chatbubble-outline"
+          title="We’re here to help"
+          message="Ask a question, share an idea or tell us about a missing bank. A person will reply here."
+        />
+      )}
+      {threads.data?.map((thread) => (
+        <ThreadRow
+          key={thread.id}
+          thread={thread}
+          onPress={() => navigation.navigate('SupportThread', { id: thread.id })}
+        />
+      ))}
+    </StackPage>
+  );
 }

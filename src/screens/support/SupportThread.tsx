@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StackPage } from '../../components/common/StackPage';
+import type { SettingsPageProps } from '../../navigation/types';
+import { ThreadPage } from './ThreadPage';
 
-export function SupportThread(): ReactElement {
-  return <StackPage title="Conversation" />;
+export function SupportThread({ route: { params } }: SettingsPageProps<'SupportThread'>): ReactElement {
+  return <ThreadPage key={params.id} id={params.id} reader="member" />;
 }

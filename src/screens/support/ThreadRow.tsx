@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import type { StaffThread, Thread } from '../../../core/api';
+import { singleLine } from '../../../core/text';
+import { ListRow } from '../../components/common/ListRow';
+import { Panel } from '../../components/common/Panel';
+import { Tag } from '../../components/common/Tag';
+import { Words } from '../../components/common/Words';
+import { ageWords } from '../../utils/instantWords';
+import { CATEGORY_LOOKS, STATUS_NAMES, threadTitle } from './threadWords';
+
+export function ThreadRow({ thread, onPress }: { thread: Thread | StaffThread; onPress: () => void }): ReactElement {
+  const age = ageWords(thread.updatedAt);
+  return (
+    <Panel flush>
+      <ListRow
+        icon={CATEGORY_LOOKS[thread.category].icon}
+        title={threadTitle(thread)}
+        onPress={onPress}
+        subtitle={
+          <>
+            <Words variant="small" tone="secondary" numberOfLines={1}>
+              {singleLine(thread.messages.at(-1)?.text ?? '')}
+            </Words>
+            <Words variant="caption" tone="secondary" numberOfLines={2}>
+              {'memberEmail' in thread ? `${thread.memberEmail} · ${age}` : age}
+            </Words>
+          </>
+        }
+        trailing={
+          <Tag label={STATUS_NAMES[thread.status]} tone={thread.status === 'answered' ? 'green' : 'secondary'} />
+        }
+      />
+    </Panel>
+  );
+}
