@@ -1,14 +1,24 @@
 import type { ReactElement } from 'react';
 import { LookProviders } from './src/contexts/LookProviders';
 import { SessionProvider } from './src/contexts/SessionProvider';
+import { CrashNet } from './src/navigation/CrashNet';
 import { SessionSwitch } from './src/navigation/SessionSwitch';
+import { TroublePage } from './src/screens/trouble/TroublePage';
+import { serverAddressProblem } from './src/services/serverAddress';
 
 export function App(): ReactElement {
+  const problem = serverAddressProblem();
   return (
     <LookProviders>
-      <SessionProvider>
-        <SessionSwitch />
-      </SessionProvider>
+      {problem ? (
+        <TroublePage icon="construct-outline" title="This app isn’t set up yet" message={problem} />
+      ) : (
+        <SessionProvider>
+          <CrashNet>
+            <SessionSwitch />
+          </CrashNet>
+        </SessionProvider>
+      )}
     </LookProviders>
   );
 }

@@ -2,8 +2,11 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App';
 import { configureNetInfo } from './src/services/connection';
+import { startCrashReports } from './src/services/crashReports';
+import { serverAddressProblem } from './src/services/serverAddress';
 
-configureNetInfo();
+if (!serverAddressProblem()) configureNetInfo();
+startCrashReports();
 // The navigator hides the splash once it has a screen to show.
 void preventAutoHideAsync();
 registerRootComponent(App);

@@ -31,7 +31,6 @@ export interface ServerSettings {
   trustProxy: false | string[];
   logLevel: (typeof LOG_LEVELS)[number];
   webDir: string;
-  webCrashReports: boolean;
   perMinute: { signUps: number; memberRequests: number; visitorRequests: number };
 }
 
@@ -59,7 +58,6 @@ export function readEnvironment(variables: Variables): ServerSettings {
     trustProxy: trustedProxies(read.text('TRUST_PROXY')),
     logLevel: read.choice('LOG_LEVEL', LOG_LEVELS) ?? 'info',
     webDir: resolve(read.text('WEB_DIR') ?? 'dist/web'),
-    webCrashReports: Boolean(read.text('EXPO_PUBLIC_BUGSNAG_API_KEY')),
     perMinute: {
       signUps: read.whole('SIGN_UPS_PER_MINUTE') ?? 20,
       memberRequests: read.whole('MEMBER_REQUESTS_PER_MINUTE') ?? 6000,

@@ -6,13 +6,9 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerSettings } from '../environment';
 import { tooMany } from './refusals';
 
-const BUGSNAG = ['https://notify.bugsnag.com', 'https://sessions.bugsnag.com'];
 const NEVER_TURNED_AWAY = new Set(['/health', '/webhooks/bank']);
 
-export async function addReplyHeaders(
-  app: FastifyInstance,
-  { publicUrl, webCrashReports }: ServerSettings,
-): Promise<void> {
+export async function addReplyHeaders(app: FastifyInstance, { publicUrl }: ServerSettings): Promise<void> {
   const secure = publicUrl.startsWith('https:');
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -22,7 +18,6 @@ export async function addReplyHeaders(
         // react-native-web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:'],
-        connectSrc: ["'self'", ...(webCrashReports ? BUGSNAG : [])],
         objectSrc: ["'none'"],
         frameSrc: ["'none'"],
         frameAncestors: ["'none'"],
