@@ -14,6 +14,7 @@ interface EntranceForm extends Omit<ReturnType<typeof useSubmit>, 'submit'> {
   creating: boolean;
   /** The server, not the member, ended the last sign-in. */
   expired: boolean;
+  deleted: boolean;
   /** The last sign-in matched no account. */
   unmatched: boolean;
   /** Moves to that way in, and sends what has been typed. */
@@ -24,7 +25,7 @@ interface EntranceForm extends Omit<ReturnType<typeof useSubmit>, 'submit'> {
 export function useEntranceForm(): EntranceForm {
   const keeper = useSessionKeeper();
   const session = useSession();
-  const expiredEmail = session.status === 'signedOut' ? session.expiredEmail : undefined;
+  const { expiredEmail, deleted = false } = session.status === 'signedOut' ? session : {};
   const [entrance, setEntrance] = useState<Entrance>('login');
   const [unmatched, setUnmatched] = useState(false);
   const form = useForm<EmailAndPassword>({
@@ -51,6 +52,7 @@ export function useEntranceForm(): EntranceForm {
     problem: signIn.problem,
     creating: entrance === 'signup',
     expired: expiredEmail !== undefined,
+    deleted,
     unmatched,
     submitAs(creating) {
       moveTo(creating ? 'signup' : 'login');

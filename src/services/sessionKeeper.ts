@@ -1,5 +1,7 @@
 import { createStore } from '../utils/store';
 import { type EmailAndPassword, endToken, type Entrance, postCredentials } from './api/auth';
+import { deleteMember } from './api/member';
+import { reportCrashesAs } from './crashReports';
 import { changeShelf } from './deviceStorage';
 import { type MemberScope, openScope } from './memberScope';
 import { forgetSession, readSession, type StoredSession, writeSession } from './storedSession';
@@ -7,12 +9,13 @@ import { forgetSession, readSession, type StoredSession, writeSession } from './
 export type SessionState =
   | { status: 'starting' }
   /** `expiredEmail` is set when the server, not the member, ended the sign-in. */
-  | { status: 'signedOut'; expiredEmail?: string }
+  | { status: 'signedOut'; expiredEmail?: string; deleted?: boolean }
   | { status: 'signedIn'; session: StoredSession; scope: MemberScope };
 
 /** Who is signed in on this device, and the moves between signed in and out. */
 export class SessionKeeper {
   readonly state = createStore<SessionState>({ status: 'starting' });
+  private deleting = false;
 
   async resume(): Promise<void> {
     const session = await readSession().catch(() => null);
@@ -44,6 +47,21 @@ export class SessionKeeper {
     endToken(session.token).catch(() => undefined);
   }
 
+  async deleteAccount(): Promise<void> {
+    const state = this.state.get();
+    if (state.status !== 'signedIn') return;
+    // Other requests are refused before this one is answered, which must not pass for an expired sign-in.
+    this.deleting = true;
+    try {
+      await deleteMember(state.scope.http);
+      await this.forget();
+    } finally {
+      this.deleting = false;
+    }
+    await changeShelf(state.session.member.id).clear();
+    this.state.set({ status: 'signedOut', deleted: true });
+  }
+
   /** Stops all work and leaves storage as it is, as when the app is closed. */
   suspend(): void {
     const state = this.state.get();
@@ -51,11 +69,13 @@ export class SessionKeeper {
   }
 
   private async open(session: StoredSession): Promise<void> {
+    reportCrashesAs(session.member.id);
     const scope = await openScope(session, () => void this.expire());
     this.state.set({ status: 'signedIn', session, scope });
   }
 
   private async expire(): Promise<void> {
+    if (this.deleting) return;
     const session = await this.forget();
     if (session) this.state.set({ status: 'signedOut', expiredEmail: session.member.email });
   }
@@ -64,6 +84,7 @@ export class SessionKeeper {
     const state = this.state.get();
     if (state.status !== 'signedIn') return null;
     state.scope.close();
+    reportCrashesAs(undefined);
     this.state.set({ status: 'starting' });
     await forgetSession(state.session);
     return state.session;

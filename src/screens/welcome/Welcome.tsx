@@ -20,7 +20,7 @@ import { WelcomeIntro } from './WelcomeIntro';
 export function Welcome(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { form, creating, expired, unmatched, busy, problem, submitAs, switchEntrance } = useEntranceForm();
+  const { form, creating, expired, deleted, unmatched, busy, problem, submitAs, switchEntrance } = useEntranceForm();
   const { help, askForHelp } = usePasswordHelp();
   const submit = (): void => void submitAs(creating);
 
@@ -37,6 +37,7 @@ export function Welcome(): ReactElement {
             {expired && !creating && (
               <Notice icon="time-outline" message="Your sign-in has ended. Sign in again to carry on." />
             )}
+            {deleted && !creating && <Notice message="Your account has been deleted. You’re welcome back any time." />}
             <FormField
               control={form.control}
               name="email"
