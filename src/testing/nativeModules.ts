@@ -38,6 +38,8 @@ jest.mock('react-native-keychain', () => {
 });
 jest.requireActual('react-native').NativeModules.RNKeychainManager = {};
 
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
