@@ -162,16 +162,14 @@ export class ScriptedBank {
 /** Part of a connection's log, under that connection's ids. */
 export function changesSeenBy({ itemId, log }: ScriptedConnection, from: number, to = log.length): BankChange[] {
   const own = (id: string) => `${itemId}-${id}`;
-  return log
-    .slice(from, to)
-    .map((change) =>
-      'removedId' in change
-        ? { removedId: own(change.removedId) }
-        : {
-            ...change,
-            id: own(change.id),
-            accountId: own(change.accountId),
-            pendingId: change.pendingId && own(change.pendingId),
-          },
-    );
+  return log.slice(from, to).map((change) =>
+    'removedId' in change
+      ? { removedId: own(change.removedId) }
+      : {
+          ...change,
+          id: own(change.id),
+          accountId: own(change.accountId),
+          pendingId: change.pendingId && own(change.pendingId),
+        },
+  );
 }

@@ -44,7 +44,7 @@ export const PRACTICE_BANKS: PracticeBank[] = [
     id: 'pine',
     name: 'Pine Bank',
     accounts: [
-      account('checking', 'Everyday Checking', '4821', 'checking', 2680.45),
+      account('checking', 'Everyday Checking', '4821', 'checking', 1480.45),
       account('card', 'Maple Card', '7730', 'creditCard', 214.6),
       account('savings', 'Rainy Day', '1958', 'savings', 4200),
     ],

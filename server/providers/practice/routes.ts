@@ -35,7 +35,6 @@ export async function practiceRoutes(
   const { db } = context;
   await app.register(formBody);
   app.addHook('onSend', async (_request, reply) => {
-    reply.removeHeader('x-frame-options');
     reply.headers({
       'content-security-policy': PAGE_POLICY,
       'cache-control': 'no-store',

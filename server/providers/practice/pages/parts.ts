@@ -4,11 +4,12 @@ import type { PracticeAccount } from '../catalog';
 import { html, Markup } from './markup';
 import { STYLE } from './style';
 
-/** The pages run no script and load nothing. Any site may frame them, since their address is the only way in. */
+/** The pages run no script and load nothing. */
 export const PAGE_POLICY = [
   "default-src 'none'",
   `style-src 'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`,
   "form-action 'self'",
+  "frame-ancestors 'none'",
   "base-uri 'none'",
 ].join('; ');
 

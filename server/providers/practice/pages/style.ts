@@ -54,6 +54,7 @@ form + form { padding-top: 16px; border-top: 1px solid var(--border); }
 .field label { font-size: .875rem; font-weight: 500; }
 .pair { display: flex; flex-wrap: wrap; gap: 12px; }
 .pair > * { flex: 1 1 7rem; }
+.pair > button { flex-basis: auto; width: auto; }
 .pair > .wide { flex: 2 1 10rem; }
 input[type=text], select, button { width: 100%; min-height: 48px; padding: 8px 12px; border-radius: 10px; font: inherit; }
 input[type=text], select { border: 1px solid var(--edge); background: var(--card); color: inherit; }
