@@ -34,7 +34,7 @@ export async function attachConnection(
     name: connection.bankName,
     expiring: 0,
     cursor: null,
-    data_as_of: Math.min(connection.dataAsOf ?? now, now),
+    data_as_of: connection.dataAsOf,
     next_sync_at: now,
     // A sync of the old connection that is still under way can no longer save.
     lease_id: null,

@@ -5,6 +5,7 @@ import { accountChangeSchema, linkSchema, searchText } from '../../core/schemas'
 import { singleLine } from '../../core/text';
 import { PUBLIC } from '../auth/guard';
 import type { Context } from '../context';
+import type { WithParams } from '../http/params';
 import { conflict, notFound, unauthorized, unavailable } from '../http/refusals';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
@@ -17,10 +18,6 @@ import { ownInstitution, refreshInstitutions, removeInstitution } from './instit
 import { linkProgress, startLink } from './links';
 
 export const WEBHOOK_PATH = '/webhooks/bank';
-
-interface ById {
-  Params: { id: string };
-}
 
 const searchSchema = object({ q: searchText });
 
@@ -47,7 +44,7 @@ export function bankRoutes(app: FastifyInstance, context: Context): void {
     return startLink(context, member.id, { bankId, repairing }).catch(providerAway);
   });
 
-  app.get<ById>('/links/:id', async ({ member, params }): Promise<LinkProgress> => {
+  app.get<WithParams>('/links/:id', async ({ member, params }): Promise<LinkProgress> => {
     const links = db.selectFrom('links').selectAll().where('member_id', '=', member.id);
     const link = await links.where('id', '=', params.id).executeTakeFirst();
     if (!link) throw notFound('link');
@@ -59,12 +56,12 @@ export function bankRoutes(app: FastifyInstance, context: Context): void {
     return reply.code(204).send();
   });
 
-  app.delete<ById>('/institutions/:id', async ({ member, params }, reply) => {
+  app.delete<WithParams>('/institutions/:id', async ({ member, params }, reply) => {
     await changeMember(context, member.id, (change) => removeInstitution(change, params.id));
     return reply.code(204).send();
   });
 
-  app.post<ById>('/institutions/:id/practice-page', async ({ member, params }): Promise<{ url: string }> => {
+  app.post<WithParams>('/institutions/:id/practice-page', async ({ member, params }): Promise<{ url: string }> => {
     const institution = await ownInstitution(db, member.id, params.id);
     if (institution.provider !== 'practice' || provider.name !== 'practice') {
       throw conflict('Only a practice bank that is in use has this page.');
@@ -72,7 +69,7 @@ export function bankRoutes(app: FastifyInstance, context: Context): void {
     return { url: await openControlPage(context, member.id, context.sealer.unseal(institution.sealed_token)) };
   });
 
-  app.patch<ById>('/accounts/:id', async ({ member, params, body }): Promise<Account> => {
+  app.patch<WithParams>('/accounts/:id', async ({ member, params, body }): Promise<Account> => {
     const wanted = validate(accountChangeSchema, body);
     return changeMember(context, member.id, (change) => changeAccount(change, params.id, wanted));
   });

@@ -15,6 +15,12 @@ export interface FoldedChanges {
   removedIds: Set<string>;
 }
 
+/** The ids that it may have had before, latest first. */
+export function namedIds({ item, hold }: Report): string[] {
+  if (!hold) return item.pendingId ? [item.pendingId] : [];
+  return [item.pendingId, hold.id, hold.pendingId].filter((id) => id !== null);
+}
+
 /** Reduces a pass to one report for each transaction, so that how it was cut into pages makes no difference. */
 export function foldChanges(changes: readonly BankChange[]): FoldedChanges {
   const reports = new Map<string, Report>();
@@ -36,7 +42,7 @@ export function foldChanges(changes: readonly BankChange[]): FoldedChanges {
     const named = report.item.pendingId === null ? undefined : reports.get(report.item.pendingId);
     if (!named || named === report) continue;
     reports.delete(named.item.id);
-    report.hold = named.item;
+    report.hold = named.hold ?? named.item;
     report.position = Math.min(report.position, named.position);
   }
 

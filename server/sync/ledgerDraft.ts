@@ -1,4 +1,4 @@
-import { shiftDay } from '../../core/days';
+import { type Day, shiftDay } from '../../core/days';
 import type { AccountRow } from '../db/bankTables';
 import { toFlag } from '../db/columns';
 import type { Row } from '../db/tables';
@@ -42,6 +42,7 @@ export interface Draft {
 
 export interface Arrival extends Report {
   account: FedAccount;
+  reviewFrom: Day;
 }
 
 const DAYS_OF_RECENT_HISTORY = 7;
@@ -49,18 +50,17 @@ const DAYS_OF_RECENT_HISTORY = 7;
 /** It is known only under an earlier connection's id. */
 export const isInherited = ({ row, account }: Draft): boolean => row.generation < account.generation;
 
-export const isQuiet = ({ quiet_through }: FedAccount, date: string): boolean =>
+export const isQuiet = ({ quiet_through }: FedAccount, date: Day): boolean =>
   quiet_through !== null && date <= quiet_through;
 
-function isOldHistory({ linked_on }: FedAccount, date: string): boolean {
-  return date < linked_on && date < shiftDay(linked_on, -DAYS_OF_RECENT_HISTORY);
-}
+/** Anything dated earlier arrives as reviewed. */
+export const firstDayToReview = ({ linked_on }: FedAccount): Day => shiftDay(linked_on, -DAYS_OF_RECENT_HISTORY);
 
 /** Its id and arrival are given once the plan is whole. */
 export function newDraft(arrival: Arrival): Draft {
   const { account, position } = arrival;
   const first = arrival.hold ?? arrival.item;
-  const old = isOldHistory(account, first.date);
+  const old = first.date < arrival.reviewFrom;
   const row: FeedRow = {
     id: '',
     arrival: 0,

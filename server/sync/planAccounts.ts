@@ -55,6 +55,9 @@ export function planAccounts(input: AccountsInput): AccountsPlan {
       // A login that was already sharing the account takes over mid-stream, so today's items are still news.
       const quiet_through = input.shares.some(isShareOf(institution.id, listed)) ? shiftDay(today, -1) : today;
       row = row ? { ...row, generation: row.generation + 1, quiet_through } : newAccount(input, listed);
+    } else if (row.closed) {
+      // What happened while it was not listed is not news.
+      row = { ...row, quiet_through: row.quiet_through ?? shiftDay(today, -1) };
     }
     plan.rows.push({ ...described(row, listed), institution_id: institution.id });
   }

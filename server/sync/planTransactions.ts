@@ -1,14 +1,16 @@
 // Decides which stored transaction each of the bank's reports is about, and what follows from it. Pure.
 import { deservesAlert } from '../../core/alerts';
 import type { AlertSettings } from '../../core/api';
+import { compareText } from '../../core/text';
 import { toFlag } from '../db/columns';
-import type { FoldedChanges } from './foldChanges';
+import { type FoldedChanges, namedIds } from './foldChanges';
 import {
   type Arrival,
   type Draft,
   FEED_COLUMNS,
   type FedAccount,
   type FeedRow,
+  firstDayToReview,
   isInherited,
   isQuiet,
   newDraft,
@@ -30,8 +32,10 @@ export interface PlanInput extends FoldedChanges {
 }
 
 export interface TransactionPlan {
+  /** By date, with ids in that order too, which is the quickest way into the indexes. */
   added: FeedRow[];
   changed: FeedRow[];
+  changedColumns: Set<(typeof FEED_COLUMNS)[number]>;
   /** In the bank's order. */
   alerts: { row: FeedRow; account: FedAccount }[];
   /** Pending money out, as a positive sum, by account id. */
@@ -42,7 +46,7 @@ export function planTransactions(input: PlanInput): TransactionPlan {
   const { removedIds, historyComplete } = input;
   const drafts = draftsOf(input);
   const unplaced = placeById(arrivalsOf(input), drafts, removedIds);
-  pairTwins(unplaced, drafts, input);
+  pairTwins(unplaced, drafts, removedIds);
 
   // A hold that came and went inside this sync can be settled like any other.
   for (const arrival of unplaced) {
@@ -71,19 +75,21 @@ function draftsOf({ stored, accounts }: PlanInput): Draft[] {
 }
 
 function arrivalsOf({ reports, accounts }: PlanInput): Arrival[] {
-  const accountOf = new Map(accounts.map((account) => [account.provider_account_id, account]));
+  const accountOf = new Map(
+    accounts.map((account) => [account.provider_account_id, { account, reviewFrom: firstDayToReview(account) }]),
+  );
   const arrivals: Arrival[] = [];
   for (const { item, hold, position } of reports) {
-    const account = accountOf.get(item.accountId);
-    if (account) arrivals.push({ item, hold, position, account });
+    const fed = accountOf.get(item.accountId);
+    if (fed) arrivals.push({ item, hold, position, account: fed.account, reviewFrom: fed.reviewFrom });
   }
   return arrivals;
 }
 
 /** Applies the reports that carry or name a known id, and returns the rest. */
 function placeById(arrivals: Arrival[], drafts: Draft[], removedIds: ReadonlySet<string>): Set<Arrival> {
-  const byId = new Map<string | null, Draft>();
-  const byHoldId = new Map<string | null, Draft>();
+  const byId = new Map<string, Draft>();
+  const byHoldId = new Map<string, Draft>();
   for (const draft of drafts) {
     byId.set(draft.row.provider_txn_id, draft);
     if (draft.row.hold_txn_id) byHoldId.set(draft.row.hold_txn_id, draft);
@@ -100,9 +106,9 @@ function placeById(arrivals: Arrival[], drafts: Draft[], removedIds: ReadonlySet
   const isVacant = (draft: Draft): boolean =>
     draft.row.released_from !== null || removedIds.has(draft.row.provider_txn_id) || isInherited(draft);
   for (const arrival of unplaced) {
-    const { pendingId } = arrival.item;
-    const named = byId.get(pendingId) ?? byHoldId.get(pendingId);
-    if (!named || (named.row.provider_txn_id !== pendingId && !isVacant(named))) continue;
+    const id = namedIds(arrival).find((each) => byId.has(each) || byHoldId.has(each)) ?? '';
+    const named = byId.get(id) ?? byHoldId.get(id);
+    if (!named || (named.row.provider_txn_id !== id && !isVacant(named))) continue;
     revise(named, arrival);
     unplaced.delete(arrival);
   }
@@ -111,10 +117,12 @@ function placeById(arrivals: Arrival[], drafts: Draft[], removedIds: ReadonlySet
 
 function settleGoneHolds(unplaced: Set<Arrival>, drafts: Draft[], removedIds: ReadonlySet<string>): void {
   const holds = drafts.flatMap((draft) => {
-    const { account_id: accountId, amount_cents: amountCents, merchant, date, ...row } = draft.row;
+    const { row } = draft;
+    if (!row.pending) return [];
+    const { account_id: accountId, amount_cents: amountCents, merchant, date } = row;
     const justRemoved = row.released_from === null && removedIds.has(row.provider_txn_id);
     const gone = justRemoved || row.released_from !== null || isInherited(draft);
-    return row.pending && gone ? [{ accountId, amountCents, merchant, date, justRemoved, draft }] : [];
+    return gone ? [{ accountId, amountCents, merchant, date, justRemoved, draft }] : [];
   });
   if (!holds.length) return;
   const postings = [...unplaced]
@@ -134,18 +142,19 @@ function settleGoneHolds(unplaced: Set<Arrival>, drafts: Draft[], removedIds: Re
 }
 
 function conclude(drafts: Draft[], { settings, lastArrival, newId }: PlanInput): TransactionPlan {
-  const plan: TransactionPlan = { added: [], changed: [], alerts: [], heldCents: new Map() };
+  const plan: TransactionPlan = { added: [], changed: [], changedColumns: new Set(), alerts: [], heldCents: new Map() };
   for (const draft of drafts.sort((one, other) => one.position - other.position)) {
     const { row, stored, account } = draft;
     if (spendAlert(draft, settings)) plan.alerts.push(draft);
-    if (!stored) {
-      row.id = newId();
-      row.arrival = lastArrival + plan.added.push(row);
-    } else if (FEED_COLUMNS.some((column) => row[column] !== stored[column])) plan.changed.push(row);
+    if (!stored) row.arrival = lastArrival + plan.added.push(row);
+    const differing = stored ? FEED_COLUMNS.filter((column) => row[column] !== stored[column]) : [];
+    if (differing.length) plan.changed.push(row);
+    for (const column of differing) plan.changedColumns.add(column);
     if (row.pending && row.released_from === null && row.amount_cents < 0) {
       plan.heldCents.set(account.id, (plan.heldCents.get(account.id) ?? 0) - row.amount_cents);
     }
   }
+  for (const row of plan.added.sort((one, other) => compareText(one.date, other.date))) row.id = newId();
   return plan;
 }
 

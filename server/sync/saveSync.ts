@@ -35,7 +35,7 @@ export async function saveSync(
     ...IN_GOOD_STANDING,
     cursor,
     last_sync_at: now,
-    data_as_of: connection.dataAsOf === null ? leased.data_as_of : Math.min(connection.dataAsOf, now),
+    data_as_of: connection.dataAsOf ?? leased.data_as_of,
     next_sync_at: now + (historyComplete ? SYNC_EVERY_MS : AWAITING_HISTORY_MS),
   });
   if (!institution) return { institution };

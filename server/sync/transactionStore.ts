@@ -1,17 +1,18 @@
 import { sql } from 'kysely';
 import { shiftDay } from '../../core/days';
 import { foldText } from '../../core/text';
-import { insertMany, isAnyOf } from '../db/portable';
+import { insertMany, isAnyOf, rowsAsJson } from '../db/portable';
 import type { Db } from '../db/tables';
 import type { MemberChange } from '../members/changeMember';
-import type { BankTransaction } from '../providers/bankProvider';
-import type { FoldedChanges } from './foldChanges';
+import { type FoldedChanges, namedIds } from './foldChanges';
 import { FEED_COLUMNS, type FedAccount, type FeedRow } from './ledgerDraft';
 import { POSTING_DAYS } from './likeness';
 import { groupBy } from './pairing';
 import type { TransactionPlan } from './planTransactions';
 
 const ROWS_PER_WRITE = 1_000;
+const READ_COLUMNS = ['id', 'arrival', ...FEED_COLUMNS];
+const EMPTY_ROW = Object.fromEntries(READ_COLUMNS.map((column) => [column, null]));
 
 /** The rows that a plan could touch. Every read goes by an index, so the cost follows the sync and not the history. */
 export async function readCandidates(
@@ -22,7 +23,7 @@ export async function readCandidates(
   if (!accounts.length || member.last_arrival === 0) return [];
   const found = new Map<string, FeedRow>();
   const read = async (query: ReturnType<typeof feedRows>): Promise<FeedRow[]> => {
-    const rows = await query.execute();
+    const rows = await readRows(query);
     for (const row of rows) found.set(row.id, row);
     return rows;
   };
@@ -33,25 +34,28 @@ export async function readCandidates(
 
   const reportsOn = groupBy(reports, ({ item }) => item.accountId);
   for (const account of accounts) {
-    const items = (reportsOn.get(account.provider_account_id) ?? []).map(({ item }) => item);
+    const here = reportsOn.get(account.provider_account_id) ?? [];
     const onAccount = feedRows(tx).where('account_id', '=', account.id);
-    const ids = [...items.map(({ id }) => id), ...removedIds];
+    const ids = [...here.map(({ item }) => item.id), ...removedIds];
     const known = ids.length ? await read(onAccount.where(isAnyOf(tx, 'provider_txn_id', ids))) : [];
     const knownIds = new Set(known.map((row) => row.provider_txn_id));
-    const unknown = items.filter(({ id }) => !knownIds.has(id));
+    const unknown = here.filter(({ item }) => !knownIds.has(item.id));
     if (!unknown.length) continue;
 
-    const holdIds = unknown.flatMap(holdIdsOf);
+    const holdIds = unknown.flatMap((report) =>
+      report.item.pending ? [report.item.id, ...namedIds(report)] : namedIds(report),
+    );
     if (holdIds.length) {
       await read(onAccount.where(isAnyOf(tx, 'provider_txn_id', holdIds)));
       await read(onAccount.where('hold_txn_id', 'is not', null).where(isAnyOf(tx, 'hold_txn_id', holdIds)));
     }
-    const dates = [...new Set(unknown.map(({ date }) => date))].sort();
+    const dates = [...new Set(unknown.map(({ item }) => item.date))].sort();
+    const releasedSince = shiftDay(dates[0] ?? '', -POSTING_DAYS.after);
     await read(
       holds
         .where('account_id', '=', account.id)
         .where('released_from', 'in', ['toReview', 'reviewed'])
-        .where('date', '>=', shiftDay(dates[0] ?? '', -POSTING_DAYS.after)),
+        .where('date', '>=', releasedSince),
     );
     if (account.generation === 0) continue;
     await read(
@@ -66,13 +70,19 @@ export async function readCandidates(
   return [...found.values()];
 }
 
-const feedRows = (tx: Db) => tx.selectFrom('transactions').select(['id', 'arrival', ...FEED_COLUMNS]);
+const feedRows = (tx: Db) => tx.selectFrom('transactions').select(rowsAsJson(tx, READ_COLUMNS).as('rows'));
 
-function holdIdsOf({ id, pending, pendingId }: BankTransaction): string[] {
-  return [...(pending ? [id] : []), ...(pendingId ? [pendingId] : [])];
+async function readRows(query: ReturnType<typeof feedRows>): Promise<FeedRow[]> {
+  const { rows } = await query.executeTakeFirstOrThrow();
+  return (JSON.parse(rows ?? '[]') as unknown[][]).map((values) => {
+    const row: Record<string, unknown> = { ...EMPTY_ROW };
+    READ_COLUMNS.forEach((column, index) => (row[column] = values[index]));
+    return row as FeedRow;
+  });
 }
 
-export async function saveTransactions(change: MemberChange, { added, changed }: TransactionPlan): Promise<void> {
+export async function saveTransactions(change: MemberChange, plan: TransactionPlan): Promise<void> {
+  const { added, changed, changedColumns } = plan;
   if (!added.length && !changed.length) return;
   const { tx, member } = change;
   const created_at = Date.now();
@@ -80,12 +90,16 @@ export async function saveTransactions(change: MemberChange, { added, changed }:
   const complete = (row: FeedRow) => {
     const merchant_folded = folded.get(row.merchant) ?? foldText(row.merchant);
     folded.set(row.merchant, merchant_folded);
-    return { member_id: member.id, merchant_folded, created_at, ...row };
+    return Object.assign(row, { member_id: member.id, merchant_folded, created_at });
   };
-  await insertMany(tx, 'transactions', changed.map(complete), [...FEED_COLUMNS, 'merchant_folded']);
-  for (let start = 0; start < added.length; start += ROWS_PER_WRITE) {
-    await insertMany(tx, 'transactions', added.slice(start, start + ROWS_PER_WRITE).map(complete));
-  }
+  const write = async (rows: FeedRow[], overwriting: (keyof ReturnType<typeof complete>)[]): Promise<void> => {
+    for (let start = 0; start < rows.length; start += ROWS_PER_WRITE) {
+      await insertMany(tx, 'transactions', rows.slice(start, start + ROWS_PER_WRITE).map(complete), overwriting);
+    }
+  };
+  // Writing a column rewrites its indexes, even when its value stays.
+  await write(changed, changedColumns.has('merchant') ? [...changedColumns, 'merchant_folded'] : [...changedColumns]);
+  await write(added, []);
   const last_arrival = member.last_arrival + added.length;
   if (added.length) await tx.updateTable('members').set({ last_arrival }).where('id', '=', member.id).execute();
   await change.ledgerChanged();

@@ -2,16 +2,11 @@
 import { type Arrival, type Draft, isInherited, revise } from './ledgerDraft';
 import { takePairs } from './pairing';
 
-interface Download {
-  removedIds: ReadonlySet<string>;
-  historyComplete: boolean;
-}
-
 const keyOf = (accountId: string, date: string, merchant: string, detail: string | number): string =>
   `${accountId} ${date} ${detail} ${merchant.toLowerCase()}`;
 
 /** Gives inherited rows their new ids, one to one, and takes the reports that it used out of `unplaced`. */
-export function pairTwins(unplaced: Set<Arrival>, drafts: Draft[], { removedIds, historyComplete }: Download): void {
+export function pairTwins(unplaced: Set<Arrival>, drafts: Draft[], removedIds: ReadonlySet<string>): void {
   const inherited = new Set(drafts.filter(isInherited));
 
   /** Pairs those on one account, day and merchant that also agree in some detail. */
@@ -42,8 +37,7 @@ export function pairTwins(unplaced: Set<Arrival>, drafts: Draft[], { removedIds,
     ({ item, hold }) => (hold ?? (item.pending ? item : null))?.amountCents ?? 'no hold',
     (row) => (row.pending ? row.amount_cents : row.earlier_pending ? Number(row.earlier_amount_cents) : 'never held'),
   );
-  if (!historyComplete) return;
-  // With the whole history in, a posted row that is still alone was corrected while no connection was listening.
+  // A day's history comes in one wave, so a posted row that is still alone was corrected while nobody was listening.
   pairOn(
     ({ item, account }) => (item.pending || !account.quiet_through ? 'new' : Math.sign(item.amountCents)),
     (row) => (row.pending || row.released_from ? 'gone' : Math.sign(row.amount_cents)),

@@ -2,8 +2,7 @@ import { Agent as HttpAgent } from 'node:http';
 import { Agent as HttpsAgent } from 'node:https';
 import { Configuration, PlaidApi, PlaidEnvironments } from 'plaid';
 import type { PlaidSettings } from '../../environment';
-import { BankTrouble } from '../bankProvider';
-import { troubleFromCode, unreadableReply } from './troubles';
+import { readOrRefuse, troubleFromCode } from './troubles';
 
 export interface PlaidAccess extends PlaidSettings {
   timeoutMs?: number;
@@ -52,15 +51,12 @@ export function createPlaidCall(access: PlaidAccess): PlaidCall {
     signal?.addEventListener('abort', giveUp);
     if (signal?.aborted) giveUp();
     try {
-      const { data } = await send(api, { signal: deadline.signal }).catch((failure: ClientFailure) => {
+      const { data } = await send(api, { signal: deadline.signal }).catch(({ code, response }: ClientFailure) => {
         // The failure holds the secret and the access token, so nothing but its code may leave here.
-        const { code, response } = failure;
         if (deadline.signal.aborted) throw troubleFromCode('TIMED_OUT');
         throw troubleFromCode(response ? (response.data?.error_code ?? `HTTP_${response.status}`) : code);
       });
-      return read(data);
-    } catch (error) {
-      throw error instanceof BankTrouble ? error : unreadableReply();
+      return readOrRefuse(() => read(data));
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', giveUp);

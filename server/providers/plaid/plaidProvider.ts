@@ -1,7 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CountryCode, type LinkTokenCreateRequest, Products } from 'plaid';
 import { type BankChange, type BankChanges, type BankProvider, BankTrouble, type LinkOpening } from '../bankProvider';
 import { createPlaidCall, type PlaidAccess, type PlaidCall } from './client';
-import { readAccounts, readChangePage, readItem, readText, readToken, readVisit } from './replies';
+import { type ChangePage, readAccounts, readChangePage, readItem, readText, readToken, readVisit } from './replies';
 import { unreadableReply } from './troubles';
 import { createWebhookReader } from './webhooks';
 
@@ -109,14 +110,20 @@ async function readPass(
   start: string | null,
   signal?: AbortSignal,
 ): Promise<BankChanges> {
-  const changes: BankChange[] = [];
-  for (let cursor = start, pages = 0; pages < MOST_PAGES; pages++) {
+  const ask = (cursor: string | null): Promise<ChangePage> => {
     const request = { access_token: accessToken, count: PAGE_ROWS, ...(cursor && { cursor }) };
-    const page = await call((api, options) => api.transactionsSync(request, options), readChangePage, { signal });
-    for (const change of page.changes) changes.push(change);
-    if (!page.more) return { changes, cursor: page.cursor ?? cursor, historyComplete: page.historyComplete };
-    if (!page.cursor || page.cursor === cursor) break;
+    return call((api, options) => api.transactionsSync(request, options), readChangePage, { signal });
+  };
+  const pages: BankChange[][] = [];
+  let cursor = start;
+  let page = await ask(cursor);
+  while (page.more) {
+    if (!page.cursor || page.cursor === cursor || pages.length === MOST_PAGES) throw unreadableReply();
     cursor = page.cursor;
+    const [next, rows] = await Promise.all([ask(cursor), nextTurn().then(page.readRows)]);
+    pages.push(rows);
+    page = next;
   }
-  throw unreadableReply();
+  const changes = ([] as BankChange[]).concat(...pages, page.readRows());
+  return { changes, cursor: page.cursor ?? cursor, historyComplete: page.historyComplete };
 }

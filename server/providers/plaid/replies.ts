@@ -5,10 +5,11 @@ import { type Day, isDay } from '../../../core/days';
 import { centsFromDollars } from '../../../core/money';
 import { singleLine } from '../../../core/text';
 import type { BankAccount, BankChange, BankTransaction, LinkVisit } from '../bankProvider';
-import { troubleFromCode, unreadableReply } from './troubles';
+import { readOrRefuse, troubleFromCode, unreadableReply } from './troubles';
 
 const LONGEST_TEXT = 200;
 const LARGEST_DOLLARS = 1e11;
+const HALF_CHARACTERS = /\p{Surrogate}/gu;
 const TOKEN_SHAPE = /^[^\0]{1,2048}$/;
 
 const CHECKING_SUBTYPES = ['checking', 'cash management', 'prepaid', 'paypal'];
@@ -23,9 +24,9 @@ export function readToken(value: unknown): string {
 export function readText(value: unknown): string | null {
   if (value === null || value === undefined) return null;
   if (typeof value !== 'string') throw unreadableReply();
-  const line = singleLine(value);
-  const short = line.length > LONGEST_TEXT ? `${line.slice(0, LONGEST_TEXT - 1)}…` : line;
-  return short.replace(/\p{Surrogate}/gu, '') || null;
+  const line = singleLine(value.replace(HALF_CHARACTERS, ''));
+  if (line.length <= LONGEST_TEXT) return line || null;
+  return `${line.slice(0, LONGEST_TEXT - 1).replace(HALF_CHARACTERS, '')}…`;
 }
 
 function readCents(dollars: unknown): number {
@@ -33,8 +34,12 @@ function readCents(dollars: unknown): number {
   return centsFromDollars(dollars);
 }
 
+// A download repeats the same few hundred days, and the calendar bounds this set.
+const checkedDays = new Set<Day>();
+
 function readDay(value: unknown): Day {
-  if (typeof value !== 'string' || !isDay(value)) throw unreadableReply();
+  if (typeof value !== 'string' || !(checkedDays.has(value) || isDay(value))) throw unreadableReply();
+  checkedDays.add(value);
   return value;
 }
 
@@ -82,7 +87,8 @@ function readTransaction(row: Transaction): BankTransaction {
 }
 
 export interface ChangePage {
-  changes: BankChange[];
+  /** Put off, so that it can be done while the next page is on its way. */
+  readRows(): BankChange[];
   /** Null until Plaid has anything to give. */
   cursor: string | null;
   more: boolean;
@@ -92,11 +98,12 @@ export interface ChangePage {
 export function readChangePage(page: TransactionsSyncResponse): ChangePage {
   if (typeof page.has_more !== 'boolean') throw unreadableReply();
   return {
-    changes: [
-      ...page.added.map(readTransaction),
-      ...page.modified.map(readTransaction),
-      ...page.removed.map((row) => ({ removedId: readToken(row.transaction_id) })),
-    ],
+    readRows: () =>
+      readOrRefuse(() => [
+        ...page.added.map(readTransaction),
+        ...page.modified.map(readTransaction),
+        ...page.removed.map((row) => ({ removedId: readToken(row.transaction_id) })),
+      ]),
     cursor: page.next_cursor === '' ? null : readToken(page.next_cursor),
     more: page.has_more,
     historyComplete: String(page.transactions_update_status) === 'HISTORICAL_UPDATE_COMPLETE',
@@ -116,7 +123,7 @@ export function readItem({ item, status }: ItemGetResponse): ItemFacts {
   return {
     bankId: readText(item.institution_id),
     bankName: readText(item.institution_name),
-    dataAsOf: Date.parse(status?.transactions?.last_successful_update ?? '') || null,
+    dataAsOf: Math.min(Date.parse(status?.transactions?.last_successful_update ?? ''), Date.now()) || null,
   };
 }
 

@@ -33,3 +33,12 @@ export function troubleFromCode(code: unknown): BankTrouble {
 }
 
 export const unreadableReply = (): BankTrouble => troubleFromCode('UNREADABLE_REPLY');
+
+/** A reply of the wrong shape can fail in any way while it is read. */
+export function readOrRefuse<Result>(read: () => Result): Result {
+  try {
+    return read();
+  } catch (error) {
+    throw error instanceof BankTrouble ? error : unreadableReply();
+  }
+}

@@ -73,12 +73,14 @@ function createKeyRing(call: PlaidCall): (keyId: string) => Promise<CryptoKey | 
   const keys = new LRUCache<string, CryptoKey>({
     max: 100,
     ttl: KEY_KEPT_MS,
-    allowStaleOnFetchRejection: true,
+
     fetchMethod: async (keyId, knownKey) => {
       unproven.purgeStale();
       const standing = unproven.get(keyId);
       if (standing === 'unknown') return undefined;
-      if (knownKey || standing || unproven.size < LOOKUPS_A_MINUTE) return lookUp(keyId);
+      // A key that worked before goes on working while the key service is down.
+      if (knownKey) return lookUp(keyId).catch(() => knownKey);
+      if (standing || unproven.size < LOOKUPS_A_MINUTE) return lookUp(keyId);
       if (outage) throw outage;
       return undefined;
     },

@@ -1,0 +1,250 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { FIRST_SETTINGS } from '../members/memberRows';
+import type { BankChange, BankTransaction } from '../providers/bankProvider';
+import { foldChanges } from './foldChanges';
+import type { FedAccount, FeedRow } from './ledgerDraft';
+import { planTransactions } from './planTransactions';
+
+const SEEDED = { seed: 2027, numRuns: 400 };
+
+/** The planner with a memory. */
+function ledger(settings = {}) {
+  const rows = new Map<string, FeedRow>();
+  const alerts: string[] = [];
+  const account: FedAccount = {
+    id: 'checking',
+    provider_account_id: 'at-bank',
+    name: 'Checking',
+    alerts_muted: 0,
+    linked_on: '2027-03-01',
+    quiet_through: null,
+    generation: 0,
+  };
+  let ids = 0;
+  function sync(changes: BankChange[], historyComplete = true) {
+    const plan = planTransactions({
+      ...foldChanges(changes),
+      historyComplete,
+      accounts: [account],
+      stored: [...rows.values()],
+      settings: { ...FIRST_SETTINGS, ...settings },
+      lastArrival: rows.size,
+      newId: () => `row${++ids}`,
+    });
+    for (const row of [...plan.added, ...plan.changed]) rows.set(row.id, row);
+    alerts.push(...plan.alerts.map(({ row }) => row.id));
+    if (historyComplete) account.quiet_through = null;
+    return plan;
+  }
+  const relink = () => Object.assign(account, { generation: account.generation + 1, quiet_through: '2027-03-31' });
+  const all = () => [...rows.values()].sort((one, other) => one.arrival - other.arrival);
+  const shown = () =>
+    all().map((row) => `${row.amount_cents} ${row.released_from ? 'released' : row.pending ? 'pending' : 'posted'}`);
+  return { sync, relink, all, shown, alerts, account };
+}
+
+const posted = (id: string, amountCents: number, rest: Partial<BankTransaction> = {}): BankTransaction => ({
+  id,
+  accountId: 'at-bank',
+  pendingId: null,
+  amountCents,
+  merchant: 'Juniper Cafe',
+  date: '2027-03-10',
+  pending: false,
+  cardPayment: false,
+  ...rest,
+});
+const hold = (id: string, amountCents: number, rest = {}) => posted(id, amountCents, { pending: true, ...rest });
+const gone = (removedId: string) => ({ removedId });
+
+const purchase = fc.record({
+  ending: fc.constantFrom(
+    'direct',
+    'held',
+    'released',
+    'sameId',
+    'named',
+    'unnamed',
+    'rehold',
+    'corrected',
+    'reversed',
+  ),
+  cents: fc.constantFrom(500, 1000, 1200),
+  tipPercent: fc.constantFrom(0, 20, 30),
+  removalFirst: fc.boolean(),
+  repeats: fc.boolean(),
+});
+
+/** What the bank sends about one purchase, and how it must end up. Those that name their hold all look alike. */
+function story({ ending, cents, tipPercent, removalFirst, repeats }, index: number) {
+  const merchant = ending === 'unnamed' || ending === 'released' ? `Shop ${index}` : 'Juniper Cafe';
+  const [heldId, postedId, final] = [`h${index}`, `p${index}`, -cents - (cents * tipPercent) / 100];
+  const held = hold(heldId, -cents, { merchant });
+  const last = posted(ending === 'sameId' ? heldId : postedId, final, { merchant });
+  const swap = (next: BankTransaction, oldId = heldId) => (removalFirst ? [gone(oldId), next] : [next, gone(oldId)]);
+  const named = { ...last, pendingId: heldId };
+  const [changes, outcome] = {
+    direct: [[last, ...(repeats ? [last] : [])], `${final} posted`],
+    held: [[held, ...(repeats ? [held] : [])], `${-cents} pending`],
+    released: [[held, gone(heldId)], `${-cents} released`],
+    sameId: [[held, last, ...(repeats ? [held] : [])], `${final} posted`],
+    named: [[held, ...swap(named), ...(repeats ? [held, named] : [])], `${final} posted`],
+    unnamed: [[held, gone(heldId), last], `${final} posted`],
+    rehold: [
+      [
+        held,
+        ...swap({ ...held, id: `r${index}`, pendingId: heldId }),
+        ...swap({ ...last, pendingId: `r${index}` }, `r${index}`),
+      ],
+      `${final} posted`,
+    ],
+    corrected: [[{ ...last, amountCents: -cents }, last], `${final} posted`],
+    reversed: [[last, gone(postedId)], `${final} released`],
+  }[ending];
+  // A purchase that names no hold may rightly be taken for a like hold that has gone, so these stand apart.
+  const apart = ['direct', 'corrected', 'reversed', 'held', 'sameId'].includes(ending);
+  const own = changes.map((change) => (apart && 'id' in change ? { ...change, merchant: 'Metro Loop' } : change));
+  return { changes: own as BankChange[], outcome: outcome as string };
+}
+
+/** Shuffles the stories together, each in its own order, and cuts the result into syncs. */
+const feed = fc
+  .tuple(
+    fc.array(purchase, { minLength: 1, maxLength: 10 }),
+    fc.infiniteStream(fc.nat()),
+    fc.integer({ min: 1, max: 12 }),
+  )
+  .map(([purchases, dice, cutOneIn]) => {
+    const stories = purchases.map(story);
+    let queues = stories.map(({ changes }) => [...changes]);
+    const syncs: BankChange[][] = [[]];
+    while ((queues = queues.filter((queue) => queue.length)).length) {
+      syncs.at(-1).push(queues[dice.next().value % queues.length].shift());
+      if (dice.next().value % cutOneIn === 0) syncs.push([]);
+    }
+    return { syncs, outcomes: stories.map(({ outcome }) => outcome).sort() };
+  });
+
+test('however changes are cut into syncs, each purchase is one transaction with at most one alert', () => {
+  fc.assert(
+    fc.property(feed, ({ syncs, outcomes }) => {
+      const { sync, shown, all, alerts } = ledger();
+      for (const changes of syncs) sync(changes);
+      assert.deepEqual(shown().sort(), outcomes);
+      assert.equal(new Set(alerts).size, alerts.length);
+      for (const row of all().filter((each) => !each.released_from)) {
+        assert.deepEqual([alerts.includes(row.id), row.state], [true, 'toReview']);
+      }
+    }),
+    SEEDED,
+  );
+});
+
+test('telling a ledger again under new ids, in any order and any waves, adds nothing and alerts nobody', () => {
+  fc.assert(
+    fc.property(feed, fc.nat(), fc.boolean(), ({ syncs }, cut, reversed) => {
+      const { sync, relink, shown, all, alerts } = ledger();
+      for (const changes of syncs) sync(changes);
+      const before = [shown(), [...alerts]];
+      const again = all()
+        .filter((row) => !row.released_from)
+        .map((row) =>
+          posted(`new-${row.id}`, row.amount_cents, { merchant: row.merchant, pending: row.pending === 1 }),
+        );
+      if (reversed) again.reverse();
+      relink();
+      sync(again.splice(0, cut % (again.length + 1)), false);
+      sync(again);
+      assert.deepEqual([shown(), alerts], before);
+    }),
+    SEEDED,
+  );
+});
+
+test('an unchanged repeat plans nothing', () => {
+  const { sync } = ledger();
+  const changes = [hold('h', -500), posted('p', -700)];
+  sync(changes);
+  const { added, changed, alerts } = sync(changes);
+  assert.deepEqual([added, changed, alerts], [[], [], []]);
+});
+
+test('a hold and its tip in one pass alert once, for the posted amount, and remember the hold', () => {
+  const { alerts } = ledger().sync([hold('h', -5000), posted('p', -6000, { pendingId: 'h' }), gone('h')]);
+  assert.deepEqual(
+    alerts.map(({ row }) => [row.amount_cents, row.earlier_amount_cents, row.earlier_pending]),
+    [[-6000, -5000, 1]],
+  );
+});
+
+test('an unnamed posting takes the hold with its exact amount, or else the nearest in date', () => {
+  const { sync, shown } = ledger();
+  sync([hold('a', -5000), hold('b', -5500, { date: '2027-03-08' }), hold('c', -4900, { date: '2027-03-04' })]);
+  sync([gone('a'), gone('b'), gone('c'), posted('p', -5500), posted('q', -6000, { date: '2027-03-04' })]);
+  assert.deepEqual(shown(), ['-5000 released', '-5500 posted', '-6000 posted']);
+});
+
+test('two tipped holds both find their postings, even when one posting equals the other hold', () => {
+  const { sync, shown, alerts } = ledger();
+  sync([hold('a', -5000), hold('b', -6000)]);
+  sync([gone('a'), gone('b'), posted('p', -6000), posted('q', -7200)]);
+  assert.deepEqual([shown(), alerts.length], [['-6000 posted', '-7200 posted'], 2]);
+});
+
+test('a posting that names a hold outranks one that only looks like it', () => {
+  const { sync, shown } = ledger();
+  sync([hold('h', -5000)]);
+  sync([posted('like', -5000), gone('h'), posted('named', -5600, { pendingId: 'h' })]);
+  assert.deepEqual(shown(), ['-5600 posted', '-5000 posted']);
+});
+
+test('a released hold does not swallow a refund, or a purchase weeks later', () => {
+  const { sync, shown } = ledger();
+  sync([hold('h', -500)]);
+  sync([gone('h'), posted('refund', 500)]);
+  sync([posted('later', -500, { date: '2027-03-28' })]);
+  assert.deepEqual(shown(), ['-500 released', '500 posted', '-500 posted']);
+});
+
+test('a hold that posts as two charges is two transactions', () => {
+  const { sync, shown } = ledger();
+  sync([hold('h', -9000)]);
+  sync([posted('p', -4000, { pendingId: 'h' }), posted('q', -5000, { pendingId: 'h' }), gone('h')]);
+  assert.deepEqual(shown(), ['-4000 posted', '-5000 posted']);
+});
+
+test('a hold that comes after its own posting is ignored', () => {
+  const { sync, shown } = ledger();
+  sync([posted('p', -600, { pendingId: 'h' })]);
+  sync([hold('h', -500)]);
+  assert.deepEqual(shown(), ['-600 posted']);
+});
+
+test('only a hold that was too small alerts later', () => {
+  const { sync, account, alerts, all } = ledger({ notifyMinAmountCents: 5500 });
+  sync([hold('small', -5000), posted('smallPosted', -5000)]);
+  account.alerts_muted = 1;
+  sync([hold('muted', -7000), posted('mutedPosted', -7000)]);
+  account.alerts_muted = 0;
+  sync([posted('small', -6000), posted('smallPosted', -6000), posted('muted', -7500), posted('mutedPosted', -7000)]);
+  assert.deepEqual(alerts, [all()[0].id]);
+});
+
+test('a hold in the first download stays quiet even if it posts under a later date in the same pass', () => {
+  const { sync, account, alerts } = ledger();
+  account.quiet_through = '2027-03-10';
+  sync([hold('h', -500), posted('p', -500, { pendingId: 'h', date: '2027-03-11' }), gone('h')]);
+  assert.deepEqual(alerts, []);
+});
+
+test('a new connection that still shows a hold does not bring it back once it has posted', () => {
+  const { sync, relink, shown, alerts } = ledger();
+  sync([hold('h', -5000)]);
+  sync([posted('p', -6000, { pendingId: 'h' }), gone('h')]);
+  relink();
+  sync([hold('new-h', -5000)]);
+  sync([posted('new-p', -6000, { pendingId: 'new-h' }), gone('new-h')]);
+  assert.deepEqual([shown(), alerts.length], [['-6000 posted'], 1]);
+});
