@@ -24,9 +24,15 @@ export function whyNotCountable(
   return isSpendingType(account.type) ? null : 'Only checking and cards are counted';
 }
 
+export function whyNotCountableAt(institutions: readonly Institution[], account: Account): string | null {
+  const institution = institutions.find(({ id }) => id === account.institutionId);
+  return whyNotCountable(account, institution);
+}
+
+export function countableAccounts(accounts: readonly Account[], institutions: readonly Institution[]): Account[] {
+  return accounts.filter((account) => !whyNotCountableAt(institutions, account));
+}
+
 export function countedAccounts(accounts: readonly Account[], institutions: readonly Institution[]): Account[] {
-  const institutionOf = new Map(institutions.map((institution) => [institution.id, institution]));
-  return accounts.filter(
-    (account) => account.includedInSmartBalance && !whyNotCountable(account, institutionOf.get(account.institutionId)),
-  );
+  return countableAccounts(accounts, institutions).filter((account) => account.includedInSmartBalance);
 }

@@ -25,6 +25,12 @@ export function nearDay(day: Day, today: Day, spell: (day: Day, today: Day) => s
   return ['Yesterday', 'Today', 'Tomorrow'][daysBetween(today, day) + 1] ?? spell(day, today);
 }
 
+/** "1st", "12th", "22nd". */
+export function ordinal(day: number): string {
+  const ending = day >= 11 && day <= 13 ? 'th' : (['th', 'st', 'nd', 'rd'][day % 10] ?? 'th');
+  return `${day}${ending}`;
+}
+
 /** "22:00" as "10:00 PM". */
 export function clockWords(time: string): string {
   const hour = Number(time.slice(0, 2));

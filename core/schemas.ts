@@ -24,7 +24,7 @@ export interface SchemaContext {
 const EMAIL_SHAPE = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 const ID_SHAPE = /^[\w-]{1,64}$/;
 const NOT_AN_ID = 'That id is not one we can read.';
-const DUE_DAY_RANGE = 'Choose a day from 1 to 31.';
+export const DUE_DAY_RANGE = 'Choose a day from 1 to 31.';
 const { passwordLength } = LIMITS_OF_USE;
 
 const characters = (text: string): number => [...text].length;
@@ -109,11 +109,15 @@ const inclusions = array(
   object({ id: id.required(NOT_AN_ID), includedInSmartBalance: flag.required() }).required(),
 ).max(LIMITS_OF_USE.idsPerReview);
 
-export const paydaySchema = object({
-  date: day.required('Choose a payday.').test('near', 'Choose a payday within the next year.', (date, { options }) => {
+export const paydayDate = day
+  .required('Choose a payday.')
+  .test('near', 'Choose a payday within the next year.', (date, { options }) => {
     const { today } = (options.context ?? {}) as SchemaContext;
     return !today || typeof date !== 'string' || !isDay(date) || daysBetween(today, date) <= 366;
-  }),
+  });
+
+const paydaySchema = object({
+  date: paydayDate,
   every: choiceOf(PAY_RHYTHMS).required('Choose how often you’re paid.'),
 });
 
@@ -148,7 +152,7 @@ export const accountChangeSchema = object({
   alertsMuted: flag,
 });
 
-export const billSchema = object({
+export const billFields = {
   name: filledText(LIMITS_OF_USE.nameLength, 'Give this bill a name.'),
   amountCents: positiveCents.required('Enter an amount.'),
   dueDay: number()
@@ -160,8 +164,9 @@ export const billSchema = object({
   accountId: id.nullable(),
   includedInSmartBalance: flag,
   paysCardId: id.nullable(),
-});
+};
 
+export const billSchema = object(billFields);
 export const billChangeSchema = billSchema.partial();
 
 export const billDecisionSchema = object({
