@@ -2,7 +2,7 @@ import type { ReviewState, TransactionDetails, TransactionPage } from '../../../
 import type { Http } from '../http';
 
 interface PageRequest {
-  state: ReviewState;
+  state?: ReviewState;
   q?: string;
   cursor?: string;
 }

@@ -1,0 +1,80 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState, useSyncExternalStore } from 'react';
+import { type Resolver, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { object, string } from 'yup';
+import type { Inclusion } from '../../core/api';
+import {
+  changesNothing,
+  choicesOf,
+  type FormulaChange,
+  formulaChange,
+  type FormulaChoices,
+  type Switches,
+} from '../../core/formulaChoices';
+import { readTypedAmount } from '../../core/money';
+import { centsOrZero, paydayDate, type SchemaContext, typedAmount } from '../../core/schemas';
+import { putSettings } from '../services/api/settings';
+import { createStore, type Store } from '../utils/store';
+import { useLeaveGuard } from './useLeaveGuard';
+import type { DatedLedger } from './useLedger';
+import { useServerAction } from './useServerAction';
+import { useShowToast } from './useShowToast';
+import { type Submission, useSubmit } from './useSubmit';
+
+export interface FormulaDraft {
+  ledger: DatedLedger;
+  form: UseFormReturn<FormulaChoices>;
+  /** Apart from the form, so that one of hundreds of switches can change without the others hearing of it. */
+  switches: Store<Switches>;
+}
+
+// Only these two are typed; the other choices cannot be wrong.
+const resolver = yupResolver(
+  object({
+    cushion: typedAmount(centsOrZero),
+    payday: string().when('billWindow', { is: 'untilPayday', then: () => paydayDate }),
+  }),
+) as unknown as Resolver<FormulaChoices, SchemaContext>;
+
+/** The member's unsaved choices. Whoever holds the draft is not redrawn when they change. */
+export function useFormulaDraft(ledger: DatedLedger): FormulaDraft {
+  const context = { today: ledger.today };
+  const form = useForm({ defaultValues: choicesOf(ledger.settings), resolver, context, mode: 'onTouched' });
+  const [switches] = useState(() => createStore<Switches>({}));
+  return { ledger, form, switches };
+}
+
+const useChoices = ({ form }: FormulaDraft): FormulaChoices => useWatch({ control: form.control }) as FormulaChoices;
+
+/** What Save would send now. It redraws on every choice. */
+export function useFormulaChange(draft: FormulaDraft): FormulaChange {
+  const switches = useSyncExternalStore(draft.switches.subscribe, draft.switches.get);
+  return formulaChange(draft.ledger, useChoices(draft), switches);
+}
+
+/** The switch of one account or bill. */
+export function useInclusion(
+  { switches }: FormulaDraft,
+  { id, includedInSmartBalance }: Inclusion,
+): { value: boolean; onChange: (value: boolean) => void } {
+  return {
+    value: useSyncExternalStore(switches.subscribe, () => switches.get()[id] ?? includedInSmartBalance),
+    onChange: (value) => switches.set({ ...switches.get(), [id]: value }),
+  };
+}
+
+/** Saves everything in one request and leaves. Until then, leaving with changes asks first. */
+export function useSaveFormula(draft: FormulaDraft): Submission {
+  const { ledger, form, switches } = draft;
+  const { cushion } = useChoices(draft);
+  const halfTyped = cushion.trim() !== '' && readTypedAmount(cushion).problem !== undefined;
+  const leave = useLeaveGuard(!changesNothing(ledger.settings, useFormulaChange(draft)) || halfTyped);
+  const save = useServerAction(putSettings);
+  const showToast = useShowToast();
+
+  return useSubmit(form, async (choices) => {
+    await save(formulaChange(ledger, choices, switches.get()));
+    leave();
+    showToast({ message: 'Formula saved' });
+  });
+}

@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { BalancePicture, Ledger } from '../../../core/smartBalance';
+import { Amount } from '../../components/common/Amount';
+import { Icon } from '../../components/common/Icon';
+import { Panel, Rule } from '../../components/common/Panel';
+import { Tag } from '../../components/common/Tag';
+import { Tappable } from '../../components/common/Tappable';
+import { TextLink } from '../../components/common/TextLink';
+import { Words } from '../../components/common/Words';
+import type { IconName } from '../../constants/icons';
+import type { Tone } from '../../constants/palettes';
+import { CORNER, SPACE } from '../../constants/tokens';
+import { useAnnouncedAmount } from '../../hooks/useAnnouncedAmount';
+import { useClock } from '../../hooks/useClock';
+import { themedStyles } from '../../hooks/usePalette';
+import { instantWords, isOverADayOld } from '../../utils/instantWords';
+import { Breakdown } from './Breakdown';
+import { footnotes, gentleLine, waitingWords } from './homeWords';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: BalancePicture }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { totalCents, lastUpdatedAt } = picture.balance;
+  const stale = useClock(() => lastUpdatedAt !== null && isOverADayOld(lastUpdatedAt));
+  const sources = ledger.institutions.filter(({ id }) => picture.counted.some((each) => each.institutionId === id));
+  const showAge = stale || sources.some(({ status }) => status !== 'active');
+  const [stillToLeave, afterIt] = waitingWords(picture);
+  const openFormula = (): void => navigation.navigate('Formula');
+  useAnnouncedAmount('Your smart balance is now', totalCents);
+
+  return (
+    <Panel raised role="region" aria-label="Smart balance" style={styles.card}>
+      <View style={styles.top}>
+        <View style={styles.heading}>
+          <Words level={2} variant="label" tone="secondary">
+            Smart balance
+          </Words>
+          {sources.some(({ practice }) => practice) && <Tag label="Practice money" />}
+        </View>
+        <TextLink inline chevron label="Adjust" aria-label="Adjust the formula" onPress={openFormula} />
+      </View>
+      <View>
+        <Amount testID="smart-balance" variant="balance" cents={totalCents} />
+        <Words variant="small" tone="secondary">
+          {gentleLine(ledger, picture, stale)}
+        </Words>
+      </View>
+      {picture.waiting.length > 0 && (
+        <Prompt
+          icon="hourglass-outline"
+          text={stillToLeave}
+          upshot={afterIt}
+          onPress={() => navigation.navigate('Tabs', { screen: 'HomeTab', params: { screen: 'Bills' } })}
+        />
+      )}
+      {ledger.settings.subtractBills && !ledger.bills.length && (
+        <Prompt
+          icon="add-circle-outline"
+          text="Add your bills to see what’s left after them."
+          onPress={() => navigation.navigate('BillEditor')}
+        />
+      )}
+      <View style={styles.rule}>
+        <Rule />
+      </View>
+      <Breakdown settings={ledger.settings} picture={picture} onPress={openFormula} />
+      {footnotes(ledger, picture).map((note, index) => (
+        <Note key={index} {...note} />
+      ))}
+      {showAge && lastUpdatedAt && (
+        <Note icon="time-outline" tone="amber" text={`Last updated ${instantWords(lastUpdatedAt)}`} />
+      )}
+    </Panel>
+  );
+}
+
+interface PromptProps {
+  icon: IconName;
+  text: string;
+  upshot?: string;
+  onPress: () => void;
+}
+
+function Prompt({ icon, text, upshot, onPress }: PromptProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable onPress={onPress} style={styles.prompt}>
+      <Icon name={icon} tone="blue" />
+      <Words variant="small" style={styles.grown}>
+        {text}
+        {upshot && <Words variant="small" weight="semibold">{` ${upshot.replaceAll(' ', NO_BREAK_SPACE)}`}</Words>}
+      </Words>
+      <Icon name="chevron-forward" size={16} />
+    </Tappable>
+  );
+}
+
+function Note({ icon, text, tone = 'secondary' }: { icon: IconName; text: string; tone?: Tone }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.note}>
+      <Icon name={icon} size={16} tone={tone} />
+      <Words variant="caption" tone={tone} style={styles.grown}>
+        {text}
+      </Words>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { gap: SPACE.sm },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  rule: { marginTop: SPACE.xs },
+  prompt: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginTop: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 10,
+    borderRadius: CORNER.sm,
+    backgroundColor: palette.blueTint,
+  },
+  note: { flexDirection: 'row', gap: SPACE.sm },
+  grown: { flex: 1 },
+}));
