@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { test, type TestContext } from 'node:test';
+import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
+import { eventually } from '../server/testing/time';
+import { checkAccess, see, shown, tap, worldFor } from './testing/browser';
+import { swipe, touch } from './testing/swipe';
+
+const DESKTOP = { hasTouch: false, viewport: { width: 1100, height: 800 } };
+
+const row = (scope: Page | Locator, merchant: string) =>
+  scope.getByRole('button', { name: new RegExp(`^${merchant}, `) });
+
+/** An open inbox of "Shop 1" to "Shop `count`", the highest on top. */
+async function inboxOf(t: TestContext, count: number, device?: BrowserContextOptions) {
+  const world = await worldFor(t);
+  const { me, pine } = await world.linkedMember({
+    history(bank) {
+      for (let shop = 1; shop <= count; shop += 1) bank.add('card', -5_00, `Shop ${shop}`, { past: true });
+    },
+  });
+  const page = await world.open(me, { path: '/app/inbox', ...device });
+  await see(page, `${count} to review`);
+  const serverHasReviewed = (...merchants: string[]) =>
+    eventually(async () => {
+      const { items } = await me.call('GET', '/transactions?state=reviewed');
+      assert.deepEqual(
+        items.map(({ merchant }) => merchant),
+        merchants,
+      );
+    });
+  return { world, me, pine, page, serverHasReviewed };
+}
+
+test('check 7, swipe to review: of 3, one swiped right leaves 2 and appears under Reviewed', async (t) => {
+  const { page, serverHasReviewed } = await inboxOf(t, 3);
+  await checkAccess(page);
+  await swipe(row(page, 'Shop 2'), 'right');
+  await see(page, '2 to review');
+  await page.getByRole('tab', { name: 'Inbox, 2 to review' }).waitFor();
+  await serverHasReviewed('Shop 2');
+
+  await tap(page, 'Select');
+  await page.getByRole('checkbox').first().tap();
+  await see(page, '1 selected');
+  await checkAccess(page);
+
+  await tap(page, 'Reviewed', 'radio');
+  await row(page, 'Shop 2').tap();
+  await see(page, 'Posted · Reviewed');
+  await checkAccess(page);
+});
+
+test('check 9, offline review: the banner shows, a swipe works, and the server has it after reconnecting', async (t) => {
+  const { page, serverHasReviewed } = await inboxOf(t, 1);
+  await page.context().setOffline(true);
+  await see(page, 'You’re offline');
+  await swipe(row(page, 'Shop 1'), 'right');
+  await see(page, 'All caught up.');
+  await see(page, /^1 change will be sent/);
+  await checkAccess(page);
+  await serverHasReviewed();
+
+  await page.context().setOffline(false);
+  await serverHasReviewed('Shop 1');
+  await shown(page, 'You’re offline').waitFor({ state: 'hidden' });
+});
+
+test('after a swipe, scrolling to the end shows every other row once and none of them open', async (t) => {
+  const { page, serverHasReviewed } = await inboxOf(t, 130);
+  await swipe(row(page, 'Shop 129'), 'right');
+  await row(page, 'Shop 129').waitFor({ state: 'hidden' });
+  const finger = await touch(row(page, 'Shop 125'));
+  await finger.move(6, -200);
+  await finger.lift();
+
+  const list = page.getByTestId('transactions');
+  assert.ok((await list.evaluate((scroller) => scroller.scrollTop)) > 0, 'a finger scrolls the list');
+  const lefts = new Map<string, number>();
+  await eventually(async () => {
+    const drawn = await row(page, 'Shop \\d+').evaluateAll((rows) =>
+      rows.map((one) => [one.ariaLabel!.split(',')[0], one.getBoundingClientRect().x] as const),
+    );
+    assert.equal(new Map(drawn).size, drawn.length);
+    for (const [merchant, left] of drawn) lefts.set(merchant, left);
+    const next = Array.from({ length: 128 }, (_, index) => 128 - index).find((shop) => !lefts.has(`Shop ${shop}`));
+    if (next && lefts.has(`Shop ${next + 1}`))
+      await row(page, `Shop ${next + 1}`).evaluate((one) => one.scrollIntoView());
+    assert.equal(next, undefined);
+  }, 40);
+  assert.equal(new Set(lefts.values()).size, 1);
+  await serverHasReviewed('Shop 129');
+});
+
+test('a left swipe begun as a sync adds a row above opens the sheet for the row touched', async (t) => {
+  const { world, me, pine, page } = await inboxOf(t, 60);
+  const finger = await touch(row(page, 'Shop 59'), 0.8);
+  await finger.move(-60);
+  await see(page, 'Remind me');
+  pine.add('card', -3_00, 'Latecomer');
+  await world.sync(pine);
+  await page.evaluate("document.dispatchEvent(new Event('visibilitychange'))");
+  await see(page, '61 to review');
+  await finger.move(-140);
+  await finger.lift();
+
+  await see(page.getByRole('dialog'), 'Shop 59');
+  await tap(page, 'Set reminder');
+  await eventually(async () => assert.equal((await me.snapshot()).reminders[0]?.transaction.merchant, 'Shop 59'));
+  await row(page, 'Latecomer').waitFor();
+});
+
+test('a swipe with a mouse opens nothing, and keys clear the inbox without one', async (t) => {
+  const { page, serverHasReviewed } = await inboxOf(t, 5, DESKTOP);
+  const box = (await row(page, 'Shop 5').boundingBox())!;
+  await page.mouse.move(box.x + 80, box.y + 30);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 300, box.y + 30, { steps: 8 });
+  await page.mouse.up();
+  await row(page, 'Shop 5').waitFor({ state: 'hidden' });
+  await serverHasReviewed('Shop 5');
+  assert.match(page.url(), /\/app\/inbox$/);
+
+  const type = async (...keys: string[]) => {
+    for (const key of keys) await page.keyboard.press(key);
+  };
+  await type('j', 'j', 'e', 'e');
+  await serverHasReviewed('Shop 5', 'Shop 3', 'Shop 2');
+  await type('z');
+  await serverHasReviewed('Shop 5', 'Shop 3');
+  await type('/', 'e');
+  await see(page, 'No matches.');
+  await type('Backspace', 'Escape', 'r');
+  await see(page.getByRole('dialog'), 'Shop 1');
+  await tap(page, 'Close');
+  await type('k', 'Enter');
+  await see(page, '2 of 3');
+  await type('e');
+  await see(page, '2 of 2');
+  await serverHasReviewed('Shop 5', 'Shop 3', 'Shop 2');
+});
