@@ -56,7 +56,7 @@ export function TransactionRow({
               {account?.name}
             </Words>
             {showDate && (
-              <Words variant="small" tone="secondary" numberOfLines={1}>
+              <Words variant="small" tone="secondary" style={styles.date}>
                 {`${account ? '\u00a0· ' : ''}${shortDay(date, today)}`}
               </Words>
             )}
@@ -88,6 +88,7 @@ const useStyles = themedStyles((palette) => ({
   current: { borderColor: palette.blue, boxShadow: `0 0 0 1px ${palette.blue}` },
   subtitle: { flexDirection: 'row' },
   account: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   released: { textDecorationLine: 'line-through' },
   marks: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 }));
