@@ -14,6 +14,7 @@ test('a form’s amount meets the same rule as the route’s cents', async () =>
   const problems = await Promise.all(['12,50', '', '0', '1 0'].map((text) => problem(required, text)));
   assert.deepEqual(problems, [null, 'Enter an amount.', 'Enter an amount above $0.00.', 'Enter an amount like 12.50.']);
   assert.equal(await problem(typedAmount(positiveCents), ' '), null);
+  assert.equal(await problem(typedAmount(positiveCents).nullable(), null), null);
 });
 
 test('a reminder’s date is today or later, unless it is the date that it has', async () => {

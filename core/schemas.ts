@@ -72,7 +72,7 @@ export function typedAmount(rule: NumberSchema<number | null | undefined>): Stri
   return string()
     .defined()
     .test('amount', async (text, { createError }) => {
-      const { cents, problem } = text.trim() ? readTypedAmount(text) : {};
+      const { cents, problem } = text?.trim() ? readTypedAmount(text) : {};
       if (problem) return createError({ message: problem });
       return rule.validate(cents).then(
         () => true,
