@@ -3,6 +3,9 @@ import { createRequire } from 'node:module';
 const require = createRequire(import.meta.url);
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// West of UTC, where a day taken from an instant goes wrong in the evening.
+process.env.TZ = 'America/Los_Angeles';
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,

@@ -15,7 +15,7 @@ export async function eventually<Result>(check: () => Result | Promise<Result>, 
 }
 
 /** Moves `Date.now` to an instant, from where it runs on. Returns the function that moves it again. */
-export function travel(t: TestContext, instant: string) {
+export function travel(t: Pick<TestContext, 'after'>, instant: string) {
   const realNow = Date.now;
   let shift = 0;
   const moveTo = (next: string) => void (shift = Date.parse(next) - realNow());
