@@ -5,6 +5,7 @@ import { authRoutes } from './auth/routes';
 import { addBankFeed } from './banks/feed';
 import { billRoutes } from './bills/routes';
 import type { Context } from './context';
+import { compressReplies } from './http/compression';
 import { addReplyHeaders, limitRates } from './http/safeguards';
 import { serveWebApp } from './http/webApp';
 import { pruningJob } from './jobs/pruning';
@@ -22,6 +23,7 @@ import { transactionRoutes } from './transactions/routes';
 export async function addFeatures(app: FastifyInstance, context: Context, channel: OutboxChannel): Promise<void> {
   const { settings, provider, jobs } = context;
   await addReplyHeaders(app, settings);
+  await compressReplies(app);
   requireSignIn(app, context);
   await limitRates(app, settings);
 

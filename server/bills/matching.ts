@@ -43,7 +43,9 @@ async function readRulings({ tx, member }: MemberView, liveIds: Set<string>): Pr
     .selectFrom('bill_marks')
     .select(['bill_id', 'month', 'mark'])
     .where('bill_marks.member_id', '=', member.id);
-  for (const row of await marks.where('transaction_id', 'is', null).execute()) rulingFor(row).mark = row.mark;
+  for (const row of await marks.select('transaction_id').execute()) {
+    if (!row.transaction_id) rulingFor(row).mark = row.mark;
+  }
 
   const payments = await marks
     .innerJoin('transactions', 'transactions.id', 'transaction_id')

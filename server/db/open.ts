@@ -13,24 +13,30 @@ export type DatabaseLocation = Pick<ServerSettings, 'dataDir' | 'databaseUrl'>;
 export const sqlitePath = (dataDir: string): string => join(dataDir, 'mindful.db');
 
 /** Opens the database and brings its tables up to date. */
-export async function openDatabase(location: DatabaseLocation): Promise<Db> {
-  let db: Db | undefined;
+export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Db> {
   try {
-    db = new Kysely<Tables>({ dialect: await dialectAt(location) });
-    await migrate(db);
-    return db;
+    if (databaseUrl) return await migrated(postgresDialect(databaseUrl));
+    if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return await openSqliteFile(dataDir ? sqlitePath(dataDir) : ':memory:');
   } catch (error) {
-    await db?.destroy();
     if (error instanceof OperatorError) throw error;
     const { message, code } = error as NodeJS.ErrnoException;
-    const place = location.databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${location.dataDir})`;
+    const place = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${dataDir})`;
     throw new OperatorError(`The database ${place} could not be opened: ${message || code}`);
   }
 }
 
-async function dialectAt({ dataDir, databaseUrl }: DatabaseLocation): Promise<Dialect> {
-  if (databaseUrl) return postgresDialect(databaseUrl);
-  if (!dataDir) return sqliteDialect(':memory:');
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return sqliteDialect(sqlitePath(dataDir));
+export async function openSqliteFile(path: string): Promise<Db> {
+  return migrated(await sqliteDialect(path));
+}
+
+async function migrated(dialect: Dialect): Promise<Db> {
+  const db = new Kysely<Tables>({ dialect });
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
 }

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -37,13 +36,6 @@ export async function addReplyHeaders(app: FastifyInstance, { publicUrl }: Serve
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['etag', 'retry-after', 'content-disposition'],
     maxAge: 7200,
-  });
-
-  await app.register(compress, {
-    encodings: ['gzip'],
-    threshold: 4096,
-    zlibOptions: { level: 1 },
-    globalDecompression: false,
   });
 
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));

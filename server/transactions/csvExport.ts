@@ -1,16 +1,14 @@
-import { pipeline, Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { type Options, stringify } from 'csv-stringify';
+import { type Options, stringify } from 'csv-stringify/sync';
 import type { Transaction, TransactionPage } from '../../core/api';
 import type { Db } from '../db/tables';
 import { listTransactions } from './listing';
 
 const ROWS_AT_A_TIME = 1000;
+const HEADINGS = ['Date', 'Merchant', 'Amount', 'Account', 'Status', 'Reviewed', 'Note'];
 
 const FOR_SPREADSHEETS: Options = {
-  bom: true,
-  header: true,
-  columns: ['Date', 'Merchant', 'Amount', 'Account', 'Status', 'Reviewed', 'Note'],
   record_delimiter: 'windows',
   quoted_string: true,
   escape_formulas: true,
@@ -25,28 +23,28 @@ const FOR_SPREADSHEETS: Options = {
 const statusOf = ({ released, pending }: Transaction): string =>
   released ? 'Released' : pending ? 'Pending' : 'Posted';
 
-async function* records(db: Db, memberId: string): AsyncGenerator<(string | number | null | undefined)[]> {
+async function* csvPages(db: Db, memberId: string): AsyncGenerator<string> {
   const accounts = await db.selectFrom('accounts').select(['id', 'name']).where('member_id', '=', memberId).execute();
   const nameOf = new Map(accounts.map(({ id, name }) => [id, name]));
+  const recordOf = (item: Transaction) => {
+    const { date, merchant, amountCents, accountId, state, note } = item;
+    return [
+      date,
+      merchant,
+      amountCents,
+      nameOf.get(accountId),
+      statusOf(item),
+      state === 'reviewed' ? 'Yes' : 'No',
+      note,
+    ];
+  };
+  yield stringify([HEADINGS], { ...FOR_SPREADSHEETS, bom: true });
   for (let cursor: string | null = ''; cursor !== null; await nextTurn()) {
     const page: TransactionPage = await listTransactions(db, memberId, { cursor }, ROWS_AT_A_TIME);
-    for (const item of page.items) {
-      const { date, merchant, amountCents, accountId, state, note } = item;
-      yield [
-        date,
-        merchant,
-        amountCents,
-        nameOf.get(accountId),
-        statusOf(item),
-        state === 'reviewed' ? 'Yes' : 'No',
-        note,
-      ];
-    }
+    yield stringify(page.items.map(recordOf), FOR_SPREADSHEETS);
     cursor = page.nextCursor;
   }
 }
 
-/** A failure ends the returned stream with that error, which is where the reply hears of it. */
-export function transactionsCsv(db: Db, memberId: string): Readable {
-  return pipeline(Readable.from(records(db, memberId)), stringify(FOR_SPREADSHEETS), () => {});
-}
+export const transactionsCsv = (db: Db, memberId: string): Readable =>
+  Readable.from(csvPages(db, memberId), { objectMode: false });

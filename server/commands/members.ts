@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import type { Role } from '../../core/api';
+import { normalEmail } from '../../core/schemas';
+import { hashPassword } from '../auth/passwords';
+import { replacePassword } from '../auth/sessions';
+import type { Db } from '../db/tables';
+import { OperatorError } from '../operatorError';
+
+async function memberWithEmail(db: Db, email: string): Promise<{ id: string; email: string }> {
+  const named = db.selectFrom('members').select(['id', 'email']).where('email', '=', normalEmail(email));
+  const member = await named.executeTakeFirst();
+  if (!member) throw new OperatorError(`No member has the email ${email}. They need to sign up first.`);
+  return member;
+}
+
+export async function setRole(db: Db, typedEmail: string, role: Role): Promise<string> {
+  const { id, email } = await memberWithEmail(db, typedEmail);
+  await db
+    .updateTable('members')
+    .set((eb) => ({ role, revision: eb('revision', '+', 1) }))
+    .where('id', '=', id)
+    .execute();
+  return role === 'staff' ? `${email} is now support staff.` : `${email} is no longer support staff.`;
+}
+
+export async function resetPassword(db: Db, typedEmail: string): Promise<string> {
+  const { id, email } = await memberWithEmail(db, typedEmail);
+  const password = Array.from({ length: 4 }, () => randomBytes(3).toString('hex')).join('-');
+  const passwordHash = await hashPassword(password);
+  await db.transaction().execute((tx) => replacePassword(tx, id, passwordHash));
+  return `New password: ${password}\nSend it only to ${email}. All of their sign-ins have ended.`;
+}
