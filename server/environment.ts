@@ -113,6 +113,11 @@ function plaidSettings(read: ReturnType<typeof readerOf>): PlaidSettings | undef
 function trustedProxies(value: string | undefined): ServerSettings['trustProxy'] {
   if (!value || value === 'false') return false;
   const ranges = value.split(',').map((range) => range.trim());
-  if (ranges.every((range) => range === 'loopback' || isIP(range.replace(/\/\d{1,3}$/, '')))) return ranges;
+  if (ranges.every((range) => range === 'loopback' || isAddressRange(range))) return ranges;
   throw wrong('TRUST_PROXY', 'loopback, or the addresses or ranges of your proxies with commas between.');
+}
+
+function isAddressRange(range: string): boolean {
+  const [, address = '', prefix = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(range) ?? [];
+  return isIP(address) > 0 && Number(prefix) >= 1 && Number(prefix) <= (isIP(address) === 4 ? 32 : 128);
 }

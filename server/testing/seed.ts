@@ -63,7 +63,7 @@ export async function seedBank(context: Context, memberId: string, provider = co
           foreign_currency: 0,
           linked_on: today,
           updated_at: Date.now(),
-          //NEW position, type_chosen: 0, debt: toFlag(type === 'creditCard'), current_cents: cents, held_cents: 0, generation: 0,
+          position, type_chosen: 0, debt: toFlag(type === 'creditCard'), current_cents: cents, held_cents: 0, generation: 0,
         }) as const,
     );
     await insertMany(tx, 'accounts', rows);

@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { Migrator, sql } from 'kysely';
+import { keyPath } from '../secrets/installationKey';
+import { sharedDatabase } from '../testing/sharedDatabase';
+import { newId } from './ids';
+import { openSqliteFile } from './open';
+
+test('SQLite syncs every commit to disk, and every foreign key leads an index', async (t) => {
+  const db = await openSqliteFile(join((await sharedDatabase(t)).folder, 'check.db'));
+  assert.deepEqual((await sql`pragma synchronous`.execute(db)).rows, [{ synchronous: 2 }]);
+  const unindexed = await sql`
+    select tables.name, keys."from" from sqlite_master as tables, pragma_foreign_key_list(tables.name) as keys
+    where tables.type = 'table' and not exists (
+      select 1 from pragma_index_list(tables.name) as indexes, pragma_index_info(indexes.name) as columns
+      where columns.name = keys."from" and columns.seqno = keys.seq)`.execute(db);
+  assert.deepEqual(unindexed.rows, []);
+  await db.destroy();
+});
+
+test('a migration that fails leaves nothing behind', async (t) => {
+  const { db } = (await (await sharedDatabase(t)).start()).context;
+  const up = async (tx: typeof db) => {
+    await sql`create table half_made (id text)`.execute(tx);
+    throw new Error('halfway');
+  };
+  const provider = { getMigrations: async () => ({ broken: { up } }) };
+  const { error } = await new Migrator({ db, provider, migrationTableName: 'trial' }).migrateToLatest();
+  assert.match(String(error), /halfway/);
+  assert.ok((await db.introspection.getTables()).every(({ name }) => name !== 'half_made'));
+});
+
+test('a database from a newer version is refused', async (t) => {
+  const shared = await sharedDatabase(t);
+  const { db } = (await shared.start()).context;
+  await sql`insert into kysely_migration values ('999-later', '2199-01-01')`.execute(db);
+  await assert.rejects(shared.start(), /newer version/);
+});
+
+test('servers share one key, and a different or missing one is refused', async (t) => {
+  const shared = await sharedDatabase(t);
+  const [one, two] = [await shared.start(), await shared.start()];
+  const sealed = one.context.sealer.seal('a provider token');
+  assert.equal(two.context.sealer.unseal(sealed), 'a provider token');
+  assert.throws(() => two.context.sealer.unseal(`${sealed[0] === 'A' ? 'B' : 'A'}${sealed.slice(1)}`));
+  await assert.rejects(shared.start({ encryptionKey: 'x'.repeat(32) }), /ENCRYPTION_KEY is not the key/);
+  rmSync(keyPath(shared.location.dataDir));
+  await assert.rejects(shared.start(), /restore .*encryption\.key/);
+});
+
+test('ids sort in the order that they were made', () => {
+  const ids = Array.from({ length: 20_000 }, newId);
+  assert.deepEqual([...new Set(ids)].sort(), ids);
+});

@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import type { MessagePage, PushMessage } from '../../core/api';
+import { LIMITS_OF_USE } from '../../core/limits';
+import { createLocalChannel } from '../../core/pushChannel';
+import { resetPassword } from '../commands/members';
+import { changeMember } from '../members/changeMember';
+import { clientOf, signIn, signUp } from '../testing/client';
+import { sharedDatabase } from '../testing/sharedDatabase';
+import { serverFor, type TestServer } from '../testing/testServer';
+import { eventually, travel } from '../testing/time';
+import { enqueueMessages } from './outbox';
+
+const WAITING = '/push/messages?after=0&wait=25';
+const { waitingPollsPerMember } = LIMITS_OF_USE;
+
+const numbered = (count: number) => Array.from({ length: count }, (_, n) => String(n));
+const bodies = (messages: PushMessage[]) => messages.map(({ body }) => body);
+const drafts = (texts: string[]) => texts.map((body) => ({ kind: 'test' as const, body, transactionId: null }));
+const send = ({ context }: TestServer, memberId: string, texts: string[]) =>
+  changeMember(context, memberId, (change) => enqueueMessages(change, drafts(texts)));
+
+/** Opens one poll too many. Its refusal shows that the others are all waiting. */
+async function fillWithPolls(device: ReturnType<typeof clientOf>) {
+  const polls = numbered(waitingPollsPerMember + 1).map(() => device.attempt('GET', WAITING));
+  assert.equal((await Promise.race(polls)).status, 429);
+  return { replies: Promise.all(polls).then((all) => all.filter(({ status }) => status !== 429)) };
+}
+
+test('messages come in order and in pages, and any cursor resumes cleanly', async (t) => {
+  const moveTo = travel(t, '2027-03-01T00:00:00Z');
+  const server = await serverFor(t);
+  const me = await signUp(server);
+  const after = (cursor: string) => me.call<MessagePage>('GET', `/push/messages?after=${cursor}`);
+  await send(server, me.id, numbered(600));
+  const first = await after('');
+  const second = await after(first.cursor);
+  assert.deepEqual(bodies([...first.messages, ...second.messages]), numbered(600));
+  assert.deepEqual(bodies((await me.call('GET', '/push/recent')).items), numbered(600).slice(-50).reverse());
+  for (const cursor of ['now', '99999']) assert.deepEqual(await after(cursor), { messages: [], cursor: second.cursor });
+  await me.refused(400, 'GET', '/push/messages?after=nonsense');
+
+  moveTo('2027-03-20T00:00:00Z');
+  await me.call('POST', '/push/test');
+  moveTo('2027-04-01T00:00:00Z');
+  await eventually(async () =>
+    assert.deepEqual(bodies((await after('3')).messages), ['$42.10 left Everyday Checking · Corner Grocer']),
+  );
+});
+
+test('a change that fails sends nothing, and one that the channel missed is handed over again', async (t) => {
+  const moveTo = travel(t, '2027-03-01T00:00:00Z');
+  const local = createLocalChannel();
+  let down = true;
+  const push = {
+    send: (...args: Parameters<typeof local.send>) => (down ? Promise.reject(new Error('down')) : local.send(...args)),
+  };
+  const server = await serverFor(t, { push, env: { LOG_LEVEL: 'silent' } });
+  const me = await signUp(server);
+  const failing = changeMember(server.context, me.id, async (change) => {
+    await enqueueMessages(change, drafts(['never']));
+    throw new Error('undone');
+  });
+  await assert.rejects(failing, /undone/);
+  await send(server, me.id, numbered(3));
+  await me.snapshot();
+  down = false;
+  moveTo('2027-03-01T00:01:00Z');
+  await eventually(() => assert.deepEqual(bodies(local.sent), numbered(3)));
+  const unsent = server.context.db.selectFrom('outbox').selectAll().where('send_at', 'is not', null);
+  await eventually(async () => assert.deepEqual(await unsent.execute(), []));
+});
+
+test('waiting devices hear a message from another process, even after the database drops its listeners', async (t) => {
+  const shared = await sharedDatabase(t);
+  const [one, two] = [await shared.start(), await shared.start()];
+  const me = await signUp(one);
+  const { replies } = await fillWithPolls(me);
+  if (shared.location.databaseUrl) {
+    await sql`select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and query like 'listen %'`.execute(two.context.db);
+  }
+  await send(two, me.id, ['hello']);
+  assert.deepEqual(
+    (await replies).map(({ body }) => bodies(body.messages)),
+    Array(waitingPollsPerMember).fill(['hello']),
+  );
+});
+
+test('a poll ends when its sign-in does, here or by an operator’s command', async (t) => {
+  const shared = await sharedDatabase(t);
+  const [one, two] = [await shared.start(), await shared.start()];
+  const phone = await signUp(one);
+  const tablet = await signIn(one, phone.email);
+  for (const [device, end] of [
+    [phone, () => phone.call('POST', '/auth/logout')],
+    [tablet, () => resetPassword(two.context.db, phone.email)],
+  ] as const) {
+    const { replies } = await fillWithPolls(device);
+    await end();
+    assert.deepEqual(new Set((await replies).map(({ status }) => status)), new Set([401]));
+  }
+});
+
+test('a device that hangs up frees its place, and stopping the server releases the rest', async (t) => {
+  const server = await serverFor(t);
+  const me = await signUp(server);
+  const hangUp = new AbortController();
+  const options = { headers: { authorization: `Bearer ${me.token}` }, signal: hangUp.signal };
+  const polls = numbered(waitingPollsPerMember + 1).map(() => fetch(server.url + WAITING, options));
+  assert.equal((await Promise.race(polls)).status, 429);
+  hangUp.abort();
+  await Promise.allSettled(polls);
+  await eventually(() => me.call('GET', '/push/messages?wait=0.01'), 10);
+
+  const { replies } = await fillWithPolls(await signUp(server));
+  await server.stop();
+  assert.deepEqual(
+    (await replies).map(({ body }) => body),
+    Array(waitingPollsPerMember).fill({ messages: [], cursor: '0' }),
+  );
+});
