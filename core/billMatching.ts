@@ -109,6 +109,15 @@ export function matchBills({ month, bills, accounts, rulings, outflows }: Matchi
     .filter(({ mark, paidBy, question, rejectedIds }) => mark || paidBy || question || rejectedIds.length);
 }
 
+/** Leaves out the outflows that `matchBills` would pass over whatever their date, so the rest can be kept. */
+export function outflowsThatMatter({
+  bills,
+  accounts,
+  outflows,
+}: Omit<MatchingInput, 'month' | 'rulings'>): Movement[] {
+  return [...new Set(bills.flatMap(leadFinder(outflows, accounts)).map(({ outflow }) => outflow))];
+}
+
 function slotOf(bill: Bill, month: Month, ruling: OccurrenceRuling | undefined): Slot {
   const dueDate = dayInMonth(month, bill.dueDay);
   const matchingOnly = month < monthOf(bill.addedOn);

@@ -11,7 +11,8 @@ const OPEN_TO_ALL = [
   /^(GET|HEAD) \/(health|about|app|app\/\*|\*|)$/,
   /^POST \/auth\/(signup|login)$/,
   /^POST \/webhooks\/bank$/,
-  //FEED
+  // These carry an expiring token of their own.
+  /^(GET|HEAD|POST) \/practice\/(link|bank)$/,
 ];
 
 async function everyRoute(t: TestContext) {

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { About } from '../core/api';
-import { PUBLIC, requireSignIn } from './auth/guard';
+import { PUBLIC, PUBLIC_UNMETERED, requireSignIn } from './auth/guard';
 import { authRoutes } from './auth/routes';
 import { addBankFeed } from './banks/feed';
 import { billRoutes } from './bills/routes';
@@ -27,7 +27,7 @@ export async function addFeatures(app: FastifyInstance, context: Context, channe
   requireSignIn(app, context);
   await limitRates(app, settings);
 
-  app.get('/health', PUBLIC, async () => ({ status: 'ok' }));
+  app.get('/health', PUBLIC_UNMETERED, async () => ({ status: 'ok' }));
   app.get('/about', PUBLIC, async (): Promise<About> => {
     return { contactEmail: settings.contactEmail, practice: provider.name === 'practice' };
   });

@@ -18,6 +18,7 @@ declare module 'fastify' {
 }
 
 export const PUBLIC = { config: { access: 'public' } } as const;
+export const PUBLIC_UNMETERED = { config: { access: 'public', rateLimit: false } } as const;
 export const STAFF_ONLY = { config: { access: 'staff' } } as const;
 
 export function requireSignIn(app: FastifyInstance, context: Context): void {

@@ -18,13 +18,13 @@ interface Guess {
 /** Each guess is counted as a failure before it is checked, so guesses sent together cannot slip past the limit. */
 export async function checkGuess(db: Db, stored: string | undefined, guess: Guess): Promise<boolean> {
   const now = Date.now();
-  const source = digest(`${guess.email} ${guess.address}`);
+  const source = { email_hash: digest(guess.email), address_hash: digest(guess.address) };
   const lapsed = sql`sign_in_failures.expires_at <= ${now}`;
   const counted = await db
     .insertInto('sign_in_failures')
-    .values({ source, failures: 1, expires_at: now + WINDOW_MS })
+    .values({ ...source, failures: 1, expires_at: now + WINDOW_MS })
     .onConflict((conflict) =>
-      conflict.column('source').doUpdateSet({
+      conflict.columns(['email_hash', 'address_hash']).doUpdateSet({
         failures: sql`case when ${lapsed} then 1 else sign_in_failures.failures + 1 end`,
         expires_at: sql`case when ${lapsed} then excluded.expires_at else sign_in_failures.expires_at end`,
       }),
@@ -36,6 +36,13 @@ export async function checkGuess(db: Db, stored: string | undefined, guess: Gues
     throw tooMany(`That’s a lot of tries. Try again in ${countOf(Math.ceil(seconds / 60), 'minute')}.`, seconds);
   }
   if (!(await passwordMatches(stored, guess.password))) return false;
-  await db.deleteFrom('sign_in_failures').where('source', '=', source).execute();
+  await db
+    .deleteFrom('sign_in_failures')
+    .where((eb) => eb.and(source))
+    .execute();
   return true;
+}
+
+export async function forgetGuessesAt(tx: Db, email: string): Promise<void> {
+  await tx.deleteFrom('sign_in_failures').where('email_hash', '=', digest(email)).execute();
 }

@@ -40,7 +40,7 @@ export async function decideOccurrence(
       .values({ ...key, transaction_id: named })
       .execute();
   }
-  await change.ledgerChanged();
+  await change.ledgerChanged([]);
 }
 
 async function assertPayment({ tx, member }: MemberChange, id: string, decision: BillDecision['decision']) {

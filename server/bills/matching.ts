@@ -1,37 +1,29 @@
-import { sql } from 'kysely';
 import type { Bill, Occurrence, Transaction, TransactionDetails } from '../../core/api';
-import { matchBills, matchingSpan, type OccurrenceRuling } from '../../core/billMatching';
+import { matchBills, type MatchingInput, type OccurrenceRuling } from '../../core/billMatching';
 import { dayInMonth, type Month, monthOf, shiftMonth } from '../../core/days';
 import { createMemberCache } from '../members/memberCache';
 import type { MemberView } from '../members/readMember';
 import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
 import { readBills } from './billRows';
+import { currentOutflows, outflowsAround } from './outflows';
 
 const keptOccurrences = createMemberCache<Occurrence[]>();
 
 export function currentOccurrences(view: MemberView, bills: Bill[]): Promise<Occurrence[]> {
-  return keptOccurrences(view.member.id, view.ledgerStamp, () => occurrencesAround(view, bills, monthOf(view.today)));
+  return keptOccurrences(view.member.id, view.ledgerStamp, async () =>
+    bills.length
+      ? match(view, { bills, month: monthOf(view.today), outflows: await currentOutflows(view, bills) })
+      : [],
+  );
 }
 
-async function occurrencesAround(view: MemberView, bills: Bill[], month: Month): Promise<Occurrence[]> {
-  if (!bills.length) return [];
-  const { tx, member, liveAccounts: accounts } = view;
-  const { from, through } = matchingSpan(month);
-  const liveIds = new Set(accounts.map(({ id }) => id));
-  const rows = await tx
-    .selectFrom('transactions')
-    .select(MOVEMENT_COLUMNS)
-    .where('member_id', '=', member.id)
-    .where((eb) => eb.between('date', from, through))
-    .where('amount_cents', '<', sql.lit(0))
-    .where('released_from', 'is', null)
-    .execute();
-  const outflows = rows.filter((row) => liveIds.has(row.account_id)).map(movementOf);
-  return matchBills({ month, bills, accounts, outflows, rulings: await readRulings(view, liveIds) });
+async function match(view: MemberView, input: Omit<MatchingInput, 'accounts' | 'rulings'>): Promise<Occurrence[]> {
+  return matchBills({ ...input, accounts: view.liveAccounts, rulings: await readRulings(view) });
 }
 
 /** A mark that names a payment is void while that payment is released or its institution is retired. */
-async function readRulings({ tx, member }: MemberView, liveIds: Set<string>): Promise<OccurrenceRuling[]> {
+async function readRulings({ tx, member, liveAccounts }: MemberView): Promise<OccurrenceRuling[]> {
+  const liveIds = new Set(liveAccounts.map(({ id }) => id));
   const rulings = new Map<string, OccurrenceRuling>();
   const rulingFor = ({ bill_id: billId, month }: { bill_id: string; month: Month }): OccurrenceRuling => {
     const ruling = rulings.get(billId + month) ?? { billId, month, mark: null, payment: null, rejectedIds: [] };
@@ -65,7 +57,7 @@ async function readRulings({ tx, member }: MemberView, liveIds: Set<string>): Pr
 export async function billPaidBy(view: MemberView, transaction: Transaction): Promise<TransactionDetails['paidBill']> {
   if (transaction.amountCents >= 0 || transaction.released) return null;
   const bills = await readBills(view.tx, view.member.id);
-  const paid = await monthPaidBy(view, bills, transaction);
+  const paid = bills.length ? await monthPaidBy(view, bills, transaction) : undefined;
   const bill = bills.find(({ id }) => id === paid?.billId);
   return paid && bill ? { id: bill.id, name: bill.name, dueDate: dayInMonth(paid.month, bill.dueDay) } : null;
 }
@@ -80,7 +72,8 @@ async function monthPaidBy(view: MemberView, bills: Bill[], { id, date }: Transa
   let occurrence = (await currentOccurrences(view, bills)).find(isPaidByIt);
   if (!occurrence && monthOf(date) < thisMonth) {
     // The snapshot has the last word from last month on.
-    const earlier = await occurrencesAround(view, bills, monthOf(date));
+    const month = monthOf(date);
+    const earlier = await match(view, { bills, month, outflows: await outflowsAround(view, bills, month) });
     occurrence = earlier.filter(({ dueDate }) => monthOf(dueDate) < shiftMonth(thisMonth, -1)).find(isPaidByIt);
   }
   return occurrence && { billId: occurrence.billId, month: monthOf(occurrence.dueDate) };

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Role } from '../../core/api';
 import { normalEmail } from '../../core/schemas';
+import { forgetGuessesAt } from '../auth/guessLimit';
 import { hashPassword } from '../auth/passwords';
 import { replacePassword } from '../auth/sessions';
 import type { Db } from '../db/tables';
@@ -28,5 +29,6 @@ export async function resetPassword(db: Db, typedEmail: string): Promise<string>
   const password = Array.from({ length: 4 }, () => randomBytes(3).toString('hex')).join('-');
   const passwordHash = await hashPassword(password);
   await db.transaction().execute((tx) => replacePassword(tx, id, passwordHash));
+  await forgetGuessesAt(db, email);
   return `New password: ${password}\nSend it only to ${email}. All of their sign-ins have ended.`;
 }

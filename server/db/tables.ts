@@ -153,8 +153,8 @@ interface SessionsTable {
 }
 
 interface SignInFailuresTable {
-  /** A digest of the email and the address that it was tried from. */
-  source: string;
+  email_hash: string;
+  address_hash: string;
   failures: number;
   expires_at: Millis;
 }

@@ -5,8 +5,6 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerSettings } from '../environment';
 import { tooMany } from './refusals';
 
-const NEVER_TURNED_AWAY = new Set(['/health', '/webhooks/bank']);
-
 export async function addReplyHeaders(app: FastifyInstance, { publicUrl }: ServerSettings): Promise<void> {
   const secure = publicUrl.startsWith('https:');
   await app.register(helmet, {
@@ -47,7 +45,6 @@ export async function limitRates(app: FastifyInstance, { perMinute }: ServerSett
     timeWindow: 60_000,
     max: ({ tokenHash }) => (tokenHash ? perMinute.memberRequests : perMinute.visitorRequests),
     keyGenerator: (request) => (request.tokenHash ? request.member.id : request.ip),
-    allowList: ({ routeOptions }) => NEVER_TURNED_AWAY.has(routeOptions.url ?? ''),
     errorResponseBuilder: (_request, { ttl }) =>
       tooMany('That’s a lot at once. Try again in a minute.', Math.ceil(ttl / 1000)),
   });

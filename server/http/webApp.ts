@@ -1,11 +1,10 @@
 import { existsSync } from 'node:fs';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { PUBLIC } from '../auth/guard';
+import { PUBLIC_UNMETERED } from '../auth/guard';
 import type { WithParams } from './params';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
-const UNMETERED = { config: { ...PUBLIC.config, rateLimit: false } } as const;
 
 /** Serves the web build, if there is one. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
@@ -19,10 +18,12 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   });
 
   for (const page of ['/', '/app', '/app/*']) {
-    app.get(page, UNMETERED, (_request, reply) => reply.header('cache-control', 'no-cache').sendFile('index.html'));
+    app.get(page, PUBLIC_UNMETERED, (_request, reply) =>
+      reply.header('cache-control', 'no-cache').sendFile('index.html'),
+    );
   }
 
-  app.get<WithParams<'*'>>('/*', UNMETERED, ({ params }, reply) => {
+  app.get<WithParams<'*'>>('/*', PUBLIC_UNMETERED, ({ params }, reply) => {
     const lifetime = HASHED_NAME.test(params['*']) ? 'public, max-age=31536000, immutable' : 'no-cache';
     return reply.header('cache-control', lifetime).sendFile(params['*']);
   });

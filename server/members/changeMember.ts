@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { Db, Row } from '../db/tables';
 import { notSignedIn, Refused } from '../http/refusals';
 import { todayOf } from './clock';
+import { noteTouched } from './ledgerJournal';
 
 export interface MemberChange {
   /** Use this and never the context's `db`, and make no network call while it is open. */
@@ -10,8 +11,11 @@ export interface MemberChange {
   /** The row as it was when the lock was taken. */
   member: Row<'members'>;
   today: Day;
-  /** Call it when transactions, accounts, institutions, bills or their marks change in a way that matching could see. */
-  ledgerChanged(): Promise<void>;
+  /**
+   * Call it when transactions, accounts, bills or their marks change in a way that matching could see.
+   * Naming every transaction that was added or altered spares the next snapshot from reading the others.
+   */
+  ledgerChanged(transactionIds?: readonly string[]): Promise<void>;
   /** Runs in the background once the change is committed. */
   afterCommit(work: (context: Context) => unknown): void;
 }
@@ -38,7 +42,10 @@ export async function changeMember<Result>(
       tx,
       member,
       today: todayOf(member),
-      ledgerChanged: async () => void (await raise('ledger_revision').execute()),
+      async ledgerChanged(transactionIds) {
+        const raised = await raise('ledger_revision').returning('ledger_revision').executeTakeFirstOrThrow();
+        if (transactionIds) followUps.push(() => noteTouched(memberId, raised.ledger_revision, transactionIds));
+      },
       afterCommit: (followUp) => void followUps.push(followUp),
     });
   });

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../../core/api';
 import { settingsSchema } from '../../core/schemas';
+import { forgetGuessesAt } from '../auth/guessLimit';
 import { readHoldings } from '../banks/holdings';
 import { queueMemberRevocations } from '../banks/revocations';
 import type { Context } from '../context';
@@ -27,6 +28,7 @@ export function memberRoutes(app: FastifyInstance, context: Context, channel: Ou
     await changeMember(context, member.id, async (change) => {
       await queueMemberRevocations(change);
       await change.tx.deleteFrom('members').where('id', '=', member.id).execute();
+      await forgetGuessesAt(change.tx, member.email);
       change.afterCommit(() => channel.wake(member.id));
     });
     return reply.code(204).send();

@@ -6,7 +6,7 @@ import type { Millis } from '../db/columns';
 import { isAnyOf, skipLocked } from '../db/portable';
 import type { Db } from '../db/tables';
 import type { Job } from '../jobs/runner';
-import { changeMember, type MemberChange } from '../members/changeMember';
+import { changeIfMember, type MemberChange } from '../members/changeMember';
 import { hourOnDay } from '../members/clock';
 import { settingsOf } from '../members/memberRows';
 import { enqueueMessages } from '../push/outbox';
@@ -68,7 +68,7 @@ export function ringJob(context: Context): Job<DueMember> {
         reminderIds: rows.filter((row) => row.member_id === memberId).map(({ id }) => id),
       }));
     },
-    run: (due) => changeMember(context, due.memberId, (change) => ring(change, due)),
+    run: (due) => changeIfMember(context, due.memberId, (change) => ring(change, due)),
   };
 }
 

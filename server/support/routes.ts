@@ -4,9 +4,9 @@ import { supportReplySchema, threadChangeSchema, threadSchema } from '../../core
 import { STAFF_ONLY } from '../auth/guard';
 import type { Context } from '../context';
 import type { WithParams } from '../http/params';
-import { notFound, Refused } from '../http/refusals';
+import { notFound } from '../http/refusals';
 import { validate } from '../http/validate';
-import { changeMember, type MemberChange } from '../members/changeMember';
+import { changeIfMember, changeMember, type MemberChange } from '../members/changeMember';
 import {
   addReply,
   ofMember,
@@ -39,10 +39,9 @@ export function supportRoutes(app: FastifyInstance, context: Context): void {
   });
 
   async function asStaff(threadId: string, work: (change: MemberChange) => Promise<StaffThread>): Promise<StaffThread> {
-    return changeMember(context, await ownerOfThread(db, threadId), work).catch((error: unknown) => {
-      // It is the thread's member who has just gone, which must not sign the staff member out.
-      throw error instanceof Refused && error.status === 401 ? notFound('conversation') : error;
-    });
+    const thread = await changeIfMember(context, await ownerOfThread(db, threadId), work);
+    if (!thread) throw notFound('conversation');
+    return thread;
   }
 
   app.get('/staff/threads', STAFF_ONLY, async (): Promise<Listing<StaffThread>> => {

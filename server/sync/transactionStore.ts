@@ -102,5 +102,5 @@ export async function saveTransactions(change: MemberChange, plan: TransactionPl
   await write(added, []);
   const last_arrival = member.last_arrival + added.length;
   if (added.length) await tx.updateTable('members').set({ last_arrival }).where('id', '=', member.id).execute();
-  await change.ledgerChanged();
+  await change.ledgerChanged([...added, ...changed].map(({ id }) => id));
 }

@@ -48,7 +48,7 @@ export async function seedBank(context: Context, memberId: string, provider = co
       },
     ]);
     const rows = accounts.map(
-      ([id, name, type, cents], position) =>
+      ([id, name, type, cents]) =>
         ({
           id,
           member_id: memberId,
@@ -63,7 +63,11 @@ export async function seedBank(context: Context, memberId: string, provider = co
           foreign_currency: 0,
           linked_on: today,
           updated_at: Date.now(),
-          position, type_chosen: 0, debt: toFlag(type === 'creditCard'), current_cents: cents, held_cents: 0, generation: 0,
+          type_chosen: 0,
+          debt: toFlag(type === 'creditCard'),
+          current_cents: cents,
+          held_cents: 0,
+          generation: 0,
         }) as const,
     );
     await insertMany(tx, 'accounts', rows);
@@ -97,7 +101,7 @@ export async function seedBank(context: Context, memberId: string, provider = co
         .set({ last_arrival: member.last_arrival + rows.length })
         .where('id', '=', memberId)
         .execute();
-      await ledgerChanged();
+      await ledgerChanged(rows.map(({ id }) => id));
       return rows.map(({ id }) => id);
     });
   }
@@ -105,7 +109,7 @@ export async function seedBank(context: Context, memberId: string, provider = co
   function amend(id: string, columns: Partial<Record<keyof Row<'transactions'>, any>>) {
     return changeMember(context, memberId, async ({ tx, ledgerChanged }) => {
       await tx.updateTable('transactions').set(columns).where('id', '=', id).execute();
-      await ledgerChanged();
+      await ledgerChanged([id]);
     });
   }
 

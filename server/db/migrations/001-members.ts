@@ -42,7 +42,13 @@ create index sessions_by_member on sessions (member_id);
 
 create index sessions_by_last_use on sessions (last_used_at);
 
-create table sign_in_failures (source text primary key, failures integer not null, expires_at bigint not null);
+create table sign_in_failures (
+  email_hash text not null,
+  address_hash text not null,
+  failures integer not null,
+  expires_at bigint not null,
+  primary key (email_hash, address_hash)
+);
 
 create index sign_in_failures_by_expiry on sign_in_failures (expires_at);`;
 
