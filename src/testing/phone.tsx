@@ -1,7 +1,7 @@
 // The whole app under jest-expo, against the stand-in server. Both are cleared after each test.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { App } from '../../App';
 import type { TestMember } from '../../server/testing/client';
@@ -29,14 +29,14 @@ export async function startServer(options?: StandInModule.StandInOptions) {
 
 /** Opens the app with what the device has stored, closing it first if it is open. Given a member, signed in as them. */
 export async function openApp(me?: TestMember, props: ComponentProps<typeof App> = {}) {
-  closeApp();
+  await closeApp();
   if (me)
     await writeSession({ token: me.token, member: { id: me.id, email: me.email, role: me.role }, onboarding: false });
   render(<App {...props} />);
   await act(async () => {});
 }
 
-export const closeApp = () => cleanup();
+export const closeApp = () => cleanupAsync();
 
 export async function tap(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
@@ -45,8 +45,11 @@ export async function tap(name: string | RegExp, role = 'button') {
 
 export const openTab = (name: string) => tap(new RegExp(`^${name}`), 'tab');
 
+// A whole app updates on replies and timers, at moments that no `act` can wrap.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
 afterEach(async () => {
-  closeApp();
+  await closeApp();
   await running?.stop();
   running = undefined;
   globalThis.Date = RealDate;
