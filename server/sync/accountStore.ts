@@ -34,7 +34,7 @@ export async function readAtBank(tx: Db, memberId: string, bank: Bank): Promise<
   return { logins, known: accounts.filter(isHere), shares: shares.filter(isHere) };
 }
 
-export interface AccountsWork extends AccountsPlan {
+interface AccountsWork extends AccountsPlan {
   institutionId: string;
   listed: readonly BankAccount[];
   before: AtBank;

@@ -7,7 +7,7 @@ import { toFlag } from '../db/columns';
 import type { BankAccount } from '../providers/bankProvider';
 import { takePairs } from './pairing';
 
-export interface AccountsInput {
+interface AccountsInput {
   institution: { id: string; member_id: string };
   listed: readonly BankAccount[];
   /** The member's accounts at this bank, through any login, and who shares them. */

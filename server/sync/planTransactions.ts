@@ -20,7 +20,7 @@ import {
 import { pairByLikeness } from './likeness';
 import { pairTwins } from './twins';
 
-export interface PlanInput extends FoldedChanges {
+interface PlanInput extends FoldedChanges {
   historyComplete: boolean;
   /** The accounts that this connection feeds. Reports about any other are passed over. */
   accounts: readonly FedAccount[];

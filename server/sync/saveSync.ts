@@ -18,7 +18,7 @@ const SYNC_EVERY_MS = 4 * 3_600_000;
 const AWAITING_HISTORY_MS = 30 * 60_000;
 
 /** Either the institution as it now stands, if the lease still held, or the accounts whose past must be fetched first. */
-export type Saved = { institution: Leased | undefined } | { joining: string[] };
+type Saved = { institution: Leased | undefined } | { joining: string[] };
 
 export async function saveSync(
   change: MemberChange,

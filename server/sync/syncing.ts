@@ -15,7 +15,7 @@ const MOST_FETCHES = 3;
 export function syncJob(context: Context): Job<Leased> {
   return {
     name: SYNC_JOB,
-    concurrency: 32,
+    concurrency: 64,
     claim: (room) => leaseDue(context, room),
     run: (leased) => syncWhileWanted(context, leased),
   };

@@ -30,7 +30,7 @@ interface EntryOptions extends Partial<Pick<BankTransaction, 'pending' | 'date' 
 }
 
 /** One connection to a login. It sees the ledger as it was when it was made, then each change, under its own ids. */
-export interface ScriptedConnection {
+interface ScriptedConnection {
   itemId: string;
   accessToken: string;
   bank: ScriptedBank;

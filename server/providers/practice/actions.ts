@@ -14,7 +14,7 @@ export type Typed = Record<'action' | 'once' | 'account' | 'name' | 'amount' | '
 export type Problems = Partial<Record<'account' | 'name' | 'amount', string>>;
 
 /** `entryId` is the entry to report on afterwards. */
-export type Acted = { entryId?: string } | { problems: Problems };
+type Acted = { entryId?: string } | { problems: Problems };
 
 export async function act(change: MemberChange, login: PracticeLogin, typed: Typed): Promise<Acted> {
   switch (typed.action) {

@@ -7,7 +7,7 @@ const HISTORY_DAYS = 90;
 const STATEMENT_DAY = 3;
 const CARD_PAYMENT_DAY = 18;
 
-export interface PastEntry {
+interface PastEntry {
   account: string;
   merchant: string;
   amountCents: number;
