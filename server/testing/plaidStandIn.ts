@@ -162,5 +162,3 @@ export async function startPlaidStandIn() {
     },
   });
 }
-
-export type PlaidStandIn = Awaited<ReturnType<typeof startPlaidStandIn>>;

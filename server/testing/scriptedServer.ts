@@ -63,5 +63,3 @@ export async function startScriptedServer(options: TestServerOptions = {}, provi
   const bank = (name?: string, accounts?: ScriptedAccounts) => provider.bank(name, accounts);
   return { ...server, provider, bank, link, finishLink, notify, sync, webhook };
 }
-
-export type ScriptedServer = Awaited<ReturnType<typeof startScriptedServer>>;
