@@ -31,6 +31,8 @@ export function choicesOf(settings: FormulaSettings): FormulaChoices {
   };
 }
 
+const cushionOf = (typed: string): number | undefined => (typed.trim() ? readTypedAmount(typed).cents : 0);
+
 /** A half-typed cushion or payday leaves the saved one in place. Switches of things that have gone are dropped. */
 export function formulaChange(ledger: Ledger, choices: FormulaChoices, switches: Switches): FormulaChange {
   const { payday, payRhythm, cushion, ...plain } = choices;
@@ -38,7 +40,7 @@ export function formulaChange(ledger: Ledger, choices: FormulaChoices, switches:
   return {
     ...plain,
     payday: hasPayday ? { date: payday, every: payRhythm } : ledger.settings.payday,
-    cushionCents: cushion.trim() ? (readTypedAmount(cushion).cents ?? ledger.settings.cushionCents) : 0,
+    cushionCents: cushionOf(cushion) ?? ledger.settings.cushionCents,
     accounts: flipped(countableAccounts(ledger.accounts, ledger.institutions), switches),
     bills: flipped(ledger.bills, switches),
   };
@@ -59,7 +61,10 @@ function switched<Item extends Inclusion>(items: readonly Item[], changes: reado
   return items.map((item) => (changeOf.has(item.id) ? { ...item, ...changeOf.get(item.id) } : item));
 }
 
-export function changesNothing(saved: FormulaSettings, { accounts, bills, ...settings }: FormulaChange): boolean {
+/** True when saving would change something, or the cushion holds text that cannot be saved yet. */
+export function hasUnsaved(ledger: Ledger, choices: FormulaChoices, switches: Switches): boolean {
+  const { accounts, bills, ...settings } = formulaChange(ledger, choices, switches);
   const spelt = (each: FormulaSettings): string => JSON.stringify(choicesOf(each));
-  return !accounts.length && !bills.length && spelt(saved) === spelt(settings);
+  const halfTyped = cushionOf(choices.cushion) === undefined;
+  return halfTyped || accounts.length > 0 || bills.length > 0 || spelt(settings) !== spelt(ledger.settings);
 }

@@ -1,17 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState, useSyncExternalStore } from 'react';
+import { useCallback, useDeferredValue, useState, useSyncExternalStore } from 'react';
 import { type Resolver, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { object, string } from 'yup';
 import type { Inclusion } from '../../core/api';
 import {
-  changesNothing,
+  hasUnsaved,
   choicesOf,
   type FormulaChange,
   formulaChange,
   type FormulaChoices,
   type Switches,
 } from '../../core/formulaChoices';
-import { readTypedAmount } from '../../core/money';
 import { centsOrZero, paydayDate, type SchemaContext, typedAmount } from '../../core/schemas';
 import { putSettings } from '../services/api/settings';
 import { createStore, type Store } from '../utils/store';
@@ -32,7 +31,10 @@ export interface FormulaDraft {
 const resolver = yupResolver(
   object({
     cushion: typedAmount(centsOrZero),
-    payday: string().when('billWindow', { is: 'untilPayday', then: () => paydayDate }),
+    payday: string().when('billWindow', {
+      is: 'untilPayday',
+      then: () => paydayDate.transform((day: string) => day || undefined),
+    }),
   }),
 ) as unknown as Resolver<FormulaChoices, SchemaContext>;
 
@@ -44,12 +46,10 @@ export function useFormulaDraft(ledger: DatedLedger): FormulaDraft {
   return { ledger, form, switches };
 }
 
-const useChoices = ({ form }: FormulaDraft): FormulaChoices => useWatch({ control: form.control }) as FormulaChoices;
-
 /** What Save would send now. It redraws on every choice. */
 export function useFormulaChange(draft: FormulaDraft): FormulaChange {
   const switches = useSyncExternalStore(draft.switches.subscribe, draft.switches.get);
-  return formulaChange(draft.ledger, useChoices(draft), switches);
+  return formulaChange(draft.ledger, useWatch({ control: draft.form.control }) as FormulaChoices, switches);
 }
 
 /** The switch of one account or bill. */
@@ -63,12 +63,23 @@ export function useInclusion(
   };
 }
 
+/** Whether leaving would lose anything. It redraws only when that changes. */
+function useUnsaved({ ledger, form, switches }: FormulaDraft): boolean {
+  const subscribe = useCallback(
+    (callback: () => void) => {
+      const stops = [switches.subscribe(callback), form.subscribe({ formState: { values: true }, callback })];
+      return () => stops.forEach((stop) => stop());
+    },
+    [form, switches],
+  );
+  return useSyncExternalStore(subscribe, () => hasUnsaved(ledger, form.getValues(), switches.get()));
+}
+
 /** Saves everything in one request and leaves. Until then, leaving with changes asks first. */
 export function useSaveFormula(draft: FormulaDraft): Submission {
   const { ledger, form, switches } = draft;
-  const { cushion } = useChoices(draft);
-  const halfTyped = cushion.trim() !== '' && readTypedAmount(cushion).problem !== undefined;
-  const leave = useLeaveGuard(!changesNothing(ledger.settings, useFormulaChange(draft)) || halfTyped);
+  // Turning the guard on redraws the navigators, which the preview should not wait for.
+  const leave = useLeaveGuard(useDeferredValue(useUnsaved(draft)));
   const save = useServerAction(putSettings);
   const showToast = useShowToast();
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/palettes';
@@ -22,7 +22,7 @@ interface RowExtras {
   children?: ReactNode;
 }
 
-function Wording({ icon, label, hint, disabled, tone }: RowWording): ReactElement {
+const Wording = memo(function Wording({ icon, label, hint, disabled, tone }: RowWording) {
   return (
     <>
       <IconDisc name={icon} size={32} tone={disabled ? 'secondary' : tone} />
@@ -38,7 +38,7 @@ function Wording({ icon, label, hint, disabled, tone }: RowWording): ReactElemen
       </View>
     </>
   );
-}
+});
 
 const spoken = ({ label, hint }: RowWording): string => (hint ? `${label}, ${hint}` : label);
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Animated, View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
 import { useGlide } from '../../hooks/useGlide';
@@ -7,7 +7,7 @@ import { themedStyles } from '../../hooks/usePalette';
 const TRAVEL = 18;
 
 /** Only the picture of a switch. The row around it is the control. */
-export function SwitchFace({ on, disabled }: { on: boolean; disabled?: boolean }): ReactElement {
+export const SwitchFace = memo(function SwitchFace({ on, disabled }: { on: boolean; disabled?: boolean }) {
   const styles = useStyles();
   const translateX = useGlide(on ? TRAVEL : 0);
   return (
@@ -15,7 +15,7 @@ export function SwitchFace({ on, disabled }: { on: boolean; disabled?: boolean }
       <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   track: { width: 28 + TRAVEL, height: 28, padding: 2, borderRadius: CORNER.round, backgroundColor: palette.switchOff },

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ledgerAfter } from '../../../core/formulaChoices';
 import { hasKnownBalance, smartBalanceOf } from '../../../core/smartBalance';
@@ -28,12 +28,7 @@ export function FormulaPreview({ draft }: { draft: FormulaDraft }): ReactElement
             <Words variant="title">No number</Words>
           )}
         </View>
-        {hasKnownBalance(saved) && (
-          <View accessible style={styles.now}>
-            <Caption text="Now" />
-            <Amount weight="regular" tone="secondary" cents={saved.balance.totalCents} style={styles.nowAmount} />
-          </View>
-        )}
+        {hasKnownBalance(saved) && <Now cents={saved.balance.totalCents} />}
       </View>
       {balance ? (
         <View style={styles.row}>
@@ -53,18 +48,31 @@ export function FormulaPreview({ draft }: { draft: FormulaDraft }): ReactElement
   );
 }
 
-const Caption = ({ text }: { text: string }): ReactElement => (
-  <Words variant="caption" tone="secondary">
-    {text}
-  </Words>
-);
+const Caption = memo(function Caption({ text }: { text: string }) {
+  return (
+    <Words variant="caption" tone="secondary">
+      {text}
+    </Words>
+  );
+});
 
-const Part = ({ label, cents }: { label: string; cents: number }): ReactElement => (
-  <View accessible>
-    <Caption text={label} />
-    <Amount variant="caption" cents={cents} />
-  </View>
-);
+const Now = memo(function Now({ cents }: { cents: number }) {
+  return (
+    <View accessible style={styles.now}>
+      <Caption text="Now" />
+      <Amount weight="regular" tone="secondary" cents={cents} style={styles.nowAmount} />
+    </View>
+  );
+});
+
+const Part = memo(function Part({ label, cents }: { label: string; cents: number }) {
+  return (
+    <View accessible>
+      <Caption text={label} />
+      <Amount variant="caption" cents={cents} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingVertical: SPACE.md },

@@ -1,5 +1,5 @@
 // The switches for each account and each bill.
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { countedAccounts, whyNotCountableAt } from '../../../core/accounts';
 import type { Account, Bill } from '../../../core/api';
 import { ordinal } from '../../../core/dayWords';
@@ -76,7 +76,7 @@ interface BillSwitchProps {
   bill: Bill;
 }
 
-function BillSwitch({ draft, bill, reason }: BillSwitchProps & { reason?: string | null }): ReactElement {
+const BillSwitch = memo(function BillSwitch({ draft, bill, reason }: BillSwitchProps & { reason?: string | null }) {
   return (
     <SwitchRow
       icon="calendar-clear-outline"
@@ -85,7 +85,7 @@ function BillSwitch({ draft, bill, reason }: BillSwitchProps & { reason?: string
       {...useInclusion(draft, bill)}
     />
   );
-}
+});
 
 /** Unlike other bills, it depends on other choices: it stays out while its card is subtracted. */
 function CardPaymentSwitch({ draft, bill }: BillSwitchProps): ReactElement {
