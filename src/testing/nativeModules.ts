@@ -39,6 +39,7 @@ jest.mock('react-native-keychain', () => {
 jest.requireActual('react-native').NativeModules.RNKeychainManager = {};
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
