@@ -1,0 +1,56 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, RefreshControl } from 'react-native';
+import * as homeWords from './homeWords';
+import { openApp, startServer, tap } from '../../testing/phone';
+
+const numberIs = (amount: string) =>
+  waitFor(() => expect(screen.getByTestId('smart-balance')).toHaveTextContent(amount));
+
+async function homeWithPhoneBill() {
+  const server = await startServer();
+  const { me, pine } = await server.linkedMember({
+    history: (bank) => bank.add('card', -9_00, 'Juniper Cafe', { past: true }),
+  });
+  await me.call('POST', '/bills', { name: 'Phone', amountCents: 100_00, dueDay: 20 });
+  await openApp(me);
+  await numberIs('$800.00');
+  return { me, pine };
+}
+
+test('pulling down asks the bank, and the new number is announced', async () => {
+  const { pine } = await homeWithPhoneBill();
+  const spoken = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  pine.add('checking', -25_00, 'Corner Grocer');
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await numberIs('$775.00');
+  expect(spoken).toHaveBeenCalledWith('Your smart balance is now $775.00', { queue: true });
+});
+
+test('reviewing a transaction does not redraw the number', async () => {
+  const { me } = await homeWithPhoneBill();
+  const drawn = jest.spyOn(homeWords, 'gentleLine');
+  await tap(/^Juniper Cafe/);
+  await tap('Mark reviewed');
+  await screen.findByText('Nothing to review');
+  await waitFor(async () => expect((await me.snapshot()).inbox.toReviewCount).toBe(0));
+  expect(drawn).not.toHaveBeenCalled();
+});
+
+test('Formula previews each choice, takes a payday from the picker and saves them together', async () => {
+  const { me } = await homeWithPhoneBill();
+  await tap('Adjust the formula');
+  await tap(/^Maple Card/, 'switch');
+  expect(screen.getByTestId('preview-balance')).toHaveTextContent('$1,100.00');
+
+  await tap('Until payday', 'radio');
+  await tap('Payday, Choose a date');
+  await act(async () =>
+    fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, new Date('2027-03-19T12:00:00')),
+  );
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Cushion'), '12,50'));
+  expect(screen.getByTestId('preview-balance')).toHaveTextContent('$1,187.50');
+
+  await tap('Save');
+  await numberIs('$1,187.50');
+  expect((await me.snapshot()).settings.payday).toEqual({ date: '2027-03-19', every: 'twoWeeks' });
+});
