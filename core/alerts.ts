@@ -8,6 +8,14 @@ export const REMINDER_HOUR = 9;
 
 type Privacy = Pick<AlertSettings, 'hideAlertDetails'>;
 
+/** What each kind of message says while details are hidden. */
+export const DISCREET_WORDS: Record<PushMessage['kind'], string> = {
+  moneyOut: 'Money left one of your accounts.',
+  moneyIn: 'Money arrived in one of your accounts.',
+  reminder: 'A gentle reminder is waiting for you.',
+  test: 'Money left one of your accounts.',
+};
+
 export function deservesAlert(
   amountCents: number,
   account: Pick<Account, 'alertsMuted'>,
@@ -24,7 +32,7 @@ export function movementAlert(
 ): Pick<PushMessage, 'kind' | 'body'> {
   const [kind, verb] = amountCents < 0 ? (['moneyOut', 'left'] as const) : (['moneyIn', 'arrived in'] as const);
   const body = hideAlertDetails
-    ? `Money ${verb} one of your accounts.`
+    ? DISCREET_WORDS[kind]
     : singleLine(`${formatCents(Math.abs(amountCents))} ${verb} ${accountName} · ${merchant}`);
   return { kind, body };
 }
@@ -35,13 +43,14 @@ export const sampleAlert = (privacy: Privacy): string =>
 
 /** The phone schedules its own 9:00 notification under this id, so that it and the server's are shown as one. */
 export const reminderMessageId = (reminderId: string, dueDate: Day): string => `reminder_${reminderId}_${dueDate}`;
+export const dueDateInMessageId = (messageId: string): Day => messageId.slice(messageId.lastIndexOf('_') + 1);
 
 export function reminderAlert(
   { remainingCents, fromWhom }: Pick<Reminder, 'remainingCents' | 'fromWhom'>,
   merchant: string,
   { hideAlertDetails }: Privacy,
 ): string {
-  if (hideAlertDetails) return 'A gentle reminder is waiting for you.';
+  if (hideAlertDetails) return DISCREET_WORDS.reminder;
   if (remainingCents === 0) return singleLine(`A gentle reminder: ${merchant} is paid back, so you can mark it done.`);
   const from = fromWhom ? ` from ${fromWhom}` : '';
   return singleLine(`A gentle reminder: ${formatCents(remainingCents)}${from} for ${merchant}`);

@@ -29,6 +29,8 @@ export interface SignedIn {
   token: string;
   role: Role;
   member: Member;
+  /** The end of the outbox at this moment, where the device starts reading. */
+  messageCursor: string;
 }
 
 /** What anyone may know about this installation. */

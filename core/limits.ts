@@ -20,3 +20,4 @@ export const LIMITS_OF_USE = {
 } as const;
 
 export const PAGE_SIZE = 50;
+export const MESSAGES_PER_PAGE = 500;

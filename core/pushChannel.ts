@@ -5,8 +5,11 @@ export interface PushRecipient {
   pushToken: string | null;
 }
 
-/** Messages that arrive together come in one call, oldest first, so that a device can group them. */
-export type PushHandler = (messages: PushMessage[]) => void | Promise<void>;
+/**
+ * Messages that arrive together come in one call, oldest first, so that a device can group them.
+ * `missed` says that they were sent while the device was not listening.
+ */
+export type PushHandler = (messages: PushMessage[], missed?: boolean) => void | Promise<void>;
 
 /** The device's end. */
 export interface PushReceiver {

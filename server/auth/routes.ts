@@ -20,7 +20,8 @@ const EMAIL_TAKEN = 'There’s already an account with this email. Try signing i
 const NO_MATCH = 'That email and password don’t match an account.';
 
 async function signedIn(tx: Db, member: Row<'members'>): Promise<SignedIn> {
-  return { token: await startSession(tx, member.id), role: member.role, member: memberOf(member) };
+  const token = await startSession(tx, member.id);
+  return { token, role: member.role, member: memberOf(member), messageCursor: String(member.last_message) };
 }
 
 export function authRoutes(app: FastifyInstance, context: Context, channel: OutboxChannel): void {

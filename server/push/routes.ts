@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { object, string } from 'yup';
 import { sampleAlert } from '../../core/alerts';
 import type { Listing, MessagePage, PushMessage } from '../../core/api';
-import { LIMITS_OF_USE, PAGE_SIZE } from '../../core/limits';
+import { LIMITS_OF_USE, MESSAGES_PER_PAGE, PAGE_SIZE } from '../../core/limits';
 import type { Context } from '../context';
 import { givenValues } from '../http/params';
 import { validate } from '../http/validate';
@@ -11,8 +11,6 @@ import { changeMember } from '../members/changeMember';
 import { settingsOf } from '../members/memberRows';
 import { enqueueMessages, messageOf } from './outbox';
 import type { OutboxChannel } from './outboxChannel';
-
-const MESSAGES_PER_PAGE = 500;
 
 const pollSchema = object({
   after: string().matches(/^(now|\d{1,15})$/, 'That cursor isn’t one we can read.'),
