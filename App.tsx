@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { PushReceiver } from './core/pushChannel';
 import { LookProviders } from './src/contexts/LookProviders';
 import { SessionProvider } from './src/contexts/SessionProvider';
 import { CrashNet } from './src/navigation/CrashNet';
@@ -6,7 +7,12 @@ import { SessionSwitch } from './src/navigation/SessionSwitch';
 import { TroublePage } from './src/screens/trouble/TroublePage';
 import { serverAddressProblem } from './src/services/serverAddress';
 
-export function App(): ReactElement {
+interface AppProps {
+  /** In place of the one that reads the server's outbox. */
+  pushReceiver?: PushReceiver;
+}
+
+export function App({ pushReceiver }: AppProps): ReactElement {
   const problem = serverAddressProblem();
   return (
     <LookProviders>
@@ -15,7 +21,7 @@ export function App(): ReactElement {
       ) : (
         <SessionProvider>
           <CrashNet>
-            <SessionSwitch />
+            <SessionSwitch pushReceiver={pushReceiver} />
           </CrashNet>
         </SessionProvider>
       )}

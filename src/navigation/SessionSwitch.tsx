@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import type { PushReceiver } from '../../core/pushChannel';
+import { AlertToasts } from '../components/modals/AlertToasts';
 import { ConfirmationProvider } from '../contexts/ConfirmationContext';
 import { MemberProvider } from '../contexts/MemberProvider';
 import { ToasterProvider } from '../contexts/ToasterContext';
@@ -6,13 +8,13 @@ import { useSession } from '../hooks/useSession';
 import { RootNavigator } from './RootNavigator';
 
 /** Each sign-in gets its own screens, toast and dialog, so that none of one member's is left for the next. */
-export function SessionSwitch(): ReactElement | null {
+export function SessionSwitch({ pushReceiver }: { pushReceiver?: PushReceiver }): ReactElement | null {
   const state = useSession();
   if (state.status === 'starting') return null;
 
   const screens = (
     <ConfirmationProvider>
-      <ToasterProvider>
+      <ToasterProvider news={state.status === 'signedIn' && <AlertToasts receiver={pushReceiver} />}>
         <RootNavigator
           stage={state.status === 'signedOut' ? 'welcome' : state.session.onboarding ? 'onboarding' : 'tabs'}
         />

@@ -1,4 +1,5 @@
 import { createStore } from '../utils/store';
+import { writeCursor } from './alerts/outboxReceiver';
 import { type EmailAndPassword, endToken, type Entrance, postCredentials } from './api/auth';
 import { deleteMember } from './api/member';
 import { reportCrashesAs } from './crashReports';
@@ -24,8 +25,9 @@ export class SessionKeeper {
   }
 
   async enter(entrance: Entrance, credentials: EmailAndPassword): Promise<void> {
-    const { token, member } = await postCredentials(entrance, credentials);
+    const { token, member, messageCursor } = await postCredentials(entrance, credentials);
     const session = { token, member, onboarding: entrance === 'signup' };
+    await writeCursor(member.id, messageCursor);
     await writeSession(session);
     await this.open(session);
   }

@@ -1,4 +1,7 @@
 import type { Member } from '../../core/api';
+import { createStore } from '../utils/store';
+import { inTurn } from './alerts/inTurn';
+import { notifier } from './alerts/notifier';
 import { cacheShelf, deviceShelf } from './deviceStorage';
 import { tokenVault } from './tokenVault';
 
@@ -23,11 +26,19 @@ export async function writeSession({ token, ...entry }: StoredSession): Promise<
   await deviceShelf.write(ENTRY, entry);
 }
 
-/** Removes a sign-in and everything that was fetched with it. Unsent changes stay. */
-export async function forgetSession({ token, member }: StoredSession): Promise<void> {
-  await cacheShelf(member.id).clear();
-  // Another browser tab may have signed someone in since.
-  if ((await tokenVault.read()) !== token) return;
-  await deviceShelf.remove(ENTRY);
-  await tokenVault.clear();
+/** Tells work that the app did not start, such as the background task, that its sign-in is over. */
+export const lastForgottenToken = createStore<string | null>(null);
+
+/** Removes a sign-in and everything that was fetched or shown with it. Unsent changes stay. */
+export function forgetSession({ token, member }: StoredSession): Promise<void> {
+  lastForgottenToken.set(token);
+  // In turn, so that an alert on its way to the screen cannot land afterwards.
+  return inTurn(async () => {
+    // Trouble with the system's notifications must not keep a member signed in.
+    await Promise.all([notifier.clear().catch(() => undefined), cacheShelf(member.id).clear()]);
+    // Another browser tab may have signed someone in since.
+    if ((await tokenVault.read()) !== token) return;
+    await deviceShelf.remove(ENTRY);
+    await tokenVault.clear();
+  });
 }

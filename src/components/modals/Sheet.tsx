@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
+import { ToasterContext } from '../../contexts/ToasterContext';
 import { useGlide } from '../../hooks/useGlide';
 import { themedStyles } from '../../hooks/usePalette';
 import { IconButton } from '../common/IconButton';
@@ -22,6 +23,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useGlide(0, SPACE.xxxl);
+  const { cover } = useContext(ToasterContext);
+  useEffect(cover, [cover]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + SPACE.xl }]}>

@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated } from 'react-native';
 import type { IconName } from '../../constants/icons';
-import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
+import { CORNER, SPACE } from '../../constants/tokens';
 import { useGlide } from '../../hooks/useGlide';
 import { themedStyles } from '../../hooks/usePalette';
 import type { Offer } from '../common/ActionButton';
 import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 import { Tappable } from '../common/Tappable';
 import { TextLink } from '../common/TextLink';
 import { Words } from '../common/Words';
@@ -21,14 +22,13 @@ export interface ToastMessage {
 
 interface ToastBarProps {
   toast: ToastMessage;
-  clearance: number;
   onDismiss: () => void;
 }
 
 const READING_MS = 4000;
 const DECIDING_MS = 7000;
 
-export function ToastBar({ toast, clearance, onDismiss }: ToastBarProps): ReactElement {
+export function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
   const styles = useStyles();
   const opacity = useGlide(1, 0);
   const [held, setHeld] = useState(false);
@@ -50,30 +50,23 @@ export function ToastBar({ toast, clearance, onDismiss }: ToastBarProps): ReactE
   });
 
   return (
-    <Animated.View
-      role="region"
-      aria-label="Latest message"
-      style={[COLUMN, styles.stage, { bottom: clearance + SPACE.sm, opacity }]}
-    >
-      <View style={styles.bar}>
-        <Tappable aria-label={message} {...control(onPress)} style={styles.message}>
-          <Icon name={icon ?? 'checkmark-circle'} tone={icon ? 'toastLink' : 'toastCheck'} />
-          <Words variant="label" tone="onBand" style={styles.words}>
-            {message}
-          </Words>
-        </Tappable>
-        {action && (
-          <TextLink label={action.label} tone="toastLink" {...control(action.onPress)} style={styles.action} />
-        )}
-      </View>
+    <Animated.View style={[styles.bar, { opacity }]}>
+      <Tappable aria-label={message} {...control(onPress)} style={styles.message}>
+        <Icon name={icon ?? 'checkmark-circle'} tone={icon ? 'toastLink' : 'toastCheck'} />
+        <Words variant="label" tone="onBand" style={styles.words}>
+          {message}
+        </Words>
+      </Tappable>
+      {action && <TextLink label={action.label} tone="toastLink" {...control(action.onPress)} style={styles.action} />}
+      {onPress && !action && <IconButton icon="close" label="Dismiss" size={20} tone="onBand" {...control()} />}
     </Animated.View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  stage: { position: 'absolute', paddingHorizontal: SPACE.sm },
   bar: {
     flexDirection: 'row',
+    alignItems: 'center',
     borderRadius: CORNER.md,
     backgroundColor: palette.toast,
     boxShadow: palette.raisedShadow,

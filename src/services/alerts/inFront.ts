@@ -9,3 +9,18 @@ export const inFront: Readable<boolean> = {
     return () => subscription.remove();
   },
 };
+
+/** Resolves early if `signal` aborts. */
+export function untilInFront(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const stop = inFront.subscribe(look);
+    function look(): void {
+      if (!inFront.get() && !signal.aborted) return;
+      stop();
+      signal.removeEventListener('abort', look);
+      resolve();
+    }
+    signal.addEventListener('abort', look);
+    look();
+  });
+}

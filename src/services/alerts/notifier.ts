@@ -79,6 +79,7 @@ export const notifier: Notifier = {
   onReturn: (listener) => inFront.subscribe(() => inFront.get() && listener()),
   openSettings,
   showsInFront: true,
+  giveWayMs: 0,
   show: post,
   scheduler,
   async setBadge(count) {

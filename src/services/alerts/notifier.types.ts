@@ -30,6 +30,8 @@ export interface Notifier {
   openSettings: (() => Promise<void>) | null;
   /** Whether a notification belongs on top of the open app. */
   showsInFront: boolean;
+  /** How long an app that is out of sight leaves a message for another copy of itself that is in sight. */
+  giveWayMs: number;
   show(alert: SystemAlert): Promise<void>;
   /** Null where nothing can be scheduled. */
   scheduler: Scheduler | null;

@@ -23,6 +23,7 @@ export const notifier: Notifier = {
   },
   openSettings: null,
   showsInFront: false,
+  giveWayMs: 300,
   async show({ id, body, target, memberId, quiet }) {
     // With one tag, the copies of two tabs become one.
     const notification = new Notification(APP_NAME, { body, tag: id, silent: quiet });

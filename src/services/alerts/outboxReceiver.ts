@@ -1,0 +1,100 @@
+// The device's end of the channel that reads the server's outbox.
+import { onlineManager } from '@tanstack/react-query';
+import type { PushMessage } from '../../../core/api';
+import { LIMITS_OF_USE, MESSAGES_PER_PAGE } from '../../../core/limits';
+import type { PushHandler, PushReceiver } from '../../../core/pushChannel';
+import { newId } from '../../utils/newId';
+import { getMessages } from '../api/push';
+import { cacheShelf, deviceShelf } from '../deviceStorage';
+import type { MemberScope } from '../memberScope';
+import { inFront } from './inFront';
+import { inTurn } from './inTurn';
+
+const CURSOR_ENTRY = 'messageCursor';
+const TOKEN_ENTRY = 'pushToken';
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+type Reader = Pick<MemberScope, 'member' | 'http' | 'signal'>;
+
+export const writeCursor = (memberId: string, cursor: string): Promise<void> =>
+  cacheShelf(memberId).write(CURSOR_ENTRY, cursor);
+
+/** Hands over all that is new in one call, and only then moves the cursor. With a `wait`, it waits for news. */
+export async function readOutbox(
+  { member, http, signal }: Reader,
+  handler: PushHandler,
+  { wait = 0, interrupt = signal } = {},
+): Promise<void> {
+  const stored = await cacheShelf(member.id).read<string>(CURSOR_ENTRY);
+  let page = await getMessages(http, stored ?? 'now', stored ? wait : 0, interrupt);
+  const messages: PushMessage[] = [...page.messages];
+  while (page.messages.length === MESSAGES_PER_PAGE) {
+    page = await getMessages(http, page.cursor, 0, interrupt);
+    messages.push(...page.messages);
+  }
+  if (messages.length) await handler(messages, !wait);
+  if (page.cursor === stored) return;
+  await inTurn(async () => {
+    if (!signal.aborted) await writeCursor(member.id, page.cursor);
+  });
+}
+
+export function createOutboxReceiver(reader: Reader): PushReceiver {
+  return {
+    /** Every device reads the same outbox, so its token only names it. */
+    async register() {
+      const token = (await deviceShelf.read<string>(TOKEN_ENTRY)) ?? `outbox:${newId()}`;
+      await deviceShelf.write(TOKEN_ENTRY, token);
+      return token;
+    },
+    onReceive: (handler) => keepReading(reader, handler),
+  };
+}
+
+function keepReading(reader: Reader, handler: PushHandler): () => void {
+  let stopped = reader.signal.aborted;
+  let attempt = new AbortController();
+
+  // A request that was waiting while the device slept or changed network may never be answered.
+  const startOver = (possible: boolean): void => void (possible && attempt.abort());
+  const watchers = [onlineManager.subscribe(startOver), inFront.subscribe(() => startOver(inFront.get()))];
+  function stop(): void {
+    stopped = true;
+    attempt.abort();
+    watchers.forEach((unwatch) => unwatch());
+  }
+  reader.signal.addEventListener('abort', stop);
+
+  async function read(): Promise<void> {
+    let wait = 0;
+    let retryMs = FIRST_RETRY_MS;
+    while (!stopped) {
+      attempt = new AbortController();
+      try {
+        await readOutbox(reader, handler, { wait, interrupt: attempt.signal });
+        // Only a wait that works ends the back-off, since a server can answer a catch-up and refuse to hold a wait.
+        if (wait) retryMs = FIRST_RETRY_MS;
+        wait = LIMITS_OF_USE.pollSeconds;
+      } catch {
+        wait = 0;
+        // Uneven, so that the devices of a restarted server do not all return at once.
+        await pause(retryMs * (0.5 + Math.random() / 2), attempt.signal);
+        retryMs = attempt.signal.aborted ? FIRST_RETRY_MS : Math.min(retryMs * 2, LONGEST_RETRY_MS);
+      }
+    }
+  }
+  void read();
+  return stop;
+}
+
+function pause(ms: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal.aborted) return resolve();
+    const timer = setTimeout(resolve, ms);
+    signal.addEventListener('abort', () => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}

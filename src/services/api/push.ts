@@ -1,0 +1,18 @@
+import type { Listing, MessagePage, PushMessage } from '../../../core/api';
+import type { Http } from '../http';
+
+const BEYOND_WAIT_MS = 15_000;
+
+/** `signal` takes the place of the sign-in's, so it must end with the sign-in too. */
+export async function getMessages(http: Http, after: string, wait: number, signal: AbortSignal): Promise<MessagePage> {
+  const timeout = wait * 1000 + BEYOND_WAIT_MS;
+  return (await http.get<MessagePage>('/push/messages', { params: { after, wait }, timeout, signal })).data;
+}
+
+export async function getRecentMessages(http: Http): Promise<PushMessage[]> {
+  return (await http.get<Listing<PushMessage>>('/push/recent')).data.items;
+}
+
+export async function postTestMessage(http: Http): Promise<void> {
+  await http.post('/push/test', {});
+}
