@@ -1,0 +1,256 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createLocalChannel } from '../../../core/pushChannel';
+import { PASSWORD } from '../../../server/testing/client';
+import { navigationRef } from '../../navigation/navigationRef';
+import {
+  alertToasts,
+  caughtUp,
+  launchApp,
+  listening,
+  openListening,
+  quitApp,
+  rungWords,
+  runInBackground,
+  seeToasts,
+  shops,
+  storedCursor,
+} from '../../testing/alerts';
+import { moveAppTo } from '../../testing/appState';
+import { runBackgroundTasks } from '../../testing/backgroundTasks';
+import { openApp, openTab, startServer, tap } from '../../testing/phone';
+import { notificationCentre as centre } from '../../testing/systemNotifications';
+
+const GROCER = '$1.00 left Everyday Checking · Corner Grocer';
+const routeNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name);
+
+async function signInAs(email: string) {
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+  await tap('Sign in');
+  await screen.findByRole('tab', { name: /^Home/ });
+}
+
+test('checks 5 and 6: an outflow is one push and one item, and posting it sends no second push', async () => {
+  const channel = createLocalChannel();
+  const server = await startServer({ push: channel });
+  const { me, pine } = await server.linkedMember();
+  await openApp(me, { pushReceiver: channel });
+  await waitFor(async () => expect((await me.snapshot()).settings.pushToken).toBe(await channel.register()));
+  await openTab('Inbox');
+
+  const hold = pine.add('checking', -25_00, 'Corner Grocer', { pending: true });
+  await act(() => server.sync(pine));
+  await seeToasts('$25.00 left Everyday Checking · Corner Grocer');
+  await screen.findByText('1 to review');
+  await screen.findByText('Pending');
+  await tap('Dismiss');
+
+  pine.post(hold, { amountCents: -29_00, id: 'same' });
+  await act(() => server.sync(pine));
+  await moveAppTo('active');
+  await openApp(undefined, { pushReceiver: channel });
+  await openTab('Inbox');
+  await screen.findByText('−$29.00');
+  expect(screen.getByText('1 to review')).toBeTruthy();
+  expect(screen.queryByText('Pending')).toBeNull();
+  expect([channel.sent.length, alertToasts(), rungWords()]).toEqual([1, [], []]);
+});
+
+describe('in the open app', () => {
+  test('three are each seen beside an Undo, a fourth makes a summary, and the badge follows', async () => {
+    const { spend } = await openListening();
+    await spend('Corner Grocer');
+    await tap(GROCER);
+    await tap('Mark reviewed');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await spend(...shops(3));
+    await seeToasts(...shops(3).map((shop, index) => `$${index + 1}.00 left Everyday Checking · ${shop}`));
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeTruthy();
+    await spend('One more');
+    await tap('4 new transactions, whenever you’re ready.');
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Inbox', params: { filter: 'toReview' } });
+    await waitFor(() => expect(centre.badge).toBe(4));
+    expect(rungWords()).toEqual([]);
+  });
+
+  test('a full disk does not make a message repeat', async () => {
+    const { server, spend } = await openListening();
+    const setItem = jest.mocked(AsyncStorage.setItem);
+    const write = setItem.getMockImplementation();
+    setItem.mockRejectedValue(new Error('disk full'));
+    await spend('Corner Grocer');
+    await seeToasts(GROCER);
+    await tap('Dismiss');
+    setItem.mockImplementation(write);
+    await moveAppTo('active');
+    await listening(server);
+    await spend('Next');
+    await waitFor(() => expect([...rungWords(), ...alertToasts()]).toEqual(['$1.00 left Everyday Checking · Next']));
+  });
+});
+
+describe('while the app is away', () => {
+  test('a device back after 40 movements shows one summary', async () => {
+    const { me, spend } = await openListening();
+    await quitApp();
+    await spend(...shops(40));
+    await launchApp();
+    await caughtUp(me);
+    expect([rungWords(), alertToasts()]).toEqual([['40 new transactions, whenever you’re ready.'], []]);
+  });
+
+  test('a message fetched by both the foreground and the background task shows once', async () => {
+    const { server, me, spend } = await openListening();
+    await quitApp();
+    await spend('Corner Grocer');
+    const { faults } = server;
+    const { release } = faults.holdReply('GET /push/messages?after=0');
+    faults.requests.length = 0;
+    const task = runBackgroundTasks();
+    await waitFor(() => expect(faults.requests).toContain('GET /push/messages?after=0&wait=0'));
+    await launchApp();
+    await waitFor(() => expect(faults.requests.filter((each) => each.endsWith('after=0&wait=0'))).toHaveLength(2));
+    release();
+    expect(await act(() => task)).toEqual([1]);
+    await caughtUp(me);
+    await listening(server);
+    expect([rungWords(), alertToasts()]).toEqual([[GROCER], []]);
+  });
+
+  test('the background task follows quiet hours, hidden details and the count', async () => {
+    const { server, me, spend } = await openListening();
+    await quitApp();
+    await spend('Corner Grocer');
+    await me.call('PUT', '/settings', { hideAlertDetails: true, quietHours: { start: '22:00', end: '11:00' } });
+    await runInBackground();
+    server.moveClock('2027-03-10T19:00:00Z');
+    await spend('After quiet hours');
+    await runInBackground();
+    const body = 'Money left one of your accounts.';
+    expect(centre.rung).toMatchObject([
+      { body, sound: false },
+      { body, sound: true },
+    ]);
+    expect(centre.badge).toBe(2);
+  });
+
+  test('with permission denied, what was missed waits and is a toast', async () => {
+    const { me, spend } = await openListening();
+    centre.permission = 'denied';
+    await quitApp();
+    await spend('Corner Grocer');
+    await runInBackground();
+    expect(await storedCursor(me)).toBe('0');
+    await launchApp();
+    await seeToasts(GROCER);
+    await tap('Dismiss');
+
+    await moveAppTo('background');
+    await spend('Later');
+    await moveAppTo('active');
+    await seeToasts('$1.00 left Everyday Checking · Later');
+    await openTab('Inbox');
+    await screen.findByText('2 to review');
+  });
+});
+
+describe('a tap on a notification', () => {
+  test('opens its transaction from a cold start, once', async () => {
+    const { me, spend } = await openListening();
+    await moveAppTo('background');
+    await spend('Corner Grocer');
+    await caughtUp(me);
+    await quitApp();
+
+    const reportAgain = centre.tap(centre.rung[0]!.id);
+    await launchApp();
+    await screen.findByRole('button', { name: 'Mark reviewed' });
+    expect(routeNames()).toEqual(['Tabs', 'TransactionDetail']);
+
+    await quitApp();
+    reportAgain();
+    await launchApp();
+    await spend('Next');
+    await caughtUp(me);
+    expect(routeNames()).toEqual(['Tabs']);
+  });
+
+  test('says so when the transaction is gone', async () => {
+    const { me, spend } = await openListening();
+    await moveAppTo('background');
+    await spend('Corner Grocer');
+    await caughtUp(me);
+    await act(async () => me.call('DELETE', `/institutions/${(await me.snapshot()).institutions[0]!.id}`));
+    await moveAppTo('active');
+    await act(async () => centre.tap(centre.rung[0]!.id));
+    await screen.findByText('This one is no longer here.');
+  });
+});
+
+describe('when a sign-in ends', () => {
+  async function withAlertsOnTheDevice() {
+    const world = await openListening();
+    const { me, spend } = world;
+    await moveAppTo('background');
+    await spend('Corner Grocer', 'Lantern Noodles');
+    await caughtUp(me);
+    const [transaction] = (await me.snapshot()).inbox.items;
+    await me.call('POST', `/transactions/${transaction!.id}/reminder`, { dueDate: '2027-03-17' });
+    await runInBackground();
+    expect([centre.shown.size, centre.pending.size, centre.badge]).toEqual([2, 1, 2]);
+    return world;
+  }
+
+  async function expectNothingLeft(memberId: string) {
+    expect([centre.shown.size, centre.pending.size, centre.badge]).toEqual([0, 0, 0]);
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(memberId))).toEqual([]);
+  }
+
+  test.each(['online', 'offline'])('after signing out %s, the next member sees nothing of the last', async (state) => {
+    const { server, me, spend } = await withAlertsOnTheDevice();
+    const lateTap = centre.shown.get(centre.rung[0]!.id);
+    await moveAppTo('active');
+    const reconnect = state === 'offline' ? server.faults.cutOff() : undefined;
+    await openTab('Settings');
+    await tap(/^Sign out/);
+    await screen.findByLabelText('Password');
+    await expectNothingLeft(me.id);
+
+    reconnect?.();
+    await spend('After signing out');
+    centre.shown.set('late', lateTap);
+    centre.tap('late');
+    const next = await server.newMember();
+    await signInAs(next.email);
+    await listening(server);
+    await runInBackground();
+    expect([routeNames(), alertToasts(), centre.rung.length]).toEqual([['Tabs'], [], 2]);
+    await expectNothingLeft(me.id);
+  });
+
+  test('a 401 met by the background task clears the device', async () => {
+    const { me } = await withAlertsOnTheDevice();
+    await quitApp();
+    await me.call('DELETE', '/me');
+    await runInBackground();
+    await expectNothingLeft(me.id);
+    await launchApp();
+    await screen.findByLabelText('Password');
+  });
+});
+
+test('a device starts from the moment of signing in, even if its first request fails', async () => {
+  const server = await startServer();
+  const { me, pine } = await server.linkedMember();
+  pine.add('checking', -5_00, 'Before');
+  await server.sync(pine);
+  const mend = server.faults.fail('GET /push/messages');
+  await openApp();
+  await signInAs(me.email);
+  pine.add('checking', -1_00, 'Corner Grocer');
+  await act(() => server.sync(pine));
+  mend();
+  await seeToasts(GROCER);
+});

@@ -1,0 +1,69 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import type { TestMember } from '../../server/testing/client';
+import type { StandIn, StandInOptions } from '../../server/testing/standIn';
+import { cacheShelf } from '../services/deviceStorage';
+import { moveAppTo } from './appState';
+import { runBackgroundTasks } from './backgroundTasks';
+import { closeApp, openApp, startServer } from './phone';
+import { notificationCentre } from './systemNotifications';
+
+/** The words of the alerts that are on screen as toasts. */
+export function alertToasts(): string[] {
+  const stack = screen.queryByLabelText('New alerts');
+  const labels = stack
+    ? within(stack)
+        .getAllByRole('button')
+        .map(({ props }) => props.accessibilityLabel)
+    : [];
+  return labels.filter((label) => label !== 'Dismiss');
+}
+
+export const seeToasts = (...words: string[]) => waitFor(() => expect(alertToasts()).toEqual(words));
+
+/** The words of every system notification so far. */
+export const rungWords = () => notificationCentre.rung.map(({ body }) => body);
+
+export const storedCursor = (me: TestMember) => cacheShelf(me.id).read<string>('messageCursor');
+
+/** Resolves once the device has dealt with every message sent so far. */
+export async function caughtUp(me: TestMember) {
+  const { cursor } = await act(() => me.call('GET', '/push/messages?after=now'));
+  await waitFor(async () => expect(await storedCursor(me)).toBe(cursor));
+}
+
+/** Resolves once the app is waiting for the next message. */
+export async function listening({ faults }: StandIn) {
+  await waitFor(() => expect(faults.requests.findLast((each) => each.includes('/push/messages'))).toMatch(/wait=25/));
+}
+
+/** A linked member whose app is open and listening, with notifications allowed. */
+export async function openListening(options?: StandInOptions & Parameters<StandIn['linkedMember']>[0]) {
+  const { history, ...serverOptions } = options ?? {};
+  const server = await startServer(serverOptions);
+  const { me, pine } = await server.linkedMember({ history });
+  notificationCentre.permission = 'allowed';
+  await openApp(me);
+  await listening(server);
+  await waitFor(async () => expect((await me.snapshot()).settings.pushToken).not.toBeNull());
+
+  /** Each is $1.00 more than the last, and all come in one sync. */
+  async function spend(...merchants: string[]) {
+    merchants.forEach((merchant, index) => pine.add('checking', -100 * (index + 1), merchant));
+    await act(() => server.sync(pine));
+  }
+  return { server, me, pine, spend };
+}
+
+export const shops = (count: number) => Array.from({ length: count }, (_, index) => `Shop ${index + 1}`);
+
+export async function quitApp() {
+  closeApp();
+  await moveAppTo('background');
+}
+
+export async function launchApp() {
+  await moveAppTo('active');
+  await openApp();
+}
+
+export const runInBackground = () => act(runBackgroundTasks);
