@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Account } from '../../../core/api';
 import { ActionButton } from '../../components/common/ActionButton';
+import { ClosedAppNote } from '../../components/common/ClosedAppNote';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { FailedView, LoadingView } from '../../components/common/PageStates';
 import { Panel, Rule } from '../../components/common/Panel';
@@ -9,10 +9,7 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { SampleAlert } from '../../components/common/SampleAlert';
 import { LinkRow, SwitchRow } from '../../components/common/SettingRows';
 import { StackPage } from '../../components/common/StackPage';
-import { Words } from '../../components/common/Words';
-import { CLOSED_APP_LIMIT } from '../../constants/alertLimit';
 import { ACCOUNT_ICONS } from '../../constants/icons';
-import { SPACE } from '../../constants/tokens';
 import { useAlertPreferences } from '../../hooks/useAlertPreferences';
 import { useOnline } from '../../hooks/useOnline';
 import { useMemberScope } from '../../hooks/useSession';
@@ -112,11 +109,7 @@ export function AlertPreferences({ navigation }: SettingsPageProps<'AlertPrefere
       <RowGroup>
         <LinkRow icon="time-outline" label="Recent alerts" onPress={() => navigation.navigate('RecentAlerts')} />
       </RowGroup>
-      <Words variant="caption" tone="secondary" style={styles.note}>
-        {CLOSED_APP_LIMIT}
-      </Words>
+      <ClosedAppNote />
     </StackPage>
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingHorizontal: SPACE.xs } });

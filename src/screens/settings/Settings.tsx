@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { countOf } from '../../../core/text';
 import { ChipGroup } from '../../components/common/Chips';
+import { ClosedAppNote } from '../../components/common/ClosedAppNote';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { OfflineHint } from '../../components/common/OfflineHint';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -46,6 +47,7 @@ export function Settings({ navigation }: SettingsPageProps<'Settings'>): ReactEl
           <ChipGroup fill label="Appearance" options={APPEARANCES} value={appearance} onChange={chooseAppearance} />
         </SettingRow>
       </RowGroup>
+      <ClosedAppNote />
 
       <RowGroup title="Help">
         <LinkRow

@@ -2,13 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/common/ActionButton';
+import { ClosedAppNote } from '../../components/common/ClosedAppNote';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { Icon, IconDisc } from '../../components/common/Icon';
 import { Panel } from '../../components/common/Panel';
 import { SampleAlert } from '../../components/common/SampleAlert';
 import { TabPage } from '../../components/common/TabPage';
 import { Words } from '../../components/common/Words';
-import { CLOSED_APP_LIMIT } from '../../constants/alertLimit';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
@@ -45,9 +45,7 @@ export function Onboarding({ navigation }: RootPageProps<'Onboarding'>): ReactEl
             <SampleAlert />
           </View>
           <PermissionStep />
-          <Words variant="caption" tone="secondary">
-            {CLOSED_APP_LIMIT}
-          </Words>
+          <ClosedAppNote />
         </Panel>
       }
       footer={

@@ -137,13 +137,13 @@ test('offline, a new date moves the ring and done cancels it, and the server’s
   const { id } = (await onServer())!;
   const mend = server.faults.fail('PATCH');
 
-  await tap(/^Snooze/);
+  await tap('Snooze');
   await waitFor(() =>
     expect(scheduled()).toEqual([[reminderMessageId(id, '2027-03-24'), Date.parse('2027-03-24T16:00:00Z')]]),
   );
   await tap('Undo');
   await waitFor(() => expect(scheduled()).toEqual([[reminderMessageId(id, DUE), Date.parse(NINE)]]));
-  await tap(/^(Mark .*)?done/i);
+  await tap('Done');
   await waitFor(() => expect(scheduled()).toEqual([]));
 
   server.moveClock(NINE);
