@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import type { Page } from 'playwright-core';
+import { PASSWORD } from '../server/testing/client';
+import { eventually } from '../server/testing/time';
+import { checkAccess, openTab, see, seeNo, tap, worldFor } from './testing/browser';
+
+const GROCER = '$25.00 left Everyday Checking · Corner Grocer';
+const ALLOWED = { permissions: ['notifications'] };
+
+const toasts = (page: Page) =>
+  page.getByRole('region', { name: 'New alerts' }).getByRole('button', { name: /^(?!Dismiss)/ });
+
+/** Resolves once that many pages have had a wait for messages reach the server. */
+const listening = ({ faults }: Awaited<ReturnType<typeof worldFor>>, count = 1) =>
+  eventually(() => assert.ok(faults.requests.filter((each) => each.endsWith('wait=25')).length >= count));
+
+/** Headless tabs are always visible, so this says otherwise. The browser's own notifications are listed in `made`. */
+const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
+  page.evaluate(`
+    if (!window.made) {
+      window.made = [];
+      window.Notification = new Proxy(Notification, {
+        construct: (target, parts) => made[made.push(new target(...parts)) - 1],
+      });
+    }
+    Object.defineProperty(document, 'visibilityState', { value: '${state}', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));`);
+
+const notifications = (page: Page) => page.evaluate<string[]>('made.map(({ body }) => body)');
+
+test('check 5, outflow alert, and check 6, pending to posted: each of two devices shows one alert', async (t) => {
+  const world = await worldFor(t);
+  const { me, pine } = await world.linkedMember();
+  const [onHome, onInbox] = [await world.open(me), await world.open(me, { path: '/app/inbox' })];
+  await listening(world, 2);
+
+  const hold = pine.add('checking', -25_00, 'Corner Grocer', { pending: true });
+  await world.sync(pine);
+  for (const page of [onHome, onInbox]) {
+    await see(page, GROCER);
+    assert.equal(await toasts(page).count(), 1);
+    await tap(page, 'Dismiss');
+  }
+  await see(onHome, '$875.00');
+  await see(onInbox, '1 to review');
+
+  pine.post(hold, { amountCents: -29_00, id: 'same' });
+  pine.add('checking', 5_00, 'Sam <b>&amp;</b>\n<img src=x>');
+  await world.sync(pine);
+  const asText = '$5.00 arrived in Everyday Checking · Sam <b>&amp;</b> <img src=x>';
+  for (const page of [onHome, onInbox]) {
+    await see(page, asText);
+    assert.equal(await toasts(page).count(), 1);
+  }
+  await checkAccess(onInbox);
+  await see(onInbox, '−$29.00');
+  await see(onInbox, '2 to review');
+  await seeNo(onInbox, 'Pending');
+  assert.equal((await me.call('GET', '/push/messages')).messages.length, 2);
+});
+
+test('a hidden tab uses the browser’s notifications, and gives way to a tab in view', async (t) => {
+  const world = await worldFor(t);
+  const { me, pine } = await world.linkedMember();
+  const page = await world.open(me, ALLOWED);
+  await listening(world);
+  await setVisibility(page, 'hidden');
+  pine.add('checking', -25_00, 'Corner Grocer');
+  await world.sync(pine);
+  await eventually(async () => assert.deepEqual(await notifications(page), [GROCER]));
+  await page.evaluate('made[0].dispatchEvent(new Event("click"))');
+  await page.getByRole('button', { name: 'Mark reviewed' }).waitFor();
+
+  await listening(world, 2);
+  const other = await page.context().newPage();
+  await other.goto('/');
+  await listening(world, 3);
+  pine.add('card', -8_00, 'Lantern Noodles');
+  await world.sync(pine);
+  await eventually(async () => assert.equal((await toasts(other).count()) + (await notifications(page)).length, 2));
+  await listening(world, 5);
+  assert.equal((await toasts(other).count()) + (await notifications(page)).length, 2);
+});
+
+test('a browser schedules nothing, so the server’s reminder shows, and waits for an open sheet', async (t) => {
+  const world = await worldFor(t);
+  const { me } = await world.linkedMember({ history: (pine) => pine.add('checking', -60_00, 'Lantern Noodles') });
+  const { id } = (await me.snapshot()).inbox.items[0]!;
+  const page = await world.open(me, { path: `/app/transactions/${id}`, ...ALLOWED });
+  await tap(page, 'Remind me to get reimbursed');
+  await listening(world);
+  await me.call('POST', `/transactions/${id}/reminder`, { dueDate: '2027-03-10', amountCents: 35_00, fromWhom: 'Sam' });
+  await listening(world, 2);
+  assert.equal(await page.getByLabel('New alerts').count(), 0);
+  await tap(page.getByRole('dialog'), 'Close');
+  await see(page, 'A gentle reminder: $35.00 from Sam for Lantern Noodles');
+});
+
+test('preferences save as they change, and a test alert is listed among the recent ones', async (t) => {
+  const world = await worldFor(t);
+  const { me } = await world.linkedMember();
+  const page = await world.open(me, { path: '/app/alerts' });
+  await page.getByRole('textbox', { name: 'Minimum amount' }).fill('5');
+  await page.keyboard.press('Enter');
+  await tap(page, /^Quiet hours/, 'switch');
+  await page.getByLabel('Until').fill('22:00');
+  await see(page, 'Choose two different times.');
+  await page.getByLabel('Until').fill('06:30');
+  await see(page, 'No sound 10:00 PM to 6:30 AM');
+  await checkAccess(page);
+
+  await tap(page, 'Send a test alert');
+  await see(page, 'Test: $42.10 left Everyday Checking · Corner Grocer');
+  const { notifyMinAmountCents, quietHours } = (await me.snapshot()).settings;
+  assert.deepEqual([notifyMinAmountCents, quietHours], [5_00, { start: '22:00', end: '06:30' }]);
+  await tap(page, 'Dismiss');
+  await tap(page, 'Recent alerts');
+  await see(page, 'Test: $42.10 left Everyday Checking · Corner Grocer');
+  await checkAccess(page);
+});
+
+test('Onboarding survives a reload and a refusal, and Settings then says where to look', async (t) => {
+  const world = await worldFor(t);
+  const page = await world.open();
+  await page.context().grantPermissions([]);
+  await tap(page, 'Create an account');
+  await page.getByLabel('Email').fill('robin@example.com');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.keyboard.press('Enter');
+  await see(page, /^Notifications are off, and that’s fine/);
+  await checkAccess(page);
+
+  await tap(page, 'Link your first account');
+  await page.waitForURL('**/app/link');
+  await page.reload();
+  await tap(page, 'Close');
+  await tap(page, 'Skip for now');
+  await see(page, 'Link an account to see your balance.');
+  await openTab(page, 'Settings');
+  await see(page, /icon beside the address bar/);
+});
