@@ -1,9 +1,8 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import type { TestMember } from '../../server/testing/client';
 import type { StandIn, StandInOptions } from '../../server/testing/standIn';
 import { cacheShelf } from '../services/deviceStorage';
 import { moveAppTo } from './appState';
-import { runBackgroundTasks } from './backgroundTasks';
 import { closeApp, openApp, startServer } from './phone';
 import { notificationCentre } from './systemNotifications';
 
@@ -27,7 +26,7 @@ export const storedCursor = (me: TestMember) => cacheShelf(me.id).read<string>('
 
 /** Resolves once the device has dealt with every message sent so far. */
 export async function caughtUp(me: TestMember) {
-  const { cursor } = await act(() => me.call('GET', '/push/messages?after=now'));
+  const { cursor } = await me.call('GET', '/push/messages?after=now');
   await waitFor(async () => expect(await storedCursor(me)).toBe(cursor));
 }
 
@@ -49,7 +48,7 @@ export async function openListening(options?: StandInOptions & Parameters<StandI
   /** Each is $1.00 more than the last, and all come in one sync. */
   async function spend(...merchants: string[]) {
     merchants.forEach((merchant, index) => pine.add('checking', -100 * (index + 1), merchant));
-    await act(() => server.sync(pine));
+    await server.sync(pine);
   }
   return { server, me, pine, spend };
 }
@@ -57,7 +56,7 @@ export async function openListening(options?: StandInOptions & Parameters<StandI
 export const shops = (count: number) => Array.from({ length: count }, (_, index) => `Shop ${index + 1}`);
 
 export async function quitApp() {
-  closeApp();
+  await closeApp();
   await moveAppTo('background');
 }
 
@@ -65,5 +64,3 @@ export async function launchApp() {
   await moveAppTo('active');
   await openApp();
 }
-
-export const runInBackground = () => act(runBackgroundTasks);

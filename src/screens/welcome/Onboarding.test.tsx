@@ -27,7 +27,7 @@ test('it asks for permission, and linking an account ends on Home', async () => 
   await tap('Link your first account');
   await tap('Close');
   await tap('Link your first account');
-  await act(() => server.link(me, server.bank()));
+  await server.link(me, server.bank());
   await moveAppTo('background');
   await moveAppTo('active');
   await waitFor(() => expect(screen.queryByText('Glad you’re here', { includeHiddenElements: true })).toBeNull());

@@ -11,7 +11,6 @@ import {
   openListening,
   quitApp,
   rungWords,
-  runInBackground,
   seeToasts,
   shops,
   storedCursor,
@@ -40,14 +39,14 @@ test('checks 5 and 6: an outflow is one push and one item, and posting it sends 
   await openTab('Inbox');
 
   const hold = pine.add('checking', -25_00, 'Corner Grocer', { pending: true });
-  await act(() => server.sync(pine));
+  await server.sync(pine);
   await seeToasts('$25.00 left Everyday Checking · Corner Grocer');
   await screen.findByText('1 to review');
   await screen.findByText('Pending');
   await tap('Dismiss');
 
   pine.post(hold, { amountCents: -29_00, id: 'same' });
-  await act(() => server.sync(pine));
+  await server.sync(pine);
   await moveAppTo('active');
   await openApp(undefined, { pushReceiver: channel });
   await openTab('Inbox');
@@ -113,7 +112,7 @@ describe('while the app is away', () => {
     await launchApp();
     await waitFor(() => expect(faults.requests.filter((each) => each.endsWith('after=0&wait=0'))).toHaveLength(2));
     release();
-    expect(await act(() => task)).toEqual([1]);
+    expect(await task).toEqual([1]);
     await caughtUp(me);
     await listening(server);
     expect([rungWords(), alertToasts()]).toEqual([[GROCER], []]);
@@ -124,10 +123,10 @@ describe('while the app is away', () => {
     await quitApp();
     await spend('Corner Grocer');
     await me.call('PUT', '/settings', { hideAlertDetails: true, quietHours: { start: '22:00', end: '11:00' } });
-    await runInBackground();
+    await runBackgroundTasks();
     server.moveClock('2027-03-10T19:00:00Z');
     await spend('After quiet hours');
-    await runInBackground();
+    await runBackgroundTasks();
     const body = 'Money left one of your accounts.';
     expect(centre.rung).toMatchObject([
       { body, sound: false },
@@ -141,7 +140,7 @@ describe('while the app is away', () => {
     centre.permission = 'denied';
     await quitApp();
     await spend('Corner Grocer');
-    await runInBackground();
+    await runBackgroundTasks();
     expect(await storedCursor(me)).toBe('0');
     await launchApp();
     await seeToasts(GROCER);
@@ -182,7 +181,7 @@ describe('a tap on a notification', () => {
     await moveAppTo('background');
     await spend('Corner Grocer');
     await caughtUp(me);
-    await act(async () => me.call('DELETE', `/institutions/${(await me.snapshot()).institutions[0]!.id}`));
+    await me.call('DELETE', `/institutions/${(await me.snapshot()).institutions[0]!.id}`);
     await moveAppTo('active');
     await act(async () => centre.tap(centre.rung[0]!.id));
     await screen.findByText('This one is no longer here.');
@@ -198,7 +197,7 @@ describe('when a sign-in ends', () => {
     await caughtUp(me);
     const [transaction] = (await me.snapshot()).inbox.items;
     await me.call('POST', `/transactions/${transaction!.id}/reminder`, { dueDate: '2027-03-17' });
-    await runInBackground();
+    await runBackgroundTasks();
     expect([centre.shown.size, centre.pending.size, centre.badge]).toEqual([2, 1, 2]);
     return world;
   }
@@ -225,7 +224,7 @@ describe('when a sign-in ends', () => {
     const next = await server.newMember();
     await signInAs(next.email);
     await listening(server);
-    await runInBackground();
+    await runBackgroundTasks();
     expect([routeNames(), alertToasts(), centre.rung.length]).toEqual([['Tabs'], [], 2]);
     await expectNothingLeft(me.id);
   });
@@ -234,7 +233,7 @@ describe('when a sign-in ends', () => {
     const { me } = await withAlertsOnTheDevice();
     await quitApp();
     await me.call('DELETE', '/me');
-    await runInBackground();
+    await runBackgroundTasks();
     await expectNothingLeft(me.id);
     await launchApp();
     await screen.findByLabelText('Password');
@@ -250,7 +249,7 @@ test('a device starts from the moment of signing in, even if its first request f
   await openApp();
   await signInAs(me.email);
   pine.add('checking', -1_00, 'Corner Grocer');
-  await act(() => server.sync(pine));
+  await server.sync(pine);
   mend();
   await seeToasts(GROCER);
 });

@@ -3,15 +3,13 @@ import { onlineManager } from '@tanstack/react-query';
 import type { PushMessage } from '../../../core/api';
 import { LIMITS_OF_USE, MESSAGES_PER_PAGE } from '../../../core/limits';
 import type { PushHandler, PushReceiver } from '../../../core/pushChannel';
-import { newId } from '../../utils/newId';
 import { getMessages } from '../api/push';
-import { cacheShelf, deviceShelf } from '../deviceStorage';
+import { cacheShelf } from '../deviceStorage';
 import type { MemberScope } from '../memberScope';
 import { inFront } from './inFront';
 import { inTurn } from './inTurn';
 
 const CURSOR_ENTRY = 'messageCursor';
-const TOKEN_ENTRY = 'pushToken';
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
@@ -42,12 +40,8 @@ export async function readOutbox(
 
 export function createOutboxReceiver(reader: Reader): PushReceiver {
   return {
-    /** Every device reads the same outbox, so its token only names it. */
-    async register() {
-      const token = (await deviceShelf.read<string>(TOKEN_ENTRY)) ?? `outbox:${newId()}`;
-      await deviceShelf.write(TOKEN_ENTRY, token);
-      return token;
-    },
+    // Every device reads the same outbox, so there is no address to give.
+    register: async () => 'outbox',
     onReceive: (handler) => keepReading(reader, handler),
   };
 }
