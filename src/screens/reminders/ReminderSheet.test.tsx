@@ -1,0 +1,98 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { tap } from '../../testing/phone';
+import { afterDinner, type } from './testing/dinner';
+
+const pick = (at: string) =>
+  act(async () => fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, new Date(at)));
+
+test('saved as it opens, it rings next week for the whole charge and follows a tip', async () => {
+  const { server, pine, charge, openSheet, expectSaved } = await afterDinner({ cents: -50_00, pending: true });
+  await openSheet();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('$50.00');
+  await tap('Half');
+  await tap('All of $50.00');
+  await tap('Set reminder');
+  await expectSaved({ dueDate: '2027-03-17', amountCents: 50_00, fromWhom: null });
+
+  pine.post(charge, { amountCents: -60_00 });
+  await server.sync(pine);
+  await expectSaved({ amountCents: 60_00, followsTransaction: true });
+});
+
+test('half and a name used before are one tap each', async () => {
+  const { server, me, pine, remind, openSheet, expectSaved } = await afterDinner({ cents: -42_11 });
+  pine.add('card', -240_00, 'Harbor Inn');
+  await server.sync(pine);
+  await remind({ fromWhom: 'Priya' }, (await me.snapshot()).inbox.items[0].id);
+  await openSheet();
+
+  await tap('Half');
+  await tap('Priya');
+  await tap('Set reminder');
+  await expectSaved({ amountCents: 21_05, followsTransaction: false, fromWhom: 'Priya' });
+});
+
+test('a past date, a zero amount and a long name are refused in place, and nothing typed is lost', async () => {
+  const { me, openSheet } = await afterDinner();
+  await openSheet();
+  await tap('Pick a date', 'radio');
+  await pick('2027-03-09T20:00:00Z');
+  type('Amount', '0');
+  type('From whom', 'S'.repeat(61));
+  await tap('Set reminder');
+
+  await screen.findByText('Choose today or a later day.');
+  expect(screen.getByText('Enter an amount above $0.00.')).toBeOnTheScreen();
+  expect(screen.getByText('Keep this to 60 characters.')).toBeOnTheScreen();
+
+  await tap('Close');
+  await tap('Keep editing');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('0');
+  expect(screen.getByLabelText('From whom')).toHaveDisplayValue('S'.repeat(61));
+  await tap('Close');
+  await tap('Leave');
+  expect(screen.queryByText('Get reimbursed')).toBeNull();
+  expect((await me.snapshot()).reminders).toEqual([]);
+});
+
+test('a charge of $0.00 needs a typed amount', async () => {
+  const { openSheet, expectSaved } = await afterDinner({ cents: 0 });
+  await openSheet();
+  await tap('Set reminder');
+  await screen.findByText('Enter the amount you’re owed.');
+
+  await act(async () => type('Amount', '12,50'));
+  await tap('Set reminder');
+  await expectSaved({ amountCents: 12_50 });
+});
+
+test('a day picked at 11 pm in Los Angeles stays that day', async () => {
+  const { openSheet, expectSaved } = await afterDinner({ now: '2027-03-11T07:00:00Z' });
+  expect(new Date().getHours()).toBe(23);
+  await openSheet();
+  expect(screen.getByText('Wednesday, March 17 at 9:00 AM')).toBeOnTheScreen();
+
+  await tap('Pick a date', 'radio');
+  await pick('2027-03-12T23:00:00-08:00');
+  expect(screen.getByText('Friday, March 12 at 9:00 AM')).toBeOnTheScreen();
+  await tap('Set reminder');
+  await expectSaved({ dueDate: '2027-03-12' });
+});
+
+test('an overdue reminder can be edited, and snoozed and unsnoozed, and keeps its date', async () => {
+  const { server, remind, openReminders, expectSaved } = await afterDinner();
+  await remind({ dueDate: '2027-03-11' });
+  server.moveClock('2027-03-20T18:00:00Z');
+  await openReminders();
+
+  await tap('Edit');
+  type('From whom', ' Sam  Lee ');
+  await tap('Save reminder');
+  await expectSaved({ dueDate: '2027-03-11', fromWhom: 'Sam Lee', followsTransaction: true });
+
+  await tap('Snooze');
+  await expectSaved({ dueDate: '2027-03-27', notifiedAt: null });
+  await tap('Undo');
+  await expectSaved({ dueDate: '2027-03-11', notifiedAt: expect.any(String) });
+  expect(screen.getByText('Waiting since Mar 11')).toBeOnTheScreen();
+});

@@ -1,0 +1,51 @@
+import { act, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { tap } from '../../testing/phone';
+import { afterDinner, type } from './testing/dinner';
+
+test('a repayment beyond its deposit is refused in place, and one within it is tied', async () => {
+  const { server, pine, remind, openReminders, expectSaved } = await afterDinner();
+  await remind();
+  pine.add('checking', 20_00, 'Venmo cashout');
+  await server.sync(pine);
+  await openReminders();
+
+  await tap('Got some back');
+  await tap('Count it');
+  await screen.findByText('Enter an amount.');
+  await act(async () => type('Amount', '25'));
+  await tap(/^Venmo cashout/, 'radio');
+  await tap('Count it');
+  await screen.findByText('That deposit has $20.00 left to count.');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('25');
+
+  await act(async () => type('Amount', '15'));
+  await tap('Count it');
+  await screen.findByText('$15.00 back');
+  await expectSaved({
+    remainingCents: 45_00,
+    repayments: [expect.objectContaining({ transactionId: expect.any(String) })],
+  });
+});
+
+test('Share hands the system a friendly message with what is still owed', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const { me, remind, openReminders } = await afterDinner();
+  const { id } = await remind();
+  await me.call('PUT', `/reminders/${id}/repayments/cash`, { amountCents: 25_00 });
+  await openReminders();
+
+  await tap('Share');
+  expect(share.mock.calls).toEqual([[{ message: expect.stringMatching(/^Hi Sam, .*Lantern Noodles.*\$35\.00 left/) }]]);
+  expect(screen.queryByText(/copied/)).toBeNull();
+});
+
+test('a reminder on a released hold says so', async () => {
+  const { server, pine, charge, remind, openReminders } = await afterDinner({ pending: true });
+  await remind();
+  pine.remove(charge);
+  await server.sync(pine);
+  await openReminders();
+
+  expect(await screen.findByText(/^The bank released this hold/)).toBeOnTheScreen();
+});
