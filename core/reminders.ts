@@ -60,7 +60,7 @@ export function payersLike(typed: string, names: readonly (string | null)[]): st
   const offered = new Map<string, string>();
   for (const name of names) {
     const key = payerKey(name);
-    if (name && key !== wanted && ` ${key}`.includes(` ${wanted}`) && !offered.has(key)) offered.set(key, name);
+    if (name && ` ${key}`.includes(` ${wanted}`) && !offered.has(key)) offered.set(key, name);
   }
   return [...offered.values()];
 }

@@ -197,3 +197,24 @@ test('Share copies the message, or shows it where the browser has no clipboard',
   assert.equal(await field(page, 'Message').inputValue(), copied);
   await checkAccess(page);
 });
+
+test('a double tap on Done closes one reminder, not the one that slides under the finger', async (t) => {
+  const { world, me, pine, remind, onServer } = await afterDinner(t);
+  await remind();
+  pine.add('card', -240_00, 'Harbor Inn');
+  await world.sync(pine);
+  const [inn] = (await me.snapshot()).inbox.items;
+  await me.call('POST', `/transactions/${inn.id}/reminder`, { dueDate: '2027-03-20', fromWhom: 'sam' });
+  const page = await world.open(me, { path: REMINDERS });
+  await see(page, '$300.00');
+
+  // Time stands still, so the second tap follows the first at once however slow the machine is.
+  await page.evaluate('{ const now = performance.now(); performance.now = () => now; 0 }');
+  await tap(card(page), 'Done');
+  await card(page).waitFor({ state: 'hidden' });
+  await tap(page, 'Done');
+  await tap(page, 'Undo');
+  await see(page, '$300.00');
+  await card(page).waitFor();
+  await onServer((reminders) => assert.equal(reminders.length, 2));
+});

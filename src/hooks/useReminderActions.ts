@@ -1,14 +1,15 @@
 import type { Deposit, Reminder, ReminderChange, Repayment, Transaction } from '../../core/api';
 import { formatCents } from '../../core/money';
-import { hasRung, newReminder, type ReminderTerms, snoozedDate } from '../../core/reminders';
+import { centsToTie, hasRung, newReminder, type ReminderTerms, snoozedDate } from '../../core/reminders';
 import { dayInSentence, leftAfterWords } from '../../core/reminderWords';
 import type { ReminderEdit } from '../types/changes';
+import { isDoubleTap } from '../utils/doubleTap';
 import { newId } from '../utils/newId';
 import { useMakeChange } from './useChanges';
 import { useShowToast } from './useShowToast';
 import { useToday } from './useSnapshot';
 
-/** Each works offline, and resolves to false if the device could not store it. */
+/** Each works offline, and resolves to whether the change was made. */
 interface ReminderActions {
   set(transaction: Transaction, terms: ReminderTerms): Promise<boolean>;
   edit(reminder: Reminder, fields: ReminderChange): Promise<boolean>;
@@ -16,6 +17,7 @@ interface ReminderActions {
   snooze(reminder: Reminder): Promise<boolean>;
   repay(reminder: Reminder, amountCents: number, deposit?: Deposit): Promise<boolean>;
   undoRepayment(reminder: Reminder, repayment: Repayment): Promise<boolean>;
+  accept(reminder: Reminder, deposit: Deposit): Promise<boolean>;
   decline(reminder: Reminder, deposit: Deposit): Promise<boolean>;
 }
 
@@ -36,6 +38,28 @@ export function useReminderActions(): ReminderActions {
     return stored;
   }
 
+  function markDone(reminder: Reminder): Promise<boolean> {
+    const message = `${reminder.transaction.merchant} marked done`;
+    return make(changed(reminder, { state: 'done' }), message, changed(reminder, { state: 'open' }));
+  }
+
+  function snooze(reminder: Reminder): Promise<boolean> {
+    const dueDate = snoozedDate(reminder.dueDate, today);
+    const undo = changed(reminder, { dueDate: reminder.dueDate, alreadyRang: hasRung(reminder, today) });
+    return make(changed(reminder, { dueDate }), `Snoozed until ${dayInSentence(dueDate, today)}`, undo);
+  }
+
+  function repay(reminder: Reminder, amountCents: number, deposit?: Deposit): Promise<boolean> {
+    const repayment = { id: newId(), amountCents, transactionId: deposit?.id ?? null, date: deposit?.date ?? today };
+    const message = `${formatCents(amountCents)} back. ${leftAfterWords(reminder, amountCents)}`;
+    return make({ kind: 'repay', reminder, repayment }, message, { kind: 'undoRepay', reminder, repayment });
+  }
+
+  function undoRepayment(reminder: Reminder, repayment: Repayment): Promise<boolean> {
+    const message = `${formatCents(repayment.amountCents)} is no longer counted`;
+    return make({ kind: 'undoRepay', reminder, repayment }, message, { kind: 'repay', reminder, repayment });
+  }
+
   return {
     set: (transaction, terms) =>
       make(
@@ -43,35 +67,20 @@ export function useReminderActions(): ReminderActions {
         `Reminder set for ${dayInSentence(terms.dueDate, today)}`,
       ),
     edit: (reminder, fields) => make(changed(reminder, fields), 'Reminder saved'),
-    markDone: (reminder) =>
-      make(
-        changed(reminder, { state: 'done' }),
-        `${reminder.transaction.merchant} marked done`,
-        changed(reminder, { state: 'open' }),
-      ),
-    snooze(reminder) {
-      const dueDate = snoozedDate(reminder.dueDate, today);
-      return make(
-        changed(reminder, { dueDate }),
-        `Snoozed until ${dayInSentence(dueDate, today)}`,
-        changed(reminder, { dueDate: reminder.dueDate, alreadyRang: hasRung(reminder, today) }),
-      );
-    },
-    repay(reminder, amountCents, deposit) {
-      const repayment = { id: newId(), amountCents, transactionId: deposit?.id ?? null, date: deposit?.date ?? today };
-      return make(
-        { kind: 'repay', reminder, repayment },
-        `${formatCents(amountCents)} back. ${leftAfterWords(reminder, amountCents)}`,
-        { kind: 'undoRepay', reminder, repayment },
-      );
-    },
-    undoRepayment: (reminder, repayment) =>
-      make({ kind: 'undoRepay', reminder, repayment }, `${formatCents(repayment.amountCents)} is no longer counted`, {
-        kind: 'repay',
-        reminder,
-        repayment,
-      }),
-    decline: (reminder, deposit) =>
+    repay,
+    markDone: oneTap('markDone', markDone),
+    snooze: oneTap('snooze', snooze),
+    undoRepayment: oneTap('undoRepayment', undoRepayment),
+    accept: oneTap('accept', (reminder, deposit) => repay(reminder, centsToTie(reminder, deposit), deposit)),
+    decline: oneTap('decline', (reminder, deposit) =>
       make({ kind: 'declineDeposit', reminder, depositId: deposit.id }, 'We won’t ask about that deposit again'),
+    ),
   };
+}
+
+function oneTap<Input extends unknown[]>(
+  action: keyof ReminderActions,
+  act: (...input: Input) => Promise<boolean>,
+): typeof act {
+  return async (...input) => !isDoubleTap(action) && act(...input);
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import type { Reminder } from '../../../core/api';
 import { isDay } from '../../../core/days';
 import { weekAfter } from '../../../core/reminders';
@@ -7,11 +8,14 @@ import { ringWords } from '../../../core/reminderWords';
 import { ChipGroup } from '../../components/common/Chips';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { DayField } from '../../components/forms/PickerFields';
+import { useClock } from '../../hooks/useClock';
 import { useToday } from '../../hooks/useSnapshot';
 import { deviceTime } from '../../utils/deviceClock';
 import type { ReminderValues } from './reminderForm';
 
 const PICKED = 'picked';
+/** Below this, the three chips fit on a line only without it. */
+const WIDTH_FOR_ICON = 375;
 
 interface DueDateFieldProps {
   control: Control<ReminderValues>;
@@ -21,6 +25,8 @@ interface DueDateFieldProps {
 
 export function DueDateField({ control, current }: DueDateFieldProps): ReactElement {
   const today = useToday();
+  const time = useClock(() => deviceTime(new Date()));
+  const roomForIcon = useWindowDimensions().width >= WIDTH_FOR_ICON;
   const {
     field: { value: dueDate, onChange },
     fieldState: { error },
@@ -29,20 +35,20 @@ export function DueDateField({ control, current }: DueDateFieldProps): ReactElem
     { value: today, label: 'Today' },
     { value: weekAfter(today), label: 'Next week' },
   ];
-  const [picks, setPicks] = useState(0);
-  const onShortcut = shortcuts.some(({ value }) => value === dueDate);
-  const [typing, setTyping] = useState(false);
-  const picking = typing || !onShortcut;
+  const [asks, setAsks] = useState(0);
+  const [pickerKept, keepPicker] = useState(false);
+  const picking = pickerKept || shortcuts.every(({ value }) => value !== dueDate);
   const possible = isDay(dueDate) && (dueDate >= today || dueDate === current?.dueDate);
 
   function choose(choice: string): void {
-    setTyping(choice === PICKED);
-    if (choice === PICKED) setPicks(picks + 1);
+    keepPicker(choice === PICKED);
+    if (choice === PICKED) setAsks(asks + 1);
     else onChange(choice);
   }
 
+  // Passing through today or next week does not take the picker away.
   function pick(day: string): void {
-    setTyping(true);
+    keepPicker(true);
     onChange(day);
   }
 
@@ -50,25 +56,20 @@ export function DueDateField({ control, current }: DueDateFieldProps): ReactElem
     <FieldFrame
       label="Remind me"
       error={error?.message}
-      hint={possible ? ringWords(dueDate, { today, time: deviceTime(new Date()) }, current) : undefined}
+      hint={possible ? ringWords(dueDate, { today, time }, current) : undefined}
     >
       <ChipGroup
         label="Remind me"
-        options={[...shortcuts, { value: PICKED, label: 'Pick a date', icon: 'calendar-outline' }]}
+        options={[
+          ...shortcuts,
+          { value: PICKED, label: 'Pick a date', icon: roomForIcon ? 'calendar-outline' : undefined },
+        ]}
         value={picking ? PICKED : dueDate}
         onChange={choose}
       />
       {picking && (
         // Each tap on the chip opens the picker afresh.
-        <DayField
-          key={picks}
-          hideLabel
-          label="Date"
-          value={dueDate}
-          min={today}
-          startOpen={picks > 0}
-          onChange={pick}
-        />
+        <DayField key={asks} hideLabel label="Date" value={dueDate} min={today} startOpen={asks > 0} onChange={pick} />
       )}
     </FieldFrame>
   );

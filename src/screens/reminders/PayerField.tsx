@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { payersLike } from '../../../core/reminders';
 import { Chip } from '../../components/common/Chips';
 import { FormField } from '../../components/forms/FormField';
-import { SPACE } from '../../constants/tokens';
+import { SPACE, TOUCH_TARGET } from '../../constants/tokens';
 import { useReminders } from '../../hooks/useReminders';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { ReminderValues } from './reminderForm';
@@ -51,7 +51,7 @@ export function PayerField({ control, onDone }: PayerFieldProps): ReactElement {
           {payersLike(typed, names)
             .slice(0, NAMES_OFFERED)
             .map((name) => (
-              <Chip key={name} label={name} onPress={() => onChange(name)} />
+              <Chip key={name} label={name} selected={name === typed} onPress={() => onChange(name)} />
             ))}
         </ScrollView>
       )}
@@ -62,6 +62,6 @@ export function PayerField({ control, onDone }: PayerFieldProps): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
   // It keeps its height while typing narrows the names, so the field does not jump.
-  strip: { minHeight: 44, marginHorizontal: -SPACE.lg },
+  strip: { minHeight: TOUCH_TARGET, marginHorizontal: -SPACE.lg },
   names: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Reminder } from '../../../core/api';
 import { friendlyMessage } from '../../../core/reminderWords';
@@ -12,6 +12,7 @@ import { SPACE } from '../../constants/tokens';
 import { useReminderActions } from '../../hooks/useReminderActions';
 import { useShareMessage } from '../../hooks/useShareMessage';
 import { useToday } from '../../hooks/useSnapshot';
+import { isDoubleTap } from '../../utils/doubleTap';
 import type { OpenSheet } from './useReminderSheets';
 
 interface ReminderActionBarProps {
@@ -27,6 +28,7 @@ export function ReminderActionBar({ reminder, openSheet }: ReminderActionBarProp
   const edit = { label: 'Edit', onPress: () => openSheet({ sheet: 'edit', reminder }) };
 
   async function share(): Promise<void> {
+    if (isDoubleTap('share')) return;
     if (!(await shareMessage(friendlyMessage(reminder, today)))) openSheet({ sheet: 'message', reminder });
   }
 
@@ -53,17 +55,8 @@ export function ReminderActionBar({ reminder, openSheet }: ReminderActionBarProp
 }
 
 function BarAction({ icon, label, onPress }: Offer & { icon: IconName }): ReactElement {
-  const running = useRef(false);
-
-  async function press(): Promise<void> {
-    if (running.current) return;
-    running.current = true;
-    await onPress();
-    running.current = false;
-  }
-
   return (
-    <Tappable aria-label={label} onPress={press} style={[styles.action, styles.grown]}>
+    <Tappable aria-label={label} onPress={onPress} style={[styles.action, styles.grown]}>
       <Icon name={icon} size={18} tone="blue" />
       <Words variant="caption" weight="medium" tone="blue">
         {label}

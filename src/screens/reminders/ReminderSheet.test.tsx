@@ -83,6 +83,7 @@ test('an overdue reminder can be edited, and snoozed and unsnoozed, and keeps it
   const { server, remind, openReminders, expectSaved } = await afterDinner();
   await remind({ dueDate: '2027-03-11' });
   server.moveClock('2027-03-20T18:00:00Z');
+  await expectSaved({ notifiedAt: expect.any(String) });
   await openReminders();
 
   await tap('Edit');

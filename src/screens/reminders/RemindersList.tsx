@@ -1,23 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { groupByPayer, owedCents, type PayerGroup } from '../../../core/reminders';
 import { ActionButton } from '../../components/common/ActionButton';
 import { Amount } from '../../components/common/Amount';
-import { EmptyView, LoadingView } from '../../components/common/PageStates';
+import { EmptyView, FailedView, LoadingView } from '../../components/common/PageStates';
 import { Panel } from '../../components/common/Panel';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useReminders } from '../../hooks/useReminders';
+import { useReminderListing } from '../../hooks/useReminders';
 import { ReminderCard } from './ReminderCard';
 import { useReminderSheets } from './useReminderSheets';
 
 /** The inbox's Reminders filter. */
 export function RemindersList(): ReactElement {
-  const reminders = useReminders();
+  const { reminders, failed, refresh } = useReminderListing();
+  const [refreshing, setRefreshing] = useState(false);
   const [sheet, openSheet] = useReminderSheets();
-  if (!reminders) return <LoadingView />;
+  if (!reminders) return failed ? <FailedView onRetry={refresh} /> : <LoadingView />;
+
+  function pull(): void {
+    setRefreshing(true);
+    void refresh().finally(() => setRefreshing(false));
+  }
 
   const sections = groupByPayer(reminders).map((group) => ({
     ...group,
@@ -29,6 +35,8 @@ export function RemindersList(): ReactElement {
       <SectionList
         sections={sections}
         keyExtractor={({ transactionId }) => transactionId}
+        refreshing={refreshing}
+        onRefresh={pull}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -56,7 +64,7 @@ function Total({ cents }: { cents: number }): ReactElement {
         <Amount variant="title" cents={cents} />
       </View>
       <Words variant="caption" tone="secondary" align="right" style={styles.aside}>
-        Not part of your{'\n'}smart balance
+        Not part of your smart balance
       </Words>
     </Panel>
   );
@@ -90,7 +98,7 @@ function NoReminders(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The foot leaves room for a toast under the last card's actions.
+  // The foot lets the last card's actions scroll clear of a toast.
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: 72 },
   total: {
     flexDirection: 'row',
@@ -100,7 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
-  aside: { flexGrow: 1 },
+  aside: { flexGrow: 1, flexBasis: 60, maxWidth: 110, marginLeft: 'auto' },
   heading: { marginTop: SPACE.md },
   spaced: { marginTop: SPACE.sm },
 });
