@@ -39,6 +39,7 @@ test('check 8, reminder: one dated today on a −60 shows under Reminders as 60,
   await see(page, 'Right away, as it’s past 9:00 AM');
   await checkAccess(page);
   await tap(page, 'Set reminder');
+  await see(page, 'A gentle reminder: $60.00 for Lantern Noodles');
 
   await tap(page, 'Reminders', 'radio');
   await see(card(page), '$60.00');
