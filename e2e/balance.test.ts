@@ -102,7 +102,10 @@ test('old data says when it is from, and an expired login still counts and offer
 test('a failure or a missing balance never shows an invented number', async (t) => {
   const world = await worldFor(t);
   const { me, pine } = await world.linkedMember({
-    accounts: { checking: { ...EVERYDAY_ACCOUNTS.checking, balanceCents: null } },
+    accounts: {
+      checking: { ...EVERYDAY_ACCOUNTS.checking, balanceCents: null },
+      card: { ...EVERYDAY_ACCOUNTS.card, balanceCents: null },
+    },
   });
   world.faults.fail('GET /snapshot');
   const page = await world.open(me);
@@ -117,6 +120,8 @@ test('a failure or a missing balance never shows an invented number', async (t) 
   pine.accounts.checking!.balanceCents = 50_00;
   await tap(page, 'Refresh');
   await homeShows(page, '$50.00');
+  await see(page, 'Not known yet');
+  await see(page, 'We don’t have a balance for Maple Card yet, so it isn’t in this number.');
 });
 
 test('offline on a later day, the stored snapshot gives that day’s number', async (t) => {

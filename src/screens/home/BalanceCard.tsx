@@ -60,7 +60,7 @@ export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: Bala
       {ledger.settings.subtractBills && !ledger.bills.length && (
         <Prompt
           icon="add-circle-outline"
-          text="Add your bills to see what’s left after them."
+          text="Add your bills to see what’s left."
           onPress={() => navigation.navigate('BillEditor')}
         />
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FormulaSettings } from '../../../core/api';
+import type { AccountType, FormulaSettings } from '../../../core/api';
 import { formatCents } from '../../../core/money';
 import type { BalancePicture } from '../../../core/smartBalance';
 import { Amount } from '../../components/common/Amount';
@@ -22,44 +22,46 @@ interface BreakdownProps {
 interface Line {
   icon: IconName;
   label: string;
-  /** Null when the member has switched it off. */
-  cents: number | null;
+  /** Cents, or why there are none. */
+  value: number | string;
 }
 
-function linesOf(settings: FormulaSettings, { balance, subtracted }: BalancePicture): Line[] {
+function linesOf(settings: FormulaSettings, { balance, subtracted, counted }: BalancePicture): Line[] {
   const window = WINDOW_WORDS[settings.billWindow].name.toLowerCase();
   const span = subtracted.some(({ state }) => state === 'waiting') ? `waiting and ${window}` : window;
+  const ifKnown = (type: AccountType, cents: number): Line['value'] => {
+    const accounts = counted.filter((account) => account.type === type);
+    return accounts.length && accounts.every(({ balanceKnown }) => !balanceKnown) ? 'Not known yet' : cents;
+  };
+  const cards = settings.subtractCards ? ifKnown('creditCard', -balance.cardsCents) : LEFT_OUT;
+  const bills = settings.subtractBills ? -balance.billsCents : LEFT_OUT;
   const lines: Line[] = [
-    { icon: 'wallet-outline', label: 'In checking', cents: balance.checkingCents },
-    { icon: 'card-outline', label: 'Owed on cards', cents: settings.subtractCards ? -balance.cardsCents : null },
-    {
-      icon: 'calendar-clear-outline',
-      label: `Bills, ${span}`,
-      cents: settings.subtractBills ? -balance.billsCents : null,
-    },
+    { icon: 'wallet-outline', label: 'In checking', value: ifKnown('checking', balance.checkingCents) },
+    { icon: 'card-outline', label: 'Owed on cards', value: cards },
+    { icon: 'calendar-clear-outline', label: `Bills, ${span}`, value: bills },
   ];
-  if (balance.cushionCents) lines.push({ icon: 'umbrella-outline', label: 'Cushion', cents: -balance.cushionCents });
+  if (balance.cushionCents) lines.push({ icon: 'umbrella-outline', label: 'Cushion', value: -balance.cushionCents });
   return lines;
 }
 
 /** The lines that add up to the number. */
 export function Breakdown({ settings, picture, onPress }: BreakdownProps): ReactElement {
   const lines = linesOf(settings, picture);
-  const spoken = lines.map(({ label, cents }) => `${label} ${cents === null ? LEFT_OUT : formatCents(cents)}.`);
+  const spoken = lines.map(({ label, value }) => `${label} ${typeof value === 'string' ? value : formatCents(value)}.`);
   return (
     <Tappable aria-label={`${spoken.join(' ')} Open the formula`} onPress={onPress} style={styles.lines}>
-      {lines.map(({ icon, label, cents }) => (
+      {lines.map(({ icon, label, value }) => (
         <View key={icon} style={styles.line}>
           <Icon name={icon} size={16} />
           <Words variant="small" tone="secondary" style={styles.label}>
             {label}
           </Words>
-          {cents === null ? (
+          {typeof value === 'string' ? (
             <Words variant="small" tone="secondary">
-              {LEFT_OUT}
+              {value}
             </Words>
           ) : (
-            <Amount variant="label" weight="medium" cents={cents} />
+            <Amount variant="label" weight="medium" cents={value} />
           )}
         </View>
       ))}
