@@ -1,9 +1,11 @@
 import type { Day } from '../../core/days';
 import type { Context } from '../context';
 import type { Db, Row } from '../db/tables';
-import { notSignedIn, Refused } from '../http/refusals';
+import { notSignedIn } from '../http/refusals';
 import { todayOf } from './clock';
 import { noteTouched } from './ledgerJournal';
+
+type FollowUp = (context: Context) => unknown;
 
 export interface MemberChange {
   /** Use this and never the context's `db`, and make no network call while it is open. */
@@ -17,40 +19,57 @@ export interface MemberChange {
    */
   ledgerChanged(transactionIds?: readonly string[]): Promise<void>;
   /** Runs in the background once the change is committed. */
-  afterCommit(work: (context: Context) => unknown): void;
+  afterCommit(work: FollowUp): void;
+}
+
+/** Locks a member for the rest of the transaction, and gives nothing for one who has been deleted. */
+type LockMember = (memberId: string) => Promise<MemberChange | undefined>;
+
+/** One transaction for several members. Lock them in the order of their ids, so that two of these never deadlock. */
+export async function changeMembers<Result>(
+  context: Context,
+  work: (lock: LockMember) => Promise<Result>,
+): Promise<Result> {
+  const followUps: FollowUp[] = [];
+  const result = await context.db.transaction().execute((tx) => work((id) => lockMember(tx, id, followUps)));
+  for (const followUp of followUps) context.jobs.inBackground('after commit', Promise.resolve(context).then(followUp));
+  return result;
+}
+
+async function lockMember(tx: Db, memberId: string, followUps: FollowUp[]): Promise<MemberChange | undefined> {
+  const raise = (column: 'revision' | 'ledger_revision') =>
+    tx
+      .updateTable('members')
+      .set(column, (eb) => eb(column, '+', 1))
+      .where('id', '=', memberId);
+  const member = await raise('revision').returningAll().executeTakeFirst();
+  if (!member) return undefined;
+  return {
+    tx,
+    member,
+    today: todayOf(member),
+    async ledgerChanged(transactionIds) {
+      const raised = await raise('ledger_revision').returning('ledger_revision').executeTakeFirstOrThrow();
+      if (transactionIds) followUps.push(() => noteTouched(memberId, raised.ledger_revision, transactionIds));
+    },
+    afterCommit: (followUp) => void followUps.push(followUp),
+  };
 }
 
 /**
  * Every write to a member's records goes through here: one transaction, and one at a time for each member.
  * For a member who has been deleted it throws the 401 refusal.
  */
-export async function changeMember<Result>(
+export function changeMember<Result>(
   context: Context,
   memberId: string,
   work: (change: MemberChange) => Promise<Result>,
 ): Promise<Result> {
-  const followUps: ((context: Context) => unknown)[] = [];
-  const result = await context.db.transaction().execute(async (tx) => {
-    const raise = (column: 'revision' | 'ledger_revision') =>
-      tx
-        .updateTable('members')
-        .set(column, (eb) => eb(column, '+', 1))
-        .where('id', '=', memberId);
-    const member = await raise('revision').returningAll().executeTakeFirst();
-    if (!member) throw notSignedIn();
-    return work({
-      tx,
-      member,
-      today: todayOf(member),
-      async ledgerChanged(transactionIds) {
-        const raised = await raise('ledger_revision').returning('ledger_revision').executeTakeFirstOrThrow();
-        if (transactionIds) followUps.push(() => noteTouched(memberId, raised.ledger_revision, transactionIds));
-      },
-      afterCommit: (followUp) => void followUps.push(followUp),
-    });
+  return changeMembers(context, async (lock) => {
+    const change = await lock(memberId);
+    if (!change) throw notSignedIn();
+    return work(change);
   });
-  for (const followUp of followUps) context.jobs.inBackground('after commit', Promise.resolve(context).then(followUp));
-  return result;
 }
 
 /** For background work, which simply ends when its member has been deleted. */
@@ -59,8 +78,8 @@ export function changeIfMember<Result>(
   memberId: string,
   work: (change: MemberChange) => Promise<Result>,
 ): Promise<Result | undefined> {
-  return changeMember(context, memberId, work).catch((error: unknown) => {
-    if (error instanceof Refused && error.status === 401) return undefined;
-    throw error;
+  return changeMembers(context, async (lock) => {
+    const change = await lock(memberId);
+    return change && work(change);
   });
 }

@@ -1,16 +1,25 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { PushMessage } from '../../core/api';
 import type { Context } from '../context';
 import { toInstant } from '../db/columns';
 import { newId } from '../db/ids';
 import { insertMany, isAnyOf, skipLocked } from '../db/portable';
-import type { Row } from '../db/tables';
+import type { Db, Row } from '../db/tables';
 import type { Job } from '../jobs/runner';
 import type { MemberChange } from '../members/changeMember';
 
 const RESEND_AFTER_MS = 30_000;
 const MEMBERS_PER_RESEND = 20;
+const GATHER_MS = 50;
 
 type OutboxRow = Row<'outbox'>;
+
+interface HandedOver {
+  memberId: string;
+  positions: number[];
+}
+
+const unrecorded = new WeakMap<Db, HandedOver[]>();
 
 export interface MessageDraft extends Pick<PushMessage, 'kind' | 'body' | 'transactionId'> {
   id?: string;
@@ -53,15 +62,23 @@ async function handOver(
   rows: readonly OutboxRow[],
 ): Promise<void> {
   await push.send({ memberId: member.id, pushToken: member.push_token }, rows.map(messageOf));
-  // Waiting devices are answered before this write reaches the disk.
-  await new Promise((resolve) => setImmediate(resolve));
-  const positions = rows.map(({ position }) => position);
-  await db
-    .updateTable('outbox')
-    .set({ send_at: null })
-    .where('member_id', '=', member.id)
-    .where(isAnyOf(db, 'position', positions))
-    .execute();
+  await recordHandOver(db, { memberId: member.id, positions: rows.map(({ position }) => position) });
+}
+
+/** Waits a moment, so that devices are answered first and many hand-overs share one write to the disk. */
+async function recordHandOver(db: Db, handedOver: HandedOver): Promise<void> {
+  const gathering = unrecorded.get(db);
+  if (gathering) return void gathering.push(handedOver);
+  const batch = [handedOver];
+  unrecorded.set(db, batch);
+  await sleep(GATHER_MS);
+  unrecorded.delete(db);
+  await db.transaction().execute(async (tx) => {
+    for (const { memberId, positions } of batch) {
+      const theirs = tx.updateTable('outbox').set({ send_at: null }).where('member_id', '=', memberId);
+      await theirs.where(isAnyOf(tx, 'position', positions)).execute();
+    }
+  });
 }
 
 /** Hands over the messages that a crash or a failing channel left behind. */

@@ -37,7 +37,7 @@ export function pushRoutes(app: FastifyInstance, context: Context, channel: Outb
 
     const hangUp = new AbortController();
     if (reply.raw.destroyed) hangUp.abort();
-    reply.raw.once('close', () => hangUp.abort());
+    reply.raw.once('close', () => reply.raw.writableEnded || hangUp.abort());
     const poll = { memberId: member.id, tokenHash, after: last, seconds, signal: hangUp.signal };
     return (await channel.waitForMessage(poll)) ? pageAfter(member.id, last, last) : page;
   });

@@ -4,9 +4,9 @@ import type { Day } from '../../core/days';
 import type { Context } from '../context';
 import type { Millis } from '../db/columns';
 import { isAnyOf, skipLocked } from '../db/portable';
-import type { Db } from '../db/tables';
+import type { Db, Row } from '../db/tables';
 import type { Job } from '../jobs/runner';
-import { changeIfMember, type MemberChange } from '../members/changeMember';
+import { changeMembers, type MemberChange } from '../members/changeMember';
 import { hourOnDay } from '../members/clock';
 import { settingsOf } from '../members/memberRows';
 import { enqueueMessages } from '../push/outbox';
@@ -15,12 +15,9 @@ import { IS_OPEN, readReminders } from './reading';
 export const RING_JOB = 'reminders';
 
 const LEASE_MS = 20_000;
+const RINGS_PER_COMMIT = 40;
 
-interface DueMember {
-  memberId: string;
-  reminderIds: string[];
-  leasedUntil: Millis;
-}
+type Claimed = Pick<Row<'reminders'>, 'member_id' | 'id' | 'ring_at'>;
 
 export const ringTime = (dueDate: Day, timeZone: string): Millis =>
   hourOnDay({ time_zone: timeZone }, dueDate, REMINDER_HOUR);
@@ -40,39 +37,46 @@ export async function moveRingsToZone(tx: Db, memberId: string, timeZone: string
 }
 
 /** The lease is `ring_at` itself, moved a little later. */
-export function ringJob(context: Context): Job<DueMember> {
+export function ringJob(context: Context): Job<Claimed[]> {
   const { db } = context;
   return {
     name: RING_JOB,
-    concurrency: 8,
-    async claim(room) {
+    concurrency: 3,
+    async claim() {
       const now = Date.now();
-      const leasedUntil = now + LEASE_MS;
       const due = db
         .selectFrom('reminders')
         .select(['member_id', 'id'])
         .where('ring_at', '<=', now)
         .orderBy('ring_at')
-        .limit(room);
+        .limit(RINGS_PER_COMMIT);
       const rows = await db
         .updateTable('reminders')
-        .set({ ring_at: leasedUntil })
+        .set({ ring_at: now + LEASE_MS })
         .where(({ eb, refTuple }) =>
           eb(refTuple('member_id', 'id'), 'in', skipLocked(db, due).$asTuple('member_id', 'id')),
         )
-        .returning(['member_id', 'id'])
+        .returning(['member_id', 'id', 'ring_at'])
         .execute();
-      return [...new Set(rows.map((row) => row.member_id))].map((memberId) => ({
-        memberId,
-        leasedUntil,
-        reminderIds: rows.filter((row) => row.member_id === memberId).map(({ id }) => id),
-      }));
+      return rows.length ? [rows] : [];
     },
-    run: (due) => changeIfMember(context, due.memberId, (change) => ring(change, due)),
+    run: (rows) =>
+      changeMembers(context, async (lock) => {
+        for (const memberId of [...new Set(rows.map((row) => row.member_id))].sort()) {
+          const change = await lock(memberId);
+          if (change)
+            await ring(
+              change,
+              rows.filter((row) => row.member_id === memberId),
+            );
+        }
+      }),
   };
 }
 
-async function ring(change: MemberChange, { reminderIds, leasedUntil }: DueMember): Promise<void> {
+async function ring(change: MemberChange, claimed: Claimed[]): Promise<void> {
+  const reminderIds = claimed.map(({ id }) => id);
+  const leasedUntil = claimed[0]?.ring_at ?? null;
   const { tx, member } = change;
   // One that was closed or given a new date since the claim no longer carries the lease.
   const rung = await tx
