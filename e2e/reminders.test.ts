@@ -193,6 +193,7 @@ test('Share copies the message, or shows it where the browser has no clipboard',
   const copied = await page.evaluate<string>('navigator.clipboard.readText()');
   assert.match(copied, /^Hi Sam, .*Lantern Noodles.*\$35\.00/);
 
+  await page.reload();
   await page.evaluate('delete Navigator.prototype.clipboard');
   await tap(card(page), 'Share');
   assert.equal(await field(page, 'Message').inputValue(), copied);
