@@ -4,15 +4,15 @@ import type { Transaction } from '../../../core/api';
 import { nearDay, shortDay } from '../../../core/dayWords';
 import { speakMovement } from '../../../core/money';
 import { SPACE } from '../../constants/tokens';
+import { useCramped } from '../../hooks/useCramped';
 import { themedStyles } from '../../hooks/usePalette';
 import { useSnapshot, useToday } from '../../hooks/useSnapshot';
 import { movementIcon, unpostedWord } from '../../utils/transactionLook';
 import { Amount } from '../common/Amount';
-import { Icon } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
+import { Icon, IconDisc } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Tag } from '../common/Tag';
-import type { TappableProps } from '../common/Tappable';
+import { Tappable, type TappableProps } from '../common/Tappable';
 import { Words } from '../common/Words';
 
 interface TransactionRowProps extends Partial<Omit<TappableProps, 'children' | 'style'>> {
@@ -24,61 +24,73 @@ interface TransactionRowProps extends Partial<Omit<TappableProps, 'children' | '
   current?: boolean;
 }
 
+const TICKS = {
+  on: { name: 'checkmark-circle', tone: 'blue' },
+  off: { name: 'ellipse-outline', tone: 'secondary' },
+} as const;
+
 /** A card of its own. With `onPress` it is a button. */
 export function TransactionRow({
   transaction,
   showDate,
   selected,
   current,
+  onPress,
   ...tappable
 }: TransactionRowProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
+  const cramped = useCramped();
   const { id, accountId, merchant, amountCents, date, note, released } = transaction;
   const account = useSnapshot(({ accounts }) => accounts.find((one) => one.id === accountId));
   const reminded = useSnapshot(({ reminders }) => reminders.some(({ transactionId }) => transactionId === id));
   const status = unpostedWord(transaction);
   const choosing = selected !== undefined;
-  const icon = movementIcon(transaction, account?.type ?? 'other');
 
+  const source = [account?.name, showDate && shortDay(date, today).replace(' ', '\u00a0')];
   const marks = [status, note && 'Has a note', reminded && 'Has a reminder'];
   const spoken = [merchant, speakMovement(amountCents), account?.name, nearDay(date, today), ...marks];
 
+  const content = (
+    <>
+      <IconDisc
+        {...(choosing ? TICKS[selected ? 'on' : 'off'] : movementIcon(transaction, account?.type ?? 'other'))}
+      />
+      <View style={styles.lines}>
+        <View style={[styles.line, styles.wrapping]}>
+          <Words weight="medium" numberOfLines={2} style={[styles.merchant, cramped && styles.alone]}>
+            {merchant}
+          </Words>
+          <Amount movement cents={amountCents} {...(released && { tone: 'secondary', style: styles.released })} />
+        </View>
+        <View style={[styles.line, cramped && styles.wrapping]}>
+          <Words variant="small" tone="secondary" numberOfLines={2} style={[styles.source, cramped && styles.alone]}>
+            {source.filter(Boolean).join(' · ')}
+          </Words>
+          {note ? <Icon name="document-text-outline" size={16} /> : null}
+          {reminded && <Icon name="alarm-outline" size={16} tone="blue" />}
+          {status && <Tag label={status} />}
+        </View>
+      </View>
+    </>
+  );
+
   return (
     <Panel flush style={[selected && styles.selected, current && styles.current]}>
-      <ListRow
-        icon={choosing ? (selected ? 'checkmark-circle' : 'ellipse-outline') : icon.name}
-        iconTone={choosing ? (selected ? 'blue' : 'secondary') : icon.tone}
-        title={merchant}
-        subtitle={
-          <View style={styles.subtitle}>
-            <Words variant="small" tone="secondary" numberOfLines={1} style={styles.account}>
-              {account?.name}
-            </Words>
-            {showDate && (
-              <Words variant="small" tone="secondary" style={styles.date}>
-                {`${account ? '\u00a0· ' : ''}${shortDay(date, today)}`}
-              </Words>
-            )}
-          </View>
-        }
-        trailing={
-          <>
-            <Amount movement cents={amountCents} {...(released && { tone: 'secondary', style: styles.released })} />
-            {marks.some(Boolean) && (
-              <View style={styles.marks}>
-                {note ? <Icon name="document-text-outline" size={16} /> : null}
-                {reminded && <Icon name="alarm-outline" size={16} tone="blue" />}
-                {status && <Tag label={status} />}
-              </View>
-            )}
-          </>
-        }
-        aria-label={spoken.filter(Boolean).join(', ')}
-        role={choosing ? 'checkbox' : 'button'}
-        aria-checked={selected}
-        {...tappable}
-      />
+      {onPress ? (
+        <Tappable
+          aria-label={spoken.filter(Boolean).join(', ')}
+          role={choosing ? 'checkbox' : 'button'}
+          aria-checked={selected}
+          onPress={onPress}
+          {...tappable}
+          style={styles.row}
+        >
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
     </Panel>
   );
 }
@@ -86,9 +98,19 @@ export function TransactionRow({
 const useStyles = themedStyles((palette) => ({
   selected: { backgroundColor: palette.blueTint, borderColor: palette.blue },
   current: { borderColor: palette.blue, boxShadow: `0 0 0 1px ${palette.blue}` },
-  subtitle: { flexDirection: 'row' },
-  account: { flexShrink: 1 },
-  date: { flexShrink: 0 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  // A long amount goes under the name before it squeezes it.
+  wrapping: { flexWrap: 'wrap' },
+  merchant: { flexGrow: 1, flexBasis: 96 },
+  source: { flexGrow: 1, flexBasis: 0 },
+  alone: { flexBasis: '100%' },
   released: { textDecorationLine: 'line-through' },
-  marks: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 }));

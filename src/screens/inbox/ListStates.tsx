@@ -79,7 +79,11 @@ function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShowReview
   }
   if (nothingLinked) {
     return (
-      <EmptyView title="All caught up." message="Once you link an account, new activity will show up here.">
+      <EmptyView
+        icon="checkmark"
+        title="All caught up."
+        message="Once you link an account, new activity will show up here."
+      >
         <ActionButton
           variant="quiet"
           label="Go to Accounts"
@@ -89,7 +93,11 @@ function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShowReview
     );
   }
   return (
-    <EmptyView title="All caught up." message={'Nothing needs you right now.\nNew activity will show up here.'}>
+    <EmptyView
+      icon="checkmark"
+      title="All caught up."
+      message={'Nothing needs you right now.\nNew activity will show up here.'}
+    >
       <ActionButton variant="quiet" label="See what you reviewed" onPress={onShowReviewed} />
     </EmptyView>
   );

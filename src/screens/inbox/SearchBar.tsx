@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 import { LIMITS_OF_USE } from '../../../core/limits';
 import { IconButton } from '../../components/common/IconButton';
 import { TextLink } from '../../components/common/TextLink';
@@ -14,8 +14,12 @@ interface SearchBarProps {
   onSelect?: () => void;
 }
 
+const LABEL = 'Search merchants and notes';
+const LEAST_WIDTH_FOR_LABEL = 375;
+
 export function SearchBar({ text, onChange, onSelect }: SearchBarProps): ReactElement {
   const field = useRef<TextInput>(null);
+  const { width, fontScale } = useWindowDimensions();
   useKeys({ '/': () => field.current?.focus() });
 
   return (
@@ -24,8 +28,8 @@ export function SearchBar({ text, onChange, onSelect }: SearchBarProps): ReactEl
         <TextField
           ref={field}
           hideLabel
-          label="Search merchants and notes"
-          placeholder="Search merchants and notes"
+          label={LABEL}
+          placeholder={width / fontScale < LEAST_WIDTH_FOR_LABEL ? 'Search' : LABEL}
           icon="search-outline"
           value={text}
           onChangeText={onChange}

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import type { Transaction } from '../../../core/api';
 import { speakMovement } from '../../../core/money';
 import { ActionButton } from '../../components/common/ActionButton';
@@ -38,6 +38,12 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
   useEffect(() => {
     page.current?.scrollTo({ y: 0, animated: false });
   }, [id]);
+
+  // The note is at the foot of the page, where the keyboard would cover it.
+  useEffect(() => {
+    const keyboard = Keyboard.addListener('keyboardDidShow', () => page.current?.scrollToEnd());
+    return () => keyboard.remove();
+  }, []);
 
   function show(next: Transaction | undefined): void {
     if (!next || !navigation.isFocused()) return;
@@ -102,14 +108,12 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
               onPress={() => void move()}
             />
           )}
-          {!reminded && (
-            <ActionButton
-              variant="secondary"
-              icon="alarm-outline"
-              label="Remind me to get reimbursed"
-              onPress={remind}
-            />
-          )}
+          <ActionButton
+            variant="secondary"
+            icon="alarm-outline"
+            label={reminded ? 'Change the reminder' : 'Remind me to get reimbursed'}
+            onPress={remind}
+          />
         </>
       }
     >
