@@ -152,13 +152,13 @@ test('restarted offline after three days it shows its age, and a damaged snapsho
   await findRow('Shop 2');
   const reconnect = await goOffline();
   await review('Shop 2');
-  closeApp();
+  await closeApp();
   server.moveClock('2027-03-13T18:00:00Z');
   await openInbox();
   await findRow('Shop 1');
   await screen.findByText(/Last updated Mar 10 at/);
 
-  closeApp();
+  await closeApp();
   const stored = (await AsyncStorage.getAllKeys()).find((key) => key.endsWith('/snapshot'));
   await AsyncStorage.setItem(stored, (await AsyncStorage.getItem(stored)).slice(0, 500));
   await openInbox();
