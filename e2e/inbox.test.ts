@@ -8,7 +8,7 @@ import { swipe, touch } from './testing/swipe';
 const DESKTOP = { hasTouch: false, viewport: { width: 1100, height: 800 } };
 
 const row = (scope: Page | Locator, merchant: string) =>
-  scope.getByRole('button', { name: new RegExp(`^${merchant}, `) });
+  scope.getByRole('button', { name: new RegExp(`^${merchant} `) });
 
 /** An open inbox of "Shop 1" to "Shop `count`", the highest on top. */
 async function inboxOf(t: TestContext, count: number, device?: BrowserContextOptions) {
@@ -78,7 +78,7 @@ test('after a swipe, scrolling to the end shows every other row once and none of
   const lefts = new Map<string, number>();
   await eventually(async () => {
     const drawn = await row(page, 'Shop \\d+').evaluateAll((rows) =>
-      rows.map((one) => [one.ariaLabel!.split(',')[0], one.getBoundingClientRect().x] as const),
+      rows.map((one) => [/Shop \d+/.exec(one.textContent!)![0], one.getBoundingClientRect().x] as const),
     );
     assert.equal(new Map(drawn).size, drawn.length);
     for (const [merchant, left] of drawn) lefts.set(merchant, left);

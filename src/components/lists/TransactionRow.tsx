@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { Transaction } from '../../../core/api';
 import { nearDay, shortDay } from '../../../core/dayWords';
 import { speakMovement } from '../../../core/money';
@@ -24,6 +24,8 @@ interface TransactionRowProps extends Partial<Omit<TappableProps, 'children' | '
   current?: boolean;
 }
 
+const NOTE = { label: 'Has a note', name: 'document-text-outline', tone: 'secondary' } as const;
+const REMINDER = { label: 'Has a reminder', name: 'alarm-outline', tone: 'blue' } as const;
 const TICKS = {
   on: { name: 'checkmark-circle', tone: 'blue' },
   off: { name: 'ellipse-outline', tone: 'secondary' },
@@ -48,7 +50,7 @@ export function TransactionRow({
   const choosing = selected !== undefined;
 
   const source = [account?.name, showDate && shortDay(date, today).replace(' ', '\u00a0')];
-  const marks = [status, note && 'Has a note', reminded && 'Has a reminder'];
+  const marks = [status, note && NOTE.label, reminded && REMINDER.label];
   const spoken = [merchant, speakMovement(amountCents), account?.name, nearDay(date, today), ...marks];
 
   const content = (
@@ -67,8 +69,8 @@ export function TransactionRow({
           <Words variant="small" tone="secondary" numberOfLines={2} style={[styles.source, cramped && styles.alone]}>
             {source.filter(Boolean).join(' · ')}
           </Words>
-          {note ? <Icon name="document-text-outline" size={16} /> : null}
-          {reminded && <Icon name="alarm-outline" size={16} tone="blue" />}
+          {note ? <Mark {...NOTE} /> : null}
+          {reminded && <Mark {...REMINDER} />}
           {status && <Tag label={status} />}
         </View>
       </View>
@@ -79,7 +81,8 @@ export function TransactionRow({
     <Panel flush style={[selected && styles.selected, current && styles.current]}>
       {onPress ? (
         <Tappable
-          aria-label={spoken.filter(Boolean).join(', ')}
+          // A browser reads the row's own parts, and voice control there needs the name to match them.
+          aria-label={Platform.OS === 'web' ? undefined : spoken.filter(Boolean).join(', ')}
           role={choosing ? 'checkbox' : 'button'}
           aria-checked={selected}
           onPress={onPress}
@@ -92,6 +95,14 @@ export function TransactionRow({
         <View style={styles.row}>{content}</View>
       )}
     </Panel>
+  );
+}
+
+function Mark({ label, ...icon }: typeof NOTE | typeof REMINDER): ReactElement {
+  return (
+    <View role="img" aria-label={label}>
+      <Icon size={16} {...icon} />
+    </View>
   );
 }
 

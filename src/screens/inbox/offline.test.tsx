@@ -13,6 +13,7 @@ import {
   review,
   rowName,
   serverHasReviewed,
+  untilGone,
 } from './testing/inbox';
 
 async function signInAs(email: string) {
@@ -81,7 +82,7 @@ test('a pending item reviewed offline is reviewed once it has posted, and is sen
   allowMarks();
   await serverHasReviewed(me, 'Lantern Noodles');
   expect(await onServer(me, '')).toMatchObject([{ amountCents: -60_00, pending: false }]);
-  await waitFor(() => expect(screen.queryByText('You’re offline')).toBeNull());
+  await untilGone(() => screen.queryByText('You’re offline'));
   expect(screen.getByText('All caught up.')).toBeOnTheScreen();
 });
 
@@ -94,7 +95,7 @@ test('when the server goes down and returns with the network up, the banner show
   await screen.findByText(/^1 change will be sent when you’re back online/);
   recover();
   await serverHasReviewed(me, 'Shop 2');
-  await waitFor(() => expect(screen.queryByText('You’re offline')).toBeNull());
+  await untilGone(() => screen.queryByText('You’re offline'));
 });
 
 test('a 500 signs nobody out, and a 401 does but keeps the queue for that member', async () => {

@@ -35,8 +35,9 @@ export async function openInbox(me?: TestMember) {
 
 export const rowName = (merchant: string) => new RegExp(`^${merchant}, `);
 export const findRow = (merchant: string) => screen.findByLabelText(rowName(merchant));
-export const seeNoRow = (merchant: string) =>
-  waitFor(() => expect(screen.queryByLabelText(rowName(merchant))).toBeNull());
+/** Not `toBeNull`, which spends seconds printing the element each time that it is still there. */
+export const untilGone = (query: () => unknown) => waitFor(() => expect(Boolean(query())).toBe(false));
+export const seeNoRow = (merchant: string) => untilGone(() => screen.queryByLabelText(rowName(merchant)));
 
 export async function press(label: string | RegExp) {
   const control = await screen.findByLabelText(label);
