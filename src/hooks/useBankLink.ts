@@ -6,6 +6,9 @@ import { openBrowserTab } from '../utils/browserTab';
 import { failedWith, failureMessage } from '../utils/requestFailure';
 import { useMemberScope } from './useSession';
 
+/** Long enough to read how the visit ended, before its tab closes and the app is in view again. */
+const LAST_PAGE_MS = 1500;
+
 export type LinkStep =
   | { name: 'choosing' | 'opening' | 'cancelled' | 'unavailable' }
   | { name: 'visiting'; url: string }
@@ -56,7 +59,7 @@ export function useBankLink(): BankLink {
       const ending = await follow().catch((error: unknown): LinkStep =>
         failedWith(error, 503) ? { name: 'unavailable' } : { name: 'failed', message: failureMessage(error) },
       );
-      tab?.close();
+      if (tab) setTimeout(tab.close, LAST_PAGE_MS);
       if (!ending || signal.aborted) return;
       underWay.current = null;
       setStep(ending);

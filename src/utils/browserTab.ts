@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 export interface BrowserTab {
   show(url: string): void;
   close(): void;
+  isClosed(): boolean;
 }
 
 /**
@@ -14,5 +15,5 @@ export function openBrowserTab(): BrowserTab | null {
   if (!tab) return null;
   // The page gets no handle on the app.
   tab.opener = null;
-  return { show: (url) => tab.location.replace(url), close: () => tab.close() };
+  return { show: (url) => tab.location.replace(url), close: () => tab.close(), isClosed: () => tab.closed };
 }
