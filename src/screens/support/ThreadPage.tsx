@@ -12,6 +12,7 @@ import { StackPage } from '../../components/common/StackPage';
 import { FormError } from '../../components/forms/FormError';
 import { FormField } from '../../components/forms/FormField';
 import { useFailureToast } from '../../hooks/useFailureToast';
+import { useKeyboardOpened } from '../../hooks/useKeyboardOpened';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOnline } from '../../hooks/useOnline';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -38,6 +39,7 @@ export function ThreadPage({ id, reader }: { id: string; reader: Role }): ReactE
   });
 
   const scroller = useRef<ScrollView>(null);
+  useKeyboardOpened(() => scroller.current?.scrollToEnd());
   const messageCount = thread?.messages.length;
   useEffect(() => {
     const laidOut = requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));

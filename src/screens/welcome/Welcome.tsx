@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIMITS_OF_USE } from '../../../core/limits';
@@ -13,6 +13,7 @@ import { FormField } from '../../components/forms/FormField';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { APP_NAME, COLUMN, SPACE } from '../../constants/tokens';
 import { useEntranceForm } from '../../hooks/useEntranceForm';
+import { useKeyboardOpened } from '../../hooks/useKeyboardOpened';
 import { themedStyles } from '../../hooks/usePalette';
 import { usePasswordHelp } from '../../hooks/usePasswordHelp';
 import { WelcomeIntro } from './WelcomeIntro';
@@ -23,13 +24,16 @@ export function Welcome(): ReactElement {
   const { form, creating, expired, deleted, unmatched, busy, problem, submitAs, switchEntrance } = useEntranceForm();
   const { help, askForHelp } = usePasswordHelp();
   const submit = (): void => void submitAs(creating);
+  const scroller = useRef<ScrollView>(null);
+  const cardTop = useRef(0);
+  useKeyboardOpened(() => scroller.current?.scrollTo({ y: cardTop.current - SPACE.sm }));
 
   return (
     <PageFrame>
       <View style={[styles.statusBar, { height: top }]} />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <WelcomeIntro />
-        <View style={[COLUMN, styles.content]}>
+        <View style={[COLUMN, styles.content]} onLayout={({ nativeEvent }) => (cardTop.current = nativeEvent.layout.y)}>
           <Panel raised style={styles.card}>
             <Words level={2} variant="heading">
               {creating ? 'Create your account' : 'Sign in'}
