@@ -10,6 +10,8 @@ import { useShowToast } from './useShowToast';
 interface InstitutionActions {
   /** Asks every bank for news. */
   update(): Promise<void>;
+  /** The same, for a button, which has no spinner to show that it is done. */
+  updateAndSay(): Promise<void>;
   /** Asks the member first. */
   remove(institution: Institution): Promise<void>;
 }
@@ -24,6 +26,7 @@ export function useInstitutionActions(): InstitutionActions {
 
   return {
     update: () => sendRefresh().catch(showFailure),
+    updateAndSay: () => sendRefresh().then(() => showToast({ message: 'This is the latest we have.' }), showFailure),
     async remove({ id, name }) {
       const { snapshot } = snapshots.view.get();
       if (!snapshot) return;

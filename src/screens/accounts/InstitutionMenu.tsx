@@ -17,7 +17,7 @@ export function InstitutionMenu({
 }): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
-  const { update, remove } = useInstitutionActions();
+  const { updateAndSay, remove } = useInstitutionActions();
   const { id, name, retired } = institution;
   const closeThen = (action: () => unknown) => ({
     disabled: !online,
@@ -31,7 +31,7 @@ export function InstitutionMenu({
     <Sheet title={name} onClose={onClose}>
       <RowGroup>
         {!retired && (
-          <LinkRow icon="refresh-outline" label="Check for updates" chevron={false} {...closeThen(update)} />
+          <LinkRow icon="refresh-outline" label="Check for updates" chevron={false} {...closeThen(updateAndSay)} />
         )}
         {!retired && (
           <LinkRow

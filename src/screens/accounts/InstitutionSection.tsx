@@ -62,7 +62,7 @@ export function InstitutionSection({ institution, accounts }: InstitutionSection
           <LinkRow
             icon="flask-outline"
             label="Open the practice bank"
-            hint="Try spending or getting paid. Not real money."
+            hint="Spend or get paid. It’s not real money."
             disabled={!online}
             onPress={openPracticeBank}
           />

@@ -39,7 +39,7 @@ export function Settings({ navigation }: SettingsPageProps<'Settings'>): ReactEl
         <LinkRow
           icon="notifications-outline"
           label="Alerts"
-          hint="Money out, money in and the minimum amount"
+          hint="Choose what you hear about"
           onPress={() => navigation.navigate('AlertPreferences')}
         />
         <LinkRow icon="time-outline" label="Recent alerts" onPress={() => navigation.navigate('RecentAlerts')} />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Role, StaffThread, Thread } from '../../../core/api';
-import { Tag } from '../../components/common/Tag';
 import { Words } from '../../components/common/Words';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/usePalette';
 import { instantWords } from '../../utils/instantWords';
-import { STATUS_NAMES, threadTitle } from './threadWords';
+import { ThreadStatus } from './ThreadStatus';
+import { threadTitle } from './threadWords';
 
 /** A thread's messages, with the reader's own side at the right. */
 export function Conversation({ thread, reader }: { thread: Thread | StaffThread; reader: Role }): ReactElement {
@@ -18,7 +18,7 @@ export function Conversation({ thread, reader }: { thread: Thread | StaffThread;
         <Words level={2} variant="section" style={styles.title}>
           {threadTitle(thread)}
         </Words>
-        <Tag label={STATUS_NAMES[thread.status]} tone={thread.status === 'answered' ? 'green' : 'secondary'} />
+        <ThreadStatus status={thread.status} />
       </View>
       <View role="log" aria-label="Messages" style={styles.messages}>
         {thread.messages.map(({ id, authorRole, text, createdAt }) => {

@@ -3,10 +3,10 @@ import type { StaffThread, Thread } from '../../../core/api';
 import { singleLine } from '../../../core/text';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';
-import { Tag } from '../../components/common/Tag';
 import { Words } from '../../components/common/Words';
 import { ageWords } from '../../utils/instantWords';
-import { CATEGORY_LOOKS, STATUS_NAMES, threadTitle } from './threadWords';
+import { ThreadStatus } from './ThreadStatus';
+import { CATEGORY_LOOKS, threadTitle } from './threadWords';
 
 export function ThreadRow({ thread, onPress }: { thread: Thread | StaffThread; onPress: () => void }): ReactElement {
   const age = ageWords(thread.updatedAt);
@@ -26,9 +26,7 @@ export function ThreadRow({ thread, onPress }: { thread: Thread | StaffThread; o
             </Words>
           </>
         }
-        trailing={
-          <Tag label={STATUS_NAMES[thread.status]} tone={thread.status === 'answered' ? 'green' : 'secondary'} />
-        }
+        trailing={<ThreadStatus status={thread.status} />}
       />
     </Panel>
   );
