@@ -20,6 +20,8 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes: Uint8Array) => jest.requireActual('node:crypto').randomFillSync(bytes),
+  CryptoDigestAlgorithm: { SHA1: 'sha1' },
+  digestStringAsync: async (algorithm, text) => jest.requireActual('node:crypto').hash(algorithm, text),
 }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
