@@ -13,6 +13,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Absent on public routes. */
     member: Row<'members'>;
+    /** `performance.now()` just before `member` was read. */
+    memberReadAt: number;
     tokenHash: string;
   }
 }
@@ -23,6 +25,7 @@ export const STAFF_ONLY = { config: { access: 'staff' } } as const;
 
 export function requireSignIn(app: FastifyInstance, context: Context): void {
   app.decorateRequest('member');
+  app.decorateRequest('memberReadAt', 0);
   app.decorateRequest('tokenHash', '');
   app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
@@ -30,6 +33,7 @@ export function requireSignIn(app: FastifyInstance, context: Context): void {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw notSignedIn();
     request.tokenHash = digest(token);
+    request.memberReadAt = performance.now();
     const member = await memberOfSession(context, request.tokenHash);
     if (!member) throw notSignedIn();
     if (access === 'staff' && member.role !== 'staff') throw forbidden('This part is for support staff.');

@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db, Row } from '../db/tables';
 
@@ -19,13 +20,11 @@ export async function startSession(tx: Db, memberId: string): Promise<string> {
 /** The member whom this sign-in belongs to, while it lasts. */
 export async function memberOfSession({ db, jobs }: Context, tokenHash: string): Promise<Row<'members'> | undefined> {
   const now = Date.now();
-  const found = await db
-    .selectFrom('sessions')
-    .innerJoin('members', 'members.id', 'sessions.member_id')
-    .selectAll('members')
-    .select('last_used_at')
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+  // Written out, since it runs for every request and building it would take longer than running it.
+  const { rows } = await sql<Row<'members'> & Pick<Row<'sessions'>, 'last_used_at'>>`
+    select members.*, last_used_at from sessions join members on members.id = member_id
+    where token_hash = ${tokenHash}`.execute(db);
+  const [found] = rows;
   if (!found || found.last_used_at < now - SESSION_MS) return undefined;
   if (found.last_used_at < now - HOUR_MS) {
     // Apart from the request, so that reading still works on a full disk.

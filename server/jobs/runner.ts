@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-const LOOK_EVERY_MS = 500;
+const LOOK_EVERY_MS = 750;
 
 /** Due work lives in database rows, so a restart loses none, and `run` must be safe to repeat. */
 export interface Job<Due> {

@@ -10,6 +10,8 @@ export interface Poll {
   tokenHash: string;
   /** The position of the last message that the device has. */
   after: number;
+  /** `performance.now()` when the sign-in held and there was nothing after that position. */
+  asOf: number;
   seconds: number;
   /** Ends the wait early, as when the device hangs up. */
   signal: AbortSignal;
@@ -32,9 +34,14 @@ interface Waiter extends Poll {
 export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' | 'settings' | 'jobs'>): OutboxChannel {
   const waiting = new Map<string, Set<Waiter>>();
   let closed = false;
+  let lastNewsAt = 0;
 
   const everyone = (): Waiter[] => [...waiting.values()].flatMap((waiters) => [...waiters]);
-  const wakeHere = (memberId: string): void => waiting.get(memberId)?.forEach((waiter) => waiter.wake());
+
+  function wakeHere(memberId: string): void {
+    lastNewsAt = performance.now();
+    waiting.get(memberId)?.forEach((waiter) => waiter.wake());
+  }
 
   /** By token, and with no entry for a sign-in that has ended. */
   async function lastPositions(polls: Poll[]): Promise<Map<string, number>> {
@@ -54,6 +61,7 @@ export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' |
   }
 
   async function wakeThoseWithNews(): Promise<void> {
+    lastNewsAt = performance.now();
     const waiters = everyone();
     if (!waiters.length) return;
     const positions = await lastPositions(waiters);
@@ -96,7 +104,7 @@ export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' |
       while (!over && !closed) {
         // Made before looking, so that a message which lands during the look is not slept through.
         const woken = new Promise<void>((resolve) => (waiter.wake = resolve));
-        const last = (await lastPositions([poll])).get(poll.tokenHash);
+        const last = lastNewsAt < poll.asOf ? poll.after : (await lastPositions([poll])).get(poll.tokenHash);
         if (last === undefined) throw notSignedIn();
         if (last > poll.after) return true;
         await woken;

@@ -26,7 +26,7 @@ export function pushRoutes(app: FastifyInstance, context: Context, channel: Outb
     return { messages: rows.map(messageOf), cursor: String(rows.at(-1)?.position ?? cursorIfNone) };
   }
 
-  app.get('/push/messages', async ({ member, tokenHash, query }, reply): Promise<MessagePage> => {
+  app.get('/push/messages', async ({ member, memberReadAt, tokenHash, query }, reply): Promise<MessagePage> => {
     const { after = '0', wait = '0' } = validate(pollSchema, givenValues(query));
     const last = member.last_message;
     // A cursor from ahead of the outbox, as after a restored backup, goes on from its end.
@@ -38,7 +38,7 @@ export function pushRoutes(app: FastifyInstance, context: Context, channel: Outb
     const hangUp = new AbortController();
     if (reply.raw.destroyed) hangUp.abort();
     reply.raw.once('close', () => reply.raw.writableEnded || hangUp.abort());
-    const poll = { memberId: member.id, tokenHash, after: last, seconds, signal: hangUp.signal };
+    const poll = { memberId: member.id, tokenHash, after: last, asOf: memberReadAt, seconds, signal: hangUp.signal };
     return (await channel.waitForMessage(poll)) ? pageAfter(member.id, last, last) : page;
   });
 
