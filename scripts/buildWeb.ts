@@ -1,10 +1,10 @@
 // Exports the web app to dist/web, unless that build is newer than its sources.
-import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, utimesSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { exportApp } from './exportApp';
 
 const SOURCES = ['App.tsx', 'index.ts', 'app.config.ts', 'package-lock.json', 'assets', 'core', 'public', 'src'];
 const BUILD = 'dist/web';
@@ -27,12 +27,6 @@ function isFresh(): boolean {
   return SOURCES.flatMap(everythingIn).every((path) => statSync(path).mtimeMs <= builtAt);
 }
 
-function exportDraft(): boolean {
-  const expo = ['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', DRAFT];
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  return spawnSync(process.execPath, expo, { stdio: 'inherit', env }).status === 0;
-}
-
 async function compress(file: string): Promise<void> {
   const content = readFileSync(file);
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
@@ -45,7 +39,7 @@ async function buildWeb(): Promise<void> {
   console.log('Building the web app. The first time takes about a minute.');
   const startedAt = new Date();
   mkdirSync('dist', { recursive: true });
-  if (!exportDraft()) {
+  if (!exportApp(DRAFT, ['--platform', 'web'])) {
     console.error('The web app could not be built. The reason is above.');
     process.exit(1);
   }

@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
+import { WEB_BUILD } from './http/webBuild';
 import { OperatorError } from './operatorError';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
@@ -57,7 +58,7 @@ export function readEnvironment(variables: Variables): ServerSettings {
     contactEmail,
     trustProxy: trustedProxies(read.text('TRUST_PROXY')),
     logLevel: read.choice('LOG_LEVEL', LOG_LEVELS) ?? 'info',
-    webDir: resolve(read.text('WEB_DIR') ?? 'dist/web'),
+    webDir: resolve(read.text('WEB_DIR') ?? WEB_BUILD),
     perMinute: {
       signUps: read.whole('SIGN_UPS_PER_MINUTE') ?? 20,
       memberRequests: read.whole('MEMBER_REQUESTS_PER_MINUTE') ?? 6000,

@@ -1,0 +1,13 @@
+// npm runs this for `npm pack`, for an install from a git URL, and for every install in a checkout.
+// Only the first two need a build, and `npm start` and `npm test` would wait for one each time.
+import { spawnSync } from 'node:child_process';
+import { realpathSync } from 'node:fs';
+
+const { npm_command: command = '', npm_config_local_prefix: project = '.' } = process.env;
+const isForAnotherProject = realpathSync(project) !== process.cwd();
+
+if (isForAnotherProject || ['pack', 'publish'].includes(command)) {
+  // Standard output is left to npm, which prints the tarball's name there.
+  const build = spawnSync('npm run -s build', { shell: true, stdio: ['ignore', process.stderr, 'inherit'] });
+  process.exitCode = build.status ?? 1;
+}
