@@ -6,6 +6,7 @@ import { moveAppTo } from '../../testing/appState';
 import { runBackgroundTasks } from '../../testing/backgroundTasks';
 import { tap } from '../../testing/phone';
 import { notificationCentre as centre } from '../../testing/systemNotifications';
+import { changeShelf } from '../deviceStorage';
 
 const DUE = '2027-03-17';
 const NINE = '2027-03-17T16:00:00Z';
@@ -28,10 +29,8 @@ async function openOnDinner() {
   const onServer = async () => (await me.snapshot()).reminders[0];
   async function setAndSend() {
     await setReminder();
-    await waitFor(async () => expect(await onServer()).toBeDefined());
-    await waitFor(() => expect(server.faults.requests.at(-1)).toBe('GET /snapshot'));
+    await waitFor(async () => expect(await changeShelf(me.id).readAll()).toEqual([]));
   }
-  /** The server looks for due reminders by itself, once the clock has moved. */
   async function serverRings() {
     server.context.jobs.wake('reminders');
     await waitFor(async () => expect((await onServer())?.notifiedAt).toEqual(expect.any(String)));
@@ -69,6 +68,7 @@ describe('the phone’s ring and the server’s are one', () => {
     await serverRings();
     if (state === 'closed') await runBackgroundTasks();
     await caughtUp(me);
+    if (state === 'closed') await launchApp();
     await phoneRings();
     expect([everythingSeen(), scheduled()]).toEqual([[WORDS], []]);
   });
