@@ -6,7 +6,9 @@ const BEYOND_WAIT_MS = 15_000;
 /** `signal` takes the place of the sign-in's, so it must end with the sign-in too. */
 export async function getMessages(http: Http, after: string, wait: number, signal: AbortSignal): Promise<MessagePage> {
   const timeout = wait * 1000 + BEYOND_WAIT_MS;
-  return (await http.get<MessagePage>('/push/messages', { params: { after, wait }, timeout, signal })).data;
+  // A browser's cache would hold one tab's wait until another tab's, at the same address, was over.
+  const headers = { 'Cache-Control': 'no-cache' };
+  return (await http.get<MessagePage>('/push/messages', { params: { after, wait }, headers, timeout, signal })).data;
 }
 
 export async function getRecentMessages(http: Http): Promise<PushMessage[]> {
