@@ -20,7 +20,7 @@ export interface Substitutes {
   prepare?: (app: FastifyInstance) => void;
 }
 
-export interface RunningServer {
+interface RunningServer {
   app: FastifyInstance;
   context: Context;
   /** Finishes the work in hand, then closes the database. */

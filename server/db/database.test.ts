@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { Migrator, sql } from 'kysely';
 import { keyPath } from '../secrets/installationKey';
+import { signUp } from '../testing/client';
 import { sharedDatabase } from '../testing/sharedDatabase';
+import { serverFor } from '../testing/testServer';
 import { newId } from './ids';
 import { openSqliteFile } from './open';
 
@@ -48,6 +50,17 @@ test('servers share one key, and a different or missing one is refused', async (
   await assert.rejects(shared.start({ encryptionKey: 'x'.repeat(32) }), /ENCRYPTION_KEY is not the key/);
   rmSync(keyPath(shared.location.dataDir));
   await assert.rejects(shared.start(), /restore .*encryption\.key/);
+});
+
+test('a full SQLite file fails the write, keeps answering reads and recovers', async (t) => {
+  const server = await serverFor(t, { settings: { databaseUrl: undefined }, env: { LOG_LEVEL: 'silent' } });
+  const me = await signUp(server);
+  const thread = { category: 'problem', text: '€'.repeat(2000) };
+  await sql`pragma max_page_count = 1`.execute(server.context.db);
+  await me.refused(500, 'POST', '/support/threads', thread);
+  assert.deepEqual((await me.call('GET', '/support/threads')).items, []);
+  await sql`pragma max_page_count = 100000`.execute(server.context.db);
+  await me.call('POST', '/support/threads', thread);
 });
 
 test('ids sort in the order that they were made', () => {

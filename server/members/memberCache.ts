@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 /** Gives the value kept for a member while its stamp is the same, and otherwise works it out and keeps it. */
-export type MemberCache<Value> = (memberId: string, stamp: string, workOut: () => Promise<Value>) => Promise<Value>;
+type MemberCache<Value> = (memberId: string, stamp: string, workOut: () => Promise<Value>) => Promise<Value>;
 
 export const MOST_MEMBERS_KEPT = 500;
 

@@ -14,7 +14,7 @@ export interface NewsListener {
   onDoubt(): void;
 }
 
-export interface OtherProcesses {
+interface OtherProcesses {
   tell(memberId: string): Promise<void>;
   close(): Promise<void>;
 }

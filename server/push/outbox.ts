@@ -21,7 +21,7 @@ interface HandedOver {
 
 const unrecorded = new WeakMap<Db, HandedOver[]>();
 
-export interface MessageDraft extends Pick<PushMessage, 'kind' | 'body' | 'transactionId'> {
+interface MessageDraft extends Pick<PushMessage, 'kind' | 'body' | 'transactionId'> {
   id?: string;
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
-export const POSTGRES_URL = process.env.TEST_POSTGRES_URL || undefined;
+const POSTGRES_URL = process.env.TEST_POSTGRES_URL || undefined;
 
 async function administer(statement: string) {
   const client = new pg.Client(POSTGRES_URL);

@@ -12,7 +12,7 @@ import { signUp } from './client';
 import { serverFor, type TestServerOptions } from './testServer';
 import { travel } from './time';
 
-export interface SeededTransaction {
+interface SeededTransaction {
   merchant: string;
   amountCents: number;
   accountId?: string;

@@ -8,7 +8,7 @@ import type { Db } from '../db/tables';
 import { invalid } from '../http/refusals';
 import { TRANSACTION_COLUMNS, transactionOf } from './transactionRows';
 
-export interface ListFilter {
+interface ListFilter {
   state?: ReviewState;
   q?: string;
   cursor?: string;
