@@ -122,8 +122,14 @@ export class SnapshotStore {
       slow: this.slow,
     };
     // Parts that did not change keep their identity, so a swipe redraws only what shows the inbox.
-    const shared = replaceEqualDeep(this.view.get(), next);
-    if (shared !== this.view.get()) this.view.set(shared);
+    const before = this.view.get();
+    const shared = replaceEqualDeep(before, next);
+    if (shared === before) return;
+    // That goes by position, and would make a copy of every row below the one that left.
+    if (shared.snapshot && next.snapshot && shared.snapshot.inbox !== before.snapshot?.inbox) {
+      shared.snapshot.inbox = next.snapshot.inbox;
+    }
+    this.view.set(shared);
   }
 }
 

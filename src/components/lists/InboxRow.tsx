@@ -1,21 +1,18 @@
 import { memo, type ReactElement, useEffect } from 'react';
 import type { Transaction } from '../../../core/api';
 import { focusById, focusCameByKeyboard } from '../../utils/keyboard';
-import { type Side, type SwipeFace, SwipeRow } from './SwipeRow';
+import { type SwipeFace, SwipeRow, type SwipeRowProps } from './SwipeRow';
 import { TransactionRow } from './TransactionRow';
 
 /** `move` reviews a transaction, or moves a reviewed one back. `point` makes it the one that keys act on. */
 export type RowAction = 'open' | 'move' | 'remind' | 'select' | 'point';
 
-interface InboxRowProps {
+interface InboxRowProps extends Pick<SwipeRowProps, 'onGrab' | 'onRelease'> {
   transaction: Transaction;
   /** Undefined unless the member is selecting. */
   selected: boolean | undefined;
   current: boolean;
-  leaving: boolean;
   onAction: (action: RowAction, transaction: Transaction) => void;
-  onGrab: (id: string) => void;
-  onRelease: (id: string, side: Side | null) => void;
 }
 
 const REMIND: SwipeFace = { label: 'Remind me', icon: 'alarm-outline', ground: 'blue' };

@@ -26,35 +26,38 @@ export interface SwipeFace {
   ground: 'green' | 'blue';
 }
 
-interface SwipeRowProps {
+export interface SwipeRowProps {
   /** The item in the row. A list reuses rows, so every callback names the item that was touched. */
   id: string;
   enabled: boolean;
   /** What each swipe uncovers. A swipe right sends the row away, and with no `right` it stays put. */
   right: SwipeFace | null;
   left: SwipeFace;
-  /** True from a swipe right until the list has dropped the row. */
-  leaving: boolean;
   onGrab: (id: string) => void;
-  onRelease: (id: string, side: Side | null) => void;
+  /** The row is at rest again once `putBack` is called. */
+  onRelease: (id: string, side: Side | null, putBack: () => void) => void;
   children: ReactNode;
 }
 
 export function SwipeRow(props: SwipeRowProps): ReactElement {
-  const { id, enabled, right, left, leaving, onGrab, onRelease, children } = props;
+  const { id, enabled, right, left, onGrab, onRelease, children } = props;
   const offset = useSharedValue(0);
   const heading = useSharedValue<Side | null>(null);
   const [uncovered, setUncovered] = useState<{ id: string; side: Side } | null>(null);
   const goesRight = right !== null;
 
   useLayoutEffect(() => {
-    if (!leaving) offset.set(0);
-  }, [id, leaving, offset]);
+    offset.set(0);
+  }, [id, offset]);
 
   const pan = useMemo(() => {
     const uncover = (side: Side | null): void => setUncovered(side && { id, side });
+    function putBack(): void {
+      offset.set(0);
+      uncover(null);
+    }
     function release(side: Side | null): void {
-      onRelease(id, side);
+      onRelease(id, side, putBack);
       if (side && Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
     }
 
@@ -78,20 +81,11 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
         const meant = completed && Math.abs(translationX) >= LEAST_FLICK && thrown >= FAR_ENOUGH;
         const side = !meant ? null : translationX < 0 ? 'left' : goesRight ? 'right' : null;
         scheduleOnRN(release, side);
-        offset.set(
-          withTiming(side === 'right' ? COLUMN.maxWidth : 0, SLIDE, (finished) => {
-            if (side !== 'right' && finished) scheduleOnRN(uncover, null);
-          }),
-        );
+        offset.set(withTiming(side === 'right' ? COLUMN.maxWidth : 0, SLIDE));
       });
   }, [id, enabled, goesRight, onGrab, onRelease, offset, heading]);
 
   const slid = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const [wasLeaving, setWasLeaving] = useState(leaving);
-  if (wasLeaving !== leaving) {
-    setWasLeaving(leaving);
-    if (!leaving) setUncovered(null);
-  }
   const side = uncovered?.id === id ? uncovered.side : null;
   const face = side && props[side];
 

@@ -57,7 +57,7 @@ export function TransactionList(props: TransactionListProps): ReactElement {
   const today = useToday();
   const list = useRef<FlashListRef<Entry>>(null);
   const [refreshing, setRefreshing] = useState(false);
-  const { shown, leavingIds, isHeld, onGrab, onRelease } = useSwipeHold(rows, {
+  const { shown, isHeld, onGrab, onRelease } = useSwipeHold(rows, {
     onSwipe: (transaction, side) => props.onAction(side === 'right' ? 'move' : 'remind', transaction),
     onSwiped,
   });
@@ -97,11 +97,10 @@ export function TransactionList(props: TransactionListProps): ReactElement {
           transaction={item}
           selected={selectedIds?.has(item.id)}
           current={item.id === currentId}
-          leaving={leavingIds.includes(item.id)}
           {...{ onAction, onGrab, onRelease }}
         />
       ),
-    [today, selectedIds, currentId, leavingIds, onAction, onGrab, onRelease],
+    [today, selectedIds, currentId, onAction, onGrab, onRelease],
   );
 
   function refresh(): void {

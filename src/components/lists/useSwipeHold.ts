@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { Transaction } from '../../../core/api';
-import { type Side, SLIDE_MS } from './SwipeRow';
+import { type Side, SLIDE_MS, type SwipeRowProps } from './SwipeRow';
 
 interface SwipeHandlers {
   onSwipe: (transaction: Transaction, side: Side) => void;
@@ -8,20 +8,15 @@ interface SwipeHandlers {
   onSwiped: () => void;
 }
 
-interface SwipeHold {
+interface SwipeHold extends Pick<SwipeRowProps, 'onGrab' | 'onRelease'> {
   shown: Transaction[];
-  leavingIds: readonly string[];
   isHeld: () => boolean;
-  onGrab: (id: string) => void;
-  onRelease: (id: string, side: Side | null) => void;
 }
-
-const NONE: readonly string[] = [];
 
 /** Keeps the list still from the start of a swipe until its row has slid away, so that nothing moves under the finger. */
 export function useSwipeHold(rows: Transaction[], handlers: SwipeHandlers): SwipeHold {
   const [held, setHeld] = useState<Transaction[] | null>(null);
-  const [leavingIds, setLeavingIds] = useState(NONE);
+  const putBacks = useRef<(() => void)[]>([]);
   const latest = useRef({ rows, ...handlers });
   const touched = useRef<Transaction | undefined>(undefined);
   const holding = useRef(false);
@@ -30,6 +25,9 @@ export function useSwipeHold(rows: Transaction[], handlers: SwipeHandlers): Swip
   useLayoutEffect(() => {
     latest.current = { rows, ...handlers };
   });
+  useLayoutEffect(() => {
+    if (!held) for (const putBack of putBacks.current.splice(0)) putBack();
+  }, [held]);
   useEffect(() => () => clearTimeout(timer.current), []);
 
   const onGrab = useCallback((id: string) => {
@@ -40,19 +38,18 @@ export function useSwipeHold(rows: Transaction[], handlers: SwipeHandlers): Swip
     setHeld((before) => before ?? now);
   }, []);
 
-  const onRelease = useCallback((id: string, side: Side | null) => {
+  const onRelease = useCallback((id: string, side: Side | null, putBack: () => void) => {
     const { rows: now, onSwipe, onSwiped } = latest.current;
-    if (side === 'right') setLeavingIds((ids) => [...ids, id]);
+    putBacks.current.push(putBack);
     if (side && touched.current?.id === id) onSwipe(now.find((row) => row.id === id) ?? touched.current, side);
     clearTimeout(timer.current);
     timer.current = setTimeout(() => {
       holding.current = false;
       setHeld(null);
-      setLeavingIds(NONE);
       if (side) onSwiped();
     }, SLIDE_MS);
   }, []);
 
   const isHeld = useCallback(() => holding.current, []);
-  return { shown: held ?? rows, leavingIds, isHeld, onGrab, onRelease };
+  return { shown: held ?? rows, isHeld, onGrab, onRelease };
 }
