@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import type { Transaction } from '../../../core/api';
 import type { InboxFilter } from '../../navigation/types';
 
@@ -14,7 +16,7 @@ export interface Selection {
   chooseEveryRow: () => void;
 }
 
-/** Changing the filter ends it. */
+/** Changing the filter ends it, and so does Android's back button. */
 export function useSelection(rows: Transaction[], filter: InboxFilter): Selection {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const [madeUnder, setMadeUnder] = useState(filter);
@@ -22,6 +24,17 @@ export function useSelection(rows: Transaction[], filter: InboxFilter): Selectio
     setMadeUnder(filter);
     setIds(null);
   }
+
+  const navigation = useNavigation();
+  const selecting = ids !== null;
+  useEffect(() => {
+    if (!selecting || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (navigation.isFocused()) setIds(null);
+      return navigation.isFocused();
+    });
+    return () => back.remove();
+  }, [selecting, navigation]);
 
   const movable = ids ? rows.filter(({ released }) => !released) : [];
   const chosen = movable.filter(({ id }) => ids?.has(id));
