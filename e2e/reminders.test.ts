@@ -18,7 +18,7 @@ async function afterDinner(t: TestContext) {
   return { world, me, pine, remind, onServer };
 }
 
-const row = (page: Page, merchant: string) => page.getByRole('button', { name: new RegExp(`^${merchant},`) });
+const row = (page: Page, merchant: string) => page.getByRole('button', { name: new RegExp(`^${merchant}`) });
 const card = (page: Page) => page.getByRole('group', { name: 'Reminder for Lantern Noodles' });
 const sheet = (page: Page) => page.getByRole('dialog');
 const field = (page: Page, label: string) => sheet(page).getByLabel(label, { exact: true });
