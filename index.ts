@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App';
+import './src/services/alerts/backgroundTask';
 import { configureNetInfo } from './src/services/connection';
 import { startCrashReports } from './src/services/crashReports';
 import { serverAddressProblem } from './src/services/serverAddress';

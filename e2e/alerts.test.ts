@@ -59,7 +59,7 @@ test('check 5, outflow alert, and check 6, pending to posted: each of two device
   assert.equal((await me.call('GET', '/push/messages')).messages.length, 2);
 });
 
-test('a hidden tab uses the browser’s notifications, and gives way to a tab in view', async (t) => {
+test('a hidden tab uses the browser’s notifications, and two tabs show a message once', async (t) => {
   const world = await worldFor(t);
   const { me, pine } = await world.linkedMember();
   const page = await world.open(me, ALLOWED);

@@ -14,10 +14,11 @@ export function openAlertTarget(target: AlertTarget): void {
 }
 
 function open(target: NonNullable<AlertTarget>): void {
+  // The tabs are missing during Onboarding, and every screen once the sign-in has ended.
+  if (!navigationRef.getRootState()?.routeNames.includes('list' in target ? 'Tabs' : 'TransactionDetail')) return;
   if ('list' in target) {
     const inbox = { screen: 'InboxTab', params: { screen: 'Inbox', params: { filter: target.list } } } as const;
-    if (navigationRef.getRootState()?.routeNames.includes('Tabs')) navigationRef.navigate('Tabs', inbox, { pop: true });
-    return;
+    return navigationRef.navigate('Tabs', inbox, { pop: true });
   }
   const route = navigationRef.getCurrentRoute();
   if (route?.name === 'TransactionDetail' && route.params.id === target.transactionId) return;

@@ -19,7 +19,9 @@ export function SampleAlert({ hideAlertDetails = false }: { hideAlertDetails?: b
             Sample
           </Words>
         </View>
-        <Words variant="small">{sampleAlert({ hideAlertDetails })}</Words>
+        <Words variant="small" style={styles.body}>
+          {sampleAlert({ hideAlertDetails })}
+        </Words>
       </View>
     </View>
   );
@@ -38,4 +40,5 @@ const styles = StyleSheet.create({
   wording: { flex: 1 },
   top: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
   name: { flex: 1 },
+  body: { maxWidth: 240 },
 });

@@ -22,12 +22,19 @@ export function Onboarding({ navigation }: RootPageProps<'Onboarding'>): ReactEl
   const styles = useStyles();
   const keeper = useSessionKeeper();
   const online = useOnline();
+  const { permission, ask } = useAlertPermission();
   const focused = useIsFocused();
   const linked = useSnapshot(({ institutions }) => institutions.length > 0);
 
   useLayoutEffect(() => {
     if (focused && linked) void keeper.finishOnboarding();
   }, [focused, linked, keeper]);
+
+  function link(): void {
+    // Most members go straight to this button, and would otherwise never be asked.
+    if (permission === 'undecided') void ask();
+    navigation.navigate('LinkAccount');
+  }
 
   if (linked) return null;
   return (
@@ -50,11 +57,7 @@ export function Onboarding({ navigation }: RootPageProps<'Onboarding'>): ReactEl
       }
       footer={
         <>
-          <ActionButton
-            label="Link your first account"
-            disabled={!online}
-            onPress={() => navigation.navigate('LinkAccount')}
-          />
+          <ActionButton label="Link your first account" disabled={!online} onPress={link} />
           <ActionButton variant="quiet" label="Skip for now" onPress={() => keeper.finishOnboarding()} />
         </>
       }

@@ -135,6 +135,15 @@ describe('while the app is away', () => {
     expect(centre.badge).toBe(2);
   });
 
+  test('the background task finishes even when the snapshot cannot be fetched', async () => {
+    const { server, spend } = await openListening();
+    await moveAppTo('background');
+    server.faults.fail('GET /snapshot');
+    await spend('Corner Grocer');
+    expect(await runBackgroundTasks()).toEqual([1]);
+    expect(rungWords()).toEqual([GROCER]);
+  });
+
   test('with permission denied, what was missed waits and is a toast', async () => {
     const { me, spend } = await openListening();
     centre.permission = 'denied';
