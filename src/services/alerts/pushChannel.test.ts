@@ -110,16 +110,15 @@ describe('reading the outbox', () => {
     const pauses: { ms: number; end: () => void }[] = [];
     const realTimeout = setTimeout;
     const random = jest.spyOn(Math, 'random').mockReturnValue(0.5);
-    const timer = jest.spyOn(globalThis, 'setTimeout').mockImplementation(((end, ms) => {
-      return [750, 1500, 3000].includes(ms) ? pauses.push({ ms, end }) : realTimeout(end, ms);
-    }) as any);
+    globalThis.setTimeout = ((end, ms, ...rest) =>
+      [750, 1500, 3000].includes(ms) ? pauses.push({ ms, end }) : realTimeout(end, ms, ...rest)) as any;
     const { merchants } = collect(receiver);
     for (const count of [1, 2, 3]) {
       pauses.at(-1)?.end();
       await waitFor(() => expect(pauses).toHaveLength(count));
     }
     random.mockRestore();
-    timer.mockRestore();
+    globalThis.setTimeout = realTimeout;
     expect(pauses.map(({ ms }) => ms)).toEqual([750, 1500, 3000]);
 
     mend();
