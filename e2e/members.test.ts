@@ -74,7 +74,6 @@ test('a password change needs the current one and signs other devices out, kindl
   await tap(page, 'Save new password');
   await see(page, 'Your password is changed.');
 
-  await elsewhere.reload();
   await see(elsewhere, /Your sign-in has ended/);
   assert.equal(await field(elsewhere, 'Email').inputValue(), me.email);
   await field(elsewhere, 'Password').fill('another quiet password');
@@ -90,4 +89,15 @@ test('the export downloads a file that a spreadsheet reads as UTF-8 text', async
 
   assert.equal(download.suggestedFilename(), 'transactions-2027-03-10.csv');
   assert.match(await readFile(await download.path(), 'utf8'), /^\uFEFF"Date".*"'=Café Olé",-42\.10,/s);
+});
+
+test('a screen that fails to draw offers a way back that does not lead to it again', async (t) => {
+  const world = await worldFor(t);
+  const page = await world.open(await world.newMember());
+  await page.route('**/support/threads', (route) => route.fulfill({ json: { items: [null] } }));
+  await page.goto('/app/support');
+  await see(page, 'Something went wrong on our side');
+  await checkAccess(page);
+  await tap(page, 'Back to the start');
+  await see(page, EMPTY_HOME);
 });
