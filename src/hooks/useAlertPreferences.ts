@@ -14,7 +14,7 @@ interface Edit {
   savedAt?: number;
 }
 
-export interface AlertPreferenceControl {
+interface AlertPreferenceControl {
   settings: AlertSettings;
   /** Those that can send an alert. */
   accounts: Account[];

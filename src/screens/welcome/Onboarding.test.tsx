@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { navigationRef } from '../../navigation/navigationRef';
 import { writeSession } from '../../services/storedSession';

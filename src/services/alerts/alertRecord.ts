@@ -19,7 +19,7 @@ export interface PlannedRing {
 }
 
 /** A reminder that the phone has rung, and whose copy from the server has not come. */
-export interface PastRing {
+interface PastRing {
   transactionId: string;
   dueDate: Day;
   /** The last date that the server's copy can carry. Null until the server has been told. */

@@ -4,7 +4,7 @@ import type { Alert } from '../../types/alerts';
 import { alertsFor } from '../../utils/alertWords';
 import { createStore, type Readable } from '../../utils/store';
 
-export interface ToastStack {
+interface ToastStack {
   alerts: Readable<Alert[]>;
   add(messages: readonly PushMessage[]): void;
   dismiss(alertId: string): void;
