@@ -8,7 +8,7 @@ import { swipe, touch } from './testing/swipe';
 const DESKTOP = { hasTouch: false, viewport: { width: 1100, height: 800 } };
 
 const row = (scope: Page | Locator, merchant: string) =>
-  scope.getByRole('button', { name: new RegExp(`^${merchant} `) });
+  scope.getByRole('button', { name: new RegExp(`^${merchant} \\$`) });
 
 /** An open inbox of "Shop 1" to "Shop `count`", the highest on top. */
 async function inboxOf(t: TestContext, count: number, device?: BrowserContextOptions) {
@@ -132,6 +132,7 @@ test('a swipe with a mouse opens nothing, and keys clear the inbox without one',
   await type('Backspace', 'Escape', 'r');
   await see(page.getByRole('dialog'), 'Shop 1');
   await tap(page, 'Close');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await type('k', 'Enter');
   await see(page, '2 of 3');
   await type('e');

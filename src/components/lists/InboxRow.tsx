@@ -21,6 +21,8 @@ const MOVES = {
   reviewed: { face: { label: 'Move back', icon: 'arrow-undo', ground: 'blue' }, spoken: 'Move back to review' },
 } as const;
 
+export const focusRow = (id: string): void => focusById(`row-${id}`);
+
 export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactElement {
   const { transaction, selected, current, onAction, ...swipe } = props;
   const { id, state, released } = transaction;
@@ -28,7 +30,7 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactEleme
   const move = released ? null : MOVES[state];
 
   useEffect(() => {
-    if (current) focusById(`row-${id}`);
+    if (current) focusRow(id);
   }, [current, id]);
 
   const spokenActions = [
@@ -46,7 +48,7 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactEleme
         disabled={selecting && released}
         onPress={() => onAction(selecting ? 'select' : 'open', transaction)}
         onLongPress={() => onAction('select', transaction)}
-        onFocus={() => focusCameByKeyboard() && onAction('point', transaction)}
+        onFocus={() => !current && focusCameByKeyboard() && onAction('point', transaction)}
         accessibilityActions={selecting ? undefined : spokenActions}
         onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName as RowAction, transaction)}
       />

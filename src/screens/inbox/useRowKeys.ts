@@ -1,12 +1,12 @@
 import type { Transaction } from '../../../core/api';
-import type { RowAction } from '../../components/lists/InboxRow';
+import { focusRow, type RowAction } from '../../components/lists/InboxRow';
 import { useKeys } from '../../hooks/useKeys';
 
 interface RowKeys {
   rows: Transaction[];
   /** An id and not a place, so that an arrival cannot put another row under the keys. */
   currentId: string | null;
-  point: (id: string | null) => void;
+  point: (id: string) => void;
   act: (action: RowAction, transaction: Transaction) => void;
   /** Given while selecting. */
   moveSelected: (() => unknown) | null;
@@ -16,13 +16,20 @@ export function useRowKeys({ rows, currentId, point, act, moveSelected }: RowKey
   const index = currentId ? rows.findIndex(({ id }) => id === currentId) : -1;
   const current = rows[index];
 
-  const step = (by: number) => () => point((current ? (rows[index + by] ?? current) : rows[0])?.id ?? null);
+  function goTo(row: Transaction | undefined): void {
+    if (!row) return;
+    point(row.id);
+    // Enter follows the focus, and may come before the list is drawn again.
+    focusRow(row.id);
+  }
+
+  const step = (by: number) => () => goTo(current ? rows[index + by] : rows[0]);
   const onCurrent = (action: RowAction) => current && (() => act(action, current));
 
   function moveCurrent(): void {
     if (!current || current.released) return;
     act('move', current);
-    point((rows[index + 1] ?? rows[index - 1] ?? current).id);
+    goTo(rows[index + 1] ?? rows[index - 1]);
   }
 
   useKeys(
