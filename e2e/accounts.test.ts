@@ -1,15 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import type { Page } from 'playwright-core';
+import { endVisit, tabOpenedBy } from './testing/bankTab';
 import { checkAccess, practiceWorldFor, see, seeNo, tap, worldFor } from './testing/browser';
-
-async function tabOpenedBy(page: Page, button: string | RegExp) {
-  const [tab] = await Promise.all([page.context().waitForEvent('page'), tap(page, button)]);
-  return tab;
-}
-
-/** The app closes the tab soon after, which on a slow machine is before the click is reported. */
-const endVisit = (tab: Page, button: string) => tap(tab, button).catch((error) => assert.ok(tab.isClosed(), error));
 
 test('a practice bank is linked, retyped, reconnected and removed through its own pages', async (t) => {
   const world = await practiceWorldFor(t);
