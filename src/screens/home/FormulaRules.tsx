@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { BILL_WINDOWS, PAY_RHYTHMS, type PayRhythm } from '../../../core/api';
+import { BILL_WINDOWS, PAY_RHYTHMS, type Payday, type PayRhythm } from '../../../core/api';
 import { nextPayday, windowEnd } from '../../../core/billWindow';
 import { type Day, isDay, shiftDay } from '../../../core/days';
 import { longDay, shortDay } from '../../../core/dayWords';
@@ -51,48 +51,59 @@ function spanWords(today: Day, end: Day): string {
   return end === tomorrow ? 'Due tomorrow' : `Due ${shortDay(tomorrow)} to ${shortDay(end, today)}`;
 }
 
-function SubtractBills({ draft: { form, ledger } }: RuleProps): ReactElement {
-  const { control } = form;
-  const { today } = ledger;
-  const subtract = useController({ control, name: 'subtractBills' }).field;
-  const window = useController({ control, name: 'billWindow' }).field;
-  const rhythm = useController({ control, name: 'payRhythm' }).field;
-  const { field: date, fieldState } = useController({ control, name: 'payday' });
-  const payday = isDay(date.value) ? { date: date.value, every: rhythm.value } : null;
-  const untilPayday = window.value === 'untilPayday';
+const paydayOf = (date: string, every: PayRhythm): Payday | null => (isDay(date) ? { date, every } : null);
+
+function SubtractBills({ draft }: RuleProps): ReactElement {
+  const { control } = draft.form;
+  const { today } = draft.ledger;
+  const { value, onChange } = useController({ control, name: 'subtractBills' }).field;
+  const [billWindow, date, rhythm] = useWatch({ control, name: ['billWindow', 'payday', 'payRhythm'] });
+  const payday = paydayOf(date, rhythm);
+  const untilPayday = billWindow === 'untilPayday';
+  const hint = untilPayday && !payday ? PAYDAY_NEEDED : spanWords(today, windowEnd({ billWindow, payday }, today));
 
   return (
     <SwitchRow
       icon="calendar-clear-outline"
       label="Subtract upcoming bills"
-      hint={
-        untilPayday && !payday
-          ? PAYDAY_NEEDED
-          : spanWords(today, windowEnd({ billWindow: window.value, payday }, today))
-      }
-      value={subtract.value}
-      onChange={subtract.onChange}
+      hint={hint}
+      value={value}
+      onChange={onChange}
     >
-      <ChipGroup fill label="Bill window" options={WINDOW_OPTIONS} value={window.value} onChange={window.onChange} />
-      {untilPayday && (
-        <>
-          <DayField
-            label="Payday"
-            hint={
-              payday
-                ? `The next one is ${longDay(nextPayday(payday, today), today)}.`
-                : 'Your last one or your next one.'
-            }
-            error={fieldState.error?.message}
-            value={date.value}
-            onChange={date.onChange}
-          />
-          <FieldFrame label="How often">
-            <ChipGroup label="How often" options={RHYTHM_OPTIONS} value={rhythm.value} onChange={rhythm.onChange} />
-          </FieldFrame>
-        </>
-      )}
+      <WindowChoice draft={draft} />
+      {untilPayday && <PaydayFields draft={draft} />}
     </SwitchRow>
+  );
+}
+
+const WindowChoice = memo(function WindowChoice({ draft }: RuleProps) {
+  const { value, onChange } = useController({ control: draft.form.control, name: 'billWindow' }).field;
+  return <ChipGroup fill label="Bill window" options={WINDOW_OPTIONS} value={value} onChange={onChange} />;
+});
+
+function PaydayFields({ draft }: RuleProps): ReactElement {
+  const { control } = draft.form;
+  const { today } = draft.ledger;
+  const rhythm = useController({ control, name: 'payRhythm' }).field;
+  const { field: date, fieldState } = useController({ control, name: 'payday' });
+  const payday = paydayOf(date.value, rhythm.value);
+  const hint = payday
+    ? `The next one is ${longDay(nextPayday(payday, today), today)}.`
+    : 'Your last one or your next one.';
+
+  return (
+    <>
+      <DayField
+        label="Payday"
+        hint={hint}
+        error={fieldState.error?.message}
+        value={date.value}
+        onChange={date.onChange}
+      />
+      <FieldFrame label="How often">
+        <ChipGroup label="How often" options={RHYTHM_OPTIONS} value={rhythm.value} onChange={rhythm.onChange} />
+      </FieldFrame>
+    </>
   );
 }
 
