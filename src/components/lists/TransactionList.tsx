@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import {
+  memo,
   type ReactElement,
   useCallback,
   useEffect,
@@ -51,13 +52,21 @@ function underDays(rows: Transaction[]): Entry[] {
   return entries;
 }
 
+/** Spares the list the redraw that changes the count. `useDeferredValue` would too, but FlashList cannot be interrupted. */
+const Frozen = memo(
+  function Frozen({ children }: { when: boolean; children: ReactElement }) {
+    return children;
+  },
+  (_before, next) => next.when,
+);
+
 /** Swipeable rows under day headings. */
 export function TransactionList(props: TransactionListProps): ReactElement {
   const { rows, selectedIds, currentId, header, footer, empty, onSwiped, onEndReached, onRefresh } = props;
   const today = useToday();
   const list = useRef<FlashListRef<Entry>>(null);
   const [refreshing, setRefreshing] = useState(false);
-  const { shown, isHeld, onGrab, onRelease } = useSwipeHold(rows, {
+  const { shown, still, isHeld, onGrab, onRelease } = useSwipeHold(rows, {
     onSwipe: (transaction, side) => props.onAction(side === 'right' ? 'move' : 'remind', transaction),
     onSwiped,
   });
@@ -111,23 +120,25 @@ export function TransactionList(props: TransactionListProps): ReactElement {
   if (!entries.length) return empty;
   return (
     <GestureHandlerRootView style={styles.filled}>
-      <FlashList
-        ref={list}
-        testID="transactions"
-        data={entries}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        maintainVisibleContentPosition={NO_ANCHOR}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={3}
-        refreshing={refreshing}
-        onRefresh={refresh}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
+      <Frozen when={still}>
+        <FlashList
+          ref={list}
+          testID="transactions"
+          data={entries}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          maintainVisibleContentPosition={NO_ANCHOR}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={3}
+          refreshing={refreshing}
+          onRefresh={refresh}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      </Frozen>
     </GestureHandlerRootView>
   );
 }

@@ -10,6 +10,7 @@ interface SwipeHandlers {
 
 interface SwipeHold extends Pick<SwipeRowProps, 'onGrab' | 'onRelease'> {
   shown: Transaction[];
+  still: boolean;
   isHeld: () => boolean;
 }
 
@@ -51,5 +52,5 @@ export function useSwipeHold(rows: Transaction[], handlers: SwipeHandlers): Swip
   }, []);
 
   const isHeld = useCallback(() => holding.current, []);
-  return { shown: held ?? rows, isHeld, onGrab, onRelease };
+  return { shown: held ?? rows, still: held !== null, isHeld, onGrab, onRelease };
 }

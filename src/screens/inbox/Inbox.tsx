@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ReviewState, Transaction } from '../../../core/api';
 import { groupDigits } from '../../../core/text';
@@ -79,26 +79,6 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
 
   const show = (next: InboxFilter): void => navigation.setParams({ filter: next });
   const listState = { state, end, searching, onRetry: refresh };
-  // The count answers a swipe at once, and the list is drawn straight after.
-  const list = useDeferredValue(
-    listed && (
-      <TransactionList
-        key={`${state} ${search.trim()}`}
-        rows={rows}
-        selectedIds={selection.ids}
-        currentId={currentId}
-        header={
-          swipeHint.shown && state === 'toReview' && !searching ? <SwipeHint onDismiss={swipeHint.dismiss} /> : null
-        }
-        footer={<ListEndNote {...listState} />}
-        empty={<NoRows {...listState} onClearSearch={() => setSearch('')} onShowReviewed={() => show('reviewed')} />}
-        onAction={act}
-        onSwiped={swipeHint.dismiss}
-        onEndReached={loadMore}
-        onRefresh={refresh}
-      />
-    ),
-  );
 
   return (
     <TabPage
@@ -115,7 +95,25 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
           <SearchBar text={search} onChange={setSearch} onSelect={selection.ids ? undefined : selection.start} />
         )}
       </View>
-      {listed ? list : <RemindersList />}
+      {listed ? (
+        <TransactionList
+          key={`${state} ${search.trim()}`}
+          rows={rows}
+          selectedIds={selection.ids}
+          currentId={currentId}
+          header={
+            swipeHint.shown && state === 'toReview' && !searching ? <SwipeHint onDismiss={swipeHint.dismiss} /> : null
+          }
+          footer={<ListEndNote {...listState} />}
+          empty={<NoRows {...listState} onClearSearch={() => setSearch('')} onShowReviewed={() => show('reviewed')} />}
+          onAction={act}
+          onSwiped={swipeHint.dismiss}
+          onEndReached={loadMore}
+          onRefresh={refresh}
+        />
+      ) : (
+        <RemindersList />
+      )}
       {listed && rows.length > 0 && <KeysHint state={state} />}
       {reminding && <ReminderSheet transaction={reminding} onClose={() => setReminding(null)} />}
     </TabPage>
