@@ -1,5 +1,6 @@
 import type { SignedIn } from '../../../core/api';
 import { deviceZone } from '../../utils/deviceClock';
+import { failedWith } from '../../utils/requestFailure';
 import { createHttp } from '../http';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
@@ -12,7 +13,13 @@ export interface EmailAndPassword {
 }
 
 export async function postCredentials(entrance: Entrance, { email, password }: EmailAndPassword): Promise<SignedIn> {
-  return (await createHttp().post<SignedIn>(`/auth/${entrance}`, { email, password, timeZone: deviceZone() })).data;
+  const post = async (timeZone?: string): Promise<SignedIn> =>
+    (await createHttp().post<SignedIn>(`/auth/${entrance}`, { email, password, timeZone })).data;
+  return post(deviceZone()).catch((error: unknown) => {
+    // A zone newer than the server's list must not keep anyone out.
+    if (failedWith(error, 400) && error.fields.timeZone) return post();
+    throw error;
+  });
 }
 
 export async function endToken(token: string): Promise<void> {
