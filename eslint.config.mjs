@@ -25,6 +25,7 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {

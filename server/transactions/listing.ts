@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { ReviewState, Transaction, TransactionPage } from '../../core/api';
 import { type Day, isDay } from '../../core/days';
+import { newestFirst } from '../../core/inboxOrder';
 import { PAGE_SIZE } from '../../core/limits';
-import { compareText, foldText } from '../../core/text';
+import { foldText } from '../../core/text';
 import { equalsUnindexed, holdsText } from '../db/portable';
 import type { Db } from '../db/tables';
 import { invalid } from '../http/refusals';
@@ -49,9 +50,6 @@ export async function listTransactions(
   const hits = new Map([...byMerchant, ...byNote].map((row) => [row.id, transactionOf(row)]));
   return pageOf([...hits.values()].sort(newestFirst), pageSize);
 }
-
-const newestFirst = (one: Transaction, other: Transaction): number =>
-  compareText(other.date, one.date) || other.arrival - one.arrival;
 
 function pageOf(found: Transaction[], pageSize: number): TransactionPage {
   const last = found.length > pageSize ? found[pageSize - 1] : undefined;

@@ -1,9 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { InboxHead, ReviewState, Transaction } from '../../core/api';
+import { newestFirst } from '../../core/inboxOrder';
 import { PAGE_SIZE } from '../../core/limits';
 import { foldText } from '../../core/text';
-import { newestFirst } from '../services/changes/overlayTransactions';
 import { pagesQuery, rowsOf } from '../services/transactionQueries';
 import { useQueueState } from './useChanges';
 import { useOnline } from './useOnline';

@@ -1,13 +1,10 @@
 // Lays the member's changes over transactions from the server. A reply may already hold a change, so each is safe twice.
 import type { InboxHead, ReviewState, Transaction, TransactionPage } from '../../../core/api';
-import { compareText } from '../../../core/text';
+import { newestFirst } from '../../../core/inboxOrder';
 import type { Change, ReviewBatch } from '../../types/changes';
 
-export const newestFirst = (one: Transaction, other: Transaction): number =>
-  compareText(other.date, one.date) || other.arrival - one.arrival;
-
 /** Whether a list that was read from its start has got as far as this transaction. */
-export function reaches({ items, nextCursor }: TransactionPage, transaction: Transaction): boolean {
+function reaches({ items, nextCursor }: TransactionPage, transaction: Transaction): boolean {
   const last = items.at(-1);
   return !nextCursor || !last || newestFirst(transaction, last) <= 0;
 }
