@@ -7,7 +7,7 @@ import { ChipGroup } from '../../components/common/Chips';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { TabPage } from '../../components/common/TabPage';
 import type { RowAction } from '../../components/lists/InboxRow';
-import { TransactionList } from '../../components/lists/TransactionList';
+import { InboxList } from '../../components/lists/InboxList';
 import { SPACE } from '../../constants/tokens';
 import { useFirstUseHint } from '../../hooks/useFirstUseHint';
 import { useKeys } from '../../hooks/useKeys';
@@ -96,7 +96,7 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
         )}
       </View>
       {listed ? (
-        <TransactionList
+        <InboxList
           key={`${state} ${search.trim()}`}
           rows={rows}
           selectedIds={selection.ids}

@@ -21,7 +21,7 @@ import { SectionHeading } from '../common/SectionHeading';
 import { InboxRow, type RowAction } from './InboxRow';
 import { useSwipeHold } from './useSwipeHold';
 
-interface TransactionListProps {
+interface InboxListProps {
   rows: Transaction[];
   /** Null unless the member is selecting. */
   selectedIds: ReadonlySet<string> | null;
@@ -61,7 +61,7 @@ const Frozen = memo(
 );
 
 /** Swipeable rows under day headings. */
-export function TransactionList(props: TransactionListProps): ReactElement {
+export function InboxList(props: InboxListProps): ReactElement {
   const { rows, selectedIds, currentId, header, footer, empty, onSwiped, onEndReached, onRefresh } = props;
   const today = useToday();
   const list = useRef<FlashListRef<Entry>>(null);
