@@ -3,10 +3,10 @@
 import { spawnSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
-const { npm_command: command = '', npm_config_local_prefix: project = '.' } = process.env;
-const isForAnotherProject = realpathSync(project) !== process.cwd();
+const isForAnotherProject = realpathSync(process.env.npm_config_local_prefix ?? '.') !== process.cwd();
+const isPacking = ['pack', 'publish'].includes(process.env.npm_command ?? '');
 
-if (isForAnotherProject || ['pack', 'publish'].includes(command)) {
+if (isForAnotherProject || isPacking) {
   // Standard output is left to npm, which prints the tarball's name there.
   const build = spawnSync('npm run -s build', { shell: true, stdio: ['ignore', process.stderr, 'inherit'] });
   process.exitCode = build.status ?? 1;

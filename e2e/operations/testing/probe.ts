@@ -40,7 +40,7 @@ function tap(connection: DatabaseConnection) {
     if (/^(begin|start transaction)/.test(sql)) inTransaction = true;
     if (/^(commit|rollback)/.test(sql)) inTransaction = false;
     const { watch, tripwire } = orders;
-    if (watch && sql.includes(watch)) process.send('seen');
+    if (watch && sql.includes(watch)) setImmediate(() => process.send('seen'));
     const matches = tripwire && sql.includes(tripwire.statement) && (result.rows.length || result.numAffectedRows);
     if (matches && tripwire.letBy-- === 0) tripped = tripwire;
     if (tripped === tripwire && tripped && (!inTransaction || tripped.further-- === 0)) {
