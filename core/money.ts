@@ -17,9 +17,9 @@ export function speakMovement(cents: number): string {
   return `${formatCents(Math.abs(cents))} ${cents > 0 ? 'in' : 'out'}`;
 }
 
-/** Rounds half away from zero, after dropping the binary noise that makes 1.005 a hair under its half. */
+/** Rounds half away from zero, with a nudge past the binary noise that makes 1.005 a hair under its half. */
 export function centsFromDollars(dollars: number): number {
-  const cents = Math.round(Number((Math.abs(dollars) * 100).toPrecision(15)));
+  const cents = Math.round(Math.abs(dollars) * 100 * (1 + 2 * Number.EPSILON));
   return dollars < 0 ? 0 - cents : cents;
 }
 
