@@ -14,6 +14,7 @@ import {
   shiftDay,
   shiftMonth,
 } from './days';
+import { groupBy } from './groupBy';
 import { compareText, sharesWord, tellingWords } from './text';
 
 const DAYS_EARLY = 7;
@@ -43,24 +44,28 @@ export interface MatchingInput {
   outflows: readonly Movement[];
 }
 
+/** What ties an outflow to one bill, whatever its date. */
+interface Likeness {
+  named(outflow: Movement): boolean;
+  pays(outflow: Movement): boolean;
+  centsOff(outflow: Movement): number;
+}
+
 interface Slot {
   occurrence: Occurrence;
+  likeness: Likeness;
   from: Day;
   through: Day;
   /** The month before the bill was added, which is there only to take its own payment. */
   matchingOnly: boolean;
 }
 
-interface Lead {
+interface Pair {
+  slot: Slot;
   outflow: Movement;
   named: boolean;
-  pays: boolean;
-  centsOff: number;
-}
-
-interface Pair extends Lead {
-  slot: Slot;
   daysOff: number;
+  centsOff: number;
 }
 
 export function matchingSpan(month: Month): { from: Day; through: Day } {
@@ -80,27 +85,22 @@ export function isOccurrenceOf(bill: Pick<Bill, 'addedOn' | 'dueDay'>, dueDate: 
 export function matchBills({ month, bills, accounts, rulings, outflows }: MatchingInput): Occurrence[] {
   const rulingOf = new Map(rulings.map((ruling) => [`${ruling.billId} ${ruling.month}`, ruling]));
   const taken = new Set(rulings.flatMap(({ payment }) => (payment ? [payment.id] : [])));
-  const leadsFor = leadFinder(outflows, accounts);
+  const likenessTo = likenessFinder(accounts);
   const slots: Slot[] = [];
-  const pairs: Pair[] = [];
+  const payments: Pair[] = [];
 
   for (const bill of bills) {
-    const leads = leadsFor(bill);
+    const likeness = likenessTo(bill);
+    const paying = outflows.filter(likeness.pays);
     const first = laterDay(shiftMonth(month, -MONTHS_BACK), shiftMonth(monthOf(bill.addedOn), -1));
     for (const each of monthsThrough(first, shiftMonth(month, MONTHS_AHEAD))) {
-      const slot = slotOf(bill, each, rulingOf.get(`${bill.id} ${each}`));
+      const slot = slotOf(bill, likeness, each, rulingOf.get(`${bill.id} ${each}`));
       slots.push(slot);
-      for (const pair of pairsOf(slot, leads)) pairs.push(pair);
+      for (const pair of pairsOf(slot, paying)) payments.push(pair);
     }
   }
-
-  for (const { slot, outflow, pays } of pairs.sort(byStrength)) {
-    const { occurrence } = slot;
-    if (taken.has(outflow.id) || occurrence.paidBy || occurrence.question) continue;
-    if (!pays && (occurrence.mark || slot.matchingOnly)) continue;
-    occurrence[pays ? 'paidBy' : 'question'] = outflow;
-    taken.add(outflow.id);
-  }
+  award('paidBy', payments, taken);
+  raiseQuestions(slots, outflows, taken);
 
   const shownFrom = firstDayOf(shiftMonth(month, -1));
   return slots
@@ -115,64 +115,89 @@ export function outflowsThatMatter({
   accounts,
   outflows,
 }: Omit<MatchingInput, 'month' | 'rulings'>): Movement[] {
-  return [...new Set(bills.flatMap(leadFinder(outflows, accounts)).map(({ outflow }) => outflow))];
+  const likenesses = bills.map(likenessFinder(accounts));
+  return outflows.filter((outflow) => likenesses.some(({ pays, named }) => pays(outflow) || named(outflow)));
 }
 
-function slotOf(bill: Bill, month: Month, ruling: OccurrenceRuling | undefined): Slot {
+function award(role: 'paidBy' | 'question', pairs: Pair[], taken: Set<string>): void {
+  for (const { slot, outflow } of pairs.sort(byStrength)) {
+    if (taken.has(outflow.id) || slot.occurrence[role]) continue;
+    slot.occurrence[role] = outflow;
+    taken.add(outflow.id);
+  }
+}
+
+/** Works outwards from each due date a day at a time, so that a busy month costs little more than a quiet one. */
+function raiseQuestions(slots: Slot[], outflows: readonly Movement[], taken: Set<string>): void {
+  const days = [...groupBy(outflows, ({ date }) => date)];
+  const rounds: [Slot, Movement[]][][] = [];
+  for (const slot of slots) {
+    const { dueDate, paidBy, mark } = slot.occurrence;
+    if (paidBy || mark || slot.matchingOnly) continue;
+    for (const [day, onDay] of days) {
+      if (covers(slot, day)) (rounds[Math.abs(daysBetween(dueDate, day))] ??= []).push([slot, onDay]);
+    }
+  }
+  for (const round of rounds.filter(Boolean)) {
+    const open = round.filter(([slot]) => !slot.occurrence.question);
+    const pairs = open.flatMap(([slot, onDay]) => pairsOf(slot, onDay.filter(slot.likeness.named)));
+    award('question', pairs, taken);
+  }
+}
+
+function slotOf(bill: Bill, likeness: Likeness, month: Month, ruling: OccurrenceRuling | undefined): Slot {
   const dueDate = dayInMonth(month, bill.dueDay);
   const matchingOnly = month < monthOf(bill.addedOn);
   const latest = shiftDay(dueDate, DAYS_LATE);
   const { mark = null, payment = null, rejectedIds = [] } = ruling ?? {};
   return {
     occurrence: { billId: bill.id, dueDate, mark, paidBy: payment, question: null, rejectedIds },
+    likeness,
     from: earlierDay(firstDayOf(month), shiftDay(dueDate, -DAYS_EARLY)),
     through: matchingOnly ? earlierDay(latest, shiftDay(bill.addedOn, -1)) : latest,
     matchingOnly,
   };
 }
 
+const covers = ({ from, through }: Slot, day: Day): boolean => day >= from && day <= through;
+
 /** One marked paid with no payment named still takes its payment, or that would pay the next month as well. */
-function pairsOf(slot: Slot, leads: readonly Lead[]): Pair[] {
+function pairsOf(slot: Slot, outflows: readonly Movement[]): Pair[] {
   const { dueDate, mark, paidBy, rejectedIds } = slot.occurrence;
   if (paidBy || mark === 'skipped') return [];
-  return leads
-    .filter(({ outflow }) => outflow.date >= slot.from && outflow.date <= slot.through)
-    .filter(({ outflow }) => !rejectedIds.includes(outflow.id))
-    .map((lead) => ({ ...lead, slot, daysOff: Math.abs(daysBetween(dueDate, lead.outflow.date)) }));
+  return outflows
+    .filter(({ id, date }) => covers(slot, date) && !rejectedIds.includes(id))
+    .map((outflow) => ({
+      slot,
+      outflow,
+      named: slot.likeness.named(outflow),
+      daysOff: Math.abs(daysBetween(dueDate, outflow.date)),
+      centsOff: slot.likeness.centsOff(outflow),
+    }));
 }
 
-/** Gives, for a bill, the outflows that could pay it or are worth asking about, whatever their date. */
-function leadFinder(outflows: MatchingInput['outflows'], accounts: MatchingInput['accounts']): (bill: Bill) => Lead[] {
+function likenessFinder(accounts: MatchingInput['accounts']): (bill: Bill) => Likeness {
   const spendingIds = new Set(accounts.filter(({ type }) => isSpendingType(type)).map(({ id }) => id));
-  const byMerchant = new Map<string, { words: Set<string>; outflows: Movement[] }>();
-  for (const outflow of outflows) {
-    const merchant = byMerchant.get(outflow.merchant) ?? { words: tellingWords(outflow.merchant), outflows: [] };
-    merchant.outflows.push(outflow);
-    byMerchant.set(outflow.merchant, merchant);
+  const wordsByMerchant = new Map<string, Set<string>>();
+  function wordsOf(merchant: string): Set<string> {
+    const words = wordsByMerchant.get(merchant) ?? tellingWords(merchant);
+    wordsByMerchant.set(merchant, words);
+    return words;
   }
 
   return (bill) => {
     const billWords = tellingWords(bill.name);
-    const leads: Lead[] = [];
-    for (const merchant of byMerchant.values()) {
-      const named = sharesWord(billWords, merchant.words);
-      for (const outflow of merchant.outflows) {
-        const centsOff = Math.abs(bill.amountCents + outflow.amountCents);
-        const onAccount = bill.accountId
-          ? outflow.accountId === bill.accountId
-          : named && spendingIds.has(outflow.accountId);
-        const pays = onAccount && centsOff * 100 <= bill.amountCents;
-        if (pays || named) leads.push({ outflow, named, pays, centsOff });
-      }
-    }
-    return leads;
+    const named = (outflow: Movement): boolean => sharesWord(billWords, wordsOf(outflow.merchant));
+    const centsOff = (outflow: Movement): number => Math.abs(bill.amountCents + outflow.amountCents);
+    const onAccount = (outflow: Movement): boolean =>
+      bill.accountId ? outflow.accountId === bill.accountId : spendingIds.has(outflow.accountId) && named(outflow);
+    return { named, centsOff, pays: (outflow) => centsOff(outflow) * 100 <= bill.amountCents && onAccount(outflow) };
   };
 }
 
-/** Payments before questions, then by name, then by date. The rest only makes the result independent of input order. */
+/** By name, then by date. The rest only makes the result independent of input order. */
 function byStrength(one: Pair, other: Pair): number {
   return (
-    Number(other.pays) - Number(one.pays) ||
     Number(other.named) - Number(one.named) ||
     one.daysOff - other.daysOff ||
     one.centsOff - other.centsOff ||

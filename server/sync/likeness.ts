@@ -1,7 +1,8 @@
 // Which hold a posting settles, when the bank does not say.
 import { type Day, daysBetween } from '../../core/days';
+import { groupBy } from '../../core/groupBy';
 import { foldText } from '../../core/text';
-import { groupBy, mostPairs } from './pairing';
+import { mostPairs } from './pairing';
 
 const LARGEST_PERCENT = 130;
 /** How far a posting's date may be from a hold that left in some other sync. Any further, and it is a new purchase. */

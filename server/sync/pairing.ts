@@ -1,13 +1,4 @@
-export function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
+import { groupBy } from '../../core/groupBy';
 
 /** Pairs one to one, in order, those whose keys are equal, and takes them out of both sets. */
 export function takePairs<Left, Right>(

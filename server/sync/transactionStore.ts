@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { shiftDay } from '../../core/days';
+import { groupBy } from '../../core/groupBy';
 import { foldText } from '../../core/text';
 import { insertMany, isAnyOf, rowsAsJson } from '../db/portable';
 import type { Db } from '../db/tables';
@@ -7,7 +8,6 @@ import type { MemberChange } from '../members/changeMember';
 import { type FoldedChanges, namedIds } from './foldChanges';
 import { FEED_COLUMNS, type FedAccount, type FeedRow } from './ledgerDraft';
 import { POSTING_DAYS } from './likeness';
-import { groupBy } from './pairing';
 import type { TransactionPlan } from './planTransactions';
 
 const ROWS_PER_WRITE = 1_000;
