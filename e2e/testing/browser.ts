@@ -1,26 +1,16 @@
 // Chromium as a phone, on the web build that the stand-in server serves.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { after, type TestContext } from 'node:test';
 import axe from 'axe-core';
-import { type Browser, type BrowserContextOptions, chromium, type Locator, type Page } from 'playwright-core';
+import { type Browser, type BrowserContextOptions, type Locator, type Page } from 'playwright-core';
 import type { TestMember } from '../../server/testing/client';
 import { type StandInOptions, startPracticeStandIn, startStandIn, TEST_ZONE } from '../../server/testing/standIn';
-
-const QUIET_FLAGS = [
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-quic',
-  '--disable-sync',
-];
+import { launchChromium, PHONE, signedInAs } from './chromium';
 
 let browser: Promise<Browser> | undefined;
 after(async () => (await browser)?.close());
 
-function launch() {
-  const executablePath = process.env.CHROMIUM || execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  return (browser ??= chromium.launch({ executablePath, args: QUIET_FLAGS }));
-}
+const launch = () => (browser ??= launchChromium());
 
 /** A script that moves a page's clock and leaves its timers alone. */
 const clockScript = (shiftMs: number) => `
@@ -29,15 +19,6 @@ const clockScript = (shiftMs: number) => `
     construct: (target, parts) => new target(...(parts.length ? parts : [RealDate.now() + ${shiftMs}])),
     get: (target, key) => (key === 'now' ? () => RealDate.now() + ${shiftMs} : target[key]),
   });`;
-
-function signedInAs({ token, id, email, role }: TestMember) {
-  return Object.entries({ token, session: { member: { id, email, role }, onboarding: false } }).map(
-    ([name, value]) => ({
-      name: `mindful/v1/device/${name}`,
-      value: JSON.stringify(value),
-    }),
-  );
-}
 
 interface DeviceOptions extends BrowserContextOptions {
   /** A screen's address, such as '/app/inbox'. */
@@ -60,9 +41,7 @@ function withDevices<Server extends Awaited<ReturnType<typeof startPracticeStand
       await launch()
     ).newContext({
       baseURL: server.url,
-      viewport: { width: 390, height: 844 },
-      hasTouch: true,
-      locale: 'en-US',
+      ...PHONE,
       timezoneId: TEST_ZONE,
       storageState: { cookies: [], origins: me ? [{ origin: server.url, localStorage: signedInAs(me) }] : [] },
       ...options,
