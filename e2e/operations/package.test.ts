@@ -4,7 +4,7 @@ import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, 
 import { tmpdir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
 import { after, before, test } from 'node:test';
-import { dependencies, name, version } from '../../package.json';
+import { dependencies, main, name, version } from '../../package.json';
 import { clientOf, signIn, signUp } from '../../server/testing/client';
 import { startPlaidStandIn } from '../../server/testing/plaidStandIn';
 import { launchServer } from './testing/serverProcess';
@@ -33,9 +33,10 @@ before(() => {
   symlinkSync(join(installed, bin[name]), command);
 });
 
-test('the tarball holds the two builds and the docs, and no source or data', () => {
+test('the tarball holds the two builds and the docs, and no data or tests', () => {
   const others = readdirSync(installed).filter((entry) => !/^(README|LICENSE|node_modules)/.test(entry));
-  assert.deepEqual(others, ['dist', 'docs', 'package.json']);
+  // npm always packs `main`, which is the entry that Expo reads.
+  assert.deepEqual(others, ['dist', 'docs', main, 'package.json']);
   assert.deepEqual(readdirSync(join(installed, 'dist')), ['server', 'web']);
 });
 
