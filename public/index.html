@@ -42,6 +42,7 @@
         box-shadow: 0 0 0 2px #fff;
         border-radius: 12px;
       }
+      h1:focus-visible,
       input:focus-visible,
       textarea:focus-visible {
         outline: none;

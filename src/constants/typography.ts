@@ -4,6 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { FontDisplay } from 'expo-font';
 import { Platform, type TextStyle } from 'react-native';
+import { BROWSER_TEXT_SCALE } from '../utils/textScale';
 
 const swapped = (uri: number) => ({ uri, display: FontDisplay.SWAP });
 
@@ -32,3 +33,15 @@ export const TEXT_VARIANTS = {
   small: { ...WEIGHTS.regular, fontSize: 14, lineHeight: 20 },
   caption: { ...WEIGHTS.regular, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
+
+export const LARGEST_TEXT_SCALE = 2;
+
+/** A variant's sizes under the browser's font size setting. */
+export function sizesOf(
+  variant: keyof typeof TEXT_VARIANTS,
+  largestScale = LARGEST_TEXT_SCALE,
+): { fontSize: number; lineHeight: number } {
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const scale = Math.min(BROWSER_TEXT_SCALE, largestScale);
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}

@@ -1,7 +1,7 @@
-import { useWindowDimensions } from 'react-native';
+import { useRoom } from './useRoom';
 
 /** True when large text or a narrow screen leaves no room for things side by side. */
 export function useCramped(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < 300;
+  const { width, textScale } = useRoom();
+  return width / textScale < 300;
 }

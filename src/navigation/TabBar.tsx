@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               </Words>
               {count > 0 && (
                 <View style={styles.count}>
-                  <Words variant="caption" weight="bold" tone="onFill" align="center" allowFontScaling={false}>
+                  <Words variant="caption" weight="bold" tone="onFill" align="center" maxFontSizeMultiplier={1}>
                     {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
                   </Words>
                 </View>

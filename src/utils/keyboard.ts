@@ -9,3 +9,5 @@ export function focusById(_id: string): void {}
 export function listenForKeys(_actionFor: (key: string, held: boolean) => (() => unknown) | undefined): () => void {
   return () => undefined;
 }
+
+export function bringFocusTo(_page: unknown): void {}

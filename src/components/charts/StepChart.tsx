@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import type { CashPath } from '../../../core/daysAhead';
 import { nearDay, shortDay } from '../../../core/dayWords';
@@ -8,6 +8,7 @@ import { washOf } from '../../constants/palettes';
 import { SPACE } from '../../constants/tokens';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { usePalette } from '../../hooks/usePalette';
+import { useRoom } from '../../hooks/useRoom';
 import { Words } from '../common/Words';
 import { PLOT_HEIGHT, stepLayout } from './stepLayout';
 
@@ -18,7 +19,7 @@ const TICK = 4;
 /** Cash stepping down at each bill. */
 export function StepChart({ path }: { path: CashPath }): ReactElement {
   const [width, setWidth] = useState(0);
-  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_LABEL_SCALE);
+  const scale = Math.min(useRoom().textScale, LARGEST_LABEL_SCALE);
   return (
     <View
       accessible

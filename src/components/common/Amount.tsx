@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { formatCents, formatMovement, speakMovement } from '../../../core/money';
 import { COLUMN, SPACE } from '../../constants/tokens';
 import { TEXT_VARIANTS } from '../../constants/typography';
+import { useRoom } from '../../hooks/useRoom';
 import { Words, type WordsProps } from './Words';
 
 interface AmountProps extends Omit<WordsProps, 'children'> {
@@ -16,11 +17,11 @@ const FIGURE_WIDTH = 0.58;
 const CARD_MARGINS = 4 * SPACE.lg;
 
 export function Amount({ cents, movement = false, style, ...words }: AmountProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, textScale } = useRoom();
   const shown = movement ? formatMovement(cents) : formatCents(cents);
   const large = words.variant === 'balance';
   const fitting = (Math.min(width, COLUMN.maxWidth) - CARD_MARGINS) / (shown.length * FIGURE_WIDTH);
-  const fontSize = Math.min(TEXT_VARIANTS.balance.fontSize * fontScale, fitting);
+  const fontSize = Math.min(TEXT_VARIANTS.balance.fontSize * textScale, fitting);
 
   return (
     <Words

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
 import { themedStyles, usePalette } from '../../hooks/usePalette';
+import { useRoom } from '../../hooks/useRoom';
 
 export interface PageBodyProps {
   /** A strip under the band, such as the offline notice. */
@@ -33,9 +34,9 @@ export function PageBody({
 }: PageBodyProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const { height, fontScale } = useWindowDimensions();
+  const { height, textScale } = useRoom();
   const [refreshing, setRefreshing] = useState(false);
-  const cardStays = !scroll || (pinned && height / fontScale >= LEAST_HEIGHT_TO_PIN);
+  const cardStays = !scroll || (pinned && height / textScale >= LEAST_HEIGHT_TO_PIN);
 
   function refresh(): void {
     const finish = (): void => setRefreshing(false);

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback, useContext, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useContext, useRef, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../constants/tokens';
 import { ToasterContext } from '../../contexts/ToasterContext';
 import { themedStyles } from '../../hooks/usePalette';
+import { bringFocusTo } from '../../utils/keyboard';
 
 interface PageFrameProps {
   /** Pinned to the foot of the page. */
@@ -22,11 +23,13 @@ export function PageFrame({ footer, children }: PageFrameProps): ReactElement {
   const homeBar = tabBarHeight === undefined ? insets.bottom : 0;
   const [footerHeight, setFooterHeight] = useState(0);
   const clearance = (tabBarHeight ?? 0) + homeBar + (footer ? footerHeight : 0);
+  const page = useRef<View>(null);
 
+  useFocusEffect(useCallback(() => bringFocusTo(page.current), []));
   useFocusEffect(useCallback(() => setClearance(clearance), [clearance, setClearance]));
 
   return (
-    <View role="main" style={[styles.page, footer ? styles.footed : null, { paddingBottom: homeBar }]}>
+    <View ref={page} role="main" style={[styles.page, footer ? styles.footed : null, { paddingBottom: homeBar }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         {children}
         {footer ? (

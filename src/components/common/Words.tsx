@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Tone } from '../../constants/palettes';
-import { TEXT_VARIANTS, WEIGHTS } from '../../constants/typography';
+import { LARGEST_TEXT_SCALE, sizesOf, TEXT_VARIANTS, WEIGHTS } from '../../constants/typography';
 import { usePalette } from '../../hooks/usePalette';
+import { BROWSER_TEXT_SCALE } from '../../utils/textScale';
 
 export interface WordsProps extends TextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -11,6 +12,7 @@ export interface WordsProps extends TextProps {
   align?: 'center' | 'right';
   /** Makes it a heading. A page's title is level 1. */
   level?: 1 | 2 | 3;
+  maxFontSizeMultiplier?: number;
 }
 
 /** All text. When nested, it takes nothing from the text around it, so repeat the variant and tone. */
@@ -20,6 +22,7 @@ export function Words({
   tone = 'text',
   align,
   level,
+  maxFontSizeMultiplier = LARGEST_TEXT_SCALE,
   style,
   ...text
 }: WordsProps): ReactElement {
@@ -27,10 +30,16 @@ export function Words({
   const heading = level && { role: 'heading' as const, 'aria-level': level };
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...heading}
       {...text}
-      style={[variants[variant], weight && weights[weight], { color: palette[tone], textAlign: align }, style]}
+      style={[
+        variants[variant],
+        BROWSER_TEXT_SCALE > 1 && sizesOf(variant, maxFontSizeMultiplier),
+        weight && weights[weight],
+        { color: palette[tone], textAlign: align },
+        style,
+      ]}
     />
   );
 }

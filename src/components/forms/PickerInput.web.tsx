@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { TEXT_VARIANTS } from '../../constants/typography';
+import { sizesOf, WEIGHTS } from '../../constants/typography';
 import { usePalette } from '../../hooks/usePalette';
 import { useFieldBox } from './FieldFrame';
 import type { PickerInputProps } from './PickerInput.types';
@@ -9,7 +9,6 @@ import type { PickerInputProps } from './PickerInput.types';
 export function PickerInput({ mode, label, value, onChange, min, invalid, startOpen }: PickerInputProps): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
-  const { fontFamily, fontSize } = TEXT_VARIANTS.body;
   return (
     <View style={useFieldBox(focused, invalid)}>
       <input
@@ -31,8 +30,8 @@ export function PickerInput({ mode, label, value, onChange, min, invalid, startO
           padding: 0,
           border: 0,
           background: 'none',
-          fontFamily,
-          fontSize,
+          fontFamily: WEIGHTS.regular.fontFamily,
+          fontSize: sizesOf('body').fontSize,
           color: palette.text,
           colorScheme: palette.scheme,
         }}

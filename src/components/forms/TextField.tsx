@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
-import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { SPACE } from '../../constants/tokens';
-import { TEXT_VARIANTS, WEIGHTS } from '../../constants/typography';
+import { LARGEST_TEXT_SCALE, sizesOf, WEIGHTS } from '../../constants/typography';
 import { themedStyles, usePalette } from '../../hooks/usePalette';
+import { useRoom } from '../../hooks/useRoom';
 import { Icon } from '../common/Icon';
 import { Words } from '../common/Words';
 import { FieldFrame, type FieldWording, useFieldBox } from './FieldFrame';
@@ -34,7 +35,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { textScale } = useRoom();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox(focused, Boolean(error));
@@ -45,14 +46,14 @@ export function TextField({
     <FieldFrame
       {...{ label, hideLabel, optional, hint, noteId }}
       error={shownError}
-      style={small && { width: SMALL_WIDTH * Math.min(fontScale, 2) }}
+      style={small && { width: SMALL_WIDTH * textScale }}
     >
       <View style={[box, small && styles.smallBox]}>
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.secondary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           {...described}
           {...input}
           onFocus={(event) => {
@@ -80,7 +81,7 @@ export function TextField({
 const useStyles = themedStyles((palette) => ({
   input: {
     ...WEIGHTS.regular,
-    fontSize: TEXT_VARIANTS.body.fontSize,
+    fontSize: sizesOf('body').fontSize,
     color: palette.text,
     flex: 1,
     minWidth: 0,
@@ -91,7 +92,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: 110,
     paddingTop: SPACE.md,
     paddingBottom: SPACE.md,
-    lineHeight: TEXT_VARIANTS.body.lineHeight,
+    lineHeight: sizesOf('body').lineHeight,
     textAlignVertical: 'top',
   },
   smallBox: { minHeight: 0, paddingHorizontal: SPACE.md },

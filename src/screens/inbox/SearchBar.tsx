@@ -1,11 +1,12 @@
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { LIMITS_OF_USE } from '../../../core/limits';
 import { IconButton } from '../../components/common/IconButton';
 import { TextLink } from '../../components/common/TextLink';
 import { TextField } from '../../components/forms/TextField';
 import { SPACE } from '../../constants/tokens';
 import { useKeys } from '../../hooks/useKeys';
+import { useRoom } from '../../hooks/useRoom';
 
 interface SearchBarProps {
   text: string;
@@ -19,7 +20,7 @@ const LEAST_WIDTH_FOR_LABEL = 375;
 
 export function SearchBar({ text, onChange, onSelect }: SearchBarProps): ReactElement {
   const field = useRef<TextInput>(null);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, textScale } = useRoom();
   useKeys({ '/': () => field.current?.focus() });
 
   return (
@@ -29,7 +30,7 @@ export function SearchBar({ text, onChange, onSelect }: SearchBarProps): ReactEl
           ref={field}
           hideLabel
           label={LABEL}
-          placeholder={width / fontScale < LEAST_WIDTH_FOR_LABEL ? 'Search' : LABEL}
+          placeholder={width / textScale < LEAST_WIDTH_FOR_LABEL ? 'Search' : LABEL}
           icon="search-outline"
           value={text}
           onChangeText={onChange}
