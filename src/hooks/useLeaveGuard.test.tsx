@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { ActionButton } from '../components/common/ActionButton';
 import { StackPage } from '../components/common/StackPage';
 import { TabPage } from '../components/common/TabPage';
@@ -15,7 +15,7 @@ function Editor() {
   return <StackPage modal title="Editor" footer={<ActionButton label="Save" onPress={() => leave()} />} />;
 }
 
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name: string) => fireEventAsync.press(await screen.findByRole('button', { name }));
 const editorCloses = () => waitFor(() => expect(screen.queryByText('Editor')).toBeNull());
 
 beforeEach(async () => {

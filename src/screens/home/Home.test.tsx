@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, RefreshControl } from 'react-native';
-import * as homeWords from './homeWords';
+import { listening } from '../../testing/alerts';
 import { openApp, startServer, tap } from '../../testing/phone';
+import * as homeWords from './homeWords';
 
 const numberIs = (amount: string) =>
   waitFor(() => expect(screen.getByTestId('smart-balance')).toHaveTextContent(amount));
@@ -14,7 +15,7 @@ async function homeWithPhoneBill() {
   await me.call('POST', '/bills', { name: 'Phone', amountCents: 100_00, dueDay: 20 });
   await openApp(me);
   await numberIs('$800.00');
-  return { me, pine };
+  return { server, me, pine };
 }
 
 test('pulling down asks the bank, and the new number is announced', async () => {
@@ -27,12 +28,19 @@ test('pulling down asks the bank, and the new number is announced', async () => 
 });
 
 test('reviewing a transaction does not redraw the number', async () => {
-  const { me } = await homeWithPhoneBill();
+  const { server, me, pine } = await homeWithPhoneBill();
+  // Storing the push token changes the settings, so the app must have seen that first.
+  await waitFor(async () => expect((await me.snapshot()).settings.pushToken).not.toBeNull());
+  await listening(server);
+  pine.add('checking', -25_00, 'Corner Grocer');
+  await server.sync(pine);
+  await numberIs('$775.00');
+
   const drawn = jest.spyOn(homeWords, 'gentleLine');
   await tap(/^Juniper Cafe/);
   await tap('Mark reviewed');
-  await screen.findByText('Nothing to review');
-  await waitFor(async () => expect((await me.snapshot()).inbox.toReviewCount).toBe(0));
+  await screen.findByText('1 of 1');
+  await waitFor(async () => expect((await me.snapshot()).inbox.toReviewCount).toBe(1));
   expect(drawn).not.toHaveBeenCalled();
 });
 
