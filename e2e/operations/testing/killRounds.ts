@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { shiftDay } from '../../../core/days';
 import { todayOf } from '../../../server/members/clock';
 import type { Dice } from './dice';
-import type { Installation, ServerProcess } from './installation';
+import { type Installation, patiently, type ServerProcess } from './installation';
 import type { Tripwire } from './probe';
 import { type Marks, type TrackedMember, UNMARKED } from './trackedMember';
 
@@ -27,7 +27,13 @@ export function killRounds(site: Installation, members: TrackedMember[], dice: D
     const servers = site.running();
     await Promise.all(servers.map((server) => server.order({ tripwire })));
     const spareTheOthers = () => Promise.all(servers.map((server) => server.order({ tripwire: null })));
-    const [result] = await Promise.all([work(), Promise.race(servers.map(({ ended }) => ended)).then(spareTheOthers)]);
+    const firstKill = patiently(() =>
+      assert.ok(
+        servers.some((each) => !each.isAlive()),
+        `no process ran ${tripwire.statement}`,
+      ),
+    );
+    const [result] = await Promise.all([work(), firstKill.then(spareTheOthers)]);
     for (const server of servers.filter((each) => !each.isAlive())) {
       const { signal, output } = await server.ended;
       assert.equal(signal, 'SIGKILL', output);
