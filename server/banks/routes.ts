@@ -3,7 +3,7 @@ import { object } from 'yup';
 import type { Account, BankChoice, LinkProgress, LinkStarted, Listing } from '../../core/api';
 import { accountChangeSchema, linkSchema, searchText } from '../../core/schemas';
 import { singleLine } from '../../core/text';
-import { PUBLIC } from '../auth/guard';
+import { PUBLIC_UNMETERED } from '../auth/guard';
 import type { Context } from '../context';
 import type { WithParams } from '../http/params';
 import { conflict, notFound, unauthorized, unavailable } from '../http/refusals';
@@ -78,7 +78,7 @@ export function bankRoutes(app: FastifyInstance, context: Context): void {
     // The signature covers the body's exact bytes.
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request: unknown, body: Buffer) => body);
-    scope.post<{ Body?: Buffer }>(WEBHOOK_PATH, PUBLIC, async ({ body, headers }) => {
+    scope.post<{ Body?: Buffer }>(WEBHOOK_PATH, PUBLIC_UNMETERED, async ({ body, headers }) => {
       const verdict = await provider.readWebhook(body ?? Buffer.alloc(0), headers).catch(providerAway);
       if (!verdict.verified) throw unauthorized('That signature does not hold.');
       if (verdict.event) await hearBankEvent(context, verdict.event);

@@ -53,6 +53,13 @@ test('one member’s requests are limited without slowing another’s', async (t
   await other.snapshot();
 });
 
+test('the limit on visitors never turns away a webhook', async (t) => {
+  const visitor = clientOf(await serverFor(t, { env: { VISITOR_REQUESTS_PER_MINUTE: '1' } }));
+  await visitor.call('GET', '/about');
+  await visitor.refused(429, 'GET', '/about');
+  for (let n = 0; n < 2; n++) await visitor.refused(401, 'POST', '/webhooks/bank', {});
+});
+
 test('members’ data is never cached, larger replies are compressed, and another origin can read the ETag', async (t) => {
   const { me, bank } = await everyday(t);
   await bank.add(...Array.from({ length: 50 }, () => ({ merchant: 'Shop', amountCents: -1 })));
