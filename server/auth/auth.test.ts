@@ -79,6 +79,20 @@ test('guesses sent together stop at 20, lock out no other address, and lapse', a
   assert.equal((await tryFrom('192.0.2.1', PASSWORD)).status, 200);
 });
 
+test('no 15 minutes hold more than 20 guesses, and refused ones do not lengthen the wait', async (t) => {
+  const moveTo = travel(t, '2027-03-01T00:00:00Z');
+  const visitor = clientOf(await serverFor(t));
+  const guess = (status: number) =>
+    visitor.refused(status, 'POST', '/auth/login', { email: 'nobody@example.com', password: 'a wrong guess' });
+  await guess(401);
+  moveTo('2027-03-01T00:14:00Z');
+  for (let n = 0; n < 19; n++) await guess(401);
+  moveTo('2027-03-01T00:20:00Z');
+  await guess(429);
+  moveTo('2027-03-01T00:30:00Z');
+  await guess(401);
+});
+
 test('without a trusted proxy, a forwarded address does not lift the limit on sign-ups', async (t) => {
   const visitor = clientOf(await serverFor(t, { env: { SIGN_UPS_PER_MINUTE: '2' } }));
   const statuses = [];

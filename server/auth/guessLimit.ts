@@ -26,7 +26,9 @@ export async function checkGuess(db: Db, stored: string | undefined, guess: Gues
     .onConflict((conflict) =>
       conflict.columns(['email_hash', 'address_hash']).doUpdateSet({
         failures: sql`case when ${lapsed} then 1 else sign_in_failures.failures + 1 end`,
-        expires_at: sql`case when ${lapsed} then excluded.expires_at else sign_in_failures.expires_at end`,
+        // The window runs from the latest guess that was checked, so that none can straddle two windows.
+        expires_at: sql`case when ${lapsed} or sign_in_failures.failures < ${MOST_FAILURES}
+          then excluded.expires_at else sign_in_failures.expires_at end`,
       }),
     )
     .returningAll()
