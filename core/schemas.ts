@@ -14,11 +14,13 @@ import { LIMITS_OF_USE } from './limits';
 import { AMOUNT_TOO_LARGE, MAX_AMOUNT_CENTS, readTypedAmount } from './money';
 import { countOf, groupDigits } from './text';
 
-/** Passed as yup's `context`, for the rules that depend on the date. */
+/** Passed as yup's `context`, for the rules that depend on more than the input. */
 export interface SchemaContext {
   today?: Day;
   /** An overdue reminder may keep the date that it has. */
   currentDueDate?: Day;
+  /** `core` has no zone database, so the server lends its own. */
+  isTimeZone?: (name: string) => boolean;
 }
 
 const EMAIL_SHAPE = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
@@ -98,8 +100,10 @@ const newPassword = textUpTo(passwordLength.max)
     (text) => !text || characters(text) >= passwordLength.min,
   );
 
-/** `core` has no zone database, so the server also checks that the zone exists. */
-const timeZone = textUpTo(64).min(1, 'Choose a time zone.');
+const timeZone = textUpTo(64).test('zone', 'Choose a time zone like America/New_York.', (name, { options }) => {
+  const { isTimeZone } = (options.context ?? {}) as SchemaContext;
+  return !isTimeZone || typeof name !== 'string' || isTimeZone(name);
+});
 
 export const signInSchema = object({ email, password: knownPassword, timeZone });
 export const signUpSchema = object({ email, password: newPassword, timeZone });

@@ -7,7 +7,7 @@ import type { Db, Row } from '../db/tables';
 import { invalid, Refused, unauthorized } from '../http/refusals';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
-import { assertTimeZone } from '../members/clock';
+import { isTimeZone } from '../members/clock';
 import { FIRST_SETTINGS, memberOf, settingsColumns } from '../members/memberRows';
 import { saveSettings } from '../members/settings';
 import type { OutboxChannel } from '../push/outboxChannel';
@@ -29,8 +29,11 @@ export function authRoutes(app: FastifyInstance, context: Context, channel: Outb
   const signUps = { max: context.settings.perMinute.signUps, timeWindow: 60_000 };
 
   app.post('/auth/signup', { config: { ...PUBLIC.config, rateLimit: signUps } }, async (request): Promise<SignedIn> => {
-    const { email, password, timeZone = FIRST_SETTINGS.timeZone } = validate(signUpSchema, request.body);
-    assertTimeZone(timeZone);
+    const {
+      email,
+      password,
+      timeZone = FIRST_SETTINGS.timeZone,
+    } = validate(signUpSchema, request.body, { isTimeZone });
     const identity = { id: newId(), email: normalEmail(email), password_hash: await hashPassword(password) };
     return db.transaction().execute(async (tx) => {
       const member = await tx
@@ -50,8 +53,7 @@ export function authRoutes(app: FastifyInstance, context: Context, channel: Outb
   });
 
   app.post('/auth/login', PUBLIC, async (request): Promise<SignedIn> => {
-    const { password, timeZone, ...typed } = validate(signInSchema, request.body);
-    assertTimeZone(timeZone);
+    const { password, timeZone, ...typed } = validate(signInSchema, request.body, { isTimeZone });
     const email = normalEmail(typed.email);
     const known = await db.selectFrom('members').selectAll().where('email', '=', email).executeTakeFirst();
     const matches = await checkGuess(db, known?.password_hash, { email, password, address: request.ip });

@@ -16,16 +16,18 @@ test('a refusal names each field at fault and repeats none of what was sent', as
     cushionCents: '1 0',
     notifyIn: null,
     payday: 'hush',
+    timeZone: 'Mars/Olympus',
     quietHours: { start: '25:00', end: '07:00' },
     accounts: [{ id: 'a' }],
     'odd.key[': 1,
   });
   assert.deepEqual(Object.keys(refusal.fields!).sort(), [
-    'accounts[0].includedInSmartBalance',
+    'accounts',
     'cushionCents',
     'notifyIn',
     'payday',
-    'quietHours.start',
+    'quietHours',
+    'timeZone',
   ]);
   assert.doesNotMatch(JSON.stringify(refusal), /hush/);
 });

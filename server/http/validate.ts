@@ -4,6 +4,7 @@ import type { SchemaContext } from '../../core/schemas';
 import { invalid, unreadable } from './refusals';
 
 const WRONG_VALUE = 'This isn’t a value we can use.';
+const WITHIN_A_FIELD = /[.[].*/;
 
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -21,8 +22,10 @@ export function validate<Schema extends AnySchema>(
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const fields: Record<string, string> = {};
-    // yup's own messages start with the path and repeat the value.
-    for (const { path = '', message } of error.inner) fields[path] ??= message.startsWith(path) ? WRONG_VALUE : message;
+    for (const { path = '', message } of error.inner) {
+      // yup's own messages start with the path and repeat the value.
+      fields[path.replace(WITHIN_A_FIELD, '')] ??= message.startsWith(path) ? WRONG_VALUE : message;
+    }
     throw invalid(fields);
   }
 }

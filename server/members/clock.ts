@@ -2,7 +2,6 @@ import { LRUCache } from 'lru-cache';
 import { DateTime, IANAZone } from 'luxon';
 import type { Day } from '../../core/days';
 import type { Millis } from '../db/columns';
-import { invalid } from '../http/refusals';
 
 interface Zoned {
   time_zone: string;
@@ -27,8 +26,4 @@ export function hourOnDay({ time_zone: zone }: Zoned, day: Day, hour: number): M
     .toMillis();
 }
 
-export function assertTimeZone(timeZone: string | undefined): void {
-  if (timeZone !== undefined && !IANAZone.isValidZone(timeZone)) {
-    throw invalid({ timeZone: 'Choose a time zone like America/New_York.' });
-  }
-}
+export const isTimeZone = (name: string): boolean => IANAZone.isValidZone(name);

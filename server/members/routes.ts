@@ -8,13 +8,12 @@ import type { Context } from '../context';
 import { validate } from '../http/validate';
 import type { OutboxChannel } from '../push/outboxChannel';
 import { changeMember } from './changeMember';
-import { assertTimeZone, todayOf } from './clock';
+import { isTimeZone, todayOf } from './clock';
 import { saveInclusions, saveSettings } from './settings';
 
 export function memberRoutes(app: FastifyInstance, context: Context, channel: OutboxChannel): void {
   app.put('/settings', async ({ member, body }): Promise<Settings> => {
-    const { accounts, bills, ...changes } = validate(settingsSchema, body, { today: todayOf(member) });
-    assertTimeZone(changes.timeZone);
+    const { accounts, bills, ...changes } = validate(settingsSchema, body, { today: todayOf(member), isTimeZone });
     return changeMember(context, member.id, async (change) => {
       await saveInclusions(change, await readHoldings(change.tx, member.id, context.provider.name), {
         accounts,

@@ -22,6 +22,12 @@ const findById = (change: MemberChange, id: string) =>
 const findOpenOn = (change: MemberChange, transactionId: string) =>
   remindersOf(change).selectAll().where('transaction_id', '=', transactionId).where(IS_OPEN).executeTakeFirst();
 
+/** Looks before the body is checked, since which dates it may carry depends on what is found. */
+async function findSentBefore(change: MemberChange, body: unknown): Promise<ReminderRow | undefined> {
+  const { id } = Object(body) as { id?: unknown };
+  return typeof id === 'string' && !id.includes('\0') ? findById(change, id) : undefined;
+}
+
 export async function ownReminder(change: MemberChange, id: string): Promise<ReminderRow> {
   const row = await findById(change, id);
   if (!row) throw notFound('reminder');
@@ -31,16 +37,17 @@ export async function ownReminder(change: MemberChange, id: string): Promise<Rem
 /** Makes the transaction's reminder or changes its open one, and returns that reminder's id. */
 export async function setReminder(change: MemberChange, transactionId: string, body: unknown): Promise<string> {
   const { tx, member, today } = change;
-  const { id = newId(), dueDate, amountCents = null, fromWhom = null } = validate(reminderSchema, body);
   const transaction = await findTransaction(tx, member.id, transactionId);
   if (!transaction) throw notFound('transaction');
-  const sentBefore = await findById(change, id);
+  const sentBefore = await findSentBefore(change, body);
+  const isDone = sentBefore?.state === 'done';
+  const open = await findOpenOn(change, transactionId);
+  const context = isDone ? {} : { today, currentDueDate: open?.due_date };
+  const { id = newId(), dueDate, amountCents = null, fromWhom = null } = validate(reminderSchema, body, context);
   if (sentBefore && sentBefore.transaction_id !== transactionId)
     throw conflict('That reminder is for another transaction.');
-  if (sentBefore?.state === 'done') return id;
+  if (isDone) return id;
 
-  const open = sentBefore ?? (await findOpenOn(change, transactionId));
-  validate(reminderSchema, body, { today, currentDueDate: open?.due_date });
   if (amountCents === null && transaction.amountCents === 0)
     throw invalid({ amountCents: 'Enter an amount above $0.00.' });
   if (!open) await assertRoomToOpen(change);

@@ -55,6 +55,13 @@ test('a replayed reminder is not reopened or refused, and undoing done gives way
   );
 });
 
+test('a date that has passed is named along with any other fault', async (t) => {
+  const { me, meal } = await dinner(t);
+  const body = { id: 'a\0', dueDate: '2027-03-01', amountCents: 0 };
+  const { fields } = await me.refused(400, 'POST', `/transactions/${meal}/reminder`, body);
+  assert.deepEqual(Object.keys(fields!).sort(), ['amountCents', 'dueDate', 'id']);
+});
+
 test('two members can choose the same ids without meeting', async (t) => {
   const { server, me, remind, open } = await dinner(t);
   await remind({ id: 'same' });
