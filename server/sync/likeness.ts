@@ -5,7 +5,7 @@ import { foldText } from '../../core/text';
 import { mostPairs } from './pairing';
 
 const LARGEST_PERCENT = 130;
-/** How far a posting's date may be from a hold that left in some other sync. Any further, and it is a new purchase. */
+/** How far a posting's date may be from a hold of an earlier connection. Any further, and it is a new purchase. */
 export const POSTING_DAYS = { before: 3, after: 10 };
 
 interface Charge {

@@ -77,7 +77,7 @@ const purchase = fc.record({
   repeats: fc.boolean(),
 });
 
-/** What the bank sends about one purchase, and how it must end up. Those that name their hold all look alike. */
+/** What the bank sends about one purchase, and how it must end up. An inner list comes in one sync. */
 function story({ ending, cents, tipPercent, removalFirst, repeats }, index: number) {
   const merchant = ending === 'unnamed' || ending === 'released' ? `Shop ${index}` : 'Juniper Cafe';
   const [heldId, postedId, final] = [`h${index}`, `p${index}`, -cents - (cents * tipPercent) / 100];
@@ -91,7 +91,7 @@ function story({ ending, cents, tipPercent, removalFirst, repeats }, index: numb
     released: [[held, gone(heldId)], `${-cents} released`],
     sameId: [[held, last, ...(repeats ? [held] : [])], `${final} posted`],
     named: [[held, ...swap(named), ...(repeats ? [held, named] : [])], `${final} posted`],
-    unnamed: [[held, gone(heldId), last], `${final} posted`],
+    unnamed: [[held, [gone(heldId), last]], `${final} posted`],
     rehold: [
       [
         held,
@@ -106,7 +106,7 @@ function story({ ending, cents, tipPercent, removalFirst, repeats }, index: numb
   // A purchase that names no hold may rightly be taken for a like hold that has gone, so these stand apart.
   const apart = ['direct', 'corrected', 'reversed', 'held', 'sameId'].includes(ending);
   const own = changes.map((change) => (apart && 'id' in change ? { ...change, merchant: 'Metro Loop' } : change));
-  return { changes: own as BankChange[], outcome: outcome as string };
+  return { changes: own as (BankChange | BankChange[])[], outcome: outcome as string };
 }
 
 /** Shuffles the stories together, each in its own order, and cuts the result into syncs. */
@@ -121,7 +121,7 @@ const feed = fc
     let queues = stories.map(({ changes }) => [...changes]);
     const syncs: BankChange[][] = [[]];
     while ((queues = queues.filter((queue) => queue.length)).length) {
-      syncs.at(-1).push(queues[dice.next().value % queues.length].shift());
+      syncs.at(-1).push(...[queues[dice.next().value % queues.length].shift()].flat());
       if (dice.next().value % cutOneIn === 0) syncs.push([]);
     }
     return { syncs, outcomes: stories.map(({ outcome }) => outcome).sort() };
@@ -200,12 +200,21 @@ test('a posting that names a hold outranks one that only looks like it', () => {
   assert.deepEqual(shown(), ['-5600 posted', '-5000 posted']);
 });
 
-test('a released hold does not swallow a refund, or a purchase weeks later', () => {
-  const { sync, shown } = ledger();
+test('a released hold does not swallow a refund, or a like purchase in a later sync', () => {
+  const { sync, shown, alerts } = ledger();
   sync([hold('h', -500)]);
   sync([gone('h'), posted('refund', 500)]);
-  sync([posted('later', -500, { date: '2027-03-28' })]);
-  assert.deepEqual(shown(), ['-500 released', '500 posted', '-500 posted']);
+  sync([posted('later', -500, { date: '2027-03-11' })]);
+  assert.deepEqual([shown(), alerts.length], [['-500 released', '500 posted', '-500 posted'], 3]);
+});
+
+test('a new connection cannot name a released hold, so its like posting brings it back', () => {
+  const { sync, relink, shown } = ledger();
+  sync([hold('h', -500)]);
+  sync([gone('h')]);
+  relink();
+  sync([posted('tipped', -600, { date: '2027-03-12' })]);
+  assert.deepEqual(shown(), ['-600 posted']);
 });
 
 test('a hold that posts as two charges is two transactions', () => {

@@ -115,14 +115,14 @@ function placeById(arrivals: Arrival[], drafts: Draft[], removedIds: ReadonlySet
   return unplaced;
 }
 
+/** Likeness counts only in the sync that removes a hold. In a later one, a like posting could be a new purchase. */
 function settleGoneHolds(unplaced: Set<Arrival>, drafts: Draft[], removedIds: ReadonlySet<string>): void {
   const holds = drafts.flatMap((draft) => {
     const { row } = draft;
     if (!row.pending) return [];
     const { account_id: accountId, amount_cents: amountCents, merchant, date } = row;
     const justRemoved = row.released_from === null && removedIds.has(row.provider_txn_id);
-    const gone = justRemoved || row.released_from !== null || isInherited(draft);
-    return gone ? [{ accountId, amountCents, merchant, date, justRemoved, draft }] : [];
+    return justRemoved || isInherited(draft) ? [{ accountId, amountCents, merchant, date, justRemoved, draft }] : [];
   });
   if (!holds.length) return;
   const postings = [...unplaced]

@@ -20,7 +20,7 @@ test('a hundred movements make a hundred alerts, in the bank’s order', async (
   assert.deepEqual([await me.toReview(), await me.total()], [100, 800_00]);
 });
 
-for (const id of ['named', 'unnamed'] as const) {
+for (const id of ['named'] as const) {
   test(`a released hold comes back as it was when it posts later, ${id}`, async (t) => {
     const { server, me, pine } = await linkedScene(t);
     const hold = pine.add('card', -50_00, 'Lantern Noodles', { pending: true });

@@ -49,6 +49,7 @@ export async function readCandidates(
       await read(onAccount.where(isAnyOf(tx, 'provider_txn_id', holdIds)));
       await read(onAccount.where('hold_txn_id', 'is not', null).where(isAnyOf(tx, 'hold_txn_id', holdIds)));
     }
+    if (account.generation === 0) continue;
     const dates = [...new Set(unknown.map(({ item }) => item.date))].sort();
     const releasedSince = shiftDay(dates[0] ?? '', -POSTING_DAYS.after);
     await read(
@@ -57,7 +58,6 @@ export async function readCandidates(
         .where('released_from', 'in', ['toReview', 'reviewed'])
         .where('date', '>=', releasedSince),
     );
-    if (account.generation === 0) continue;
     await read(
       feedRows(tx)
         .where('member_id', '=', member.id)
