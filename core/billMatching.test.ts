@@ -123,3 +123,11 @@ test('the order of bills and transactions changes nothing', () => {
     SEEDED,
   );
 });
+
+test('a mark holds however far ahead it is, as a distant payday can reach it', () => {
+  const marks = match({ rulings: [ruling({ month: '2027-09', mark: 'skipped' })] });
+  assert.deepEqual(
+    marks.map(({ dueDate, mark }) => [dueDate, mark]),
+    [['2027-09-20', 'skipped']],
+  );
+});

@@ -89,11 +89,13 @@ export function matchBills({ month, bills, accounts, rulings, outflows }: Matchi
   const slots: Slot[] = [];
   const payments: Pair[] = [];
 
+  const last = shiftMonth(month, MONTHS_AHEAD);
   for (const bill of bills) {
     const likeness = likenessTo(bill);
     const paying = outflows.filter(likeness.pays);
     const first = laterDay(shiftMonth(month, -MONTHS_BACK), shiftMonth(monthOf(bill.addedOn), -1));
-    for (const each of monthsThrough(first, shiftMonth(month, MONTHS_AHEAD))) {
+    const ruledLater = rulings.filter((ruling) => ruling.billId === bill.id && ruling.month > last);
+    for (const each of [...monthsThrough(first, last), ...ruledLater.map((ruling) => ruling.month)]) {
       const slot = slotOf(bill, likeness, each, rulingOf.get(`${bill.id} ${each}`));
       slots.push(slot);
       for (const pair of pairsOf(slot, paying)) payments.push(pair);
