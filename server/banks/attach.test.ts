@@ -115,6 +115,19 @@ test('the other login carries a joint account while the first has lapsed, and no
   assert.deepEqual([(await me.transactions()).length, (await me.alerts()).length, await me.total()], [3, 3, 945_00]);
 });
 
+test('the login that takes a joint account over alerts for a purchase dated days before', async (t) => {
+  const { server, me, pine, partner, moveTo } = await jointScene(t);
+  pine.trouble = 'loginExpired';
+  await server.sync(pine);
+  moveTo('2027-03-14T15:00:00Z');
+  partner.add('checking', -10_00, 'Juniper Cafe', { date: '2027-03-12' });
+  await server.sync(partner);
+  assert.deepEqual(await me.alerts(), [
+    '$40.00 left Everyday Checking · Birch Books',
+    '$10.00 left Everyday Checking · Juniper Cafe',
+  ]);
+});
+
 test('a joint account closes only when both logins stop listing it', async (t) => {
   const { server, me, pine, partner } = await jointScene(t);
   for (const [login, closed] of [

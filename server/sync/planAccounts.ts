@@ -28,6 +28,9 @@ export interface AccountsPlan {
   joining: string[];
 }
 
+/** Banks report a purchase days after its date. */
+const DAYS_STILL_NEWS = 7;
+
 type Named = Pick<BankAccount, 'name' | 'mask'>;
 
 /** How one account is recognised under two connections to a bank. */
@@ -52,8 +55,9 @@ export function planAccounts(input: AccountsInput): AccountsPlan {
     }
     if (!row || !ours || row.provider_account_id !== listed.id) {
       plan.joining.push(listed.id);
-      // A login that was already sharing the account takes over mid-stream, so today's items are still news.
-      const quiet_through = input.shares.some(isShareOf(institution.id, listed)) ? shiftDay(today, -1) : today;
+      // A login that was already sharing the account takes over mid-stream, so recent items are still news.
+      const midStream = input.shares.some(isShareOf(institution.id, listed));
+      const quiet_through = midStream ? (row?.quiet_through ?? shiftDay(today, -DAYS_STILL_NEWS - 1)) : today;
       row = row ? { ...row, generation: row.generation + 1, quiet_through } : newAccount(input, listed);
     } else if (row.closed) {
       // What happened while it was not listed is not news.
