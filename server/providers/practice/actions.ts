@@ -8,6 +8,7 @@ import { findEntry, type PracticeLogin, readHolds, setExpired, writeEntry } from
 
 const MOST_HOLDS = 50;
 const MOST_CHANGES = 10_000;
+const FULL = 'This practice bank is full. Remove it and link it again.';
 
 /** What a form sent. Every field is text, and empty when it is missing. */
 export type Typed = Record<'action' | 'once' | 'account' | 'name' | 'amount' | 'hold', string>;
@@ -22,6 +23,8 @@ export async function act(change: MemberChange, login: PracticeLogin, typed: Typ
     case 'hold':
     case 'receive':
       return moveMoney(change, login, typed);
+    case 'payCard':
+      return payCard(change, login, typed);
     case 'post':
     case 'release':
       return settleHold(change, login, typed);
@@ -30,6 +33,9 @@ export async function act(change: MemberChange, login: PracticeLogin, typed: Typ
   }
   return {};
 }
+
+/** Each showing of the page has its own `once`, so the same form sent again names the same entry. */
+const entryIdOf = (typed: Typed): string => digest(JSON.stringify(typed)).slice(0, 22);
 
 function readAmount(text: string): TypedAmount {
   const amount = readTypedAmount(text);
@@ -43,8 +49,7 @@ function nameProblem(name: string, action: string): string | undefined {
 }
 
 async function moveMoney({ tx, today }: MemberChange, login: PracticeLogin, typed: Typed): Promise<Acted> {
-  // Each showing of the page has its own `once`, so the same form sent again names the same entry.
-  const entryId = digest(JSON.stringify(typed)).slice(0, 22);
+  const entryId = entryIdOf(typed);
   if (await findEntry(tx, login.id, entryId)) return { entryId };
 
   const account = login.bank.accounts.find(({ key }) => key === typed.account);
@@ -56,7 +61,7 @@ async function moveMoney({ tx, today }: MemberChange, login: PracticeLogin, type
     name: nameProblem(merchant, typed.action),
     amount: problem,
   };
-  if (login.version >= MOST_CHANGES) problems.amount = 'This practice bank is full. Remove it and link it again.';
+  if (login.version >= MOST_CHANGES) problems.amount = FULL;
   if (pending && (await readHolds(tx, login.id)).length >= MOST_HOLDS) {
     problems.amount = `There are ${MOST_HOLDS} pending charges. Post or release one first.`;
   }
@@ -71,6 +76,36 @@ async function moveMoney({ tx, today }: MemberChange, login: PracticeLogin, type
     date: today,
     status: pending ? 'pending' : 'posted',
     hold_id: null,
+    card_payment: 0,
+  });
+  return { entryId };
+}
+
+async function payCard({ tx, today }: MemberChange, login: PracticeLogin, typed: Typed): Promise<Acted> {
+  const { accounts, cardPaidFrom } = login.bank;
+  const card = accounts.find(({ type }) => type === 'creditCard');
+  if (!card || !cardPaidFrom) return {};
+  const entryId = entryIdOf(typed);
+  if (await findEntry(tx, login.id, entryId)) return { entryId };
+
+  const { cents, problem } = readAmount(typed.amount);
+  if (!cents || login.version >= MOST_CHANGES) return { problems: { amount: problem ?? FULL } };
+
+  const entry = { login_id: login.id, date: today, status: 'posted', hold_id: null } as const;
+  await writeEntry(tx, {
+    ...entry,
+    id: entryId,
+    account_key: cardPaidFrom,
+    amount_cents: -cents,
+    merchant: `${card.name} payment`,
+    card_payment: 1,
+  });
+  await writeEntry(tx, {
+    ...entry,
+    id: `${entryId}-received`,
+    account_key: card.key,
+    amount_cents: cents,
+    merchant: 'Payment received',
     card_payment: 0,
   });
   return { entryId };

@@ -63,6 +63,22 @@ test('spending alerts once, however often the form is sent or the page reloaded'
   );
 });
 
+test('paying the card moves both balances once, and leaves the number as it was', async (t) => {
+  const { me, press, start } = await practising(t);
+  const payment = { action: 'payCard', once: 'first', amount: '20' };
+  assert.match((await press({ ...payment, amount: '' })).text, /Enter an amount/);
+  await press(payment);
+  await press(payment);
+  assert.deepEqual(
+    [(await me.alerts()).sort(), await me.total(), (await me.snapshot()).settlingPayments],
+    [
+      ['$20.00 arrived in Maple Card · Payment received', '$20.00 left Everyday Checking · Maple Card payment'],
+      start,
+      [],
+    ],
+  );
+});
+
 test('a pending charge posts with a tip, or is released', async (t) => {
   const { me, press, start } = await practising(t);
   const holdAt = async (name: string) => {

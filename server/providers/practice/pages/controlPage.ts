@@ -30,6 +30,8 @@ export function controlPage({ login, funds, holds, done, refused }: ControlView)
       : { typed: suggested, problems: {} };
   const spending = shown(['spend', 'hold'], { name: 'Corner Grocer', amount: '42.10' });
   const receiving = shown(['receive'], { name: 'Alder Payroll', amount: '1,900.00' });
+  const owing = funds.find(({ type, currentCents }) => bank.cardPaidFrom && type === 'creditCard' && currentCents > 0);
+  const paying = owing && payCardForm(owing, shown(['payCard'], { amount: formatCents(owing.currentCents) }));
   const holdForms = holds.map((hold) => holdForm(bank, hold, shown(['post'], { hold: hold.id })));
 
   return page(
@@ -66,7 +68,7 @@ export function controlPage({ login, funds, holds, done, refused }: ControlView)
           <button name="action" value="receive">Receive</button>
         </form>
       </section>
-      ${login.expired === 0 && EXPIRE_FORM}
+      ${paying} ${login.expired === 0 && EXPIRE_FORM}
       <p class="soft centred">Go back to the app whenever you like. Each change reaches it right away.</p>
     `,
   );
@@ -92,6 +94,7 @@ function report(bank: PracticeBank, entry: PracticeEntryRow): string {
   if (status === 'pending') return `${amount} is pending at ${merchant}.`;
   if (entry.hold_id) return `${merchant} posted for ${amount}.`;
   const account = accountName(bank, entry);
+  if (entry.card_payment) return `You paid ${amount} towards your card from ${account}.`;
   return entry.amount_cents < 0
     ? `You spent ${amount} at ${merchant} from ${account}.`
     : `${merchant} sent ${amount} to ${account}.`;
@@ -153,6 +156,17 @@ function movementFields(form: string, bank: PracticeBank, nameLabel: string, sho
         </select>`,
     )}
     <div class="pair">${textField(form, 'name', nameLabel, shown)} ${textField(form, 'amount', 'Amount', shown)}</div>`;
+}
+
+function payCardForm(card: Funds, shown: Shown): Markup {
+  return html`<section class="panel">
+    <form method="post" aria-labelledby="pay">
+      <h2 id="pay">Pay ${card.name}</h2>
+      <input type="hidden" name="once" value="${randomUUID()}" />
+      ${textField('pay', 'amount', 'Payment', shown)}
+      <button name="action" value="payCard">Pay the card</button>
+    </form>
+  </section>`;
 }
 
 function holdForm(bank: PracticeBank, hold: PracticeEntryRow, shown: Shown): Markup {
