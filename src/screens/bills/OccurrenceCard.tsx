@@ -8,7 +8,6 @@ import { ActionButton, type Offer } from '../../components/common/ActionButton';
 import { Amount } from '../../components/common/Amount';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel, Rule } from '../../components/common/Panel';
-import { QuestionBox } from '../../components/common/QuestionBox';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/palettes';
@@ -17,7 +16,8 @@ import { useBillDecisions } from '../../hooks/useBillDecisions';
 import { useCramped } from '../../hooks/useCramped';
 import type { DatedLedger } from '../../hooks/useLedger';
 import { useOnline } from '../../hooks/useOnline';
-import { paymentWords, stateWords } from './occurrenceWords';
+import { BillQuestion } from './BillQuestion';
+import { stateWords } from './occurrenceWords';
 
 const DISCS: Record<OccurrenceState, { icon: IconName; iconTone: Tone }> = {
   due: { icon: 'calendar-clear-outline', iconTone: 'blue' },
@@ -67,17 +67,7 @@ export function OccurrenceCard({ entry, ledger, staysOut, onPress }: OccurrenceC
         trailing={<Amount cents={bill.amountCents} tone={stillToPay && !staysOut ? 'text' : 'secondary'} />}
         onPress={onPress}
       />
-      {question && (
-        <QuestionBox
-          question={`Was this ${bill.name}?`}
-          detail={paymentWords(question, ledger.accounts)}
-          yesLabel="Yes, it’s paid"
-          onYes={() => markPaid(question)}
-          onNo={() => reject(question)}
-          disabled={disabled}
-          style={styles.question}
-        />
-      )}
+      <BillQuestion entry={entry} accounts={ledger.accounts} style={styles.question} />
       {state === 'waiting' && !question && (
         <View style={styles.buttons}>
           <ActionButton compact label="Mark paid" disabled={disabled} onPress={markPaid} style={styles.grown} />

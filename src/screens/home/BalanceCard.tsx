@@ -16,8 +16,9 @@ import { useAnnouncedAmount } from '../../hooks/useAnnouncedAmount';
 import { useClock } from '../../hooks/useClock';
 import { themedStyles } from '../../hooks/usePalette';
 import { instantWords, isOverADayOld } from '../../utils/instantWords';
+import { BillQuestion } from '../bills/BillQuestion';
 import { Breakdown } from './Breakdown';
-import { footnotes, gentleLine, waitingWords } from './homeWords';
+import { billInDoubt, countsChecking, footnotes, gentleLine, waitingWords } from './homeWords';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -29,6 +30,7 @@ export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: Bala
   const sources = ledger.institutions.filter(({ id }) => picture.counted.some((each) => each.institutionId === id));
   const showAge = stale || sources.some(({ status }) => status !== 'active');
   const [stillToLeave, afterIt] = waitingWords(picture);
+  const inDoubt = billInDoubt(picture);
   const openFormula = (): void => navigation.navigate('Formula');
   useAnnouncedAmount('Your smart balance is now', totalCents);
 
@@ -57,7 +59,15 @@ export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: Bala
           onPress={() => navigation.navigate('Tabs', { screen: 'HomeTab', params: { screen: 'Bills' } })}
         />
       )}
-      {ledger.settings.subtractBills && !ledger.bills.length && (
+      {inDoubt && <BillQuestion entry={inDoubt} accounts={ledger.accounts} />}
+      {!ledger.accounts.some(({ type }) => type === 'checking') && (
+        <Prompt
+          icon="link-outline"
+          text="Link a checking account to see what’s left."
+          onPress={() => navigation.navigate('LinkAccount')}
+        />
+      )}
+      {countsChecking(picture) && ledger.settings.subtractBills && !ledger.bills.length && (
         <Prompt
           icon="add-circle-outline"
           text="Add your bills to see what’s left."

@@ -27,6 +27,16 @@ test('pulling down asks the bank, and the new number is announced', async () => 
   expect(spoken).toHaveBeenCalledWith('Your smart balance is now $775.00', { queue: true });
 });
 
+test('a bill that may have been paid is asked about under the number, and a yes stops it counting twice', async () => {
+  const { pine } = await homeWithPhoneBill();
+  pine.add('checking', -104_00, 'Wren Phone');
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await numberIs('$696.00');
+  await tap('Yes, it’s paid');
+  await numberIs('$796.00');
+  expect(screen.queryByText('Was this Phone?')).toBeNull();
+});
+
 test('reviewing a transaction does not redraw the number', async () => {
   const { server, me, pine } = await homeWithPhoneBill();
   // Storing the push token changes the settings, so the app must have seen that first.

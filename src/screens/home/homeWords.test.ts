@@ -1,7 +1,7 @@
 import type { Ledger } from '../../../core/smartBalance';
 import { smartBalanceOf } from '../../../core/smartBalance';
-import { aBill, anAccount, anInstitution, formulaSettings } from '../../../core/testing/builders';
-import { footnotes, gentleLine, waitingWords } from './homeWords';
+import { aBill, aMovement, anAccount, anInstitution, formulaSettings } from '../../../core/testing/builders';
+import { billInDoubt, footnotes, gentleLine, waitingWords } from './homeWords';
 
 function home(parts: Partial<Ledger> = {}, stale = false) {
   const ledger = {
@@ -16,6 +16,7 @@ function home(parts: Partial<Ledger> = {}, stale = false) {
   const picture = smartBalanceOf(ledger, '2027-03-10')!;
   return {
     line: gentleLine(ledger, picture, stale),
+    inDoubt: billInDoubt(picture)?.bill.name,
     waiting: waitingWords(picture).join(' '),
     notes: footnotes(ledger, picture).map(({ text }) => text),
   };
@@ -74,4 +75,17 @@ test('notes say what the number does not hold', () => {
     'A $300.00 card payment may still be settling.',
     'Transactions from Pine Bank are still on their way.',
   ]);
+});
+
+test('a card alone is not called tight', () => {
+  const { line } = home({ accounts: [anAccount({ type: 'creditCard', balanceCents: 300_00 })] });
+  expect(line).toBe('No checking account is counted, so this is only what you owe.');
+});
+
+test('Home asks about a held-back bill only when the payment is near its amount', () => {
+  const askedAbout = (amountCents: number) => {
+    const unpaid = { billId: 'rent', dueDate: '2027-03-08', mark: null, paidBy: null, rejectedIds: [] };
+    return home({ bills: [lateRent], occurrences: [{ ...unpaid, question: aMovement({ amountCents }) }] }).inDoubt;
+  };
+  expect([askedAbout(-825_00), askedAbout(-12_00)]).toEqual(['Rent', undefined]);
 });

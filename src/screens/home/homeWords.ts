@@ -15,9 +15,12 @@ export function greetingAt(hour: number): string {
   return hour < 12 ? 'Good morning' : 'Good afternoon';
 }
 
+export const countsChecking = ({ counted }: BalancePicture): boolean => counted.some(({ type }) => type === 'checking');
+
 /** It says that bills are covered only when every bill is counted, none waits and every balance is known and fresh. */
 export function gentleLine({ settings, bills }: Ledger, picture: BalancePicture, stale: boolean): string {
   const tight = picture.perDayCents < TIGHT_CENTS_A_DAY;
+  if (!countsChecking(picture)) return 'No checking account is counted, so this is only what you owe.';
   if (picture.afterWaitingCents < 0) return 'Things are tight. Looking is a good first step.';
   if (stale) return 'This is from a while ago, so it may have moved.';
   if (picture.counted.some(({ balanceKnown }) => !balanceKnown)) return 'This is what we can see so far.';
@@ -45,6 +48,13 @@ export function waitingWords({ waiting, balance, afterWaitingCents }: BalancePic
     `${billsWithSum(waiting)} ${havent} left yet.`,
     setAside ? `${theyre} already set aside.` : `${formatCents(afterWaitingCents)} after ${them}.`,
   ];
+}
+
+/** A bill that is still held back though it may have been paid. A payment far from its amount is left to Bills. */
+export function billInDoubt({ waiting, subtracted }: BalancePicture): CalendarEntry | undefined {
+  return [...waiting, ...subtracted].find(
+    ({ bill, question }) => question && Math.abs(bill.amountCents + question.amountCents) * 2 <= bill.amountCents,
+  );
 }
 
 interface Footnote {
