@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { matchBills, type MatchingInput, type OccurrenceRuling } from './billMatching';
+import { billBehind, matchBills, type MatchingInput, type OccurrenceRuling } from './billMatching';
 import { aBill, aMovement, anAccount, dayAround, SEEDED } from './testing/builders';
 
 const accounts = [
@@ -129,5 +129,15 @@ test('a mark holds however far ahead it is, as a distant payday can reach it', (
   assert.deepEqual(
     marks.map(({ dueDate, mark }) => [dueDate, mark]),
     [['2027-09-20', 'skipped']],
+  );
+});
+
+test('an outflow of any date is known as a bill’s when its name, amount and account fit', () => {
+  const bills = [aBill({ name: 'Larch Loan', amountCents: 210_00 })];
+  const behind = (merchant: string, amountCents: number) =>
+    billBehind(aMovement({ merchant, amountCents, date: '2026-06-26' }), { bills, accounts })?.name;
+  assert.deepEqual(
+    [behind('LARCH STUDENT', -210_00), behind('Birch Books', -210_00), behind('LARCH STUDENT', -20_00)],
+    ['Larch Loan', undefined, undefined],
   );
 });

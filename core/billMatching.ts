@@ -121,6 +121,18 @@ export function outflowsThatMatter({
   return outflows.filter((outflow) => likenesses.some(({ pays, named }) => pays(outflow) || named(outflow)));
 }
 
+/** The bill that an outflow would pay by its name, amount and account, whatever its date. */
+export function billBehind(
+  outflow: Movement,
+  { bills, accounts }: Pick<MatchingInput, 'bills' | 'accounts'>,
+): Bill | undefined {
+  const likenessTo = likenessFinder(accounts);
+  return bills.find((bill) => {
+    const { named, pays } = likenessTo(bill);
+    return named(outflow) && pays(outflow);
+  });
+}
+
 function award(role: 'paidBy' | 'question', pairs: Pair[], taken: Set<string>): void {
   for (const { slot, outflow } of pairs.sort(byStrength)) {
     if (taken.has(outflow.id) || slot.occurrence[role]) continue;

@@ -2,19 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { isSpendingType } from '../../../core/accounts';
 import type { Transaction } from '../../../core/api';
+import { billBehind } from '../../../core/billMatching';
 import { dayOfMonth } from '../../../core/days';
 import { LIMITS_OF_USE } from '../../../core/limits';
 import { RowGroup } from '../../components/common/RowGroup';
 import { LinkRow } from '../../components/common/SettingRows';
-import { useSnapshot } from '../../hooks/useSnapshot';
+import { useLedger } from '../../hooks/useLedger';
 
-/** Offered on money that left. */
-export function MakeBillRow({ transaction }: { transaction: Transaction }): ReactElement | null {
+interface MakeBillRowProps {
+  transaction: Transaction;
+  paidBillId: string | undefined;
+}
+
+/** Offered on money that left. One that is a bill already leads to that bill, since a second would count twice. */
+export function MakeBillRow({ transaction, paidBillId }: MakeBillRowProps): ReactElement | null {
   const navigation = useNavigation();
-  const { accountId, merchant, amountCents, date, released } = transaction;
-  const account = useSnapshot(({ accounts }) => accounts.find(({ id }) => id === accountId));
-  if (amountCents >= 0 || released) return null;
+  const ledger = useLedger();
+  const { id, accountId, merchant, amountCents, date, released } = transaction;
+  if (!ledger || amountCents >= 0 || released) return null;
 
+  const knownId = paidBillId ?? ledger.occurrences.find(({ question }) => question?.id === id)?.billId;
+  const bill = ledger.bills.find((each) => each.id === knownId) ?? billBehind(transaction, ledger);
+  const account = ledger.accounts.find((each) => each.id === accountId);
   const draft = {
     name: [...merchant].slice(0, LIMITS_OF_USE.nameLength).join('').trim(),
     amountCents: -amountCents,
@@ -25,8 +34,9 @@ export function MakeBillRow({ transaction }: { transaction: Transaction }): Reac
     <RowGroup>
       <LinkRow
         icon="calendar-outline"
-        label="Make this a monthly bill"
-        onPress={() => navigation.navigate('BillEditor', { draft })}
+        label={bill ? 'Edit this monthly bill' : 'Make this a monthly bill'}
+        hint={bill?.name}
+        onPress={() => navigation.navigate('BillEditor', bill ? { billId: bill.id } : { draft })}
       />
     </RowGroup>
   );

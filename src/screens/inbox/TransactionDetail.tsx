@@ -120,7 +120,7 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
       <TransactionReminder key={`reminder ${id}`} transaction={shown} />
       <TransactionFacts transaction={shown} paidBill={paidBill} />
       <NoteField key={`note ${id}`} transaction={shown} />
-      {!paidBill && <MakeBillRow transaction={shown} />}
+      <MakeBillRow transaction={shown} paidBillId={paidBill?.id} />
       {reminding && <ReminderSheet transaction={reminding} onClose={() => setReminding(null)} />}
     </StackPage>
   );
