@@ -120,6 +120,9 @@ test('search asks the server for what is not loaded, and offline says that it ca
   search(' CAFE ');
   await findRow('Shop 9');
   await seeNoRow('Shop 160');
+  await press('Reviewed');
+  await press('Look under To review');
+  await findRow('Shop 9');
 
   await goOffline();
   search('shop 15');

@@ -105,7 +105,7 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
             swipeHint.shown && state === 'toReview' && !searching ? <SwipeHint onDismiss={swipeHint.dismiss} /> : null
           }
           footer={<ListEndNote {...listState} />}
-          empty={<NoRows {...listState} onClearSearch={() => setSearch('')} onShowReviewed={() => show('reviewed')} />}
+          empty={<NoRows {...listState} onClearSearch={() => setSearch('')} onShow={show} />}
           onAction={act}
           onSwiped={swipeHint.dismiss}
           onEndReached={loadMore}

@@ -7,6 +7,7 @@ import { ActionButton } from '../../components/common/ActionButton';
 import { EmptyView, FailedView, LoadingView } from '../../components/common/PageStates';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
+import { otherState } from '../../hooks/useReviewing';
 import { useSnapshot } from '../../hooks/useSnapshot';
 import type { ListEnd } from '../../hooks/useTransactionList';
 
@@ -19,9 +20,10 @@ interface ListState {
 
 interface NoRowsProps extends ListState {
   onClearSearch: () => void;
-  onShowReviewed: () => void;
+  onShow: (state: ReviewState) => void;
 }
 
+const PLACES: Record<ReviewState, string> = { toReview: 'To review', reviewed: 'Reviewed' };
 const LOCAL_SEARCH = 'While you’re offline, search covers only what’s on this device.';
 const WHEN_ONLINE = 'when you’re back online.';
 
@@ -48,7 +50,7 @@ export function NoRows(props: NoRowsProps): ReactElement {
   );
 }
 
-function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShowReviewed }: NoRowsProps): ReactElement {
+function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShow }: NoRowsProps): ReactElement {
   const navigation = useNavigation();
   const waiting = useSnapshot(({ inbox }) => inbox.toReviewCount);
   const nothingLinked = useSnapshot(({ institutions }) => institutions.length === 0);
@@ -56,11 +58,12 @@ function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShowReview
   if (end === 'loading') return <LoadingView />;
   if (end === 'failed') return <FailedView message="Nothing is lost. Try again in a moment." onRetry={onRetry} />;
   if (searching) {
-    const place = state === 'toReview' ? 'To review' : 'Reviewed';
-    const message = end === 'offline' ? LOCAL_SEARCH : `No merchant or note under ${place} has those words.`;
+    const other = otherState(state);
+    const message = end === 'offline' ? LOCAL_SEARCH : `No merchant or note under ${PLACES[state]} has those words.`;
     return (
       <EmptyView icon="search" title="No matches." message={message}>
-        <ActionButton variant="quiet" label="Show everything" onPress={onClearSearch} />
+        <ActionButton variant="secondary" label={`Look under ${PLACES[other]}`} onPress={() => onShow(other)} />
+        <ActionButton variant="quiet" label="Stop searching" onPress={onClearSearch} />
       </EmptyView>
     );
   }
@@ -98,7 +101,7 @@ function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShowReview
       title="All caught up."
       message={'Nothing needs you right now.\nNew activity will show up here.'}
     >
-      <ActionButton variant="quiet" label="See what you reviewed" onPress={onShowReviewed} />
+      <ActionButton variant="quiet" label="See what you reviewed" onPress={() => onShow('reviewed')} />
     </EmptyView>
   );
 }
