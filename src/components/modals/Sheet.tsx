@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +12,7 @@ import { Scrim } from './Scrim';
 
 interface SheetProps {
   title: string;
-  /** Called by the cross, the scrim, Escape and Android's back button. */
+  /** Called by the cross, the scrim, Escape, Android's back button and the leaving of its screen. */
   onClose: () => void;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
@@ -25,6 +26,9 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const translateY = useGlide(0, SPACE.xxxl);
   const { cover } = useContext(ToasterContext);
   useEffect(cover, [cover]);
+  // A browser's Back button or a tapped notification changes the screen under it.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + SPACE.xl }]}>
