@@ -28,7 +28,7 @@ test('a bill is added with nothing linked, then edited and deleted', async (t) =
   await page.getByLabel('Name').fill(' Rent ');
   await page.getByLabel('Amount').fill('1,200');
   await page.getByLabel('Due day').fill('31st');
-  await tap(page, 'Add bill');
+  await page.keyboard.press('Enter');
   await totalDueIs(page, '$1,200.00');
 
   await tap(cardOf(page, 'Rent, Mar 31'), /^Rent/);
@@ -96,6 +96,10 @@ test('last month’s bill still waits, and can be skipped, marked paid or given 
   await see(rent, 'Due Mar 30, hasn’t left yet');
 
   await tap(rent, /^Rent/);
+  await page.goBack();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await tap(page, /hasn’t left yet/);
+  await tap(rent, /^Rent/);
   await checkAccess(page);
   await tap(page, /^Choose the payment/);
   await page.getByLabel('Search payments').fill('check');
@@ -126,6 +130,7 @@ test('a transaction becomes a bill, which stays out of the number when it pays a
   await checkAccess(page);
   await tap(page, 'Add bill');
   await see(page, 'Maple Autopay added');
+  await see(page, 'Edit this monthly bill');
 
   await page.goto(BILLS.path);
   await see(cardOf(page, 'Maple Autopay, Apr 5'), 'Already counted in Maple Card');

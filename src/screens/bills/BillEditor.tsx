@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { countedAccounts } from '../../../core/accounts';
 import type { Bill, BillFields } from '../../../core/api';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
@@ -40,10 +41,9 @@ export function BillEditor({ route, navigation }: RootPageProps<'BillEditor'>): 
   );
 }
 
-/** With one checking account, that is almost always where bills are paid from. */
+/** The first checking account. Under "Any account", a bill named Phone would never be paid by Wren Mobile. */
 function likelyAccountId({ accounts, institutions }: DatedLedger): string | null {
-  const [only, another] = countedAccounts(accounts, institutions).filter(({ type }) => type === 'checking');
-  return only && !another ? only.id : null;
+  return countedAccounts(accounts, institutions).find(({ type }) => type === 'checking')?.id ?? null;
 }
 
 interface BillFormProps {
@@ -103,6 +103,8 @@ function BillForm({ ledger, bill, draft }: BillFormProps): ReactElement {
         inputMode="numeric"
         autoComplete="off"
         returnKeyType="done"
+        // On a phone that key only puts the keypad away, to show the choices below.
+        onSubmitEditing={Platform.OS === 'web' ? submission.submit : undefined}
       />
       <BillLinks control={control} ledger={ledger} />
     </StackPage>

@@ -67,7 +67,7 @@ function Summary({ ledger: { settings, today }, overview: { due, waiting, window
           <Amount variant="title" cents={sumOfBills(due)} />
         </View>
         <Words variant="caption" tone="secondary" align="right" style={styles.span}>
-          {`${countOf(due.length, 'bill')}\nthrough ${shortDay(windowEnd, today)}`}
+          {`${due.length ? countOf(due.length, 'bill') : 'No bills'}\nthrough ${shortDay(windowEnd, today)}`}
         </Words>
       </View>
       {waiting.length > 0 && (
