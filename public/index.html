@@ -35,11 +35,13 @@
         scrollbar-width: thin;
         scrollbar-color: #8b919e transparent;
       }
-      /* Two rings, so that one shows on any ground. Fields draw their own. */
+      /* Two rings, so that one shows on any ground, and outside, where a button's face cannot cover them. Fields draw their own. */
       :focus-visible {
         outline: 2px solid #2563eb;
-        outline-offset: -2px;
+        outline-offset: 2px;
         box-shadow: 0 0 0 2px #fff;
+      }
+      :where(:focus-visible) {
         border-radius: 12px;
       }
       h1:focus-visible,
@@ -48,6 +50,10 @@
         outline: none;
         box-shadow: none;
         border-radius: 0;
+      }
+      /* Tabs that are not in view stay laid out behind the one that is, where the Tab key would reach them. */
+      [aria-hidden='true'] main {
+        visibility: hidden;
       }
       #announcements {
         position: fixed;
