@@ -35,6 +35,10 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 export const LARGEST_TEXT_SCALE = 2;
+/** The band does not scroll away, so its text grows less. */
+export const LARGEST_BAND_SCALE = 1.5;
+/** For tabs and filters, which share one line. */
+export const LARGEST_TAB_SCALE = 1.3;
 
 /** A variant's sizes under the browser's font size setting. */
 export function sizesOf(

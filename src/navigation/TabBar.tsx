@@ -5,6 +5,7 @@ import { Icon } from '../components/common/Icon';
 import { Tappable } from '../components/common/Tappable';
 import { Words } from '../components/common/Words';
 import { COLUMN, CORNER, SPACE } from '../constants/tokens';
+import { LARGEST_TAB_SCALE } from '../constants/typography';
 import { themedStyles } from '../hooks/usePalette';
 import { useSnapshot } from '../hooks/useSnapshot';
 import type { TabRoutes } from './types';
@@ -52,7 +53,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               style={styles.tab}
             >
               <Icon name={active ? icon : `${icon}-outline`} size={24} tone={tone} />
-              <Words variant="caption" weight={active ? 'semibold' : 'medium'} tone={tone} maxFontSizeMultiplier={1.3}>
+              <Words
+                variant="caption"
+                weight={active ? 'semibold' : 'medium'}
+                tone={tone}
+                maxFontSizeMultiplier={LARGEST_TAB_SCALE}
+              >
                 {label}
               </Words>
               {count > 0 && (

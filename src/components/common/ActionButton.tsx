@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/palettes';
 import { CORNER, SPACE } from '../../constants/tokens';
+import { LARGEST_BAND_SCALE } from '../../constants/typography';
 import { themedStyles, usePalette } from '../../hooks/usePalette';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
@@ -72,6 +73,7 @@ export function ActionButton({
           weight={variant === 'quiet' || variant === 'band' ? 'medium' : 'semibold'}
           tone={tone}
           align="center"
+          maxFontSizeMultiplier={variant === 'band' ? LARGEST_BAND_SCALE : undefined}
           style={styles.label}
         >
           {label}

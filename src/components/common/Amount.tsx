@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { formatCents, formatMovement, speakMovement } from '../../../core/money';
-import { COLUMN, SPACE } from '../../constants/tokens';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { useRoom } from '../../hooks/useRoom';
+import { amountWidth } from '../../utils/amountWidth';
 import { Words, type WordsProps } from './Words';
 
 interface AmountProps extends Omit<WordsProps, 'children'> {
@@ -12,16 +12,12 @@ interface AmountProps extends Omit<WordsProps, 'children'> {
   movement?: boolean;
 }
 
-/** The width of an average character in an amount, as a share of the font size. */
-const FIGURE_WIDTH = 0.58;
-const CARD_MARGINS = 4 * SPACE.lg;
-
 export function Amount({ cents, movement = false, style, ...words }: AmountProps): ReactElement {
-  const { width, textScale } = useRoom();
+  const { cardWidth, textScale } = useRoom();
   const shown = movement ? formatMovement(cents) : formatCents(cents);
-  const large = words.variant === 'balance';
-  const fitting = (Math.min(width, COLUMN.maxWidth) - CARD_MARGINS) / (shown.length * FIGURE_WIDTH);
-  const fontSize = Math.min(TEXT_VARIANTS.balance.fontSize * textScale, fitting);
+  const large = (words.variant === 'balance' || words.variant === 'title') && words.variant;
+  // A line break would part an amount from its minus sign, so the large ones shrink instead.
+  const fontSize = large && Math.min(TEXT_VARIANTS[large].fontSize * textScale, cardWidth / amountWidth(shown));
 
   return (
     <Words
@@ -32,7 +28,7 @@ export function Amount({ cents, movement = false, style, ...words }: AmountProps
       aria-label={movement ? speakMovement(cents) : undefined}
       allowFontScaling={!large}
       {...words}
-      style={[styles.figures, large && { fontSize, lineHeight: Math.round(fontSize * 1.18) }, style]}
+      style={[styles.figures, fontSize ? { fontSize, lineHeight: Math.round(fontSize * 1.2) } : null, style]}
     >
       {shown}
     </Words>

@@ -12,13 +12,14 @@ interface ChipProps extends Omit<TappableProps, 'children'> {
   icon?: IconName;
   selected?: boolean;
   dense?: boolean;
+  largestScale?: number;
 }
 
 /** Below this width, three chips fit on a line only with less padding. */
 const NARROW_SCREEN = 360;
 
 /** On its own, a chip is a small button. */
-export function Chip({ label, icon, selected, dense, style, ...tappable }: ChipProps): ReactElement {
+export function Chip({ label, icon, selected, dense, largestScale, style, ...tappable }: ChipProps): ReactElement {
   const styles = useStyles();
   const narrow = useWindowDimensions().width < NARROW_SCREEN;
   const tone = selected ? 'onFill' : 'text';
@@ -34,7 +35,13 @@ export function Chip({ label, icon, selected, dense, style, ...tappable }: ChipP
         ]}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Words variant={dense ? 'caption' : 'label'} weight="medium" tone={tone} style={styles.label}>
+        <Words
+          variant={dense ? 'caption' : 'label'}
+          weight="medium"
+          tone={tone}
+          maxFontSizeMultiplier={largestScale}
+          style={styles.label}
+        >
           {label}
         </Words>
       </View>
@@ -50,6 +57,8 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
   /** Smaller text, and the chips share the whole width. */
   fill?: boolean;
+  /** Limits large text, for chips that do not scroll away. */
+  largestScale?: number;
   disabled?: boolean;
 }
 
@@ -60,6 +69,7 @@ export function ChipGroup<Value>({
   value,
   onChange,
   fill,
+  largestScale,
   disabled,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
@@ -74,6 +84,7 @@ export function ChipGroup<Value>({
           label={option.label}
           icon={option.icon}
           dense={fill}
+          largestScale={largestScale}
           disabled={disabled}
           style={fill && styles.fill}
           onPress={() => onChange(option.value)}
@@ -84,7 +95,7 @@ export function ChipGroup<Value>({
 }
 
 const useStyles = themedStyles((palette) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   target: { maxWidth: '100%', paddingVertical: SPACE.xs, borderRadius: CORNER.round },
   fill: { flexGrow: 1 },
   chip: {

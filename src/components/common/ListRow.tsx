@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/palettes';
-import { CORNER, SPACE } from '../../constants/tokens';
+import { SPACE } from '../../constants/tokens';
 import { useCramped } from '../../hooks/useCramped';
 import { IconDisc } from './Icon';
-import { Tappable, type TappableProps } from './Tappable';
+import { RowFrame, type RowFrameProps } from './RowFrame';
 import { Words } from './Words';
 
-interface ListRowProps extends Partial<Omit<TappableProps, 'children'>> {
+interface ListRowProps extends RowFrameProps {
   icon: IconName;
   iconTone?: Tone;
   title: string;
@@ -19,54 +19,35 @@ interface ListRowProps extends Partial<Omit<TappableProps, 'children'>> {
 }
 
 /** Goes inside a flush `Panel`. With `onPress` it is a button. */
-export function ListRow({
-  icon,
-  iconTone,
-  title,
-  subtitle,
-  trailing,
-  onPress,
-  style,
-  ...tappable
-}: ListRowProps): ReactElement {
+export function ListRow({ icon, iconTone, title, subtitle, trailing, ...frame }: ListRowProps): ReactElement {
   const cramped = useCramped();
-  const content = (
-    <>
-      <IconDisc name={icon} tone={iconTone} />
-      <View style={styles.wording}>
-        <Words weight="medium" numberOfLines={2}>
-          {title}
-        </Words>
-        {typeof subtitle === 'string' ? (
-          <Words variant="small" tone="secondary" numberOfLines={2}>
-            {subtitle}
-          </Words>
-        ) : (
-          subtitle
-        )}
-        {cramped && <View style={styles.under}>{trailing}</View>}
-      </View>
-      {!cramped && trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-    </>
-  );
-  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
   return (
-    <Tappable onPress={onPress} {...tappable} style={[styles.row, style]}>
-      {content}
-    </Tappable>
+    <RowFrame {...frame}>
+      <IconDisc name={icon} tone={iconTone} />
+      <View style={styles.parts}>
+        <View style={[styles.wording, cramped && styles.alone]}>
+          <Words weight="medium" numberOfLines={2}>
+            {title}
+          </Words>
+          {typeof subtitle === 'string' ? (
+            <Words variant="small" tone="secondary" numberOfLines={2}>
+              {subtitle}
+            </Words>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {trailing ? <View style={cramped ? styles.under : styles.trailing}>{trailing}</View> : null}
+      </View>
+    </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderRadius: CORNER.md,
-  },
-  wording: { flex: 1 },
-  trailing: { alignItems: 'flex-end' },
-  under: { alignItems: 'flex-start' },
+  // A long amount goes under the name before it squeezes it.
+  parts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  wording: { flexGrow: 1, flexBasis: 104 },
+  alone: { flexBasis: '100%' },
+  trailing: { alignItems: 'flex-end', marginLeft: 'auto' },
+  under: { alignItems: 'flex-start', flexShrink: 1 },
 });

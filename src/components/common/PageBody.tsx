@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, type ScrollView, View } from 'react-native';
 import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
 import { themedStyles, usePalette } from '../../hooks/usePalette';
 import { useRoom } from '../../hooks/useRoom';
+import { FormScroll } from '../forms/FormScroll';
 
 export interface PageBodyProps {
   /** A strip under the band, such as the offline notice. */
@@ -67,9 +68,8 @@ export function PageBody({
       )}
       {cardStays && card}
       {scroll ? (
-        <ScrollView
+        <FormScroll
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.grown}
           refreshControl={
             onRefresh && (
@@ -85,7 +85,7 @@ export function PageBody({
         >
           {!cardStays && card}
           <View style={[COLUMN, styles.gutters, styles.grown, styles.content]}>{children}</View>
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={[COLUMN, styles.filled]}>{children}</View>
       )}

@@ -41,6 +41,6 @@ export function QuestionBox({
 
 const useStyles = themedStyles((palette) => ({
   box: { padding: SPACE.md, paddingBottom: SPACE.sm, borderRadius: CORNER.sm, backgroundColor: palette.blueTint },
-  answers: { flexDirection: 'row', gap: SPACE.sm, marginTop: 6 },
-  answer: { flex: 1 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: 6 },
+  answer: { flexGrow: 1, minWidth: '48%' },
 }));

@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sampleAlert } from '../../../core/alerts';
 import { APP_NAME, SPACE } from '../../constants/tokens';
+import { useCramped } from '../../hooks/useCramped';
 import { AppMark } from './Sunrise';
 import { Words } from './Words';
 
 /** An alert as the system would draw it. */
 export function SampleAlert({ hideAlertDetails = false }: { hideAlertDetails?: boolean }): ReactElement {
+  const cramped = useCramped();
   return (
     <View style={styles.alert}>
-      <AppMark size={40} />
+      {!cramped && <AppMark size={40} />}
       <View style={styles.wording}>
         <View style={styles.top}>
           <Words variant="label" weight="semibold" style={styles.name}>
@@ -19,7 +21,7 @@ export function SampleAlert({ hideAlertDetails = false }: { hideAlertDetails?: b
             Sample
           </Words>
         </View>
-        <Words variant="small" style={styles.body}>
+        <Words variant="small" style={!cramped && styles.body}>
           {sampleAlert({ hideAlertDetails })}
         </Words>
       </View>
@@ -38,7 +40,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   wording: { flex: 1 },
-  top: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
-  name: { flex: 1 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
   body: { maxWidth: 240 },
 });

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: CORNER.md,
   },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wording: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   beneath: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE, TOUCH_TARGET } from '../../constants/tokens';
+import { LARGEST_BAND_SCALE } from '../../constants/typography';
 import { themedStyles } from '../../hooks/usePalette';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { PageBody, type PageBodyProps } from './PageBody';
@@ -44,7 +45,7 @@ export function StackPage({ title, modal, onLeave, actions = [], footer, ...body
             tone="onBand"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={LARGEST_BAND_SCALE}
             style={styles.title}
           >
             {title}

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../constants/tokens';
+import { LARGEST_BAND_SCALE } from '../../constants/typography';
+import { useLowWindow } from '../../hooks/useCramped';
 import { themedStyles } from '../../hooks/usePalette';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { PageFrame } from './PageFrame';
@@ -19,16 +21,22 @@ interface TabPageProps extends PageBodyProps {
 export function TabPage({ title, subtitle, action, footer, ...body }: TabPageProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const low = useLowWindow();
   return (
     <PageFrame footer={footer}>
-      <View style={[styles.band, { paddingTop: Math.max(top + SPACE.xs, SPACE.lg) }]}>
+      <View
+        style={[
+          styles.band,
+          low ? { paddingTop: top + SPACE.xs, paddingBottom: 0 } : { paddingTop: Math.max(top + SPACE.xs, SPACE.lg) },
+        ]}
+      >
         <View style={[COLUMN, styles.row]}>
-          <View style={styles.titles}>
-            <Words level={1} variant="title" tone="onBand" maxFontSizeMultiplier={1.5}>
+          <View style={low ? styles.titlesInLine : styles.titles}>
+            <Words level={1} variant="title" tone="onBand" maxFontSizeMultiplier={LARGEST_BAND_SCALE}>
               {title}
             </Words>
             {subtitle ? (
-              <Words variant="small" tone="onBand" maxFontSizeMultiplier={1.5}>
+              <Words variant="small" tone="onBand" maxFontSizeMultiplier={LARGEST_BAND_SCALE}>
                 {subtitle}
               </Words>
             ) : null}
@@ -49,6 +57,14 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     columnGap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
+  },
+  titlesInLine: {
+    paddingVertical: SPACE.xs,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.md,
   },
   titles: { flexGrow: 1, flexBasis: 120, minHeight: 50, justifyContent: 'center' },
 }));

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../constants/palettes';
-import { SPACE } from '../../constants/tokens';
+import { SPACE, TOUCH_TARGET } from '../../constants/tokens';
+import { TEXT_VARIANTS } from '../../constants/typography';
+import { useRoom } from '../../hooks/useRoom';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Words } from './Words';
@@ -16,8 +18,9 @@ interface TextLinkProps extends Omit<TappableProps, 'children'> {
 
 export function TextLink({ label, chevron, tone = 'blue', inline, style, ...tappable }: TextLinkProps): ReactElement {
   const shownTone = tappable.disabled ? 'secondary' : tone;
+  const overhang = (TOUCH_TARGET - TEXT_VARIANTS.label.lineHeight * useRoom().textScale) / 2;
   return (
-    <Tappable aria-label={label} {...tappable} style={[styles.link, inline && styles.inline, style]}>
+    <Tappable aria-label={label} {...tappable} style={[styles.link, inline && { marginVertical: -overhang }, style]}>
       <Words variant="label" tone={shownTone} style={styles.label}>
         {label}
       </Words>
@@ -28,6 +31,5 @@ export function TextLink({ label, chevron, tone = 'blue', inline, style, ...tapp
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  inline: { marginVertical: -SPACE.md },
   label: { flexShrink: 1 },
 });

@@ -3,7 +3,6 @@ import { Platform, View } from 'react-native';
 import type { Transaction } from '../../../core/api';
 import { nearDay, shortDay } from '../../../core/dayWords';
 import { speakMovement } from '../../../core/money';
-import { SPACE } from '../../constants/tokens';
 import { useCramped } from '../../hooks/useCramped';
 import { themedStyles } from '../../hooks/usePalette';
 import { useSnapshot, useToday } from '../../hooks/useSnapshot';
@@ -11,11 +10,11 @@ import { movementIcon, unpostedWord } from '../../utils/transactionLook';
 import { Amount } from '../common/Amount';
 import { Icon, IconDisc } from '../common/Icon';
 import { Panel } from '../common/Panel';
+import { RowFrame, type RowFrameProps } from '../common/RowFrame';
 import { Tag } from '../common/Tag';
-import { Tappable, type TappableProps } from '../common/Tappable';
 import { Words } from '../common/Words';
 
-interface TransactionRowProps extends Partial<Omit<TappableProps, 'children' | 'style'>> {
+interface TransactionRowProps extends RowFrameProps {
   transaction: Transaction;
   showDate?: boolean;
   /** When given, the row is a checkbox. */
@@ -37,8 +36,7 @@ export function TransactionRow({
   showDate,
   selected,
   current,
-  onPress,
-  ...tappable
+  ...frame
 }: TransactionRowProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
@@ -53,47 +51,44 @@ export function TransactionRow({
   const marks = [status, note && NOTE.label, reminded && REMINDER.label];
   const spoken = [merchant, speakMovement(amountCents), account?.name, nearDay(date, today), ...marks];
 
-  const content = (
-    <>
-      <IconDisc
-        {...(choosing ? TICKS[selected ? 'on' : 'off'] : movementIcon(transaction, account?.type ?? 'other'))}
-      />
-      <View style={styles.lines}>
-        <View style={[styles.line, styles.wrapping]}>
-          <Words weight="medium" numberOfLines={2} style={[styles.merchant, cramped && styles.alone]}>
-            {merchant}
-          </Words>
-          <Amount movement cents={amountCents} {...(released && { tone: 'secondary', style: styles.released })} />
-        </View>
-        <View style={[styles.line, cramped && styles.wrapping]}>
-          <Words variant="small" tone="secondary" numberOfLines={2} style={[styles.source, cramped && styles.alone]}>
-            {source.filter(Boolean).join(' · ')}
-          </Words>
-          {note ? <Mark {...NOTE} /> : null}
-          {reminded && <Mark {...REMINDER} />}
-          {status && <Tag label={status} />}
-        </View>
-      </View>
-    </>
-  );
-
   return (
     <Panel flush style={[selected && styles.selected, current && styles.current]}>
-      {onPress ? (
-        <Tappable
-          // A browser reads the row's own parts, and voice control there needs the name to match them.
-          aria-label={Platform.OS === 'web' ? undefined : spoken.filter(Boolean).join(', ')}
-          role={choosing ? 'checkbox' : 'button'}
-          aria-checked={selected}
-          onPress={onPress}
-          {...tappable}
-          style={styles.row}
-        >
-          {content}
-        </Tappable>
-      ) : (
-        <View style={styles.row}>{content}</View>
-      )}
+      <RowFrame
+        // A browser reads the row's own parts, and voice control there needs the name to match them.
+        aria-label={Platform.OS === 'web' ? undefined : spoken.filter(Boolean).join(', ')}
+        role={choosing ? 'checkbox' : 'button'}
+        aria-checked={selected}
+        {...frame}
+      >
+        <IconDisc
+          {...(choosing ? TICKS[selected ? 'on' : 'off'] : movementIcon(transaction, account?.type ?? 'other'))}
+        />
+        <View style={styles.lines}>
+          <View style={[styles.line, styles.firstLine]}>
+            <Words weight="medium" numberOfLines={2} style={[styles.merchant, cramped && styles.alone]}>
+              {merchant}
+            </Words>
+            <Amount movement cents={amountCents} {...(released && { tone: 'secondary', style: styles.released })} />
+          </View>
+          <View style={styles.line}>
+            <Words
+              variant="small"
+              tone="secondary"
+              numberOfLines={cramped ? 3 : 2}
+              style={[styles.source, cramped && styles.alone]}
+            >
+              {source.filter(Boolean).join(' · ')}
+            </Words>
+            {marks.some(Boolean) && (
+              <View style={styles.line}>
+                {note ? <Mark {...NOTE} /> : null}
+                {reminded && <Mark {...REMINDER} />}
+                {status && <Tag label={status} />}
+              </View>
+            )}
+          </View>
+        </View>
+      </RowFrame>
     </Panel>
   );
 }
@@ -109,19 +104,12 @@ function Mark({ label, ...icon }: typeof NOTE | typeof REMINDER): ReactElement {
 const useStyles = themedStyles((palette) => ({
   selected: { backgroundColor: palette.blueTint, borderColor: palette.blue },
   current: { borderColor: palette.blue, boxShadow: `0 0 0 1px ${palette.blue}` },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-  },
   lines: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
-  // A long amount goes under the name before it squeezes it.
-  wrapping: { flexWrap: 'wrap' },
+  // A long amount or a tag goes under the words before it squeezes them.
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  firstLine: { alignItems: 'flex-start' },
   merchant: { flexGrow: 1, flexBasis: 96 },
-  source: { flexGrow: 1, flexBasis: 0 },
+  source: { flexGrow: 1, flexBasis: 120 },
   alone: { flexBasis: '100%' },
   released: { textDecorationLine: 'line-through' },
 }));

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useEffect } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
 import { ToasterContext } from '../../contexts/ToasterContext';
@@ -8,6 +8,7 @@ import { useGlide } from '../../hooks/useGlide';
 import { themedStyles } from '../../hooks/usePalette';
 import { IconButton } from '../common/IconButton';
 import { Words } from '../common/Words';
+import { FormScroll } from '../forms/FormScroll';
 import { Scrim } from './Scrim';
 
 interface SheetProps {
@@ -44,9 +45,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
             </Words>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
+import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { OfflineHint } from '../../components/common/OfflineHint';
-import { EmptyView, FailedView, LoadingView } from '../../components/common/PageStates';
+import { EmptyView } from '../../components/common/PageStates';
 import { TabPage } from '../../components/common/TabPage';
 import { SPACE } from '../../constants/tokens';
 import { useInstitutionActions } from '../../hooks/useInstitutionActions';
@@ -14,7 +15,7 @@ import type { AccountsPageProps } from '../../navigation/types';
 import { InstitutionSection } from './InstitutionSection';
 
 export function Accounts({ navigation }: AccountsPageProps): ReactElement {
-  const { snapshot, failure } = useSnapshotView();
+  const { snapshot } = useSnapshotView();
   const { update } = useInstitutionActions();
   const online = useOnline();
   const { institutions = [], accounts = [] } = snapshot ?? {};
@@ -46,7 +47,7 @@ export function Accounts({ navigation }: AccountsPageProps): ReactElement {
       banner={<ConnectionBanner />}
       onRefresh={update}
     >
-      {!snapshot && (failure ? <FailedView onRetry={update} /> : <LoadingView />)}
+      {!snapshot && <AwaitingSnapshot />}
       {snapshot && !linked && (
         <EmptyView
           icon="wallet-outline"

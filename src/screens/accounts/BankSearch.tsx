@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import type { BankChoice } from '../../../core/api';
 import { LIMITS_OF_USE } from '../../../core/limits';
 import { ActionButton } from '../../components/common/ActionButton';
+import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { OfflineHint } from '../../components/common/OfflineHint';
-import { FailedView, LoadingView } from '../../components/common/PageStates';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Words } from '../../components/common/Words';
 import { TextField } from '../../components/forms/TextField';
 import { useBankSearch, useIsPractice } from '../../hooks/useBankSearch';
 import { useOnline } from '../../hooks/useOnline';
-import { failureMessage } from '../../utils/requestFailure';
 
 interface BankSearchProps {
   typed: string;
@@ -26,7 +25,8 @@ export function BankSearch({ typed, onType, onChoose }: BankSearchProps): ReactE
   const navigation = useNavigation();
   const online = useOnline();
   const practice = useIsPractice();
-  const { data: found, error, refetch } = useBankSearch(typed);
+  const search = useBankSearch(typed);
+  const found = search.data;
 
   return (
     <>
@@ -49,7 +49,7 @@ export function BankSearch({ typed, onType, onChoose }: BankSearchProps): ReactE
         />
       )}
       <OfflineHint doing="Linking" />
-      {!found && (error ? <FailedView message={failureMessage(error)} onRetry={refetch} /> : <LoadingView />)}
+      <AwaitingQuery query={search} />
       {found && found.banks.length > 0 && (
         <RowGroup inset={68}>
           {found.banks.map((bank) => (

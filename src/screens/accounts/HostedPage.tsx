@@ -1,10 +1,11 @@
 import { openURL } from 'expo-linking';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { ActionButton } from '../../components/common/ActionButton';
 import { FailedView, LoadingView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
+import { useBackButton } from '../../hooks/useBackButton';
 import { themedStyles } from '../../hooks/usePalette';
 import type { HostedPageProps } from './HostedPage.types';
 
@@ -12,6 +13,8 @@ import type { HostedPageProps } from './HostedPage.types';
 export function HostedPage({ title, url, onLeave }: HostedPageProps): ReactElement {
   const styles = useStyles();
   const page = useRef<WebView>(null);
+  const [canGoBack, setCanGoBack] = useState(false);
+  useBackButton(canGoBack ? () => page.current?.goBack() : onLeave);
   return (
     <StackPage
       modal
@@ -28,6 +31,7 @@ export function HostedPage({ title, url, onLeave }: HostedPageProps): ReactEleme
         // No bank's cookies are left for the next person who signs in.
         incognito
         startInLoadingState
+        onNavigationStateChange={(history) => setCanGoBack(history.canGoBack)}
         renderLoading={() => (
           <View style={styles.cover}>
             <LoadingView label="Opening the bank’s page" />

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { FailedView, LoadingView } from '../../components/common/PageStates';
+import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { StackPage } from '../../components/common/StackPage';
 import { usePracticePageAddress } from '../../hooks/usePracticeBank';
 import type { RootPageProps } from '../../navigation/types';
-import { failureMessage } from '../../utils/requestFailure';
 import { HostedPage } from './HostedPage';
 
 const TITLE = 'Practice bank';
 
 export function PracticeBank({ route }: RootPageProps<'PracticeBank'>): ReactElement {
-  const { data: url, error, refetch } = usePracticePageAddress(route.params.institutionId);
-  if (url) return <HostedPage title={TITLE} url={url} />;
+  const address = usePracticePageAddress(route.params.institutionId);
+  if (address.data) return <HostedPage title={TITLE} url={address.data} />;
   return (
     <StackPage modal title={TITLE}>
-      {error ? <FailedView message={failureMessage(error)} onRetry={refetch} /> : <LoadingView />}
+      <AwaitingQuery query={address} />
     </StackPage>
   );
 }

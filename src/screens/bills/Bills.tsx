@@ -6,13 +6,13 @@ import { formatCents } from '../../../core/money';
 import { sumOfBills, whyBillStaysOut } from '../../../core/smartBalance';
 import { countOf } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
-import { Amount } from '../../components/common/Amount';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { EmptyView } from '../../components/common/PageStates';
 import { Panel } from '../../components/common/Panel';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { StackPage } from '../../components/common/StackPage';
+import { Total } from '../../components/common/Total';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
 import { type DatedLedger, useLedger } from '../../hooks/useLedger';
@@ -59,17 +59,11 @@ interface OverviewProps {
 function Summary({ ledger: { settings, today }, overview: { due, waiting, windowEnd } }: OverviewProps): ReactElement {
   return (
     <Panel raised role="region" aria-label="Total due" style={styles.summary}>
-      <View style={styles.totals}>
-        <View accessible>
-          <Words variant="caption" tone="secondary">
-            {WINDOW_WORDS[settings.billWindow].due}
-          </Words>
-          <Amount variant="title" cents={sumOfBills(due)} />
-        </View>
-        <Words variant="caption" tone="secondary" align="right" style={styles.span}>
-          {`${due.length ? countOf(due.length, 'bill') : 'No bills'}\nthrough ${shortDay(windowEnd, today)}`}
-        </Words>
-      </View>
+      <Total
+        label={WINDOW_WORDS[settings.billWindow].due}
+        cents={sumOfBills(due)}
+        aside={[due.length ? countOf(due.length, 'bill') : 'No bills', `through ${shortDay(windowEnd, today)}`]}
+      />
       {waiting.length > 0 && (
         <Words variant="caption" tone="secondary">
           Another {formatCents(sumOfBills(waiting))} is waiting to leave.
@@ -117,13 +111,5 @@ function Occurrences({ ledger, overview: { sections, cards } }: OverviewProps): 
 
 const styles = StyleSheet.create({
   summary: { gap: SPACE.xs, paddingVertical: SPACE.md },
-  totals: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
-  span: { flexGrow: 1 },
   section: { gap: SPACE.sm },
 });

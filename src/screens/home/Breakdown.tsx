@@ -9,6 +9,7 @@ import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
+import { useCramped } from '../../hooks/useCramped';
 import { WINDOW_WORDS } from '../../utils/windowWords';
 
 const LEFT_OUT = 'Not subtracted';
@@ -47,13 +48,14 @@ function linesOf(settings: FormulaSettings, { balance, subtracted, counted }: Ba
 /** The lines that add up to the number. */
 export function Breakdown({ settings, picture, onPress }: BreakdownProps): ReactElement {
   const lines = linesOf(settings, picture);
+  const cramped = useCramped();
   const spoken = lines.map(({ label, value }) => `${label} ${typeof value === 'string' ? value : formatCents(value)}.`);
   return (
     <Tappable aria-label={`${spoken.join(' ')} Open the formula`} onPress={onPress} style={styles.lines}>
       {lines.map(({ icon, label, value }) => (
-        <View key={icon} style={styles.line}>
-          <Icon name={icon} size={16} />
-          <Words variant="small" tone="secondary" style={styles.label}>
+        <View key={icon} style={!cramped && styles.line}>
+          {!cramped && <Icon name={icon} size={16} />}
+          <Words variant="small" tone="secondary" style={!cramped && styles.label}>
             {label}
           </Words>
           {typeof value === 'string' ? (

@@ -11,9 +11,11 @@ import { Panel, Rule } from '../../components/common/Panel';
 import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
+import { useCramped } from '../../hooks/useCramped';
 
 export function DaysAheadCard({ picture, today }: { picture: BalancePicture; today: Day }): ReactElement | null {
   const [asList, setAsList] = useState(false);
+  const cramped = useCramped();
   const { balance, perDayCents, afterWaitingCents, windowEnd } = picture;
   const path = daysAhead(picture, today);
   const hasSteps = path.steps.length > 0;
@@ -26,12 +28,12 @@ export function DaysAheadCard({ picture, today }: { picture: BalancePicture; tod
 
   return (
     <Panel role="region" aria-label="Days ahead" style={styles.card}>
-      <View style={styles.row}>
+      <View style={styles.ends}>
         <Words level={2} weight="semibold">
           Days ahead
         </Words>
         {next && (
-          <Words variant="caption" tone="secondary" align="right" numberOfLines={2} style={styles.grown}>
+          <Words variant="caption" tone="secondary" style={styles.shrinking}>
             Next: {next.bill.name}, {shortDay(next.dueDate)}
           </Words>
         )}
@@ -46,8 +48,8 @@ export function DaysAheadCard({ picture, today }: { picture: BalancePicture; tod
           <Rule />
         </>
       )}
-      <View style={styles.row}>
-        <Words variant="small" tone="secondary" style={styles.grown}>
+      <View style={cramped ? styles.stacked : styles.row}>
+        <Words variant="small" tone="secondary" style={!cramped && styles.grown}>
           {perDayCents > 0 ? (
             <>
               About <Amount variant="small" cents={perDayCents} /> {span}
@@ -97,7 +99,14 @@ function StepList({ path }: { path: CashPath }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  ends: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md },
+  ends: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  stacked: { alignItems: 'flex-start', gap: SPACE.md },
   grown: { flex: 1 },
   shrinking: { flexShrink: 1 },
   sums: { alignItems: 'flex-end' },

@@ -1,13 +1,21 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ledgerAfter } from '../../../core/formulaChoices';
+import { formatCents } from '../../../core/money';
 import { hasKnownBalance, smartBalanceOf } from '../../../core/smartBalance';
 import { Amount } from '../../components/common/Amount';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
+import { TEXT_VARIANTS } from '../../constants/typography';
 import { useAnnouncedAmount } from '../../hooks/useAnnouncedAmount';
+import { useCramped } from '../../hooks/useCramped';
 import { type FormulaDraft, useFormulaChange } from '../../hooks/useFormula';
+import { useRoom } from '../../hooks/useRoom';
+import { amountWidth } from '../../utils/amountWidth';
+
+/** Of the longest label, in multiples of its font size. */
+const LABEL_WIDTH = 4.4;
 
 /** The number as it would be after saving, worked out on the device. */
 export function FormulaPreview({ draft }: { draft: FormulaDraft }): ReactElement {
@@ -31,12 +39,14 @@ export function FormulaPreview({ draft }: { draft: FormulaDraft }): ReactElement
         {hasKnownBalance(saved) && <Now cents={saved.balance.totalCents} />}
       </View>
       {balance ? (
-        <View style={styles.row}>
-          <Part label="Checking" cents={balance.checkingCents} />
-          <Part label="Cards" cents={-balance.cardsCents} />
-          <Part label="Bills" cents={-balance.billsCents} />
-          <Part label="Cushion" cents={-balance.cushionCents} />
-        </View>
+        <Parts
+          parts={{
+            Checking: balance.checkingCents,
+            Cards: -balance.cardsCents,
+            Bills: -balance.billsCents,
+            Cushion: -balance.cushionCents,
+          }}
+        />
       ) : (
         <View style={styles.why}>
           <Caption
@@ -57,17 +67,33 @@ const Caption = memo(function Caption({ text }: { text: string }) {
 });
 
 const Now = memo(function Now({ cents }: { cents: number }) {
+  const cramped = useCramped();
   return (
-    <View accessible style={styles.now}>
+    <View accessible style={cramped ? styles.nowBelow : styles.now}>
       <Caption text="Now" />
-      <Amount weight="regular" tone="secondary" cents={cents} style={styles.nowAmount} />
+      <Amount weight="regular" tone="secondary" cents={cents} />
     </View>
   );
 });
 
-const Part = memo(function Part({ label, cents }: { label: string; cents: number }) {
+/** Four across where they fit, and otherwise two by two. */
+function Parts({ parts }: { parts: Record<string, number> }): ReactElement {
+  const { cardWidth, textScale } = useRoom();
+  const widths = Object.values(parts).map((cents) => Math.max(amountWidth(formatCents(cents)), LABEL_WIDTH));
+  const needed = widths.reduce((sum, width) => sum + width) * TEXT_VARIANTS.caption.fontSize * textScale;
+  const paired = needed + 3 * SPACE.sm > cardWidth;
   return (
-    <View accessible>
+    <View style={styles.row}>
+      {Object.entries(parts).map(([label, cents]) => (
+        <Part key={label} {...{ label, cents, paired }} />
+      ))}
+    </View>
+  );
+}
+
+const Part = memo(function Part({ label, cents, paired }: { label: string; cents: number; paired: boolean }) {
+  return (
+    <View accessible style={paired && styles.half}>
       <Caption text={label} />
       <Amount variant="caption" cents={cents} />
     </View>
@@ -76,9 +102,16 @@ const Part = memo(function Part({ label, cents }: { label: string; cents: number
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingVertical: SPACE.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
-  now: { flexGrow: 1, alignItems: 'flex-end' },
-  nowAmount: { marginTop: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+  },
+  now: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'space-between' },
+  nowBelow: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  half: { minWidth: '48%' },
   // As tall as the parts it stands in for, so that the switches do not move under a thumb.
   why: { minHeight: 32, justifyContent: 'center' },
 });

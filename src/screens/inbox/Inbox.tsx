@@ -9,6 +9,8 @@ import { TabPage } from '../../components/common/TabPage';
 import type { RowAction } from '../../components/lists/InboxRow';
 import { InboxList } from '../../components/lists/InboxList';
 import { SPACE } from '../../constants/tokens';
+import { LARGEST_TAB_SCALE } from '../../constants/typography';
+import { useLowWindow } from '../../hooks/useCramped';
 import { useFirstUseHint } from '../../hooks/useFirstUseHint';
 import { useKeys } from '../../hooks/useKeys';
 import { otherState, useReviewing } from '../../hooks/useReviewing';
@@ -45,6 +47,7 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
   const { mark, reviewAll, undo } = useReviewing();
   const selection = useSelection(rows, filter);
   const swipeHint = useFirstUseHint('swipe');
+  const low = useLowWindow();
   const searching = search.trim() !== '';
   const count = inbox && countWords(inbox.toReviewCount);
 
@@ -89,8 +92,8 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
       scroll={false}
       footer={selection.ids && <SelectionBar state={state} selection={selection} onMove={moveSelected} />}
     >
-      <View style={styles.controls}>
-        <ChipGroup label="Show" options={FILTERS} value={filter} onChange={show} />
+      <View style={[styles.controls, low && styles.inLine]}>
+        <ChipGroup label="Show" options={FILTERS} value={filter} onChange={show} largestScale={LARGEST_TAB_SCALE} />
         {listed && (rows.length > 0 || search !== '') && (
           <SearchBar text={search} onChange={setSearch} onSelect={selection.ids ? undefined : selection.start} />
         )}
@@ -114,7 +117,7 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
       ) : (
         <RemindersList />
       )}
-      {listed && rows.length > 0 && <KeysHint state={state} />}
+      {listed && rows.length > 0 && !low && <KeysHint state={state} />}
       {reminding && <ReminderSheet transaction={reminding} onClose={() => setReminding(null)} />}
     </TabPage>
   );
@@ -122,4 +125,5 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  inLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingTop: SPACE.sm },
 });

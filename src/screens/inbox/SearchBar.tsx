@@ -5,6 +5,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { TextLink } from '../../components/common/TextLink';
 import { TextField } from '../../components/forms/TextField';
 import { SPACE } from '../../constants/tokens';
+import { useLowWindow } from '../../hooks/useCramped';
 import { useKeys } from '../../hooks/useKeys';
 import { useRoom } from '../../hooks/useRoom';
 
@@ -21,16 +22,17 @@ const LEAST_WIDTH_FOR_LABEL = 375;
 export function SearchBar({ text, onChange, onSelect }: SearchBarProps): ReactElement {
   const field = useRef<TextInput>(null);
   const { width, textScale } = useRoom();
+  const low = useLowWindow();
   useKeys({ '/': () => field.current?.focus() });
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, low && styles.besideFilters]}>
       <View style={styles.field}>
         <TextField
           ref={field}
           hideLabel
           label={LABEL}
-          placeholder={width / textScale < LEAST_WIDTH_FOR_LABEL ? 'Search' : LABEL}
+          placeholder={low || width / textScale < LEAST_WIDTH_FOR_LABEL ? 'Search' : LABEL}
           icon="search-outline"
           value={text}
           onChangeText={onChange}
@@ -59,6 +61,7 @@ export function SearchBar({ text, onChange, onSelect }: SearchBarProps): ReactEl
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  besideFilters: { flexGrow: 1, flexBasis: 240 },
   field: { flex: 1 },
   clear: { marginRight: -SPACE.md },
 });

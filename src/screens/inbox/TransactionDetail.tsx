@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import type { Transaction } from '../../../core/api';
 import { speakMovement } from '../../../core/money';
 import { ActionButton } from '../../components/common/ActionButton';
@@ -7,12 +7,14 @@ import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import type { IconButtonProps } from '../../components/common/IconButton';
 import { EmptyView, FailedView, LoadingView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
+import { useLowWindow } from '../../hooks/useCramped';
 import { useKeys } from '../../hooks/useKeys';
 import { useReminderOn } from '../../hooks/useReminders';
 import { otherState, useReviewing } from '../../hooks/useReviewing';
 import { useTransaction } from '../../hooks/useTransaction';
 import type { RootPageProps } from '../../navigation/types';
 import { announce } from '../../utils/announce';
+import { isDoubleTap } from '../../utils/doubleTap';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { TransactionReminder } from '../reminders/TransactionReminder';
 import { MakeBillRow } from './MakeBillRow';
@@ -20,9 +22,6 @@ import { NoteField } from './NoteField';
 import { TransactionFacts } from './TransactionFacts';
 import { TransactionSummary } from './TransactionSummary';
 import { useWalk } from './useWalk';
-
-/** The second half of a double tap would land on the next transaction's button. */
-const DOUBLE_TAP_MS = 400;
 
 export function TransactionDetail({ navigation, route }: RootPageProps<'TransactionDetail'>): ReactElement {
   const { id, walk: walking = false } = route.params;
@@ -32,18 +31,12 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
   const reminded = useReminderOn(id) !== undefined;
   const { mark, undo } = useReviewing();
   const [reminding, setReminding] = useState<Transaction | null>(null);
+  const low = useLowWindow();
   const page = useRef<ScrollView>(null);
-  const moving = useRef(false);
 
   useEffect(() => {
     page.current?.scrollTo({ y: 0, animated: false });
   }, [id]);
-
-  // The note is at the foot of the page, where the keyboard would cover it.
-  useEffect(() => {
-    const keyboard = Keyboard.addListener('keyboardDidShow', () => page.current?.scrollToEnd());
-    return () => keyboard.remove();
-  }, []);
 
   function show(next: Transaction | undefined): void {
     if (!next || !navigation.isFocused()) return;
@@ -52,11 +45,9 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
   }
 
   async function move(): Promise<void> {
-    if (!transaction || moving.current) return;
-    moving.current = true;
+    if (!transaction || isDoubleTap('review')) return;
     const next = walk?.below ?? walk?.above;
     const stored = await mark([transaction], otherState(transaction.state), () => show(transaction));
-    setTimeout(() => (moving.current = false), DOUBLE_TAP_MS);
     if (!stored || transaction.state === 'reviewed') return;
     if (next) show(next);
     else if (navigation.isFocused()) navigation.goBack();
@@ -93,6 +84,15 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
 
   const { transaction: shown, paidBill } = lookup;
   const toReview = shown.state === 'toReview';
+  const remindInPage = low && !shown.released;
+  const reminderButton = (
+    <ActionButton
+      variant="secondary"
+      icon="alarm-outline"
+      label={reminded ? 'Change the reminder' : 'Remind me to get reimbursed'}
+      onPress={remind}
+    />
+  );
   return (
     <StackPage
       {...frame}
@@ -108,15 +108,11 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
               onPress={() => void move()}
             />
           )}
-          <ActionButton
-            variant="secondary"
-            icon="alarm-outline"
-            label={reminded ? 'Change the reminder' : 'Remind me to get reimbursed'}
-            onPress={remind}
-          />
+          {!remindInPage && reminderButton}
         </>
       }
     >
+      {remindInPage && reminderButton}
       <TransactionReminder key={`reminder ${id}`} transaction={shown} />
       <TransactionFacts transaction={shown} paidBill={paidBill} />
       <NoteField key={`note ${id}`} transaction={shown} />

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 import type { Transaction } from '../../../core/api';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { InboxFilter } from '../../navigation/types';
 
 export interface Selection {
@@ -25,16 +24,7 @@ export function useSelection(rows: Transaction[], filter: InboxFilter): Selectio
     setIds(null);
   }
 
-  const navigation = useNavigation();
-  const selecting = ids !== null;
-  useEffect(() => {
-    if (!selecting || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (navigation.isFocused()) setIds(null);
-      return navigation.isFocused();
-    });
-    return () => back.remove();
-  }, [selecting, navigation]);
+  useBackButton(ids ? () => setIds(null) : undefined);
 
   const movable = ids ? rows.filter(({ released }) => !released) : [];
   const chosen = movable.filter(({ id }) => ids?.has(id));

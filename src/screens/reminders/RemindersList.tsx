@@ -4,21 +4,24 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { groupByPayer, owedCents, type PayerGroup } from '../../../core/reminders';
 import { ActionButton } from '../../components/common/ActionButton';
 import { Amount } from '../../components/common/Amount';
-import { EmptyView, FailedView, LoadingView } from '../../components/common/PageStates';
+import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
+import { EmptyView } from '../../components/common/PageStates';
 import { Panel } from '../../components/common/Panel';
 import { SectionHeading } from '../../components/common/SectionHeading';
-import { Words } from '../../components/common/Words';
+import { Total } from '../../components/common/Total';
 import { SPACE } from '../../constants/tokens';
-import { useReminderListing } from '../../hooks/useReminders';
+import { useReminders } from '../../hooks/useReminders';
+import { useMemberScope } from '../../hooks/useSession';
 import { ReminderCard } from './ReminderCard';
 import { useReminderSheets } from './useReminderSheets';
 
 /** The inbox's Reminders filter. */
 export function RemindersList(): ReactElement {
-  const { reminders, failed, refresh } = useReminderListing();
+  const reminders = useReminders();
+  const { refresh } = useMemberScope();
   const [refreshing, setRefreshing] = useState(false);
   const [sheet, openSheet] = useReminderSheets();
-  if (!reminders) return failed ? <FailedView onRetry={refresh} /> : <LoadingView />;
+  if (!reminders) return <AwaitingSnapshot />;
 
   function pull(): void {
     setRefreshing(true);
@@ -40,7 +43,7 @@ export function RemindersList(): ReactElement {
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListHeaderComponent={reminders.length ? <Total cents={owedCents(reminders)} /> : null}
+        ListHeaderComponent={reminders.length ? <Owed cents={owedCents(reminders)} /> : null}
         ListEmptyComponent={NoReminders}
         renderSectionHeader={({ section }) => <PayerHeading group={section} />}
         renderItem={({ item }) => (
@@ -54,18 +57,10 @@ export function RemindersList(): ReactElement {
   );
 }
 
-function Total({ cents }: { cents: number }): ReactElement {
+function Owed({ cents }: { cents: number }): ReactElement {
   return (
-    <Panel flush style={styles.total}>
-      <View>
-        <Words variant="caption" weight="medium" tone="secondary">
-          Owed to you
-        </Words>
-        <Amount variant="title" cents={cents} />
-      </View>
-      <Words variant="caption" tone="secondary" align="right" style={styles.aside}>
-        Not part of your smart balance
-      </Words>
+    <Panel style={styles.total}>
+      <Total label="Owed to you" cents={cents} aside={['Not part of your', 'smart balance']} />{' '}
     </Panel>
   );
 }
@@ -100,15 +95,7 @@ function NoReminders(): ReactElement {
 const styles = StyleSheet.create({
   // The foot lets the last card's actions scroll clear of a toast.
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: 72 },
-  total: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-  },
-  aside: { flexGrow: 1, flexBasis: 60, maxWidth: 110, marginLeft: 'auto' },
+  total: { paddingVertical: SPACE.md },
   heading: { marginTop: SPACE.md },
   spaced: { marginTop: SPACE.sm },
 });

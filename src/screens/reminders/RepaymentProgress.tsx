@@ -57,8 +57,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
+    justifyContent: 'flex-start',
     columnGap: SPACE.xs,
     marginTop: -6,
+    paddingVertical: SPACE.md,
   },
   whole: { flexGrow: 1 },
 });

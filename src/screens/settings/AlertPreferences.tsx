@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Account } from '../../../core/api';
 import { ActionButton } from '../../components/common/ActionButton';
+import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { ClosedAppNote } from '../../components/common/ClosedAppNote';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
-import { FailedView, LoadingView } from '../../components/common/PageStates';
 import { Panel, Rule } from '../../components/common/Panel';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SampleAlert } from '../../components/common/SampleAlert';
@@ -12,8 +12,6 @@ import { StackPage } from '../../components/common/StackPage';
 import { ACCOUNT_ICONS } from '../../constants/icons';
 import { useAlertPreferences } from '../../hooks/useAlertPreferences';
 import { useOnline } from '../../hooks/useOnline';
-import { useMemberScope } from '../../hooks/useSession';
-import { useSnapshotView } from '../../hooks/useSnapshot';
 import type { SettingsPageProps } from '../../navigation/types';
 import { MinimumAmountRow } from './MinimumAmountRow';
 import { PermissionHint } from './PermissionHint';
@@ -26,12 +24,14 @@ function labelOf({ id, name, mask }: Account, accounts: readonly Account[]): str
 
 export function AlertPreferences({ navigation }: SettingsPageProps<'AlertPreferences'>): ReactElement {
   const preferences = useAlertPreferences();
-  const { failure } = useSnapshotView();
-  const { refresh } = useMemberScope();
   const disabled = !useOnline();
 
   if (!preferences) {
-    return <StackPage title="Alerts">{failure ? <FailedView onRetry={refresh} /> : <LoadingView />}</StackPage>;
+    return (
+      <StackPage title="Alerts">
+        <AwaitingSnapshot />
+      </StackPage>
+    );
   }
   const { settings, accounts, change, mute, sendTest } = preferences;
   return (

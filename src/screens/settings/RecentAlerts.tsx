@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { PushMessage } from '../../../core/api';
 import { clockWords, longDay, nearDay } from '../../../core/dayWords';
+import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
-import { EmptyView, FailedView, LoadingView } from '../../components/common/PageStates';
+import { EmptyView } from '../../components/common/PageStates';
 import { RowGroup } from '../../components/common/RowGroup';
 import { LinkRow, SettingRow } from '../../components/common/SettingRows';
 import { StackPage } from '../../components/common/StackPage';
@@ -23,13 +24,14 @@ const ICONS: Record<PushMessage['kind'], IconName> = {
 const dayOf = ({ createdAt }: PushMessage): string => deviceDay(new Date(createdAt));
 
 export function RecentAlerts(): ReactElement {
-  const { data: messages, isError, refetch } = useRecentAlerts();
+  const alerts = useRecentAlerts();
+  const { data: messages, refetch } = alerts;
   const today = useToday();
   const days = [...new Set(messages?.map(dayOf))];
 
   return (
     <StackPage title="Recent alerts" banner={<ConnectionBanner />} onRefresh={refetch}>
-      {!messages && (isError ? <FailedView onRetry={refetch} /> : <LoadingView />)}
+      <AwaitingQuery query={alerts} />
       {messages?.length === 0 && (
         <EmptyView
           icon="notifications-outline"

@@ -61,8 +61,8 @@ export function NewThread({ route: { params } }: RootPageProps<'NewThread'>): Re
       footer={
         <>
           <FormError message={problem} />
-          <ActionButton label="Send" busy={busy} disabled={!online} onPress={submit} />
           <OfflineHint doing="Sending" />
+          <ActionButton label="Send" busy={busy} disabled={!online} onPress={submit} />
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { ChipGroup } from '../../components/common/Chips';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { EmptyView } from '../../components/common/PageStates';
@@ -6,7 +7,6 @@ import { StackPage } from '../../components/common/StackPage';
 import { useThreads } from '../../hooks/useThreads';
 import type { SettingsPageProps } from '../../navigation/types';
 import { ThreadRow } from './ThreadRow';
-import { ThreadsPending } from './ThreadsPending';
 import { STATUS_NAMES } from './threadWords';
 
 const STATUSES = ['open', 'answered'] as const;
@@ -23,7 +23,7 @@ export function StaffConsole({ navigation }: SettingsPageProps<'StaffConsole'>):
 
   return (
     <StackPage title="Staff console" banner={<ConnectionBanner />} onRefresh={threads.refetch}>
-      <ThreadsPending threads={threads} />
+      <AwaitingQuery query={threads} />
       {threads.data && <ChipGroup label="Show" options={options} value={status} onChange={setStatus} />}
       {threads.data && having(status).length === 0 && <EmptyView icon="checkmark" {...WHEN_EMPTY[status]} />}
       {having(status).map((thread) => (

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActionButton } from '../../components/common/ActionButton';
+import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { EmptyView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
 import { useThreads } from '../../hooks/useThreads';
 import type { SettingsPageProps } from '../../navigation/types';
 import { ThreadRow } from './ThreadRow';
-import { ThreadsPending } from './ThreadsPending';
 
 export function Support({ navigation }: SettingsPageProps<'Support'>): ReactElement {
   const threads = useThreads('support');
@@ -19,7 +19,7 @@ export function Support({ navigation }: SettingsPageProps<'Support'>): ReactElem
         <ActionButton icon="create-outline" label="New message" onPress={() => navigation.navigate('NewThread')} />
       }
     >
-      <ThreadsPending threads={threads} />
+      <AwaitingQuery query={threads} />
       {threads.data?.length === 0 && (
         <EmptyView
           icon="chatbubble-outline"

@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 import type { Role } from '../../../core/api';
 import { supportReplySchema } from '../../../core/schemas';
 import { ActionButton } from '../../components/common/ActionButton';
+import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { OfflineHint } from '../../components/common/OfflineHint';
 import { EmptyView, LoadingView } from '../../components/common/PageStates';
@@ -19,7 +20,6 @@ import { useShowToast } from '../../hooks/useShowToast';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useThreadActions, useThreads } from '../../hooks/useThreads';
 import { Conversation } from './Conversation';
-import { ThreadsPending } from './ThreadsPending';
 
 /** One conversation and its reply form, as the member or the staff see it. */
 export function ThreadPage({ id, reader }: { id: string; reader: Role }): ReactElement {
@@ -54,7 +54,7 @@ export function ThreadPage({ id, reader }: { id: string; reader: Role }): ReactE
 
   return (
     <StackPage title="Conversation" banner={<ConnectionBanner />} scrollRef={scroller}>
-      <ThreadsPending threads={threads} />
+      <AwaitingQuery query={threads} />
       {threads.data &&
         !thread &&
         (threads.isFetchedAfterMount ? (
