@@ -101,12 +101,13 @@ export function OccurrenceCard({ entry, ledger, staysOut, onPress }: OccurrenceC
 /** How the bill came to be in its state, and the way back. */
 function Afterword({ text, ...offer }: Offer & { text: string }): ReactElement {
   const online = useOnline();
-  const inset = useCramped() ? SPACE.lg : TEXT_INSET;
+  const cramped = useCramped();
+  const inset = cramped ? SPACE.lg : TEXT_INSET;
   return (
     <>
       <Rule inset={inset} />
-      <View style={[styles.afterword, { paddingLeft: inset }]}>
-        <Words variant="small" tone="secondary" style={styles.grown}>
+      <View style={[styles.afterword, cramped && styles.stacked, { paddingLeft: inset }]}>
+        <Words variant="small" tone="secondary" style={!cramped && styles.grown}>
           {text}
         </Words>
         <ActionButton compact variant="quiet" disabled={!online} {...offer} />
@@ -119,5 +120,6 @@ const styles = StyleSheet.create({
   question: { marginHorizontal: SPACE.sm, marginBottom: SPACE.sm },
   buttons: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   afterword: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs, paddingVertical: 2 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', paddingTop: SPACE.sm },
   grown: { flex: 1 },
 });
