@@ -98,11 +98,11 @@ export const openTab = (page: Page, name: string) => tap(page, new RegExp(`^${na
 
 /** Fails on any violation that axe finds in what is on screen. */
 export async function checkAccess(page: Page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate('"axe" in window'))) await page.evaluate(axe.source);
   // A part that is fading in has less contrast than it ends with, so a finding has to last.
   let found: string[] = [];
   for (let look = 0; look < 4; look++) {
-    const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
+    const { violations } = await page.evaluate<axe.AxeResults>('axe.run({ resultTypes: ["violations"] })');
     found = violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
     );
