@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { PushSender } from '../core/pushChannel';
+import type { Reader } from './db/reader';
 import type { Db } from './db/tables';
 import type { ServerSettings } from './environment';
 import type { JobRunner } from './jobs/runner';
@@ -9,6 +10,7 @@ import type { Sealer } from './secrets/sealer';
 /** What every feature is given. */
 export interface Context {
   db: Db;
+  reader: Reader;
   settings: ServerSettings;
   log: FastifyBaseLogger;
   sealer: Sealer;

@@ -3,6 +3,7 @@ import type { PushSender } from '../core/pushChannel';
 import { chooseProvider } from './banks/feed';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
+import { openReader } from './db/reader';
 import type { ServerSettings } from './environment';
 import { addFeatures } from './features';
 import { createApp } from './http/createApp';
@@ -29,17 +30,19 @@ interface RunningServer {
 
 export async function startServer(settings: ServerSettings, substitutes: Substitutes = {}): Promise<RunningServer> {
   const db = await openDatabase(settings);
+  const reader = await openReader(db, settings);
   const app = createApp(settings);
   const jobs = createJobRunner(app.log);
   const channel = createOutboxChannel({ db, settings, jobs });
   const stop = async (): Promise<void> => {
     await Promise.all([channel.close(), drain(app)]);
     await jobs.stop();
+    await reader.close();
     await db.destroy();
   };
   try {
     const push = substitutes.push ?? channel;
-    const basics = { db, settings, log: app.log, jobs, push, sealer: await openSealer(db, settings) };
+    const basics = { db, reader, settings, log: app.log, jobs, push, sealer: await openSealer(db, settings) };
     const context: Context = { ...basics, provider: await (substitutes.provider ?? chooseProvider)(basics) };
     substitutes.prepare?.(app);
     await addFeatures(app, context, channel);

@@ -18,12 +18,15 @@ export async function startSession(tx: Db, memberId: string): Promise<string> {
 }
 
 /** The member whom this sign-in belongs to, while it lasts. */
-export async function memberOfSession({ db, jobs }: Context, tokenHash: string): Promise<Row<'members'> | undefined> {
+export async function memberOfSession(
+  { db, reader, jobs }: Context,
+  tokenHash: string,
+): Promise<Row<'members'> | undefined> {
   const now = Date.now();
   // Written out, since it runs for every request and building it would take longer than running it.
   const { rows } = await sql<Row<'members'> & Pick<Row<'sessions'>, 'last_used_at'>>`
     select members.*, last_used_at from sessions join members on members.id = member_id
-    where token_hash = ${tokenHash}`.execute(db);
+    where token_hash = ${tokenHash}`.execute(reader.free());
   const [found] = rows;
   if (!found || found.last_used_at < now - SESSION_MS) return undefined;
   if (found.last_used_at < now - HOUR_MS) {

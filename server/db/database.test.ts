@@ -67,3 +67,14 @@ test('ids sort in the order that they were made', () => {
   const ids = Array.from({ length: 20_000 }, newId);
   assert.deepEqual([...new Set(ids)].sort(), ids);
 });
+
+test('a member’s reads are answered while a write is under way, with only what has been committed', async (t) => {
+  const server = await (await sharedDatabase(t)).start();
+  const me = await signUp(server);
+  await server.context.db.transaction().execute(async (tx) => {
+    await tx.updateTable('members').set({ cushion_cents: 50_00, revision: 99 }).execute();
+    assert.equal((await me.snapshot()).settings.cushionCents, 0);
+    assert.deepEqual((await me.call('GET', '/transactions')).items, []);
+  });
+  assert.equal((await me.snapshot()).settings.cushionCents, 50_00);
+});

@@ -12,14 +12,22 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import type { Db } from './tables';
 
 const BUSY_WAIT_MS = 10_000;
 
-class AtomicMigrationsAdapter extends SqliteAdapter {
+class FileAdapter extends SqliteAdapter {
+  constructor(readonly file: BetterSqlite.Database) {
+    super();
+  }
+
+  // So that a migration that fails leaves nothing behind.
   override get supportsTransactionalDdl(): boolean {
     return true;
   }
 }
+
+export const isInTransaction = (db: Db): boolean => (db.getExecutor().adapter as FileAdapter).file.inTransaction;
 
 class WriteLockingDriver extends SqliteDriver {
   constructor(private readonly file: BetterSqlite.Database) {
@@ -66,7 +74,7 @@ export async function sqliteDialect(path: string): Promise<Dialect> {
   file.pragma('temp_store = MEMORY');
   file.pragma('journal_size_limit = 67108864');
   return {
-    createAdapter: () => new AtomicMigrationsAdapter(),
+    createAdapter: () => new FileAdapter(file),
     createDriver: () => new WriteLockingDriver(file),
     createIntrospector: (db) => new SqliteIntrospector(db),
     createQueryCompiler: () => new SqliteQueryCompiler(),

@@ -19,11 +19,11 @@ export interface MemberView extends Holdings {
 }
 
 export function readMember<Result>(
-  { db, provider }: Context,
+  { reader, provider }: Context,
   memberId: string,
   read: (view: MemberView) => Promise<Result>,
 ): Promise<Result> {
-  return readTogether(db, async (tx) => {
+  return readTogether(reader.free(), async (tx) => {
     const member = await tx.selectFrom('members').selectAll().where('id', '=', memberId).executeTakeFirst();
     if (!member) throw notSignedIn();
     const today = todayOf(member);

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { shiftDay } from '../../core/days';
 import { groupBy } from '../../core/groupBy';
@@ -94,6 +95,8 @@ export async function saveTransactions(change: MemberChange, plan: TransactionPl
   };
   const write = async (rows: FeedRow[], overwriting: (keyof ReturnType<typeof complete>)[]): Promise<void> => {
     for (let start = 0; start < rows.length; start += ROWS_PER_WRITE) {
+      // SQLite answers without yielding, so a long history would otherwise keep everyone's reads waiting.
+      if (start > 0) await nextTurn();
       await insertMany(tx, 'transactions', rows.slice(start, start + ROWS_PER_WRITE).map(complete), overwriting);
     }
   };

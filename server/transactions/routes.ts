@@ -17,10 +17,10 @@ import { findTransaction } from './transactionRows';
 const listSchema = transactionChangeSchema.pick(['state']).concat(object({ q: searchText, cursor: string() }));
 
 export function transactionRoutes(app: FastifyInstance, context: Context): void {
-  const { db } = context;
+  const { db, reader } = context;
 
   app.get('/transactions', async ({ member, query }): Promise<TransactionPage> => {
-    return listTransactions(db, member.id, validate(listSchema, givenValues(query)));
+    return listTransactions(reader.free(), member.id, validate(listSchema, givenValues(query)));
   });
 
   app.get<WithParams>('/transactions/:id', async ({ member, params }): Promise<TransactionDetails> => {
