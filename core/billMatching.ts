@@ -192,16 +192,9 @@ function pairsOf(slot: Slot, outflows: readonly Movement[]): Pair[] {
 
 function likenessFinder(accounts: MatchingInput['accounts']): (bill: Bill) => Likeness {
   const spendingIds = new Set(accounts.filter(({ type }) => isSpendingType(type)).map(({ id }) => id));
-  const wordsByMerchant = new Map<string, Set<string>>();
-  function wordsOf(merchant: string): Set<string> {
-    const words = wordsByMerchant.get(merchant) ?? tellingWords(merchant);
-    wordsByMerchant.set(merchant, words);
-    return words;
-  }
-
   return (bill) => {
     const billWords = tellingWords(bill.name);
-    const named = (outflow: Movement): boolean => sharesWord(billWords, wordsOf(outflow.merchant));
+    const named = (outflow: Movement): boolean => sharesWord(billWords, tellingWords(outflow.merchant));
     const centsOff = (outflow: Movement): number => Math.abs(bill.amountCents + outflow.amountCents);
     const onAccount = (outflow: Movement): boolean =>
       bill.accountId ? outflow.accountId === bill.accountId : spendingIds.has(outflow.accountId) && named(outflow);

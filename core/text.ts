@@ -7,6 +7,10 @@ const FILLERS = new Set(
    purchase debit pos ach ppd web inc llc ltd corp com www`.split(/\s+/),
 );
 
+// The same merchants come up in every match.
+const wordsByName = new Map<string, ReadonlySet<string>>();
+const MOST_NAMES_KEPT = 5000;
+
 /** Text as it is compared: without letter case or accents, and with a phone's curly apostrophe made straight. */
 export function foldText(text: string): string {
   return text.normalize('NFD').replace(ACCENTS, '').toLowerCase().replaceAll('ς', 'σ').replace(/[‘’]/g, "'");
@@ -18,10 +22,15 @@ export function singleLine(text: string): string {
 }
 
 /** The words that can tell one name from another. "Sam's" gives both "sam" and "sams", as banks drop apostrophes. */
-export function tellingWords(name: string): Set<string> {
+export function tellingWords(name: string): ReadonlySet<string> {
+  const known = wordsByName.get(name);
+  if (known) return known;
   const folded = foldText(name).replace(CARD_TERMINAL_PHRASES, ' ');
   const words = `${folded} ${folded.replaceAll("'", '')}`.match(/\p{L}{3,}/gu) ?? [];
-  return new Set(words.filter((word) => !FILLERS.has(word)));
+  const telling = new Set(words.filter((word) => !FILLERS.has(word)));
+  if (wordsByName.size >= MOST_NAMES_KEPT) wordsByName.clear();
+  wordsByName.set(name, telling);
+  return telling;
 }
 
 export function sharesWord(words: ReadonlySet<string>, others: ReadonlySet<string>): boolean {
