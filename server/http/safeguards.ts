@@ -1,13 +1,14 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { ServerSettings } from '../environment';
 import { tooMany } from './refusals';
 
 export async function addReplyHeaders(app: FastifyInstance, { publicUrl }: ServerSettings): Promise<void> {
   const secure = publicUrl.startsWith('https:');
-  await app.register(helmet, {
+  // Made once. Fastify's own plugin for it reads these settings again on every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -28,6 +29,7 @@ export async function addReplyHeaders(app: FastifyInstance, { publicUrl }: Serve
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 
   // Any origin may call, since a sign-in is a bearer token that no browser sends by itself.
   await app.register(cors, {
