@@ -154,3 +154,8 @@ test('a page opens only with its own token, and only for a while', async (t) => 
   const { status, text } = await press(SPEND);
   assert.deepEqual([status, text.includes('This page has expired')], [404, true]);
 });
+
+test('an app on another origin can still tell that the bank’s tab is open', async (t) => {
+  const { url } = await practising(t);
+  assert.equal((await fetch(url)).headers.get('cross-origin-opener-policy'), 'unsafe-none');
+});

@@ -39,6 +39,8 @@ export async function practiceRoutes(
       'content-security-policy': PAGE_POLICY,
       'cache-control': 'no-store',
       'referrer-policy': 'no-referrer',
+      // An app opened as localhost is another origin, and would otherwise take this tab for closed.
+      'cross-origin-opener-policy': 'unsafe-none',
     });
   });
 
