@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { BackHandler, Platform } from 'react-native';
 import { openApp, openTab, startServer, tap } from '../../testing/phone';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -41,9 +42,11 @@ test('a member can go on without finding their bank, and try again when the prov
   await screen.findByText('Institution unavailable');
 
   server.provider.down = false;
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
   await tap('Retry');
   await webView();
-  await tap('Close');
+  if (Platform.OS === 'android') act(() => void listen.mock.lastCall?.[1]());
+  else await tap('Close');
   expect(await screen.findByLabelText('Find your bank')).toBeOnTheScreen();
 });
 
