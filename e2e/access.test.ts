@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Locator, Page } from 'playwright-core';
+import { endVisit, tabOpenedBy } from './testing/bankTab';
 import { checkAccess, openTab, practiceWorldFor, see, shown, tap, worldFor } from './testing/browser';
 import { checkLayout, doubleTextSize } from './testing/layout';
 import { sampleMonth } from './testing/sampleMonth';
@@ -70,7 +71,7 @@ test('every screen and sheet passes axe in light and dark, fits 320 points and h
   ]);
 });
 
-test('so do the way in, the practice bank and the empty screens', async (t) => {
+test('so do the way in, linking a bank and the empty screens', async (t) => {
   const world = await practiceWorldFor(t);
   const page = await world.open(undefined, SMALL_PHONE);
   await walk(page, [['welcome', 'Forgot your password?']]);
@@ -79,6 +80,13 @@ test('so do the way in, the practice bank and the empty screens', async (t) => {
   await page.getByLabel('Password', { exact: true }).fill('a long quiet password');
   await page.keyboard.press('Enter');
   await page.waitForURL('**/start');
+  await inspect(page);
+  await tap(page, 'Link your first account');
+  const bankTab = await tabOpenedBy(page, 'Pine Bank');
+  await see(page, 'Open the bank’s page');
+  await inspect(page);
+  await endVisit(bankTab, 'Connect');
+  await see(page, '3 accounts linked');
   await inspect(page);
 
   await walk(await world.open(await world.newMember(), SMALL_PHONE), [

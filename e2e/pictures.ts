@@ -15,7 +15,12 @@ test('pictures', async (t) => {
 
   async function photograph(screen: string) {
     const [path, colorScheme = 'light'] = screen.split(' ') as [string, 'light' | 'dark'];
-    const page = await world.open(me, { path: `/app/${path}`, colorScheme, deviceScaleFactor: 2, permissions: ['notifications'] });
+    const page = await world.open(me, {
+      path: `/app/${path}`,
+      colorScheme,
+      deviceScaleFactor: 2,
+      permissions: ['notifications'],
+    });
     await page.getByText(/\$\d/).filter({ visible: true }).first().waitFor();
     await page.evaluate('document.fonts.ready');
     await page.waitForTimeout(1500);
@@ -27,8 +32,14 @@ test('pictures', async (t) => {
   for (const [name, screens] of Object.entries(PICTURES)) {
     let phones = '';
     for (const screen of screens) phones += await photograph(screen);
-    const sheet = await world.open(undefined, { path: 'about:blank', viewport: { width: 1400, height: 800 }, deviceScaleFactor: 1.5 });
-    await sheet.setContent(`<main style="display:inline-flex;gap:20px;padding:24px;background:#e9ecf2">${phones}</main>`);
+    const sheet = await world.open(undefined, {
+      path: 'about:blank',
+      viewport: { width: 1400, height: 800 },
+      deviceScaleFactor: 1.5,
+    });
+    await sheet.setContent(
+      `<main style="display:inline-flex;gap:20px;padding:24px;background:#e9ecf2">${phones}</main>`,
+    );
     await sheet.locator('main').screenshot({ path: `docs/pictures/${name}.png` });
   }
 });

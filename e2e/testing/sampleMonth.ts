@@ -35,7 +35,11 @@ export async function sampleMonth(world: StandIn) {
   const [hotel, dinner] = [await idOf('Harbor'), await idOf('Lantern')];
   const stay = await me.call('POST', `/transactions/${hotel}/reminder`, { dueDate: '2027-03-12', fromWhom: 'Priya' });
   await me.call('PUT', `/reminders/${stay.id}/repayments/${randomUUID()}`, { amountCents: 100_00 });
-  await me.call('POST', `/transactions/${dinner}/reminder`, { dueDate: '2027-03-17', amountCents: 30_00, fromWhom: 'Sam' });
+  await me.call('POST', `/transactions/${dinner}/reminder`, {
+    dueDate: '2027-03-17',
+    amountCents: 30_00,
+    fromWhom: 'Sam',
+  });
   await me.call('PATCH', `/transactions/${dinner}`, { note: 'Dinner with Sam. We’re splitting it.' });
   return { me, pine, dinner };
 }
