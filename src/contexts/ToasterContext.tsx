@@ -1,4 +1,12 @@
-import { createContext, type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  startTransition,
+  useCallback,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ToastBar, type ToastMessage } from '../components/modals/ToastBar';
 import { COLUMN, SPACE } from '../constants/tokens';
@@ -29,7 +37,8 @@ export function ToasterProvider({ news, children }: ToasterProps): ReactElement 
   const toaster = useMemo<Toaster>(
     () => ({
       showToast(next) {
-        setToast({ ...next });
+        // What the tap changed is drawn first.
+        startTransition(() => setToast({ ...next }));
         announce(next.message);
       },
       setClearance,

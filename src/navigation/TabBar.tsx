@@ -21,7 +21,6 @@ const LARGEST_COUNT = 99;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const toReviewCount = useSnapshot(({ inbox }) => inbox.toReviewCount) ?? 0;
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (
@@ -31,48 +30,56 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={[COLUMN, styles.tabs]}>
-        {state.routes.map((route, index) => {
-          const { label, icon } = TABS[route.name as keyof TabRoutes];
-          const active = index === state.index;
-          const tone = active ? 'blue' : 'secondary';
-          const count = route.name === 'InboxTab' ? toReviewCount : 0;
-
-          function open(): void {
-            // The tab's stack hears this, and returns to its first page if the tab is already in view.
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!active) navigation.navigate(route.name);
-          }
-
-          return (
-            <Tappable
-              key={route.key}
-              role="tab"
-              aria-selected={active}
-              aria-label={count ? `${label}, ${count} to review` : label}
-              onPress={open}
-              style={styles.tab}
-            >
-              <Icon name={active ? icon : `${icon}-outline`} size={24} tone={tone} />
-              <Words
-                variant="caption"
-                weight={active ? 'semibold' : 'medium'}
-                tone={tone}
-                maxFontSizeMultiplier={LARGEST_TAB_SCALE}
-              >
-                {label}
-              </Words>
-              {count > 0 && (
-                <View style={styles.count}>
-                  <Words variant="caption" weight="bold" tone="onFill" align="center" maxFontSizeMultiplier={1}>
-                    {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
-                  </Words>
-                </View>
-              )}
-            </Tappable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <Tab key={route.key} route={route} active={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
+  );
+}
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: BottomTabBarProps['state']['routes'][number];
+  active: boolean;
+}
+
+function Tab({ route, active, navigation }: TabProps): ReactElement {
+  const styles = useStyles();
+  const { label, icon } = TABS[route.name as keyof TabRoutes];
+  const tone = active ? 'blue' : 'secondary';
+  const count = useSnapshot(({ inbox }) => (route.name === 'InboxTab' ? inbox.toReviewCount : 0)) ?? 0;
+
+  function open(): void {
+    // The tab's stack hears this, and returns to its first page if the tab is already in view.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!active) navigation.navigate(route.name);
+  }
+
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={active}
+      aria-label={count ? `${label}, ${count} to review` : label}
+      onPress={open}
+      style={styles.tab}
+    >
+      <Icon name={active ? icon : `${icon}-outline`} size={24} tone={tone} />
+      <Words
+        variant="caption"
+        weight={active ? 'semibold' : 'medium'}
+        tone={tone}
+        maxFontSizeMultiplier={LARGEST_TAB_SCALE}
+      >
+        {label}
+      </Words>
+      {count > 0 && (
+        <View style={styles.count}>
+          <Words variant="caption" weight="bold" tone="onFill" align="center" maxFontSizeMultiplier={1}>
+            {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+          </Words>
+        </View>
+      )}
+    </Tappable>
   );
 }
 

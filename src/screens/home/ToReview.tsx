@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { InboxHead } from '../../../core/api';
 import { groupDigits } from '../../../core/text';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';
@@ -13,9 +14,13 @@ import type { HomePageProps } from '../../navigation/types';
 const SHOWN = 3;
 
 export function ToReview(): ReactElement | null {
+  // Home stays mounted under the inbox, where a swipe should not wait for it.
+  const inbox = useDeferredValue(useSnapshot((snapshot) => snapshot.inbox));
+  return inbox ? <Newest inbox={inbox} /> : null;
+}
+
+const Newest = memo(function Newest({ inbox }: { inbox: InboxHead }) {
   const { navigate } = useNavigation<HomePageProps<'Home'>['navigation']>();
-  const inbox = useSnapshot((snapshot) => snapshot.inbox);
-  if (!inbox) return null;
   const { items, toReviewCount } = inbox;
   const seeAll = {
     label: toReviewCount > 1 ? `See all ${groupDigits(toReviewCount)}` : 'See all',
@@ -45,6 +50,6 @@ export function ToReview(): ReactElement | null {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ section: { gap: SPACE.sm } });

@@ -1,15 +1,11 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import type { ReviewState, Transaction } from '../../../core/api';
 import { groupDigits } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
-import { ChipGroup } from '../../components/common/Chips';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { TabPage } from '../../components/common/TabPage';
 import type { RowAction } from '../../components/lists/InboxRow';
 import { InboxList } from '../../components/lists/InboxList';
-import { SPACE } from '../../constants/tokens';
-import { LARGEST_TAB_SCALE } from '../../constants/typography';
 import { useLowWindow } from '../../hooks/useCramped';
 import { useFirstUseHint } from '../../hooks/useFirstUseHint';
 import { useKeys } from '../../hooks/useKeys';
@@ -20,18 +16,12 @@ import type { InboxFilter, InboxPageProps } from '../../navigation/types';
 import { announce } from '../../utils/announce';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { RemindersList } from '../reminders/RemindersList';
+import { Controls } from './Controls';
 import { KeysHint, SwipeHint } from './Hints';
 import { ListEndNote, NoRows } from './ListStates';
-import { SearchBar } from './SearchBar';
 import { SelectionBar } from './SelectionBar';
 import { useRowKeys } from './useRowKeys';
 import { useSelection } from './useSelection';
-
-const FILTERS: { value: InboxFilter; label: string }[] = [
-  { value: 'toReview', label: 'To review' },
-  { value: 'reviewed', label: 'Reviewed' },
-  { value: 'reminders', label: 'Reminders' },
-];
 
 const countWords = (count: number): string => (count ? `${groupDigits(count)} to review` : 'Nothing to review');
 
@@ -80,7 +70,7 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
     return <ActionButton variant="band" icon="checkmark-done" label="Review all" onPress={() => reviewAll(inbox)} />;
   }
 
-  const show = (next: InboxFilter): void => navigation.setParams({ filter: next });
+  const show = useCallback((next: InboxFilter) => navigation.setParams({ filter: next }), [navigation]);
   const listState = { state, end, searching, onRetry: refresh };
 
   return (
@@ -92,12 +82,14 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
       scroll={false}
       footer={selection.ids && <SelectionBar state={state} selection={selection} onMove={moveSelected} />}
     >
-      <View style={[styles.controls, low && styles.inLine]}>
-        <ChipGroup label="Show" options={FILTERS} value={filter} onChange={show} largestScale={LARGEST_TAB_SCALE} />
-        {listed && (rows.length > 0 || search !== '') && (
-          <SearchBar text={search} onChange={setSearch} onSelect={selection.ids ? undefined : selection.start} />
-        )}
-      </View>
+      <Controls
+        filter={filter}
+        onShow={show}
+        searchable={listed && (rows.length > 0 || search !== '')}
+        text={search}
+        onChange={setSearch}
+        onSelect={selection.ids ? undefined : selection.start}
+      />
       {listed ? (
         <InboxList
           key={`${state} ${search.trim()}`}
@@ -122,8 +114,3 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
     </TabPage>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
-  inLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingTop: SPACE.sm },
-});

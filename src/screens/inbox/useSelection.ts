@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Transaction } from '../../../core/api';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { InboxFilter } from '../../navigation/types';
@@ -32,7 +32,7 @@ export function useSelection(rows: Transaction[], filter: InboxFilter): Selectio
     ids,
     chosen,
     everyRow: chosen.length > 0 && chosen.length === movable.length,
-    start: () => setIds(new Set()),
+    start: useCallback(() => setIds(new Set()), []),
     stop: () => setIds(null),
     toggle({ id, released }) {
       if (released) return;
