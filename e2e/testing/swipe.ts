@@ -2,6 +2,7 @@ import type { Locator } from 'playwright-core';
 
 const STEPS = 8;
 const SWIPE_PX = 220;
+const REST_MS = 120;
 
 /** Puts a real finger on an element, through the browser's own touch input. */
 export async function touch(target: Locator, across = 0.5) {
@@ -29,5 +30,7 @@ export async function touch(target: Locator, across = 0.5) {
 export async function swipe(row: Locator, side: 'right' | 'left') {
   const finger = await touch(row, side === 'right' ? 0.2 : 0.8);
   await finger.move(side === 'right' ? SWIPE_PX : -SWIPE_PX);
+  // Lifting at speed starts a fling, and Chromium spends the next tap on stopping it.
+  await row.page().waitForTimeout(REST_MS);
   await finger.lift();
 }
