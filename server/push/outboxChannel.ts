@@ -31,6 +31,13 @@ interface Waiter extends Poll {
   wake(): void;
 }
 
+const BEAT_MS = 2000;
+
+/** Long waits end together, a little early, since a request among many costs far less than one that wakes the process. */
+function endingOnBeat(waitMs: number): number {
+  return waitMs < 5 * BEAT_MS ? waitMs : waitMs - ((performance.now() + waitMs) % BEAT_MS);
+}
+
 export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' | 'settings' | 'jobs'>): OutboxChannel {
   const waiting = new Map<string, Set<Waiter>>();
   let closed = false;
@@ -98,7 +105,7 @@ export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' |
       over = true;
       waiter.wake();
     };
-    const timer = setTimeout(end, poll.seconds * 1000);
+    const timer = setTimeout(end, endingOnBeat(poll.seconds * 1000));
     poll.signal.addEventListener('abort', end);
     try {
       while (!over && !closed) {
