@@ -11,7 +11,9 @@ export function useGlide(target: number, from = target): Animated.Value {
   useEffect(() => {
     if (heading.current === target) return;
     heading.current = target;
+    let wanted = true;
     void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
+      if (!wanted) return;
       Animated.timing(value, {
         toValue: target,
         duration: reduced ? 0 : DURATION_MS,
@@ -19,6 +21,8 @@ export function useGlide(target: number, from = target): Animated.Value {
         useNativeDriver: Platform.OS !== 'web',
       }).start();
     });
+    // The view can be gone before the system answers.
+    return () => void (wanted = false);
   }, [target, value]);
 
   return value;
