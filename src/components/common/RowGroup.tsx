@@ -1,5 +1,5 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { Panel, Rule } from './Panel';
 import { SectionHeading } from './SectionHeading';
@@ -11,6 +11,12 @@ interface RowGroupProps {
   children: ReactNode;
 }
 
+const LONG_GROUP = 12;
+/** Otherwise a browser goes through every row of a long group for each touch and each frame. */
+const DRAWN_IN_VIEW = Platform.select<object>({
+  web: { contentVisibility: 'auto', containIntrinsicSize: 'auto 58px' },
+});
+
 /** A card of rows, with a rule between each child and the next. */
 export function RowGroup({ title, inset = 60, children }: RowGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
@@ -19,10 +25,10 @@ export function RowGroup({ title, inset = 60, children }: RowGroupProps): ReactE
       {title && <SectionHeading quiet title={title} />}
       <Panel flush>
         {rows.map((row, index) => (
-          <Fragment key={row.key}>
+          <View key={row.key} style={rows.length > LONG_GROUP && DRAWN_IN_VIEW}>
             {index > 0 && <Rule inset={inset} />}
             {row}
-          </Fragment>
+          </View>
         ))}
       </Panel>
     </View>
