@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import type { TestMember } from '../../../server/testing/client';
 import { navigationRef } from '../../navigation/navigationRef';
+import { pauseBetweenTaps } from '../../testing/phone';
 import { findRow, memberWithShops, onServer, openInbox, press, rowName, serverHasReviewed } from './testing/inbox';
 
 const typeNote = (text: string) => fireEvent.changeText(screen.getByLabelText('Note'), text);
@@ -16,14 +17,14 @@ test('the inbox is read one by one, a double tap reviews only one, and undo retu
   await press('Next transaction');
   await screen.findByText('2 of 3');
 
-  // The guard's timer is held still, so that a slow machine cannot stretch the double tap.
+  // The clock is held still, so that a slow machine cannot stretch the double tap.
   const button = screen.getByLabelText('Mark reviewed');
-  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask', 'performance'] });
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
   await act(async () => void fireEvent.press(button));
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   await act(async () => void fireEvent.press(button));
-  await act(async () => jest.advanceTimersByTime(500));
-  jest.useRealTimers();
+  clock.mockRestore();
+  pauseBetweenTaps();
   await serverHasReviewed(me, 'Shop 2');
 
   await press('Undo');
