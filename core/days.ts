@@ -6,7 +6,7 @@ export type Month = string;
 const DAY_MS = 86_400_000;
 const DAY_SHAPE = /^(19|20|21)\d\d-\d\d-\d\d$/;
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 const epochMs = (day: Day): number => Date.UTC(Number(day.slice(0, 4)), monthNumber(day) - 1, dayOfMonth(day));
 
 export const monthOf = (day: Day): Month => day.slice(0, 7);

@@ -1,6 +1,4 @@
-import { type Day, dayFromParts } from '../../core/days';
-
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+import { type Day, dayFromParts, twoDigits } from '../../core/days';
 
 export const deviceZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
