@@ -19,7 +19,7 @@ export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instance
 export function isAnyOf(db: Db, column: string, values: readonly string[] | readonly number[]): Expression<SqlBool> {
   return isPostgres(db)
     ? sql`${sql.ref(column)} = any(${values})`
-    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+    : sql`${sql.ref(column)} in (select value from json_each(${values}))`;
 }
 
 /** Whether a column holds this plain text. No character in it is a wildcard. */

@@ -9,6 +9,7 @@ import {
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  type SqliteStatement,
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -46,13 +47,26 @@ class WriteLockingDriver extends SqliteDriver {
   }
 }
 
+/** SQLite has no arrays, so a list goes in as JSON. */
+const bindable = (values: readonly unknown[]): readonly unknown[] =>
+  values.some(Array.isArray) ? values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value)) : values;
+
 function withCachedStatements(file: BetterSqlite.Database): SqliteDatabase {
   const statements = new LRUCache<string, BetterSqlite.Statement>({
     maxSize: 400_000,
     sizeCalculation: (_statement, text) => text.length,
     memoMethod: (text) => file.prepare(text),
   });
-  return { prepare: (text) => statements.memo(text), close: () => file.close() };
+  function prepare(text: string): SqliteStatement {
+    const statement = statements.memo(text);
+    return {
+      reader: statement.reader,
+      all: (values) => statement.all(bindable(values)),
+      run: (values) => statement.run(bindable(values)),
+      iterate: (values) => statement.iterate(bindable(values)),
+    };
+  }
+  return { prepare, close: () => file.close() };
 }
 
 /** Changing the journal mode does not wait its turn as other statements do, so processes that start together retry. */
