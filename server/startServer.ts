@@ -32,8 +32,8 @@ export async function startServer(settings: ServerSettings, substitutes: Substit
   const db = await openDatabase(settings);
   const reader = await openReader(db, settings);
   const app = createApp(settings);
-  const jobs = createJobRunner(app.log);
-  const channel = createOutboxChannel({ db, settings, jobs });
+  const jobs = createJobRunner(db, app.log);
+  const channel = createOutboxChannel({ db, reader, settings, jobs });
   const stop = async (): Promise<void> => {
     await Promise.all([channel.close(), drain(app)]);
     await jobs.stop();

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import type { Row } from '../db/tables';
 import { forbidden, notSignedIn } from '../http/refusals';
-import { digest, memberOfSession } from './sessions';
+import { memberOfSession, tokenHashOf } from './sessions';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -30,9 +30,8 @@ export function requireSignIn(app: FastifyInstance, context: Context): void {
   app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (!token) throw notSignedIn();
-    request.tokenHash = digest(token);
+    request.tokenHash = tokenHashOf(request.raw);
+    if (!request.tokenHash) throw notSignedIn();
     request.memberReadAt = performance.now();
     const member = await memberOfSession(context, request.tokenHash);
     if (!member) throw notSignedIn();

@@ -1,12 +1,19 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { sql } from 'kysely';
+import { hash, randomBytes } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 
 const HOUR_MS = 3_600_000;
 export const SESSION_MS = 30 * 24 * HOUR_MS;
 
-export const digest = (text: string): string => createHash('sha256').update(text).digest('base64url');
+export const digest = (text: string): string => hash('sha256', text, 'base64url');
+
+/** Empty for a request that carries no sign-in. */
+export function tokenHashOf({ headers }: IncomingMessage): string {
+  const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  return token ? digest(token) : '';
+}
 
 export async function startSession(tx: Db, memberId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -17,19 +24,28 @@ export async function startSession(tx: Db, memberId: string): Promise<string> {
   return token;
 }
 
+/** Such a sign-in has not lapsed, and another use of it need not be recorded. */
+export const wasUsedLately = ({ last_used_at }: Pick<Row<'sessions'>, 'last_used_at'>): boolean =>
+  last_used_at >= Date.now() - HOUR_MS;
+
+const findSession = prepared((db, tokenHash: string) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.id', 'member_id')
+    .selectAll('members')
+    .select('last_used_at')
+    .where('token_hash', '=', tokenHash),
+);
+
 /** The member whom this sign-in belongs to, while it lasts. */
 export async function memberOfSession(
   { db, reader, jobs }: Context,
   tokenHash: string,
 ): Promise<Row<'members'> | undefined> {
   const now = Date.now();
-  // Written out, since it runs for every request and building it would take longer than running it.
-  const { rows } = await sql<Row<'members'> & Pick<Row<'sessions'>, 'last_used_at'>>`
-    select members.*, last_used_at from sessions join members on members.id = member_id
-    where token_hash = ${tokenHash}`.execute(reader.free());
-  const [found] = rows;
+  const [found] = await findSession(reader.free(), tokenHash);
   if (!found || found.last_used_at < now - SESSION_MS) return undefined;
-  if (found.last_used_at < now - HOUR_MS) {
+  if (!wasUsedLately(found)) {
     // Apart from the request, so that reading still works on a full disk.
     const recording = db.updateTable('sessions').set({ last_used_at: now }).where('token_hash', '=', tokenHash);
     jobs.inBackground('record a use', recording.execute());

@@ -2,7 +2,7 @@
 import type { Context } from '../context';
 import { skipLocked } from '../db/portable';
 import type { Row } from '../db/tables';
-import type { Job } from '../jobs/runner';
+import { earliest, type Job } from '../jobs/runner';
 import { changeIfMember } from '../members/changeMember';
 import { troubleOf } from '../providers/bankProvider';
 import { nextTryAt } from '../sync/retries';
@@ -26,6 +26,7 @@ export function grantJob(context: Context): Job<Grant> {
   return {
     name: GRANT_JOB,
     concurrency: 64,
+    firstDue: earliest(db, 'link_grants', 'due_at').where('provider', '=', provider.name),
     claim(room) {
       const now = Date.now();
       const due = db.selectFrom('link_grants').select('id').where('due_at', '<=', now);

@@ -7,7 +7,7 @@ import { newId } from '../db/ids';
 import { isAnyOf, skipLocked } from '../db/portable';
 import type { Db, Row } from '../db/tables';
 import { limitReached } from '../http/refusals';
-import type { Job } from '../jobs/runner';
+import { earliest, type Job } from '../jobs/runner';
 import { changeIfMember, changeMember } from '../members/changeMember';
 import { type LinkVisit, troubleOf, type VisitState } from '../providers/bankProvider';
 import { makeDue } from '../sync/accountStore';
@@ -175,6 +175,7 @@ export function linkJob(context: Context): Job<Link> {
   return {
     name: 'check a link',
     concurrency: 16,
+    firstDue: earliest(db, 'links', 'due_at'),
     claim(room) {
       const now = Date.now();
       const due = db.selectFrom('links').select('id').where('due_at', '<=', now).orderBy('due_at').limit(room);

@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import { newId } from '../db/ids';
 import { skipLocked } from '../db/portable';
 import type { Db, Row } from '../db/tables';
-import type { Job } from '../jobs/runner';
+import { earliest, type Job } from '../jobs/runner';
 import type { MemberChange } from '../members/changeMember';
 import { troubleOf } from '../providers/bankProvider';
 import { createPracticeProvider } from '../providers/practice/practiceProvider';
@@ -36,16 +36,18 @@ export function revocationJob(context: Context): Job<Row<'revocations'>> {
   const { db, provider, sealer, log } = context;
   // The practice bank can always be reached. Plaid's tokens wait for its keys.
   const practice = createPracticeProvider(context);
+  const reachable = [provider.name, practice.name];
   return {
     name: 'revoke',
     concurrency: 16,
+    firstDue: earliest(db, 'revocations', 'due_at').where('provider', 'in', reachable),
     claim(room) {
       const now = Date.now();
       const due = db
         .selectFrom('revocations')
         .select('id')
         .where('due_at', '<=', now)
-        .where('provider', 'in', [provider.name, practice.name])
+        .where('provider', 'in', reachable)
         .orderBy('due_at')
         .limit(room);
       const leasing = db.updateTable('revocations').set({ due_at: now + LEASE_MS });

@@ -31,8 +31,9 @@ export function createApp({ logLevel, trustProxy }: ServerSettings): FastifyInst
     }
   });
 
-  app.addHook('preValidation', async ({ params }) => {
-    if (Object.values(params as Record<string, string>).some((part) => part.includes('\0'))) throw notFound('address');
+  app.addHook('preValidation', ({ params }, _reply, done) => {
+    const holdsNul = Object.values(params as Record<string, string>).some((part) => part.includes('\0'));
+    done(holdsNul ? notFound('address') : undefined);
   });
   return app;
 }

@@ -1,3 +1,5 @@
+import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
@@ -5,9 +7,10 @@ import helmet from 'helmet';
 import type { ServerSettings } from '../environment';
 import { tooMany } from './refusals';
 
-export async function addReplyHeaders(app: FastifyInstance, { publicUrl }: ServerSettings): Promise<void> {
+const EXPOSED_HEADERS = 'etag, retry-after, content-disposition';
+
+function headersOfEveryReply({ publicUrl }: ServerSettings): OutgoingHttpHeaders {
   const secure = publicUrl.startsWith('https:');
-  // Made once. Fastify's own plugin for it reads these settings again on every request.
   const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -29,16 +32,35 @@ export async function addReplyHeaders(app: FastifyInstance, { publicUrl }: Serve
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  // Helmet is asked once, with a blank reply, since its answer never changes.
+  const blank = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(blank.req, blank, () => {});
+  return { ...blank.getHeaders(), 'cache-control': 'no-store' };
+}
+
+/** What the hooks below would give to a short JSON reply, for one that is sent without them. */
+export function plainJsonHeaders(settings: ServerSettings): OutgoingHttpHeaders {
+  return {
+    ...headersOfEveryReply(settings),
+    'access-control-allow-origin': '*',
+    'access-control-expose-headers': EXPOSED_HEADERS,
+    'content-type': 'application/json; charset=utf-8',
+  };
+}
+
+export async function addReplyHeaders(app: FastifyInstance, settings: ServerSettings): Promise<void> {
+  const headers = headersOfEveryReply(settings);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
 
   // Any origin may call, since a sign-in is a bearer token that no browser sends by itself.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['etag', 'retry-after', 'content-disposition'],
+    exposedHeaders: EXPOSED_HEADERS,
     maxAge: 7200,
   });
-
-  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
 }
 
 /** Counted in this process: by member once signed in, and otherwise by address. */

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { serverFor } from '../testing/testServer';
 import { eventually } from '../testing/time';
-import { createJobRunner } from './runner';
+import { createJobRunner, earliest } from './runner';
 
-test('work that hangs or fails holds up no other, and stopping waits for what is in hand', async () => {
+test('work that hangs or fails holds up no other, and stopping waits for what is in hand', async (t) => {
+  const { db } = (await serverFor(t)).context;
   const logged: string[] = [];
-  const jobs = createJobRunner({ error: ({ err }: { err: Error }) => logged.push(err.message) } as never);
+  const jobs = createJobRunner(db, { error: ({ err }: { err: Error }) => logged.push(err.message) } as never);
   const due = ['hangs', 'fails', 'a', 'b', 'c'];
   const rooms: number[] = [];
   const done: string[] = [];
@@ -28,4 +30,29 @@ test('work that hangs or fails holds up no other, and stopping waits for what is
   setImmediate(release);
   await stopped;
   assert.deepEqual([done.at(-1), due], ['hangs', ['too late']]);
+});
+
+test('a job is left alone until its first item comes due', async (t) => {
+  const { db, log } = (await serverFor(t)).context;
+  const jobs = createJobRunner(db, log);
+  const claims = { revocations: 0, always: 0 };
+  const counting = (name: keyof typeof claims) => ({
+    name,
+    concurrency: 1,
+    claim: async () => (claims[name]++, []),
+    run: async () => {},
+  });
+  jobs.add({ ...counting('revocations'), firstDue: earliest(db, 'revocations', 'due_at') });
+  jobs.add(counting('always'));
+  const item = { id: 'a', provider: 'none', sealed_token: '', due_at: Date.now() + 60_000, failures: 0 };
+  await db.insertInto('revocations').values(item).execute();
+  jobs.start();
+  try {
+    await eventually(() => assert.ok(claims.always >= 2));
+    assert.equal(claims.revocations, 1);
+    await db.updateTable('revocations').set({ due_at: Date.now() }).execute();
+    await eventually(() => assert.ok(claims.revocations > 1));
+  } finally {
+    await jobs.stop();
+  }
 });

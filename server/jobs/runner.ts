@@ -1,4 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
+import { type AliasableExpression, type SelectQueryBuilder, sql } from 'kysely';
+import type { Millis } from '../db/columns';
+import { prepared } from '../db/prepared';
+import type { Db, Tables } from '../db/tables';
 
 const LOOK_EVERY_MS = 750;
 
@@ -7,10 +11,24 @@ export interface Job<Due> {
   name: string;
   /** How many `run` calls may be under way at once in this process. */
   concurrency: number;
+  /** Selects when its first item comes due, so that it is left alone until then. */
+  firstDue?: AliasableExpression<unknown>;
   /** Takes up to `room` due items under a lease, in one statement whose subquery uses `skipLocked`. */
   claim(room: number): Promise<Due[]>;
   /** A failure is logged, and the item comes due again when its lease ends. */
   run(due: Due): Promise<void>;
+}
+
+/** The `firstDue` of a job whose items carry their time in this column. */
+export function earliest<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  column: keyof Tables[Table] & string,
+): SelectQueryBuilder<Tables, Table, { at: Millis | null }> {
+  const dueAt = sql.ref<Millis | null>(column);
+  const rows = db.selectFrom(table) as unknown as SelectQueryBuilder<Tables, Table, object>;
+  // Spelled out, since some of the indexes hold only the rows that have a time.
+  return rows.select(db.fn.min(dueAt).as('at')).where(dueAt, 'is not', null);
 }
 
 export interface JobRunner {
@@ -24,10 +42,11 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
-export function createJobRunner(log: FastifyBaseLogger): JobRunner {
-  const wakers = new Map<string, () => void>();
+export function createJobRunner(db: Db, log: FastifyBaseLogger): JobRunner {
+  const jobs = new Map<string, Pick<Job<unknown>, 'firstDue'> & { wake(): void }>();
   const inHand = new Set<Promise<unknown>>();
   let timer: NodeJS.Timeout | undefined;
+  let readingFirstDue = false;
 
   function inBackground(name: string, work: Promise<unknown>): void {
     const tracked = work
@@ -74,15 +93,27 @@ export function createJobRunner(log: FastifyBaseLogger): JobRunner {
     return wake;
   }
 
-  const wakeAll = (): void => wakers.forEach((wake) => wake());
+  // One read for all the jobs, so that an idle server does next to nothing and takes no write lock.
+  const readFirstDue = prepared((from) =>
+    from
+      .selectNoFrom([...jobs].flatMap(([name, { firstDue }]) => firstDue?.as(name) ?? []))
+      .$castTo<Record<string, Millis | null>>(),
+  );
+
+  async function wakeThoseDue(): Promise<void> {
+    if (readingFirstDue) return;
+    readingFirstDue = true;
+    const [dueAt = {}] = await readFirstDue(db).finally(() => (readingFirstDue = false));
+    for (const [name, { firstDue, wake }] of jobs) if (!firstDue || (dueAt[name] ?? Infinity) <= Date.now()) wake();
+  }
 
   return {
-    add: (job) => void wakers.set(job.name, wakerOf(job)),
-    wake: (name) => wakers.get(name)?.(),
+    add: (job) => void jobs.set(job.name, { firstDue: job.firstDue, wake: wakerOf(job) }),
+    wake: (name) => jobs.get(name)?.wake(),
     inBackground,
     start() {
-      timer = setInterval(wakeAll, LOOK_EVERY_MS);
-      wakeAll();
+      timer = setInterval(() => inBackground('look for due work', wakeThoseDue()), LOOK_EVERY_MS);
+      for (const { wake } of jobs.values()) wake();
     },
     async stop() {
       clearInterval(timer);

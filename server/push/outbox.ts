@@ -5,7 +5,7 @@ import { toInstant } from '../db/columns';
 import { newId } from '../db/ids';
 import { insertMany, isAnyOf, skipLocked } from '../db/portable';
 import type { Db, Row } from '../db/tables';
-import type { Job } from '../jobs/runner';
+import { earliest, type Job } from '../jobs/runner';
 import type { MemberChange } from '../members/changeMember';
 
 const RESEND_AFTER_MS = 30_000;
@@ -87,6 +87,7 @@ export function resendJob(context: Context): Job<OutboxRow[]> {
   return {
     name: 'resend',
     concurrency: MEMBERS_PER_RESEND,
+    firstDue: earliest(db, 'outbox', 'send_at'),
     async claim(room) {
       const now = Date.now();
       const due = db.selectFrom('outbox').select(['member_id', 'position']).where('send_at', '<=', now);

@@ -1,8 +1,9 @@
+import type { ServerResponse } from 'node:http';
 import { LIMITS_OF_USE } from '../../core/limits';
 import type { PushSender } from '../../core/pushChannel';
 import type { Context } from '../context';
-import { isAnyOf } from '../db/portable';
 import { notSignedIn, tooMany } from '../http/refusals';
+import { createDeviceFinder, type FindDevice } from './devices';
 import { listenToPostgres, type NewsListener, watchSqlite } from './otherProcesses';
 
 export interface Poll {
@@ -13,16 +14,18 @@ export interface Poll {
   /** `performance.now()` when the sign-in held and there was nothing after that position. */
   asOf: number;
   seconds: number;
-  /** Ends the wait early, as when the device hangs up. */
-  signal: AbortSignal;
 }
 
 /** The channel that phones read over HTTP. Its messages are already in the outbox, so sending only wakes devices. */
 export interface OutboxChannel extends PushSender {
   /** Makes the member's waiting devices, on every process, look again. */
   wake(memberId: string): Promise<void>;
-  /** True as soon as there is a newer message, and false when the wait is over. Throws 401 if the sign-in ends. */
-  waitForMessage(poll: Poll): Promise<boolean>;
+  findDevice: FindDevice;
+  /**
+   * True as soon as there is a newer message, and false when the wait is over or the device hangs up.
+   * Throws 401 if the sign-in ends.
+   */
+  waitForMessage(poll: Poll, reply: ServerResponse): Promise<boolean>;
   /** Releases every waiting device. */
   close(): Promise<void>;
 }
@@ -31,14 +34,20 @@ interface Waiter extends Poll {
   wake(): void;
 }
 
-const BEAT_MS = 2000;
+const BEAT_MS = 2500;
 
 /** Long waits end together, a little early, since a request among many costs far less than one that wakes the process. */
 function endingOnBeat(waitMs: number): number {
   return waitMs < 5 * BEAT_MS ? waitMs : waitMs - ((performance.now() + waitMs) % BEAT_MS);
 }
 
-export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' | 'settings' | 'jobs'>): OutboxChannel {
+export function createOutboxChannel({
+  db,
+  reader,
+  settings,
+  jobs,
+}: Pick<Context, 'db' | 'reader' | 'settings' | 'jobs'>): OutboxChannel {
+  const findDevice = createDeviceFinder(reader);
   const waiting = new Map<string, Set<Waiter>>();
   let closed = false;
   let lastNewsAt = 0;
@@ -50,29 +59,13 @@ export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' |
     waiting.get(memberId)?.forEach((waiter) => waiter.wake());
   }
 
-  /** By token, and with no entry for a sign-in that has ended. */
-  async function lastPositions(polls: Poll[]): Promise<Map<string, number>> {
-    const rows = await db
-      .selectFrom('sessions')
-      .innerJoin('members', 'members.id', 'member_id')
-      .select(['token_hash', 'last_message'])
-      .where(
-        isAnyOf(
-          db,
-          'token_hash',
-          polls.map(({ tokenHash }) => tokenHash),
-        ),
-      )
-      .execute();
-    return new Map(rows.map((row) => [row.token_hash, row.last_message]));
+  async function wakeIfNews(waiter: Waiter): Promise<void> {
+    if ((await findDevice(waiter.tokenHash))?.last_message !== waiter.after) waiter.wake();
   }
 
-  async function wakeThoseWithNews(): Promise<void> {
+  function wakeThoseWithNews(): Promise<unknown> {
     lastNewsAt = performance.now();
-    const waiters = everyone();
-    if (!waiters.length) return;
-    const positions = await lastPositions(waiters);
-    for (const waiter of waiters) if (positions.get(waiter.tokenHash) !== waiter.after) waiter.wake();
+    return Promise.all(everyone().map(wakeIfNews));
   }
 
   const listener: NewsListener = { onNews: wakeHere, onDoubt: () => jobs.inBackground('push', wakeThoseWithNews()) };
@@ -97,21 +90,21 @@ export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' |
     };
   }
 
-  async function waitForMessage(poll: Poll): Promise<boolean> {
+  async function waitForMessage(poll: Poll, reply: ServerResponse): Promise<boolean> {
     const waiter: Waiter = { ...poll, wake: () => {} };
     const leave = enrol(waiter);
-    let over = poll.signal.aborted;
+    let over = reply.destroyed;
     const end = (): void => {
       over = true;
       waiter.wake();
     };
     const timer = setTimeout(end, endingOnBeat(poll.seconds * 1000));
-    poll.signal.addEventListener('abort', end);
+    reply.on('close', end);
     try {
       while (!over && !closed) {
         // Made before looking, so that a message which lands during the look is not slept through.
         const woken = new Promise<void>((resolve) => (waiter.wake = resolve));
-        const last = lastNewsAt < poll.asOf ? poll.after : (await lastPositions([poll])).get(poll.tokenHash);
+        const last = lastNewsAt < poll.asOf ? poll.after : (await findDevice(poll.tokenHash))?.last_message;
         if (last === undefined) throw notSignedIn();
         if (last > poll.after) return true;
         await woken;
@@ -126,6 +119,7 @@ export function createOutboxChannel({ db, settings, jobs }: Pick<Context, 'db' |
   return {
     send: ({ memberId }) => wake(memberId),
     wake,
+    findDevice,
     waitForMessage,
     async close() {
       closed = true;

@@ -22,8 +22,8 @@ const send = ({ context }: TestServer, memberId: string, texts: string[]) =>
   changeMember(context, memberId, (change) => enqueueMessages(change, drafts(texts)));
 
 /** Opens one poll too many. Its refusal shows that the others are all waiting. */
-async function fillWithPolls(device: ReturnType<typeof clientOf>) {
-  const polls = numbered(waitingPollsPerMember + 1).map(() => device.attempt('GET', WAITING));
+async function fillWithPolls(device: ReturnType<typeof clientOf>, path = WAITING) {
+  const polls = numbered(waitingPollsPerMember + 1).map(() => device.attempt('GET', path));
   assert.equal((await Promise.race(polls)).status, 429);
   return { replies: Promise.all(polls).then((all) => all.filter(({ status }) => status !== 429)) };
 }
@@ -120,4 +120,41 @@ test('a device that hangs up frees its place, and stopping the server releases t
     (await replies).map(({ body }) => body),
     Array(waitingPollsPerMember).fill({ messages: [], cursor: '0' }),
   );
+});
+
+test('a poll that finds nothing gets the headers of any other reply, and uses none of the member’s allowance', async (t) => {
+  const server = await serverFor(t, { env: { MEMBER_REQUESTS_PER_MINUTE: '2' } });
+  const me = await signUp(server);
+  const lasting = ({ headers }: { headers: Headers }) => [...headers].filter(([name]) => !/^date|ratelimit/.test(name));
+  const ordinary = await me.attempt('GET', '/push/messages');
+  const { replies } = await fillWithPolls(me);
+  await server.stop();
+  for (const reply of await replies) assert.deepEqual([reply.body, lasting(reply)], [ordinary.body, lasting(ordinary)]);
+});
+
+test('a poll from now hears the first message after it began, and one from behind is answered at once', async (t) => {
+  const server = await serverFor(t);
+  const me = await signUp(server);
+  await send(server, me.id, ['before']);
+  assert.deepEqual(bodies((await me.call<MessagePage>('GET', WAITING)).messages), ['before']);
+  const { replies } = await fillWithPolls(me, '/push/messages?after=now&wait=25');
+  await send(server, me.id, ['after']);
+  assert.deepEqual(
+    (await replies).map(({ body }) => bodies(body.messages)),
+    Array(waitingPollsPerMember).fill(['after']),
+  );
+});
+
+test('waiting keeps a sign-in alive, and is refused once it has lapsed', async (t) => {
+  const moveTo = travel(t, '2027-03-01T00:00:00Z');
+  const server = await serverFor(t);
+  const phone = await signUp(server);
+  const tablet = await signIn(server, phone.email);
+  moveTo('2027-03-25T00:00:00Z');
+  const { replies } = await fillWithPolls(phone);
+  moveTo('2027-04-05T00:00:00Z');
+  await tablet.refused(401, 'GET', WAITING);
+  await clientOf(server).refused(401, 'GET', WAITING);
+  await phone.call('POST', '/push/test');
+  assert.deepEqual(new Set((await replies).map(({ status }) => status)), new Set([200]));
 });

@@ -11,9 +11,11 @@ import { changeMember } from '../members/changeMember';
 import { settingsOf } from '../members/memberRows';
 import { enqueueMessages, messageOf } from './outbox';
 import type { OutboxChannel } from './outboxChannel';
+import { CURSOR, emptyPage, isBehind, POLL_PATH } from './polls';
+import { holdQuietPolls } from './quietPolls';
 
 const pollSchema = object({
-  after: string().matches(/^(now|\d{1,15})$/, 'That cursor isn’t one we can read.'),
+  after: string().matches(new RegExp(`^(${CURSOR})$`), 'That cursor isn’t one we can read.'),
   wait: string().matches(/^\d+(\.\d+)?$/, 'This should be a number of seconds.'),
 });
 
@@ -26,20 +28,17 @@ export function pushRoutes(app: FastifyInstance, context: Context, channel: Outb
     return { messages: rows.map(messageOf), cursor: String(rows.at(-1)?.position ?? cursorIfNone) };
   }
 
-  app.get('/push/messages', async ({ member, memberReadAt, tokenHash, query }, reply): Promise<MessagePage> => {
+  holdQuietPolls(app, context.settings, channel);
+
+  app.get(POLL_PATH, async ({ member, memberReadAt, tokenHash, query }, reply): Promise<MessagePage> => {
     const { after = '0', wait = '0' } = validate(pollSchema, givenValues(query));
     const last = member.last_message;
-    // A cursor from ahead of the outbox, as after a restored backup, goes on from its end.
-    const isBehind = after !== 'now' && Number(after) < last;
-    const page = isBehind ? await pageAfter(member.id, Number(after), last) : { messages: [], cursor: String(last) };
+    const page = isBehind(after, member) ? await pageAfter(member.id, Number(after), last) : emptyPage(last);
     const seconds = Math.min(Number(wait), LIMITS_OF_USE.pollSeconds);
     if (page.messages.length || !seconds) return page;
 
-    const hangUp = new AbortController();
-    if (reply.raw.destroyed) hangUp.abort();
-    reply.raw.once('close', () => reply.raw.writableEnded || hangUp.abort());
-    const poll = { memberId: member.id, tokenHash, after: last, asOf: memberReadAt, seconds, signal: hangUp.signal };
-    return (await channel.waitForMessage(poll)) ? pageAfter(member.id, last, last) : page;
+    const poll = { memberId: member.id, tokenHash, after: last, asOf: memberReadAt, seconds };
+    return (await channel.waitForMessage(poll, reply.raw)) ? pageAfter(member.id, last, last) : page;
   });
 
   app.get('/push/recent', async ({ member }): Promise<Listing<PushMessage>> => {

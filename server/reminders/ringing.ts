@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { Millis } from '../db/columns';
 import { isAnyOf, skipLocked } from '../db/portable';
 import type { Db, Row } from '../db/tables';
-import type { Job } from '../jobs/runner';
+import { earliest, type Job } from '../jobs/runner';
 import { changeMembers, type MemberChange } from '../members/changeMember';
 import { hourOnDay } from '../members/clock';
 import { settingsOf } from '../members/memberRows';
@@ -42,6 +42,7 @@ export function ringJob(context: Context): Job<Claimed[]> {
   return {
     name: RING_JOB,
     concurrency: 3,
+    firstDue: earliest(db, 'reminders', 'ring_at'),
     async claim() {
       const now = Date.now();
       const due = db

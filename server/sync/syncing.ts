@@ -1,6 +1,6 @@
 // A sync is three steps: fetch from the provider, plan, and save in one transaction.
 import type { Context } from '../context';
-import type { Job } from '../jobs/runner';
+import { earliest, type Job } from '../jobs/runner';
 import { changeIfMember } from '../members/changeMember';
 import { BankTrouble, troubleOf } from '../providers/bankProvider';
 import { fetchSync } from './fetchSync';
@@ -16,6 +16,7 @@ export function syncJob(context: Context): Job<Leased> {
   return {
     name: SYNC_JOB,
     concurrency: 64,
+    firstDue: earliest(context.db, 'institutions', 'next_sync_at').where('provider', '=', context.provider.name),
     claim: (room) => leaseDue(context, room),
     run: (leased) => syncWhileWanted(context, leased),
   };

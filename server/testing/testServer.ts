@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
-import { readEnvironment, type ServerSettings } from '../environment';
+import { localUrl, readEnvironment, type ServerSettings } from '../environment';
 import { startServer, type Substitutes } from '../startServer';
 import { freshDatabase } from './freshDatabase';
 
@@ -33,7 +33,8 @@ export async function startTestServer({ env, settings: overrides, ...substitutes
   const settings = { ...readEnvironment(variables), dataDir: null, ...overrides };
   const server = await startServer(settings, substitutes);
   let stopped: Promise<void> | undefined;
-  return { ...server, url: settings.publicUrl, stop: () => (stopped ??= server.stop().then(database?.drop)) };
+  const url = localUrl(settings.host, settings.port);
+  return { ...server, url, stop: () => (stopped ??= server.stop().then(database?.drop)) };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
