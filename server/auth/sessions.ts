@@ -28,7 +28,7 @@ export async function startSession(tx: Db, memberId: string): Promise<string> {
 export const wasUsedLately = ({ last_used_at }: Pick<Row<'sessions'>, 'last_used_at'>): boolean =>
   last_used_at >= Date.now() - HOUR_MS;
 
-const findSession = prepared((db, tokenHash: string) =>
+const findSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
   db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'member_id')
@@ -43,7 +43,7 @@ export async function memberOfSession(
   tokenHash: string,
 ): Promise<Row<'members'> | undefined> {
   const now = Date.now();
-  const [found] = await findSession(reader.free(), tokenHash);
+  const [found] = await findSession(reader.free(), { tokenHash });
   if (!found || found.last_used_at < now - SESSION_MS) return undefined;
   if (!wasUsedLately(found)) {
     // Apart from the request, so that reading still works on a full disk.

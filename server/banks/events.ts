@@ -12,7 +12,7 @@ export async function hearBankEvent(context: Context, event: BankEvent): Promise
   if (event.kind === 'visitEnded') return hearVisitEnded(context, event.linkToken, event.publicTokens);
   if (event.kind !== 'changed') await noteStanding(context, event);
   // Word of trouble can come after the repair, so a sync always has the last say.
-  await syncNow(context, (eb) => eb('provider_item_id', '=', event.itemId));
+  await syncNow(context, { itemId: event.itemId });
 }
 
 async function noteStanding(context: Context, event: ItemEvent): Promise<void> {

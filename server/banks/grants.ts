@@ -81,7 +81,7 @@ async function attach(context: Context, grant: Exchanged): Promise<void> {
     await updating.set({ state: id ? 'linked' : 'unavailable', institution_id: id }).execute();
     return id;
   });
-  if (institutionId) await syncNow(context, (eb) => eb.and({ id: institutionId, lease_id: null }));
+  if (institutionId) await syncNow(context, { unleasedId: institutionId });
 }
 
 async function recordFailure(context: Context, grant: Grant, error: unknown): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Account, Institution } from '../../core/api';
 import { toInstant } from '../db/columns';
+import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import type { ProviderName } from '../providers/bankProvider';
 
@@ -8,19 +9,17 @@ export interface Holdings {
   accounts: Account[];
 }
 
+export const readInstitutionRows = prepared((db, { memberId }: OfMember) =>
+  db.selectFrom('institutions').selectAll().where('member_id', '=', memberId).orderBy('id'),
+);
+
+export const readAccountRows = prepared((db, { memberId }: OfMember) =>
+  db.selectFrom('accounts').selectAll().where('member_id', '=', memberId).orderBy('id'),
+);
+
 export async function readHoldings(db: Db, memberId: string, providerInUse: ProviderName): Promise<Holdings> {
-  const institutions = await db
-    .selectFrom('institutions')
-    .selectAll()
-    .where('member_id', '=', memberId)
-    .orderBy('id')
-    .execute();
-  const accounts = await db
-    .selectFrom('accounts')
-    .selectAll()
-    .where('member_id', '=', memberId)
-    .orderBy('id')
-    .execute();
+  const institutions = await readInstitutionRows(db, { memberId });
+  const accounts = await readAccountRows(db, { memberId });
   return {
     institutions: institutions.map((row) => institutionOf(row, providerInUse)),
     accounts: accounts.map(accountOf),

@@ -1,5 +1,4 @@
 import type { Context } from '../context';
-import { isAnyOf } from '../db/portable';
 import type { Db, Row } from '../db/tables';
 import { notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
@@ -75,6 +74,6 @@ export async function refreshInstitutions(context: Context, memberId: string): P
     .execute();
   if (!allowed.length) return;
   const ids = allowed.map(({ id }) => id);
-  await syncNow(context, () => isAnyOf(db, 'id', ids));
+  await syncNow(context, { ids });
   await waitUntil(() => areSynced(db, ids), HOLD_REPLY_MS);
 }

@@ -1,5 +1,6 @@
 import type { Bill } from '../../core/api';
 import { toFlag } from '../db/columns';
+import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { notFound } from '../http/refusals';
 
@@ -31,8 +32,10 @@ export function billColumns(bill: Bill): Omit<Row<'bills'>, 'member_id'> {
 
 const billsOf = (db: Db, memberId: string) => db.selectFrom('bills').selectAll().where('member_id', '=', memberId);
 
+const readBillRows = prepared((db, { memberId }: OfMember) => billsOf(db, memberId).orderBy('due_day').orderBy('id'));
+
 export async function readBills(db: Db, memberId: string): Promise<Bill[]> {
-  return (await billsOf(db, memberId).orderBy('due_day').orderBy('id').execute()).map(billOf);
+  return (await readBillRows(db, { memberId })).map(billOf);
 }
 
 export async function ownBill(db: Db, memberId: string, id: string): Promise<Bill> {

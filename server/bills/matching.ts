@@ -1,6 +1,8 @@
 import type { Bill, Occurrence, Transaction, TransactionDetails } from '../../core/api';
 import { matchBills, type MatchingInput, type OccurrenceRuling } from '../../core/billMatching';
 import { dayInMonth, type Month, monthOf, shiftMonth } from '../../core/days';
+import { type OfMember, prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
 import { createMemberCache } from '../members/memberCache';
 import type { MemberView } from '../members/readMember';
 import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
@@ -21,6 +23,22 @@ async function match(view: MemberView, input: Omit<MatchingInput, 'accounts' | '
   return matchBills({ ...input, accounts: view.liveAccounts, rulings: await readRulings(view) });
 }
 
+const marksOf = (db: Db, memberId: string) =>
+  db.selectFrom('bill_marks').select(['bill_id', 'month', 'mark']).where('bill_marks.member_id', '=', memberId);
+
+const readMarks = prepared((db, { memberId }: OfMember) => marksOf(db, memberId).select('transaction_id'));
+
+const readNamedPayments = prepared((db, { memberId }: OfMember) =>
+  marksOf(db, memberId)
+    .innerJoin('transactions', 'transactions.id', 'transaction_id')
+    .select(MOVEMENT_COLUMNS)
+    .where('released_from', 'is', null),
+);
+
+const readRejections = prepared((db, { memberId }: OfMember) =>
+  db.selectFrom('bill_rejections').selectAll().where('member_id', '=', memberId).orderBy('transaction_id'),
+);
+
 /** A mark that names a payment is void while that payment is released or its institution is retired. */
 async function readRulings({ tx, member, liveAccounts }: MemberView): Promise<OccurrenceRuling[]> {
   const liveIds = new Set(liveAccounts.map(({ id }) => id));
@@ -31,26 +49,12 @@ async function readRulings({ tx, member, liveAccounts }: MemberView): Promise<Oc
     return ruling;
   };
 
-  const marks = tx
-    .selectFrom('bill_marks')
-    .select(['bill_id', 'month', 'mark'])
-    .where('bill_marks.member_id', '=', member.id);
-  for (const row of await marks.select('transaction_id').execute()) {
-    if (!row.transaction_id) rulingFor(row).mark = row.mark;
-  }
-
-  const payments = await marks
-    .innerJoin('transactions', 'transactions.id', 'transaction_id')
-    .select(MOVEMENT_COLUMNS)
-    .where('released_from', 'is', null)
-    .execute();
-  for (const row of payments) {
+  const theirs = { memberId: member.id };
+  for (const row of await readMarks(tx, theirs)) if (!row.transaction_id) rulingFor(row).mark = row.mark;
+  for (const row of await readNamedPayments(tx, theirs)) {
     if (liveIds.has(row.account_id)) Object.assign(rulingFor(row), { mark: row.mark, payment: movementOf(row) });
   }
-
-  const rejections = tx.selectFrom('bill_rejections').selectAll().where('member_id', '=', member.id);
-  for (const row of await rejections.orderBy('transaction_id').execute())
-    rulingFor(row).rejectedIds.push(row.transaction_id);
+  for (const row of await readRejections(tx, theirs)) rulingFor(row).rejectedIds.push(row.transaction_id);
   return [...rulings.values()];
 }
 

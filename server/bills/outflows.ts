@@ -2,8 +2,9 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Bill, Movement } from '../../core/api';
 import { matchingSpan, outflowsThatMatter } from '../../core/billMatching';
-import { type Month, monthOf } from '../../core/days';
+import { type Day, type Month, monthOf } from '../../core/days';
 import { equalsUnindexed, isAnyOf } from '../db/portable';
+import { type OfMember, prepared } from '../db/prepared';
 import { touchedBetween } from '../members/ledgerJournal';
 import { MOST_MEMBERS_KEPT } from '../members/memberCache';
 import type { MemberView } from '../members/readMember';
@@ -18,6 +19,24 @@ interface Kept {
 
 const keptOutflows = new LRUCache<string, Kept>({ max: MOST_MEMBERS_KEPT });
 
+interface Span extends OfMember {
+  from: Day;
+  through: Day;
+  onlyIds?: string[];
+}
+
+const readOutflows = prepared((db, { memberId, from, through, onlyIds }: Span) => {
+  const which: Expression<SqlBool>[] = onlyIds
+    ? [isAnyOf(db, 'id', onlyIds), equalsUnindexed('member_id', memberId)]
+    : [sql`member_id = ${memberId}`];
+  return db
+    .selectFrom('transactions')
+    .select(MOVEMENT_COLUMNS)
+    .where((eb) => eb.and([...which, eb.between('date', from, through)]))
+    .where('amount_cents', '<', sql.lit(0))
+    .where('released_from', 'is', null);
+});
+
 /** The outflows around a month that could pay one of these bills or raise a question. */
 export async function outflowsAround(
   view: MemberView,
@@ -26,17 +45,7 @@ export async function outflowsAround(
   onlyIds?: string[],
 ): Promise<Movement[]> {
   const { tx, member, liveAccounts: accounts } = view;
-  const { from, through } = matchingSpan(month);
-  const which: Expression<SqlBool>[] = onlyIds
-    ? [isAnyOf(tx, 'id', onlyIds), equalsUnindexed('member_id', member.id)]
-    : [sql`member_id = ${member.id}`];
-  const rows = await tx
-    .selectFrom('transactions')
-    .select(MOVEMENT_COLUMNS)
-    .where((eb) => eb.and([...which, eb.between('date', from, through)]))
-    .where('amount_cents', '<', sql.lit(0))
-    .where('released_from', 'is', null)
-    .execute();
+  const rows = await readOutflows(tx, { memberId: member.id, ...matchingSpan(month), onlyIds });
   const liveIds = new Set(accounts.map(({ id }) => id));
   return outflowsThatMatter({
     bills,

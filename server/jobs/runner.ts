@@ -103,7 +103,7 @@ export function createJobRunner(db: Db, log: FastifyBaseLogger): JobRunner {
   async function wakeThoseDue(): Promise<void> {
     if (readingFirstDue) return;
     readingFirstDue = true;
-    const [dueAt = {}] = await readFirstDue(db).finally(() => (readingFirstDue = false));
+    const [dueAt = {}] = await readFirstDue(db, {}).finally(() => (readingFirstDue = false));
     for (const [name, { firstDue, wake }] of jobs) if (!firstDue || (dueAt[name] ?? Infinity) <= Date.now()) wake();
   }
 

@@ -1,5 +1,6 @@
 import type { Day } from '../../core/days';
 import type { Context } from '../context';
+import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { notSignedIn } from '../http/refusals';
 import { todayOf } from './clock';
@@ -36,21 +37,27 @@ export async function changeMembers<Result>(
   return result;
 }
 
+const raising = (tx: Db, memberId: string, column: 'revision' | 'ledger_revision') =>
+  tx
+    .updateTable('members')
+    .set(column, (eb) => eb(column, '+', 1))
+    .where('id', '=', memberId);
+
+const raiseRevision = prepared((tx, { memberId }: OfMember) => raising(tx, memberId, 'revision').returningAll());
+const raiseLedgerRevision = prepared((tx, { memberId }: OfMember) =>
+  raising(tx, memberId, 'ledger_revision').returning('ledger_revision'),
+);
+
 async function lockMember(tx: Db, memberId: string, followUps: FollowUp[]): Promise<MemberChange | undefined> {
-  const raise = (column: 'revision' | 'ledger_revision') =>
-    tx
-      .updateTable('members')
-      .set(column, (eb) => eb(column, '+', 1))
-      .where('id', '=', memberId);
-  const member = await raise('revision').returningAll().executeTakeFirst();
+  const [member] = await raiseRevision(tx, { memberId });
   if (!member) return undefined;
   return {
     tx,
     member,
     today: todayOf(member),
     async ledgerChanged(transactionIds) {
-      const raised = await raise('ledger_revision').returning('ledger_revision').executeTakeFirstOrThrow();
-      if (transactionIds) followUps.push(() => noteTouched(memberId, raised.ledger_revision, transactionIds));
+      const [raised] = await raiseLedgerRevision(tx, { memberId });
+      if (raised && transactionIds) followUps.push(() => noteTouched(memberId, raised.ledger_revision, transactionIds));
     },
     afterCommit: (followUp) => void followUps.push(followUp),
   };

@@ -3,6 +3,7 @@ import type { Day } from '../../core/days';
 import { type Holdings, readHoldings } from '../banks/holdings';
 import type { Context } from '../context';
 import { readTogether } from '../db/portable';
+import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { notSignedIn } from '../http/refusals';
 import { todayOf } from './clock';
@@ -18,13 +19,17 @@ export interface MemberView extends Holdings {
   ledgerStamp: string;
 }
 
+const findMember = prepared((db, { memberId }: OfMember) =>
+  db.selectFrom('members').selectAll().where('id', '=', memberId),
+);
+
 export function readMember<Result>(
   { reader, provider }: Context,
   memberId: string,
   read: (view: MemberView) => Promise<Result>,
 ): Promise<Result> {
   return readTogether(reader.free(), async (tx) => {
-    const member = await tx.selectFrom('members').selectAll().where('id', '=', memberId).executeTakeFirst();
+    const [member] = await findMember(tx, { memberId });
     if (!member) throw notSignedIn();
     const today = todayOf(member);
     const { institutions, accounts } = await readHoldings(tx, memberId, provider.name);

@@ -10,7 +10,7 @@ type Device = Row<'sessions'> & Pick<Row<'members'>, 'last_message'>;
 /** Gives nothing for a sign-in that has ended. */
 export type FindDevice = (tokenHash: string) => Promise<Device | undefined>;
 
-const readDevices = prepared((db, tokenHashes: string[]) =>
+const readDevices = prepared((db, { tokenHashes }: { tokenHashes: string[] }) =>
   db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'member_id')
@@ -28,7 +28,7 @@ export function createDeviceFinder(reader: Reader): FindDevice {
     await nextTurn();
     const tokenHashes = asked;
     asked = [];
-    return new Map((await readDevices(reader.free(), tokenHashes)).map((device) => [device.token_hash, device]));
+    return new Map((await readDevices(reader.free(), { tokenHashes })).map((device) => [device.token_hash, device]));
   }
 
   return async (tokenHash) => {

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { toInstant } from '../db/columns';
 import { newId } from '../db/ids';
 import { insertMany, isAnyOf, skipLocked } from '../db/portable';
+import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { earliest, type Job } from '../jobs/runner';
 import type { MemberChange } from '../members/changeMember';
@@ -30,16 +31,19 @@ export function messageOf(row: OutboxRow): PushMessage {
   return { id, kind, body, transactionId: row.transaction_id, createdAt: toInstant(row.created_at) };
 }
 
+const takePositions = prepared((db, { memberId, count }: OfMember & { count: number }) =>
+  db
+    .updateTable('members')
+    .set('last_message', (eb) => eb('last_message', '+', count))
+    .where('id', '=', memberId)
+    .returning('last_message'),
+);
+
 /** The messages commit with the change that caused them, in this order, and then go to the push channel. */
 export async function enqueueMessages(change: MemberChange, drafts: readonly MessageDraft[]): Promise<PushMessage[]> {
   if (!drafts.length) return [];
   const { tx, member } = change;
-  const { last_message: last } = await tx
-    .updateTable('members')
-    .set('last_message', (eb) => eb('last_message', '+', drafts.length))
-    .where('id', '=', member.id)
-    .returning('last_message')
-    .executeTakeFirstOrThrow();
+  const [{ last_message: last } = member] = await takePositions(tx, { memberId: member.id, count: drafts.length });
   const now = Date.now();
   const rows = drafts.map(({ id = newId(), kind, body, transactionId }, index) => ({
     member_id: member.id,

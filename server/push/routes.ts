@@ -5,6 +5,8 @@ import { sampleAlert } from '../../core/alerts';
 import type { Listing, MessagePage, PushMessage } from '../../core/api';
 import { LIMITS_OF_USE, MESSAGES_PER_PAGE, PAGE_SIZE } from '../../core/limits';
 import type { Context } from '../context';
+import { type OfMember, prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
 import { givenValues } from '../http/params';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
@@ -19,12 +21,15 @@ const pollSchema = object({
   wait: string().matches(/^\d+(\.\d+)?$/, 'This should be a number of seconds.'),
 });
 
-export function pushRoutes(app: FastifyInstance, context: Context, channel: OutboxChannel): void {
-  const outboxOf = (memberId: string) => context.db.selectFrom('outbox').selectAll().where('member_id', '=', memberId);
+const outboxOf = (db: Db, memberId: string) => db.selectFrom('outbox').selectAll().where('member_id', '=', memberId);
 
+const readNewer = prepared((db, { memberId, position }: OfMember & { position: number }) =>
+  outboxOf(db, memberId).where('position', '>', position).orderBy('position').limit(sql.lit(MESSAGES_PER_PAGE)),
+);
+
+export function pushRoutes(app: FastifyInstance, context: Context, channel: OutboxChannel): void {
   async function pageAfter(memberId: string, position: number, cursorIfNone: number): Promise<MessagePage> {
-    const newer = outboxOf(memberId).where('position', '>', position);
-    const rows = await newer.orderBy('position').limit(sql.lit(MESSAGES_PER_PAGE)).execute();
+    const rows = await readNewer(context.db, { memberId, position });
     return { messages: rows.map(messageOf), cursor: String(rows.at(-1)?.position ?? cursorIfNone) };
   }
 
@@ -42,7 +47,7 @@ export function pushRoutes(app: FastifyInstance, context: Context, channel: Outb
   });
 
   app.get('/push/recent', async ({ member }): Promise<Listing<PushMessage>> => {
-    const rows = await outboxOf(member.id).orderBy('position', 'desc').limit(PAGE_SIZE).execute();
+    const rows = await outboxOf(context.db, member.id).orderBy('position', 'desc').limit(PAGE_SIZE).execute();
     return { items: rows.map(messageOf) };
   });
 

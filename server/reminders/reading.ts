@@ -4,6 +4,7 @@ import { remainingCents } from '../../core/repayments';
 import { foldText } from '../../core/text';
 import { toInstant } from '../db/columns';
 import { isAnyOf } from '../db/portable';
+import { type OfMember, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { TRANSACTION_COLUMNS, transactionOf } from '../transactions/transactionRows';
 
@@ -13,14 +14,20 @@ const PAYERS_LOOKED_AT = 200;
 /** Written out, as SQLite uses the index of open reminders only for a literal. */
 export const IS_OPEN = sql<SqlBool>`reminders.state = 'open'`;
 
-export const isRepaidBy = (depositId: string): Expression<SqlBool> =>
+const isRepaidBy = (depositId: string): Expression<SqlBool> =>
   sql`(reminders.member_id, reminders.id) in (select member_id, reminder_id from repayments where transaction_id = ${depositId})`;
+
+/** Each that is named must hold. */
+interface WhichReminders {
+  open?: true;
+  ids?: string[];
+  repaidBy?: string;
+}
 
 export type PlainReminder = Omit<Reminder, 'likelyRepayments'>;
 
-/** The member's reminders that meet a condition, soonest first. */
-export async function readReminders(db: Db, memberId: string, which: Expression<SqlBool>): Promise<PlainReminder[]> {
-  const rows = await db
+const readReminderRows = prepared((db, { memberId, open, ids, repaidBy }: OfMember & WhichReminders) => {
+  let query = db
     .selectFrom('reminders')
     .innerJoin('transactions', 'transactions.id', 'transaction_id')
     .select(TRANSACTION_COLUMNS.map((column) => `transactions.${column}` as const))
@@ -31,10 +38,16 @@ export async function readReminders(db: Db, memberId: string, which: Expression<
     ])
     .select(['due_date', 'from_whom', 'notified_at'])
     .where('reminders.member_id', '=', memberId)
-    .where(which)
     .orderBy('due_date')
-    .orderBy('arrival')
-    .execute();
+    .orderBy('arrival');
+  if (open) query = query.where(IS_OPEN);
+  if (ids) query = query.where(isAnyOf(db, 'reminders.id', ids));
+  return repaidBy ? query.where(isRepaidBy(repaidBy)) : query;
+});
+
+/** Soonest first. */
+export async function readReminders(db: Db, memberId: string, which: WhichReminders): Promise<PlainReminder[]> {
+  const rows = await readReminderRows(db, { memberId, ...which });
   if (!rows.length) return [];
   const repaymentsOf = await readRepayments(
     db,
@@ -74,17 +87,20 @@ async function readRepayments(db: Db, memberId: string, reminderIds: string[]): 
   return byReminder;
 }
 
-/** Names used before, latest first, each in the spelling last used. */
-export async function readKnownPayers(db: Db, memberId: string): Promise<string[]> {
-  const rows = await db
+const readPayers = prepared((db, { memberId }: OfMember) =>
+  db
     .selectFrom('reminders')
     .select('from_whom as name')
     .where('member_id', '=', memberId)
     .where('from_whom', 'is not', null)
     .$narrowType<{ name: string }>()
     .orderBy('updated_at', 'desc')
-    .limit(sql.lit(PAYERS_LOOKED_AT))
-    .execute();
+    .limit(sql.lit(PAYERS_LOOKED_AT)),
+);
+
+/** Names used before, latest first, each in the spelling last used. */
+export async function readKnownPayers(db: Db, memberId: string): Promise<string[]> {
+  const rows = await readPayers(db, { memberId });
   const names = new Map<string, string>();
   for (const { name } of rows) if (!names.has(foldText(name))) names.set(foldText(name), name);
   return [...names.values()].slice(0, PAYERS_OFFERED);

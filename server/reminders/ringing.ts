@@ -88,15 +88,7 @@ async function ring(change: MemberChange, claimed: Claimed[]): Promise<void> {
     .where('ring_at', '=', leasedUntil)
     .returning('id')
     .execute();
-  const reminders = await readReminders(
-    tx,
-    member.id,
-    isAnyOf(
-      tx,
-      'reminders.id',
-      rung.map(({ id }) => id),
-    ),
-  );
+  const reminders = await readReminders(tx, member.id, { ids: rung.map(({ id }) => id) });
   const drafts = reminders.map((reminder) => ({
     id: reminderMessageId(reminder.id, reminder.dueDate),
     kind: 'reminder' as const,

@@ -2,7 +2,6 @@ import type { FastifyInstance } from 'fastify';
 import type { Deposit, Listing, Reminder } from '../../core/api';
 import { chosenIdSchema, repaymentSchema } from '../../core/schemas';
 import type { Context } from '../context';
-import { isAnyOf } from '../db/portable';
 import type { WithParams } from '../http/params';
 import { notFound } from '../http/refusals';
 import { validate } from '../http/validate';
@@ -10,7 +9,7 @@ import { changeMember } from '../members/changeMember';
 import { readMember } from '../members/readMember';
 import { findTransaction } from '../transactions/transactionRows';
 import { editReminder, setReminder } from './editing';
-import { isRepaidBy, readReminders } from './reading';
+import { readReminders } from './reading';
 import { addRepayment, declineDeposit, removeRepayment } from './repayments';
 import { readRecentDeposits, withLikelyRepayments } from './suggestions';
 
@@ -19,7 +18,7 @@ type RepaymentParams = WithParams<'id' | 'repaymentId'>;
 export function reminderRoutes(app: FastifyInstance, context: Context): void {
   function reminderReply(memberId: string, id: string): Promise<Reminder> {
     return readMember(context, memberId, async (view) => {
-      const found = await readReminders(view.tx, memberId, isAnyOf(view.tx, 'reminders.id', [id]));
+      const found = await readReminders(view.tx, memberId, { ids: [id] });
       const [reminder] = await withLikelyRepayments(view, found);
       if (!reminder) throw notFound('reminder');
       return reminder;
@@ -60,7 +59,7 @@ export function reminderRoutes(app: FastifyInstance, context: Context): void {
   app.get<WithParams>('/deposits/:id/reminders', async ({ member, params }): Promise<Listing<Reminder>> => {
     return readMember(context, member.id, async ({ tx }) => {
       if (!(await findTransaction(tx, member.id, params.id))) throw notFound('deposit');
-      const repaid = await readReminders(tx, member.id, isRepaidBy(params.id));
+      const repaid = await readReminders(tx, member.id, { repaidBy: params.id });
       return { items: repaid.map((reminder) => ({ ...reminder, likelyRepayments: [] })) };
     });
   });

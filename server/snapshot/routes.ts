@@ -9,7 +9,7 @@ import { todayOf } from '../members/clock';
 import { createMemberCache } from '../members/memberCache';
 import { memberOf, settingsOf } from '../members/memberRows';
 import { type MemberView, readMember } from '../members/readMember';
-import { IS_OPEN, readKnownPayers, readReminders } from '../reminders/reading';
+import { readKnownPayers, readReminders } from '../reminders/reading';
 import { withLikelyRepayments } from '../reminders/suggestions';
 import { listTransactions } from '../transactions/listing';
 import { readSettlingPayments } from './settlingPayments';
@@ -32,7 +32,7 @@ async function snapshotOf(view: MemberView): Promise<Snapshot> {
     ...ledger,
     smartBalance: smartBalanceOf(ledger, today)?.balance ?? null,
     inbox: { ...newest, toReviewCount: member.to_review_count, lastArrival: member.last_arrival },
-    reminders: await withLikelyRepayments(view, await readReminders(tx, member.id, IS_OPEN)),
+    reminders: await withLikelyRepayments(view, await readReminders(tx, member.id, { open: true })),
     knownPayers: await readKnownPayers(tx, member.id),
   };
 }

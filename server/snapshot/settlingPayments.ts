@@ -1,9 +1,28 @@
 import { sql } from 'kysely';
 import type { SettlingPayment } from '../../core/api';
 import { SETTLING_DAYS, stillSettling, unansweredCardPayments } from '../../core/cardPayments';
-import { shiftDay } from '../../core/days';
+import { type Day, shiftDay } from '../../core/days';
+import { type OfMember, prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
 import { createMemberCache } from '../members/memberCache';
 import type { MemberView } from '../members/readMember';
+
+interface Recent extends OfMember {
+  since: Day;
+}
+
+const movements = (db: Db, { memberId, since }: Recent) =>
+  db
+    .selectFrom('transactions')
+    .select(['account_id', 'amount_cents as amountCents', 'date'])
+    .where('member_id', '=', memberId)
+    .where('date', '>=', since)
+    .where('released_from', 'is', null);
+
+const readClassedPayments = prepared((db, recent: Recent) =>
+  movements(db, recent).where('card_payment', '=', sql.lit(1)),
+);
+const readInflows = prepared((db, recent: Recent) => movements(db, recent).where('amount_cents', '>', sql.lit(0)));
 
 const keptPayments = createMemberCache<SettlingPayment[]>();
 
@@ -14,16 +33,11 @@ export function readSettlingPayments(view: MemberView): Promise<SettlingPayment[
 async function findSettlingPayments({ tx, member, today, liveAccounts }: MemberView): Promise<SettlingPayment[]> {
   const isCard = new Map(liveAccounts.map(({ id, type }) => [id, type === 'creditCard']));
   // Older payments are read too, so that each takes its own credit and leaves none to answer a newer payment.
-  const recent = tx
-    .selectFrom('transactions')
-    .select(['account_id', 'amount_cents as amountCents', 'date'])
-    .where('member_id', '=', member.id)
-    .where('date', '>=', shiftDay(today, -4 * SETTLING_DAYS))
-    .where('released_from', 'is', null);
-  const classed = await recent.where('card_payment', '=', sql.lit(1)).execute();
+  const recent = { memberId: member.id, since: shiftDay(today, -4 * SETTLING_DAYS) };
+  const classed = await readClassedPayments(tx, recent);
   const payments = classed.filter((row) => row.amountCents < 0 && isCard.get(row.account_id) === false);
   if (!payments.length) return [];
-  const inflows = await recent.where('amount_cents', '>', sql.lit(0)).execute();
+  const inflows = await readInflows(tx, recent);
   const credits = inflows.filter((row) => isCard.get(row.account_id));
   return unansweredCardPayments(payments, credits).filter((payment) => stillSettling(payment, today));
 }

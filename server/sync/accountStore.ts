@@ -1,5 +1,7 @@
+import { readAccountRows, readInstitutionRows } from '../banks/holdings';
 import type { AccountRow, SharedAccountRow } from '../db/bankTables';
 import { newId } from '../db/ids';
+import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import type { MemberChange } from '../members/changeMember';
 import type { BankAccount } from '../providers/bankProvider';
@@ -19,15 +21,18 @@ const MATCHED_ON = ['institution_id', 'type', 'closed', 'included'] as const;
 
 const bankKey = ({ provider, provider_bank_id, name }: Bank): string => `${provider} ${provider_bank_id ?? name}`;
 
+const readShares = prepared((db, { memberId }: OfMember) =>
+  db.selectFrom('shared_accounts').selectAll().where('member_id', '=', memberId),
+);
+
+const updateAccount = prepared((db, { id, ...columns }: AccountRow & Pick<Row<'accounts'>, 'updated_at'>) =>
+  db.updateTable('accounts').set(columns).where('id', '=', id),
+);
+
 export async function readAtBank(tx: Db, memberId: string, bank: Bank): Promise<AtBank> {
-  const institutions = await tx.selectFrom('institutions').selectAll().where('member_id', '=', memberId).execute();
-  const accounts = await tx
-    .selectFrom('accounts')
-    .selectAll()
-    .where('member_id', '=', memberId)
-    .orderBy('id')
-    .execute();
-  const shares = await tx.selectFrom('shared_accounts').selectAll().where('member_id', '=', memberId).execute();
+  const institutions = await readInstitutionRows(tx, { memberId });
+  const accounts = await readAccountRows(tx, { memberId });
+  const shares = await readShares(tx, { memberId });
   const logins = institutions.filter((each) => bankKey(each) === bankKey(bank));
   const isHere = ({ institution_id }: { institution_id: string }): boolean =>
     logins.some(({ id }) => id === institution_id);
@@ -65,13 +70,8 @@ export async function saveAccounts(
     const differs = (column: keyof AccountRow): boolean => row[column] !== stored?.[column];
     if (!(Object.keys(row) as (keyof AccountRow)[]).some(differs)) continue;
 
-    const { id, ...columns } = { ...row, updated_at: Date.now() };
-    if (stored) await tx.updateTable('accounts').set(columns).where('id', '=', id).execute();
-    else
-      await tx
-        .insertInto('accounts')
-        .values({ id, ...columns })
-        .execute();
+    const stamped = { ...row, updated_at: Date.now() };
+    await (stored ? updateAccount(tx, stamped) : tx.insertInto('accounts').values(stamped).execute());
     if (MATCHED_ON.some(differs)) await change.ledgerChanged();
     if (row.institution_id !== work.institutionId) await makeDue(tx, row.institution_id);
   }

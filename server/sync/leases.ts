@@ -1,16 +1,17 @@
 // One institution has one sync at a time: the one whose id is in its `lease_id`.
-import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Context } from '../context';
 import type { Millis } from '../db/columns';
 import { newId } from '../db/ids';
-import { skipLocked } from '../db/portable';
-import type { Db, Row, Tables } from '../db/tables';
+import { isAnyOf, skipLocked } from '../db/portable';
+import { prepared } from '../db/prepared';
+import type { Db, Row } from '../db/tables';
 
 const LEASE_MS = 45_000;
 export const RENEW_EVERY_MS = 10_000;
 
 export type Leased = Row<'institutions'>;
-export type InstitutionFilter = (eb: ExpressionBuilder<Tables, 'institutions'>) => Expression<SqlBool>;
+export type WhichInstitutions = { itemId: string } | { ids: string[] } | { unleasedId: string };
 
 const isFree = (now: Millis): Expression<SqlBool> => sql`coalesce(leased_until, 0) <= ${now}`;
 
@@ -32,22 +33,35 @@ export function leaseDue({ db, provider }: Context, room: number): Promise<Lease
     .execute();
 }
 
-/** In one write, leases those that are free and leaves word for those that are syncing to go again. */
-export async function leaseOrLeaveWord({ db, provider }: Context, which: InstitutionFilter): Promise<Leased[]> {
-  const now = Date.now();
-  const leaseId = newId();
-  const rows = await db
+interface Offer {
+  provider: Leased['provider'];
+  leaseId: string;
+  now: Millis;
+  until: Millis;
+}
+
+const offerLease = prepared((db, { provider, leaseId, now, until, ...which }: Offer & WhichInstitutions) =>
+  db
     .updateTable('institutions')
     .set({
       next_sync_at: now,
       lease_id: sql`case when ${isFree(now)} then ${leaseId} else lease_id end`,
-      leased_until: sql`case when ${isFree(now)} then ${now + LEASE_MS} else leased_until end`,
+      leased_until: sql`case when ${isFree(now)} then ${until} else leased_until end`,
       sync_again: sql`case when ${isFree(now)} then 0 else 1 end`,
     })
-    .where('provider', '=', provider.name)
-    .where(which)
-    .returningAll()
-    .execute();
+    .where('provider', '=', provider)
+    .where((eb) => {
+      if ('itemId' in which) return eb('provider_item_id', '=', which.itemId);
+      return 'ids' in which ? isAnyOf(db, 'id', which.ids) : eb.and({ id: which.unleasedId, lease_id: null });
+    })
+    .returningAll(),
+);
+
+/** In one write, leases those that are free and leaves word for those that are syncing to go again. */
+export async function leaseOrLeaveWord({ db, provider }: Context, which: WhichInstitutions): Promise<Leased[]> {
+  const now = Date.now();
+  const leaseId = newId();
+  const rows = await offerLease(db, { provider: provider.name, leaseId, now, until: now + LEASE_MS, ...which });
   return rows.filter((row) => row.lease_id === leaseId);
 }
 
@@ -62,26 +76,29 @@ export async function renewLease(db: Db, { id, lease_id }: Leased): Promise<bool
   return numUpdatedRows > 0;
 }
 
+type Outcome = Partial<Leased> & Pick<Leased, 'next_sync_at'>;
+
+const recordOutcome = prepared(
+  (db, { id, lease_id, leased_until, next_sync_at, ...outcome }: Outcome & Pick<Leased, 'id' | 'lease_id'>) =>
+    db
+      .updateTable('institutions')
+      .set({
+        ...outcome,
+        next_sync_at: sql`case when sync_again = 1 then next_sync_at else ${next_sync_at} end`,
+        lease_id: sql`case when sync_again = 1 then lease_id end`,
+        leased_until: sql`case when sync_again = 1 then cast(${leased_until} as bigint) end`,
+        sync_again: 0,
+      })
+      .where('id', '=', id)
+      .where('lease_id', '=', lease_id)
+      .returningAll(),
+);
+
 /**
  * Records how a sync ended, or gives nothing if the lease was lost. If word came meanwhile the lease is kept, and the
  * row that comes back is ready for one more sync.
  */
-export function endLease(
-  tx: Db,
-  { id, lease_id }: Leased,
-  { next_sync_at, ...outcome }: Partial<Leased> & Pick<Leased, 'next_sync_at'>,
-): Promise<Leased | undefined> {
-  return tx
-    .updateTable('institutions')
-    .set({
-      ...outcome,
-      next_sync_at: sql`case when sync_again = 1 then next_sync_at else ${next_sync_at} end`,
-      lease_id: sql`case when sync_again = 1 then lease_id end`,
-      leased_until: sql`case when sync_again = 1 then cast(${Date.now() + LEASE_MS} as bigint) end`,
-      sync_again: 0,
-    })
-    .where('id', '=', id)
-    .where('lease_id', '=', lease_id)
-    .returningAll()
-    .executeTakeFirst();
+export async function endLease(tx: Db, { id, lease_id }: Leased, outcome: Outcome): Promise<Leased | undefined> {
+  const [institution] = await recordOutcome(tx, { ...outcome, id, lease_id, leased_until: Date.now() + LEASE_MS });
+  return institution;
 }

@@ -5,7 +5,7 @@ import { changeIfMember } from '../members/changeMember';
 import { BankTrouble, troubleOf } from '../providers/bankProvider';
 import { fetchSync } from './fetchSync';
 import { foldChanges } from './foldChanges';
-import { type InstitutionFilter, type Leased, leaseDue, leaseOrLeaveWord, RENEW_EVERY_MS, renewLease } from './leases';
+import { type Leased, leaseDue, leaseOrLeaveWord, RENEW_EVERY_MS, renewLease, type WhichInstitutions } from './leases';
 import { saveFailure, saveSync } from './saveSync';
 import { logTrouble } from './standing';
 
@@ -23,7 +23,7 @@ export function syncJob(context: Context): Job<Leased> {
 }
 
 /** Starts at once, ahead of any queue or back-off. Resolves when the request is on disk. */
-export async function syncNow(context: Context, which: InstitutionFilter): Promise<void> {
+export async function syncNow(context: Context, which: WhichInstitutions): Promise<void> {
   for (const leased of await leaseOrLeaveWord(context, which)) {
     context.jobs.inBackground(SYNC_JOB, syncWhileWanted(context, leased));
   }

@@ -4,6 +4,7 @@ import { shiftDay } from '../../core/days';
 import { groupBy } from '../../core/groupBy';
 import { foldText } from '../../core/text';
 import { insertMany, isAnyOf, rowsAsJson } from '../db/portable';
+import { type OfMember, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { MemberChange } from '../members/changeMember';
 import { type FoldedChanges, namedIds } from './foldChanges';
@@ -15,6 +16,39 @@ const ROWS_PER_WRITE = 1_000;
 const READ_COLUMNS = ['id', 'arrival', ...FEED_COLUMNS];
 const EMPTY_ROW = Object.fromEntries(READ_COLUMNS.map((column) => [column, null]));
 
+interface FeedReply {
+  rows: string | null;
+}
+
+interface OnAccount {
+  accountId: string;
+  ids: string[];
+}
+
+const feedRows = (tx: Db) => tx.selectFrom('transactions').select(rowsAsJson(tx, READ_COLUMNS).as('rows'));
+
+// A literal, since only then will SQLite use an index that is limited to it.
+const holds = (tx: Db) => feedRows(tx).where('pending', '=', sql.lit(1));
+
+const readOpenHolds = prepared((tx, { accountIds }: { accountIds: string[] }) =>
+  holds(tx)
+    .where(isAnyOf(tx, 'account_id', accountIds))
+    .where('released_from', 'is', null),
+);
+
+const readByIds = prepared((tx, { accountId, ids }: OnAccount) =>
+  feedRows(tx)
+    .where('account_id', '=', accountId)
+    .where(isAnyOf(tx, 'provider_txn_id', ids)),
+);
+
+const readByHoldIds = prepared((tx, { accountId, ids }: OnAccount) =>
+  feedRows(tx)
+    .where('account_id', '=', accountId)
+    .where('hold_txn_id', 'is not', null)
+    .where(isAnyOf(tx, 'hold_txn_id', ids)),
+);
+
 /** The rows that a plan could touch. Every read goes by an index, so the cost follows the sync and not the history. */
 export async function readCandidates(
   { tx, member }: MemberChange,
@@ -23,22 +57,19 @@ export async function readCandidates(
 ): Promise<FeedRow[]> {
   if (!accounts.length || member.last_arrival === 0) return [];
   const found = new Map<string, FeedRow>();
-  const read = async (query: ReturnType<typeof feedRows>): Promise<FeedRow[]> => {
-    const rows = await readRows(query);
+  const read = async (reading: Promise<FeedReply[]>): Promise<FeedRow[]> => {
+    const rows = feedRowsOf(await reading);
     for (const row of rows) found.set(row.id, row);
     return rows;
   };
-  const accountIds = accounts.map(({ id }) => id);
-  // A literal, since only then will SQLite use an index that is limited to it.
-  const holds = feedRows(tx).where('pending', '=', sql.lit(1));
-  await read(holds.where(isAnyOf(tx, 'account_id', accountIds)).where('released_from', 'is', null));
+  await read(readOpenHolds(tx, { accountIds: accounts.map(({ id }) => id) }));
 
   const reportsOn = groupBy(reports, ({ item }) => item.accountId);
   for (const account of accounts) {
     const here = reportsOn.get(account.provider_account_id) ?? [];
-    const onAccount = feedRows(tx).where('account_id', '=', account.id);
+    const accountId = account.id;
     const ids = [...here.map(({ item }) => item.id), ...removedIds];
-    const known = ids.length ? await read(onAccount.where(isAnyOf(tx, 'provider_txn_id', ids))) : [];
+    const known = ids.length ? await read(readByIds(tx, { accountId, ids })) : [];
     const knownIds = new Set(known.map((row) => row.provider_txn_id));
     const unknown = here.filter(({ item }) => !knownIds.has(item.id));
     if (!unknown.length) continue;
@@ -47,17 +78,18 @@ export async function readCandidates(
       report.item.pending ? [report.item.id, ...namedIds(report)] : namedIds(report),
     );
     if (holdIds.length) {
-      await read(onAccount.where(isAnyOf(tx, 'provider_txn_id', holdIds)));
-      await read(onAccount.where('hold_txn_id', 'is not', null).where(isAnyOf(tx, 'hold_txn_id', holdIds)));
+      await read(readByIds(tx, { accountId, ids: holdIds }));
+      await read(readByHoldIds(tx, { accountId, ids: holdIds }));
     }
     if (account.generation === 0) continue;
     const dates = [...new Set(unknown.map(({ item }) => item.date))].sort();
     const releasedSince = shiftDay(dates[0] ?? '', -POSTING_DAYS.after);
     await read(
-      holds
+      holds(tx)
         .where('account_id', '=', account.id)
         .where('released_from', 'in', ['toReview', 'reviewed'])
-        .where('date', '>=', releasedSince),
+        .where('date', '>=', releasedSince)
+        .execute(),
     );
     await read(
       feedRows(tx)
@@ -65,22 +97,24 @@ export async function readCandidates(
         .where(isAnyOf(tx, 'date', dates))
         // As an expression, so that the dates choose the index.
         .where(sql`account_id || ''`, '=', account.id)
-        .where('generation', '<', account.generation),
+        .where('generation', '<', account.generation)
+        .execute(),
     );
   }
   return [...found.values()];
 }
 
-const feedRows = (tx: Db) => tx.selectFrom('transactions').select(rowsAsJson(tx, READ_COLUMNS).as('rows'));
-
-async function readRows(query: ReturnType<typeof feedRows>): Promise<FeedRow[]> {
-  const { rows } = await query.executeTakeFirstOrThrow();
-  return (JSON.parse(rows ?? '[]') as unknown[][]).map((values) => {
+function feedRowsOf([reply]: FeedReply[]): FeedRow[] {
+  return (JSON.parse(reply?.rows ?? '[]') as unknown[][]).map((values) => {
     const row: Record<string, unknown> = { ...EMPTY_ROW };
     READ_COLUMNS.forEach((column, index) => (row[column] = values[index]));
     return row as FeedRow;
   });
 }
+
+const noteArrivals = prepared((tx, { memberId, last }: OfMember & { last: number }) =>
+  tx.updateTable('members').set({ last_arrival: last }).where('id', '=', memberId),
+);
 
 export async function saveTransactions(change: MemberChange, plan: TransactionPlan): Promise<void> {
   const { added, changed, changedColumns } = plan;
@@ -103,7 +137,6 @@ export async function saveTransactions(change: MemberChange, plan: TransactionPl
   // Writing a column rewrites its indexes, even when its value stays.
   await write(changed, changedColumns.has('merchant') ? [...changedColumns, 'merchant_folded'] : [...changedColumns]);
   await write(added, []);
-  const last_arrival = member.last_arrival + added.length;
-  if (added.length) await tx.updateTable('members').set({ last_arrival }).where('id', '=', member.id).execute();
+  if (added.length) await noteArrivals(tx, { memberId: member.id, last: member.last_arrival + added.length });
   await change.ledgerChanged([...added, ...changed].map(({ id }) => id));
 }

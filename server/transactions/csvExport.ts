@@ -3,9 +3,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type Options, stringify } from 'csv-stringify/sync';
 import type { Transaction, TransactionPage } from '../../core/api';
 import type { Db } from '../db/tables';
-import { listTransactions } from './listing';
+import { transactionLister } from './listing';
 
 const ROWS_AT_A_TIME = 1000;
+const listLongPage = transactionLister(ROWS_AT_A_TIME);
 const HEADINGS = ['Date', 'Merchant', 'Amount', 'Account', 'Status', 'Reviewed', 'Note'];
 
 const FOR_SPREADSHEETS: Options = {
@@ -40,7 +41,7 @@ async function* csvPages(db: Db, memberId: string): AsyncGenerator<string> {
   };
   yield stringify([HEADINGS], { ...FOR_SPREADSHEETS, bom: true });
   for (let cursor: string | null = ''; cursor !== null; await nextTurn()) {
-    const page: TransactionPage = await listTransactions(db, memberId, { cursor }, ROWS_AT_A_TIME);
+    const page: TransactionPage = await listLongPage(db, memberId, { cursor });
     yield stringify(page.items.map(recordOf), FOR_SPREADSHEETS);
     cursor = page.nextCursor;
   }

@@ -2,6 +2,8 @@ import { type RawBuilder, sql } from 'kysely';
 import type { ReviewState, Transaction } from '../../core/api';
 import { foldText } from '../../core/text';
 import { equalsUnindexed, isAnyOf } from '../db/portable';
+import { type OfMember, prepared } from '../db/prepared';
+import type { Row } from '../db/tables';
 import { notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
 import { TRANSACTION_COLUMNS, transactionOf } from './transactionRows';
@@ -21,23 +23,28 @@ function marking(state: ReviewState): Marking {
   };
 }
 
+interface Edit extends OfMember, Partial<Pick<Row<'transactions'>, 'state' | 'note' | 'note_folded'>> {
+  id: string;
+}
+
+const editTransaction = prepared((db, { id, memberId, state, ...note }: Edit) =>
+  db
+    .updateTable('transactions')
+    // An update must set something, even when the request names nothing.
+    .set({ ...(state ? marking(state) : { pending: sql.ref('pending') }), ...note })
+    .where('id', '=', id)
+    .where('member_id', '=', memberId)
+    .returning(TRANSACTION_COLUMNS),
+);
+
 export async function changeTransaction(
   { tx, member }: MemberChange,
   id: string,
   { state, note }: { state?: ReviewState; note?: string | null },
 ): Promise<Transaction> {
   const kept = note?.trim() ? note : null;
-  const row = await tx
-    .updateTable('transactions')
-    .set({
-      // An update must set something, even when the request names nothing.
-      ...(state ? marking(state) : { pending: sql.ref('pending') }),
-      ...(note !== undefined && { note: kept, note_folded: kept && foldText(kept) }),
-    })
-    .where('id', '=', id)
-    .where('member_id', '=', member.id)
-    .returning(TRANSACTION_COLUMNS)
-    .executeTakeFirst();
+  const noted = note !== undefined && { note: kept, note_folded: kept && foldText(kept) };
+  const [row] = await editTransaction(tx, { id, memberId: member.id, state, ...noted });
   if (!row) throw notFound('transaction');
   return transactionOf(row);
 }
