@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { test, type TestContext } from 'node:test';
 import type { Page } from 'playwright-core';
 import { PASSWORD } from '../server/testing/client';
 import { eventually } from '../server/testing/time';
@@ -11,9 +11,21 @@ const ALLOWED = { permissions: ['notifications'] };
 const toasts = (page: Page) =>
   page.getByRole('region', { name: 'New alerts' }).getByRole('button', { name: /^(?!Dismiss)/ });
 
-/** Resolves once that many pages have had a wait for messages reach the server. */
-const listening = ({ faults }: Awaited<ReturnType<typeof worldFor>>, count = 1) =>
-  eventually(() => assert.ok(faults.requests.filter((each) => each.endsWith('wait=25')).length >= count));
+/** A world that knows which waits for messages the server is holding. Quiet ones never reach `faults.requests`. */
+async function listeningWorldFor(t: TestContext) {
+  const world = await worldFor(t);
+  const waits = new Map<unknown, string>();
+  world.app.server.prependListener('request', ({ url = '' }, reply) => {
+    const cursor = /^\/push\/messages\?after=(\d+)&wait=25$/.exec(url)?.[1];
+    if (!cursor) return;
+    waits.set(reply, cursor);
+    reply.on('close', () => waits.delete(reply));
+  });
+  /** Resolves once exactly that many pages are waiting, each having dealt with `after` messages. */
+  const listening = (pages: number, after = 0) =>
+    eventually(() => assert.deepEqual([...waits.values()], Array(pages).fill(String(after))));
+  return { ...world, listening };
+}
 
 /** Headless tabs are always visible, so this says otherwise. The browser's own notifications are listed in `made`. */
 const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
@@ -30,10 +42,10 @@ const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
 const notifications = (page: Page) => page.evaluate<string[]>('made.map(({ body }) => body)');
 
 test('check 5, outflow alert, and check 6, pending to posted: each of two devices shows one alert', async (t) => {
-  const world = await worldFor(t);
+  const world = await listeningWorldFor(t);
   const { me, pine } = await world.linkedMember();
   const [onHome, onInbox] = [await world.open(me), await world.open(me, { path: '/app/inbox' })];
-  await listening(world, 2);
+  await world.listening(2);
 
   const hold = pine.add('checking', -25_00, 'Corner Grocer', { pending: true });
   await world.sync(pine);
@@ -60,10 +72,10 @@ test('check 5, outflow alert, and check 6, pending to posted: each of two device
 });
 
 test('a hidden tab uses the browser’s notifications, and two tabs show a message once', async (t) => {
-  const world = await worldFor(t);
+  const world = await listeningWorldFor(t);
   const { me, pine } = await world.linkedMember();
   const page = await world.open(me, ALLOWED);
-  await listening(world);
+  await world.listening(1);
   await setVisibility(page, 'hidden');
   pine.add('checking', -25_00, 'Corner Grocer');
   await world.sync(pine);
@@ -71,26 +83,26 @@ test('a hidden tab uses the browser’s notifications, and two tabs show a messa
   await page.evaluate('made[0].dispatchEvent(new Event("click"))');
   await page.getByRole('button', { name: 'Mark reviewed' }).waitFor();
 
-  await listening(world, 2);
+  await world.listening(1, 1);
   const other = await page.context().newPage();
   await other.goto('/');
-  await listening(world, 3);
+  await world.listening(2, 1);
   pine.add('card', -8_00, 'Lantern Noodles');
   await world.sync(pine);
   await eventually(async () => assert.equal((await toasts(other).count()) + (await notifications(page)).length, 2));
-  await listening(world, 5);
+  await world.listening(2, 2);
   assert.equal((await toasts(other).count()) + (await notifications(page)).length, 2);
 });
 
 test('a browser schedules nothing, so the server’s reminder shows, and waits for an open sheet', async (t) => {
-  const world = await worldFor(t);
+  const world = await listeningWorldFor(t);
   const { me } = await world.linkedMember({ history: (pine) => pine.add('checking', -60_00, 'Lantern Noodles') });
   const { id } = (await me.snapshot()).inbox.items[0]!;
   const page = await world.open(me, { path: `/app/transactions/${id}`, ...ALLOWED });
   await tap(page, 'Remind me to get reimbursed');
-  await listening(world);
+  await world.listening(1);
   await me.call('POST', `/transactions/${id}/reminder`, { dueDate: '2027-03-10', amountCents: 35_00, fromWhom: 'Sam' });
-  await listening(world, 2);
+  await world.listening(1, 1);
   assert.equal(await page.getByLabel('New alerts').count(), 0);
   await tap(page.getByRole('dialog'), 'Close');
   await see(page, 'A gentle reminder: $35.00 from Sam for Lantern Noodles');

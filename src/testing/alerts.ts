@@ -31,8 +31,8 @@ export async function caughtUp(me: TestMember) {
 }
 
 /** Resolves once the app is waiting for the next message. */
-export async function listening({ faults }: StandIn) {
-  await waitFor(() => expect(faults.requests.findLast((each) => each.includes('/push/messages'))).toMatch(/wait=25/));
+export async function listening({ polls }: { polls: string[] }) {
+  await waitFor(() => expect(polls.at(-1)).toMatch(/^\/push\/messages\?after=\d+&wait=25$/));
 }
 
 /** A linked member whose app is open and listening, with notifications allowed. */
