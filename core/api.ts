@@ -261,6 +261,8 @@ export interface Repayment {
   /** The deposit that it is tied to. */
   transactionId: string | null;
   date: Day;
+  /** The bank took its deposit back, so it does not count. */
+  released?: true;
 }
 
 export interface Deposit extends Movement {

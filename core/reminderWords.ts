@@ -3,7 +3,8 @@ import type { Movement, Reminder } from './api';
 import { type Day, daysBetween } from './days';
 import { clockWords, longDay, nearDay, shortDay } from './dayWords';
 import { formatCents } from './money';
-import { hasRung, repaidCents } from './reminders';
+import { hasRung } from './reminders';
+import { repaidCents } from './repayments';
 import { singleLine } from './text';
 
 const RING_TIME = `${String(REMINDER_HOUR).padStart(2, '0')}:00`;

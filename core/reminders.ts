@@ -27,9 +27,6 @@ export const halfOf = (cents: number): number => Math.floor(cents / 2);
 export const owedCents = (reminders: readonly Reminder[]): number =>
   sumCents(reminders, ({ remainingCents }) => remainingCents);
 
-export const repaidCents = ({ repayments }: Pick<Reminder, 'repayments'>): number =>
-  sumCents(repayments, ({ amountCents }) => amountCents);
-
 /** How much of a deposit one tap counts toward a reminder. */
 export const centsToTie = ({ remainingCents }: Reminder, { unclaimedCents }: Deposit): number =>
   Math.min(remainingCents, unclaimedCents);

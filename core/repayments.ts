@@ -4,8 +4,13 @@ import { compareText, sharesWord, tellingWords } from './text';
 
 const MOST_QUESTIONS = 3;
 
-export function remainingCents(amountCents: number, repayments: readonly Pick<Repayment, 'amountCents'>[]): number {
-  return Math.max(amountCents - sumCents(repayments, (repayment) => repayment.amountCents), 0);
+type Repayments = readonly Pick<Repayment, 'amountCents' | 'released'>[];
+
+export const repaidCents = ({ repayments }: { repayments: Repayments }): number =>
+  sumCents(repayments, ({ amountCents, released }) => (released ? 0 : amountCents));
+
+export function remainingCents(amountCents: number, repayments: Repayments): number {
+  return Math.max(amountCents - repaidCents({ repayments }), 0);
 }
 
 /** Why a deposit cannot cover this repayment, or null when it can. */

@@ -14,7 +14,7 @@ async function dinnerAndDeposits(t: TestContext) {
   bank.add('checking', 75_00, 'Last year’s refund', { date: '2026-11-01' });
   bank.add('checking', 20_00, 'Venmo', { date: '2027-03-08' });
   bank.add('checking', -60_00, 'Lantern Noodles', { date: '2027-03-09' });
-  bank.add('checking', 50_00, 'Zelle');
+  const zelle = bank.add('checking', 50_00, 'Zelle', { pending: true });
   bank.add('card', 300_00, 'Card payment', { cardPayment: true });
   await server.link(member, bank);
 
@@ -26,7 +26,7 @@ async function dinnerAndDeposits(t: TestContext) {
   });
   const repay = (id: string, amountCents: number, deposit: string) =>
     member.call('PUT', `/reminders/dinner/repayments/${id}`, { amountCents, transactionId: idOf(deposit) });
-  return { server, member, idOf, repay };
+  return { server, bank, zelle, member, idOf, repay };
 }
 
 test('recent deposits are listed newest first with what each has left, until it is used up', async (t) => {
@@ -53,6 +53,21 @@ test('a deposit tells what it repaid, also once the reminder is done', async (t)
 
   assert.deepEqual(await repaidBy('Zelle'), [['dinner', 'done']]);
   assert.deepEqual(await repaidBy('Venmo'), []);
+});
+
+test('a repayment stops counting while the bank has taken its deposit back', async (t) => {
+  const { server, bank, zelle, member, repay } = await dinnerAndDeposits(t);
+  await repay('first', 20_00, 'Venmo');
+  await repay('second', 30_00, 'Zelle');
+  const standing = async () => {
+    await server.sync(bank);
+    const [{ remainingCents, repayments }] = (await member.snapshot()).reminders;
+    return [remainingCents, repayments.map(({ released }) => released)];
+  };
+  bank.remove(zelle);
+  assert.deepEqual(await standing(), [40_00, [undefined, true]]);
+  bank.post(zelle);
+  assert.deepEqual(await standing(), [10_00, [undefined, undefined]]);
 });
 
 test('another member sees none of it', async (t) => {

@@ -73,17 +73,24 @@ export async function readReminders(db: Db, memberId: string, which: WhichRemind
   });
 }
 
-async function readRepayments(db: Db, memberId: string, reminderIds: string[]): Promise<Map<string, Repayment[]>> {
-  const rows = await db
-    .selectFrom('repayments')
-    .select(['reminder_id', 'id', 'amount_cents as amountCents', 'transaction_id as transactionId', 'date'])
-    .where('member_id', '=', memberId)
+const readRepaymentRows = prepared((db, { memberId, reminderIds }: OfMember & { reminderIds: string[] }) =>
+  db
+    .selectFrom('repayments as paid')
+    .leftJoin('transactions as deposit', 'deposit.id', 'transaction_id')
+    .select(['paid.id', 'paid.amount_cents as amountCents', 'transaction_id as transactionId', 'paid.date'])
+    .select(['reminder_id', 'deposit.released_from'])
+    .where('paid.member_id', '=', memberId)
     .where(isAnyOf(db, 'reminder_id', reminderIds))
-    .orderBy('date')
-    .orderBy('id')
-    .execute();
+    .orderBy('paid.date')
+    .orderBy('paid.id'),
+);
+
+async function readRepayments(db: Db, memberId: string, reminderIds: string[]): Promise<Map<string, Repayment[]>> {
+  const rows = await readRepaymentRows(db, { memberId, reminderIds });
   const byReminder = new Map(reminderIds.map((id): [string, Repayment[]] => [id, []]));
-  for (const { reminder_id, ...repayment } of rows) byReminder.get(reminder_id)?.push(repayment);
+  for (const { reminder_id, released_from, ...repayment } of rows) {
+    byReminder.get(reminder_id)?.push(released_from ? { ...repayment, released: true } : repayment);
+  }
   return byReminder;
 }
 

@@ -49,3 +49,18 @@ test('a reminder on a released hold says so', async () => {
 
   expect(await screen.findByText(/^The bank released this hold/)).toBeOnTheScreen();
 });
+
+test('a repayment whose deposit the bank took back is owed again, and says why', async () => {
+  const { server, me, pine, remind, openReminders } = await afterDinner();
+  const { id } = await remind();
+  const deposit = pine.add('checking', 20_00, 'Zelle', { pending: true });
+  await server.sync(pine);
+  const [{ id: transactionId }] = (await me.call('GET', '/deposits')).items;
+  await me.call('PUT', `/reminders/${id}/repayments/first`, { amountCents: 20_00, transactionId });
+  pine.remove(deposit);
+  await server.sync(pine);
+  await openReminders();
+
+  await tap('$0.00 back of $60.00, repayments');
+  await screen.findByText('The bank took this deposit back, so it isn’t counted');
+});

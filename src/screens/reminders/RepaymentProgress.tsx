@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Reminder } from '../../../core/api';
 import { nearDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
-import { repaidCents } from '../../../core/reminders';
+import { repaidCents } from '../../../core/repayments';
 import { Icon } from '../../components/common/Icon';
 import { Meter } from '../../components/common/Meter';
 import { Tappable } from '../../components/common/Tappable';

@@ -22,9 +22,9 @@ export function RepaymentRow({ reminder, repayment, detail }: RepaymentRowProps)
       <Rule />
       <View style={styles.row}>
         <Words variant="small" tone="secondary" style={styles.detail}>
-          {detail}
+          {repayment.released ? 'The bank took this deposit back, so it isn’t counted' : detail}
         </Words>
-        <Amount variant="label" cents={repayment.amountCents} />
+        <Amount variant="label" cents={repayment.amountCents} style={repayment.released && styles.uncounted} />
         <TextLink
           label="Undo"
           aria-label={`Undo the ${formatCents(repayment.amountCents)} repayment`}
@@ -39,5 +39,6 @@ export function RepaymentRow({ reminder, repayment, detail }: RepaymentRowProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   detail: { flex: 1, paddingVertical: SPACE.sm },
+  uncounted: { textDecorationLine: 'line-through' },
   undo: { justifyContent: 'flex-end' },
 });

@@ -1,6 +1,5 @@
 import type { Deposit, Reminder, ReminderChange } from '../../../core/api';
-import { repaidCents } from '../../../core/reminders';
-import { likelyRepayments, remainingCents } from '../../../core/repayments';
+import { likelyRepayments, remainingCents, repaidCents } from '../../../core/repayments';
 import type { Change, ReminderEdit } from '../../types/changes';
 import { overlayTransaction } from './overlayTransactions';
 
