@@ -4,6 +4,7 @@ import { notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
 import { makeDue } from '../sync/accountStore';
 import { SYNC_JOB, syncNow } from '../sync/syncing';
+import { eraseTransactions } from '../transactions/erasing';
 import { queueRevocation } from './revocations';
 import { areSynced, waitUntil } from './waiting';
 
@@ -34,7 +35,8 @@ export async function removeInstitution(change: MemberChange, id: string): Promi
       ),
     )
     .execute();
-  // Its accounts, transactions and reminders go with it, and its bills are left without an account.
+  await eraseTransactions(tx, 'institution_id', id);
+  // Its accounts go with it, and its bills are left without an account.
   await tx.deleteFrom('institutions').where('id', '=', id).execute();
   await queueRevocation(tx, institution);
   await change.ledgerChanged();

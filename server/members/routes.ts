@@ -7,6 +7,7 @@ import { queueMemberRevocations } from '../banks/revocations';
 import type { Context } from '../context';
 import { validate } from '../http/validate';
 import type { OutboxChannel } from '../push/outboxChannel';
+import { eraseTransactions } from '../transactions/erasing';
 import { changeMember } from './changeMember';
 import { isTimeZone, todayOf } from './clock';
 import { saveInclusions, saveSettings } from './settings';
@@ -26,6 +27,7 @@ export function memberRoutes(app: FastifyInstance, context: Context, channel: Ou
   app.delete('/me', async ({ member }, reply) => {
     await changeMember(context, member.id, async (change) => {
       await queueMemberRevocations(change);
+      await eraseTransactions(change.tx, 'member_id', member.id);
       await change.tx.deleteFrom('members').where('id', '=', member.id).execute();
       await forgetGuessesAt(change.tx, member.email);
       change.afterCommit(() => channel.wake(member.id));
