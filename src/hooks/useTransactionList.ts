@@ -7,10 +7,9 @@ import { foldText } from '../../core/text';
 import { pagesQuery, rowsOf } from '../services/transactionQueries';
 import { useQueueState } from './useChanges';
 import { useOnline } from './useOnline';
+import { usePaused } from './usePaused';
 import { useMemberScope } from './useSession';
 import { useSnapshot } from './useSnapshot';
-
-const TYPING_PAUSE_MS = 250;
 
 /** What lies past the last row: nothing, more on its way, or more that cannot be had now. */
 export type ListEnd = 'complete' | 'loading' | 'offline' | 'failed';
@@ -90,13 +89,4 @@ function usePages(state: ReviewState, q: string, enabled: boolean): TransactionL
     loadMore: () => setReach({ state, q, rows: rows.length }),
     refresh: scope.refresh,
   };
-}
-
-function usePaused(text: string): string {
-  const [paused, setPaused] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return paused;
 }
