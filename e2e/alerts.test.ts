@@ -3,7 +3,7 @@ import { test, type TestContext } from 'node:test';
 import type { Page } from 'playwright-core';
 import { PASSWORD } from '../server/testing/client';
 import { eventually } from '../server/testing/time';
-import { checkAccess, openTab, see, seeNo, tap, worldFor } from './testing/browser';
+import { checkAccess, cutOffApi, openTab, see, seeNo, tap, worldFor } from './testing/browser';
 
 const GROCER = '$25.00 left Everyday Checking · Corner Grocer';
 const ALLOWED = { permissions: ['notifications'] };
@@ -40,6 +40,13 @@ const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));`);
 
 const notifications = (page: Page) => page.evaluate<string[]>('made.map(({ body }) => body)');
+
+async function anotherTab(page: Page) {
+  const tab = await page.context().newPage();
+  await tab.goto('/');
+  await tab.getByRole('tab', { name: /^Home/ }).waitFor();
+  return tab;
+}
 
 test('check 5, outflow alert, and check 6, pending to posted: each of two devices shows one alert', async (t) => {
   const world = await listeningWorldFor(t);
@@ -84,14 +91,63 @@ test('a hidden tab uses the browser’s notifications, and two tabs show a messa
   await page.getByRole('button', { name: 'Mark reviewed' }).waitFor();
 
   await world.listening(1, 1);
-  const other = await page.context().newPage();
-  await other.goto('/');
+  const other = await anotherTab(page);
   await world.listening(2, 1);
   pine.add('card', -8_00, 'Lantern Noodles');
   await world.sync(pine);
   await eventually(async () => assert.equal((await toasts(other).count()) + (await notifications(page)).length, 2));
   await world.listening(2, 2);
   assert.equal((await toasts(other).count()) + (await notifications(page)).length, 2);
+});
+
+test('seven tabs share one wait, show each message once, and carry on when the listening one closes', async (t) => {
+  const world = await listeningWorldFor(t);
+  const { me, pine } = await world.linkedMember();
+  const first = await world.open(me, ALLOWED);
+  const tabs = [first];
+  await see(first, '$900.00');
+  while (tabs.length < 7) tabs.push(await anotherTab(first));
+  await world.listening(1);
+  const spend = (merchant: string) => (pine.add('checking', -25_00, merchant), world.sync(pine));
+  const notified = async () => (await Promise.all(tabs.map(notifications))).flat();
+
+  // Side by side, the one opened last shows the message and all follow the number.
+  await spend('Corner Grocer');
+  await tap(tabs.at(-1)!, 'Dismiss');
+  await see(first, '$875.00');
+
+  for (const tab of tabs) await setVisibility(tab, 'hidden');
+  await world.listening(1, 1);
+  await tabs.pop()!.close();
+  await spend('Lantern Noodles');
+  await world.listening(1, 2);
+  assert.deepEqual(await notified(), ['$25.00 left Everyday Checking · Lantern Noodles']);
+
+  const front = tabs.at(-1)!;
+  await setVisibility(front, 'visible');
+  await see(front, '$850.00');
+  await world.listening(2, 2);
+  assert.equal(await toasts(front).count(), 0);
+});
+
+test('signing out in one tab, even offline, signs out the others, and they follow the next member', async (t) => {
+  const world = await listeningWorldFor(t);
+  const [{ me }, next] = [await world.linkedMember(), await world.newMember()];
+  const page = await world.open(me);
+  const other = await anotherTab(page);
+  await setVisibility(other, 'hidden');
+  await openTab(page, 'Settings');
+  const reconnect = await cutOffApi(page);
+  await tap(page, /^Sign out/);
+  await other.getByLabel('Email').waitFor();
+  await world.listening(0);
+  assert.doesNotMatch(await other.evaluate('Object.keys(localStorage).join()'), new RegExp(me.id));
+
+  await reconnect();
+  await page.getByLabel('Email').fill(next.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.keyboard.press('Enter');
+  await see(other, 'Link an account to see your balance.');
 });
 
 test('a browser schedules nothing, so the server’s reminder shows, and waits for an open sheet', async (t) => {

@@ -7,6 +7,7 @@ export const SessionKeeperContext = createContext<SessionKeeper | null>(null);
 export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
   const [keeper] = useState(() => new SessionKeeper());
   useEffect(watchConnection, []);
+  useEffect(() => keeper.followOtherTabs(), [keeper]);
   useEffect(() => {
     void keeper.resume();
     return () => keeper.suspend();

@@ -5,7 +5,7 @@ import { deleteMember } from './api/member';
 import { reportCrashesAs } from './crashReports';
 import { changeShelf } from './deviceStorage';
 import { type MemberScope, openScope } from './memberScope';
-import { forgetSession, readSession, type StoredSession, writeSession } from './storedSession';
+import { forgetSession, onSessionFromAnotherTab, readSession, type StoredSession, writeSession } from './storedSession';
 
 export type SessionState =
   | { status: 'starting' }
@@ -62,6 +62,14 @@ export class SessionKeeper {
     }
     await changeShelf(state.session.member.id).clear();
     this.state.set({ status: 'signedOut', deleted: true });
+  }
+
+  /** Tabs of one browser sign in and out together. Returns the function that stops it. */
+  followOtherTabs(): () => void {
+    return onSessionFromAnotherTab((signedIn) => {
+      if (this.deleting || this.state.get().status !== (signedIn ? 'signedOut' : 'signedIn')) return;
+      void this.forget().then(() => this.resume());
+    });
   }
 
   /** Stops all work and leaves storage as it is, as when the app is closed. */

@@ -3,6 +3,7 @@ import { createStore } from '../utils/store';
 import { inTurn } from './alerts/inTurn';
 import { notifier } from './alerts/notifier';
 import { cacheShelf, deviceShelf } from './deviceStorage';
+import { otherTabs } from './otherTabs';
 import { tokenVault } from './tokenVault';
 
 const ENTRY = 'session';
@@ -25,6 +26,9 @@ export async function writeSession({ token, ...entry }: StoredSession): Promise<
   await tokenVault.write(token);
   await deviceShelf.write(ENTRY, entry);
 }
+
+export const onSessionFromAnotherTab = (listener: (signedIn: boolean) => void): (() => void) =>
+  otherTabs.onStored(ENTRY, listener);
 
 /** Tells work that the app did not start, such as the background task, that its sign-in is over. */
 export const lastForgottenToken = createStore<string | null>(null);

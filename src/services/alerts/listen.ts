@@ -3,10 +3,12 @@ import type { PushReceiver } from '../../../core/pushChannel';
 import type { AlertTarget } from '../../types/alerts';
 import { putSettings } from '../api/settings';
 import type { MemberScope } from '../memberScope';
+import { otherTabs } from '../otherTabs';
 import type { AlertDesk } from './alertDesk';
 import { shareWithBackgroundTask } from './backgroundTask';
+import { inFront } from './inFront';
 import { notifier } from './notifier';
-import { createOutboxReceiver } from './outboxReceiver';
+import { createOutboxReceiver, CURSOR_ENTRY } from './outboxReceiver';
 import { knownPermission } from './permission';
 
 /** Returns the function that stops it. */
@@ -23,6 +25,8 @@ export function listenForAlerts(
     storeToken(scope, receiver),
     shareWithBackgroundTask(desk),
     receiver.onReceive((messages, missed) => desk.receive(messages, missed).finally(() => void scope.refresh())),
+    // A window beside the one that listens shows the same number.
+    otherTabs.onStored(CURSOR_ENTRY, (present) => present && inFront.get() && void scope.refresh()),
   ];
   return () => stops.forEach((stop) => stop());
 }

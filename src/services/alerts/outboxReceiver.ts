@@ -6,14 +6,17 @@ import type { PushHandler, PushReceiver } from '../../../core/pushChannel';
 import { getMessages } from '../api/push';
 import { cacheShelf } from '../deviceStorage';
 import type { MemberScope } from '../memberScope';
+import { otherTabs } from '../otherTabs';
 import { inFront } from './inFront';
 import { inTurn } from './inTurn';
 
-const CURSOR_ENTRY = 'messageCursor';
+export const CURSOR_ENTRY = 'messageCursor';
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
 type Reader = Pick<MemberScope, 'member' | 'http' | 'signal'>;
+
+const readCursor = (memberId: string): Promise<string | null> => cacheShelf(memberId).read(CURSOR_ENTRY);
 
 export const writeCursor = (memberId: string, cursor: string): Promise<void> =>
   cacheShelf(memberId).write(CURSOR_ENTRY, cursor);
@@ -24,7 +27,7 @@ export async function readOutbox(
   handler: PushHandler,
   { wait = 0, interrupt = signal } = {},
 ): Promise<void> {
-  const stored = await cacheShelf(member.id).read<string>(CURSOR_ENTRY);
+  const stored = await readCursor(member.id);
   let page = await getMessages(http, stored ?? 'now', stored ? wait : 0, interrupt);
   const messages: PushMessage[] = [...page.messages];
   while (page.messages.length === MESSAGES_PER_PAGE) {
@@ -34,7 +37,8 @@ export async function readOutbox(
   if (messages.length) await handler(messages, !wait);
   if (page.cursor === stored) return;
   await inTurn(async () => {
-    if (!signal.aborted) await writeCursor(member.id, page.cursor);
+    // Another reader may have gone further while these waited to be seen.
+    if ((await readCursor(member.id)) === stored && !signal.aborted) await writeCursor(member.id, page.cursor);
   });
 }
 
@@ -42,7 +46,8 @@ export function createOutboxReceiver(reader: Reader): PushReceiver {
   return {
     // Every device reads the same outbox, so there is no address to give.
     register: async () => 'outbox',
-    onReceive: (handler) => keepReading(reader, handler),
+    // A browser gives all of its tabs six connections to a server, and each wait takes one.
+    onReceive: (handler) => otherTabs.share(`mindful-outbox-${reader.member.id}`, () => keepReading(reader, handler)),
   };
 }
 
@@ -57,6 +62,7 @@ function keepReading(reader: Reader, handler: PushHandler): () => void {
     stopped = true;
     attempt.abort();
     watchers.forEach((unwatch) => unwatch());
+    reader.signal.removeEventListener('abort', stop);
   }
   reader.signal.addEventListener('abort', stop);
 

@@ -91,6 +91,16 @@ describe('reading the outbox', () => {
     expect(await storedCursor(me)).toBe('1');
   });
 
+  test('never moves its cursor back behind another reader’s', async () => {
+    const { me, spend } = await connect();
+    await spend('First');
+    await readOutbox(readerFor(me), async () => {
+      await spend('Second');
+      await readOutbox(readerFor(me), () => {});
+    });
+    expect(await storedCursor(me)).toBe('2');
+  });
+
   test('resumes cleanly from a cursor older than the outbox', async () => {
     const { server, receiver, spend } = await connect();
     await spend('Expired', 'Also expired');

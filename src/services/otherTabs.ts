@@ -1,0 +1,7 @@
+import type { OtherTabs } from './otherTabs.types';
+
+/** A phone has none. */
+export const otherTabs: OtherTabs = {
+  share: (_name, work) => work(),
+  onStored: () => () => {},
+};
