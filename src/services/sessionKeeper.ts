@@ -86,17 +86,17 @@ export class SessionKeeper {
 
   private async expire(): Promise<void> {
     if (this.deleting) return;
-    const session = await this.forget();
+    const session = await this.forget({ expired: true });
     if (session) this.state.set({ status: 'signedOut', expiredEmail: session.member.email });
   }
 
-  private async forget(): Promise<StoredSession | null> {
+  private async forget({ expired = false } = {}): Promise<StoredSession | null> {
     const state = this.state.get();
     if (state.status !== 'signedIn') return null;
     state.scope.close();
     reportCrashesAs(undefined);
     this.state.set({ status: 'starting' });
-    await forgetSession(state.session);
+    await forgetSession(state.session, expired);
     return state.session;
   }
 }

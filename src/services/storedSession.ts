@@ -1,7 +1,9 @@
 import type { Member } from '../../core/api';
 import { createStore } from '../utils/store';
+import { withRecord } from './alerts/alertRecord';
 import { inTurn } from './alerts/inTurn';
 import { notifier } from './alerts/notifier';
+import { ringsAheadOfServer } from './alerts/ringSchedule';
 import { cacheShelf, deviceShelf } from './deviceStorage';
 import { otherTabs } from './otherTabs';
 import { tokenVault } from './tokenVault';
@@ -33,13 +35,19 @@ export const onSessionFromAnotherTab = (listener: (signedIn: boolean) => void): 
 /** Tells work that the app did not start, such as the background task, that its sign-in is over. */
 export const lastForgottenToken = createStore<string | null>(null);
 
-/** Removes a sign-in and everything that was fetched or shown with it. Unsent changes stay. */
-export function forgetSession({ token, member }: StoredSession): Promise<void> {
+/**
+ * Removes a sign-in and everything that was fetched or shown with it. Unsent changes stay and, if it has `expired`,
+ * so does the note of which reminders they must not ring again.
+ */
+export function forgetSession({ token, member }: StoredSession, expired: boolean): Promise<void> {
   lastForgottenToken.set(token);
   // In turn, so that an alert on its way to the screen cannot land afterwards.
   return inTurn(async () => {
-    // Trouble with the system's notifications must not keep a member signed in.
-    await Promise.all([notifier.clear().catch(() => undefined), cacheShelf(member.id).clear()]);
+    const shelf = cacheShelf(member.id);
+    // Trouble with the system's notifications, or a full disk, must not keep a member signed in.
+    const rings = expired ? await ringsAheadOfServer(shelf).catch(() => []) : [];
+    await Promise.all([notifier.clear().catch(() => undefined), shelf.clear()]);
+    await withRecord(shelf, async (record) => void (record.rung = rings)).catch(() => undefined);
     // Another browser tab may have signed someone in since.
     if ((await tokenVault.read()) !== token) return;
     await deviceShelf.remove(ENTRY);

@@ -1,9 +1,9 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
-import type { TestMember } from '../../server/testing/client';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { PASSWORD, type TestMember } from '../../server/testing/client';
 import type { StandIn, StandInOptions } from '../../server/testing/standIn';
 import { cacheShelf } from '../services/deviceStorage';
 import { moveAppTo } from './appState';
-import { closeApp, openApp, startServer } from './phone';
+import { closeApp, openApp, startServer, tap } from './phone';
 import { notificationCentre } from './systemNotifications';
 
 /** The words of the alerts that are on screen as toasts. */
@@ -63,4 +63,11 @@ export async function quitApp() {
 export async function launchApp() {
   await moveAppTo('active');
   await openApp();
+}
+
+export async function signInAs(email: string) {
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+  await tap('Sign in');
+  await screen.findByRole('tab', { name: /^Home/ });
 }

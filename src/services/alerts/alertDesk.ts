@@ -11,12 +11,10 @@ import { inFront, untilInFront } from './inFront';
 import { inTurn } from './inTurn';
 import { notifier } from './notifier';
 import type { AlertTap } from './notifier.types';
-import { checkPermission } from './permission';
+import { isAllowed } from './permission';
 import { calledOffIds, planRings, unsentDates } from './ringPlan';
 import { followPlan, noteRingsSince, rangAlready } from './ringSchedule';
 import { createToastStack } from './toastStack';
-
-const isAllowed = async (): Promise<boolean> => (await checkPermission()) === 'allowed';
 
 /** Decides, for one sign-in, whether and where each message is shown. Everything that it shows, it shows once. */
 export class AlertDesk {

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createLocalChannel } from '../../../core/pushChannel';
-import { PASSWORD } from '../../../server/testing/client';
 import { navigationRef } from '../../navigation/navigationRef';
 import {
   alertToasts,
@@ -13,6 +12,7 @@ import {
   rungWords,
   seeToasts,
   shops,
+  signInAs,
   storedCursor,
 } from '../../testing/alerts';
 import { moveAppTo } from '../../testing/appState';
@@ -22,13 +22,6 @@ import { notificationCentre as centre } from '../../testing/systemNotifications'
 
 const GROCER = '$1.00 left Everyday Checking · Corner Grocer';
 const routeNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name);
-
-async function signInAs(email: string) {
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
-  await tap('Sign in');
-  await screen.findByRole('tab', { name: /^Home/ });
-}
 
 test('checks 5 and 6: an outflow is one push and one item, and posting it sends no second push', async () => {
   const channel = createLocalChannel();

@@ -12,3 +12,4 @@ function note(permission: AlertPermission): AlertPermission {
 
 export const checkPermission = (): Promise<AlertPermission> => notifier.permission().then(note);
 export const askPermission = (): Promise<AlertPermission> => notifier.askPermission().then(note);
+export const isAllowed = async (): Promise<boolean> => (await checkPermission()) === 'allowed';

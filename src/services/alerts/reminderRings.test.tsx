@@ -1,12 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { reminderMessageId } from '../../../core/alerts';
 import { navigationRef } from '../../navigation/navigationRef';
-import { alertToasts, caughtUp, launchApp, openListening, quitApp, rungWords, seeToasts } from '../../testing/alerts';
+import {
+  alertToasts,
+  caughtUp,
+  launchApp,
+  openListening,
+  quitApp,
+  rungWords,
+  seeToasts,
+  signInAs,
+} from '../../testing/alerts';
 import { moveAppTo } from '../../testing/appState';
 import { runBackgroundTasks } from '../../testing/backgroundTasks';
 import { tap } from '../../testing/phone';
 import { notificationCentre as centre } from '../../testing/systemNotifications';
-import { changeShelf } from '../deviceStorage';
+import { cacheShelf, changeShelf } from '../deviceStorage';
 
 const DUE = '2027-03-17';
 const NINE = '2027-03-17T16:00:00Z';
@@ -101,6 +110,34 @@ describe('the phone’s ring and the server’s are one', () => {
     await serverRings();
     await caughtUp(me);
     expect(everythingSeen()).toEqual([WORDS, WORDS]);
+  });
+
+  test.each([
+    ['before', true],
+    ['without', false],
+  ])('when the sign-in expires with the date still queued, %s the app looking in', async (_when, looksIn) => {
+    const { server, me, setReminder, onServer, serverRings, phoneRings } = await openOnDinner();
+    const reconnect = server.faults.cutOff();
+    await setReminder();
+    await quitApp();
+    server.moveClock(NINE);
+    await phoneRings();
+    if (looksIn) await runBackgroundTasks();
+
+    server.moveClock('2027-03-19T20:00:00Z');
+    const accept = server.faults.refuse('', 401, { code: 'unauthorized', message: 'Please sign in again.' });
+    reconnect();
+    await launchApp();
+    await screen.findByLabelText('Password');
+    const left = await cacheShelf(me.id).readAll();
+    expect([centre.shown.size, JSON.stringify(left)]).toEqual([0, expect.not.stringMatching(/Lantern|\$60/)]);
+
+    accept();
+    await signInAs(me.email);
+    await waitFor(async () => expect((await onServer())?.dueDate).toBe('2027-03-19'));
+    await serverRings();
+    await caughtUp(me);
+    expect(everythingSeen()).toEqual([WORDS]);
   });
 
   test('when the server knows the reminder under another id', async () => {

@@ -1,8 +1,12 @@
 // Keeps the system's schedule and the record of it in step, so that the phone's ring and the server's are one.
 import { dueDateInMessageId } from '../../../core/alerts';
 import type { PushMessage } from '../../../core/api';
-import { type AlertRecord, noteRung, noteShown, type PlannedRing, repeats } from './alertRecord';
+import { deviceDay } from '../../utils/deviceClock';
+import type { Shelf } from '../deviceStorage';
+import { type AlertRecord, noteRung, noteShown, type PlannedRing, repeats, withRecord } from './alertRecord';
+import { notifier } from './notifier';
 import type { Scheduler } from './notifier.types';
+import { isAllowed } from './permission';
 
 /** A system's timer can be a little ahead of its clock. */
 const EARLY_MS = 60_000;
@@ -15,6 +19,14 @@ export async function noteRingsSince(scheduler: Scheduler, record: AlertRecord, 
   record.planned = record.planned.filter((ring) => !gone.includes(ring));
   // The app can be closed between scheduling one and saving the record.
   for (const id of pending) if (!record.planned.some((ring) => ring.id === id)) await scheduler.withdraw(id);
+}
+
+/** What the phone has rung and the server may yet send. It holds ids and dates, and no amount or name. */
+export function ringsAheadOfServer(shelf: Shelf): Promise<AlertRecord['rung']> {
+  return withRecord(shelf, async (record) => {
+    if (notifier.scheduler) await noteRingsSince(notifier.scheduler, record, await isAllowed());
+    return record.rung.filter(({ through }) => !through || through >= deviceDay(new Date()));
+  });
 }
 
 /** False if it rang before it could be stopped. */
