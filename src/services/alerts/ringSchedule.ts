@@ -11,7 +11,10 @@ import { isAllowed } from './permission';
 /** A system's timer can be a little ahead of its clock. */
 const EARLY_MS = 60_000;
 
-/** Notes what has rung since the last look. Without permission, a ring reaches nobody and does not count. */
+/**
+ * Notes what has rung since the last look. Without permission, a ring reaches nobody and does not count.
+ * One that Android dropped, because the phone was off, looks the same as one that rang and was swiped away.
+ */
 export async function noteRingsSince(scheduler: Scheduler, record: AlertRecord, allowed: boolean): Promise<void> {
   const pending = await scheduler.pendingIds();
   const gone = record.planned.filter(({ id }) => !pending.includes(id));
