@@ -79,6 +79,18 @@ export async function openScope({ token, member }: StoredSession, onUnauthorized
   return scope;
 }
 
+/** A fetch that fails is not tried again until the app is in front, and alerts must not wait for that. */
+export function tryToRefresh({ snapshots: { view }, refresh }: MemberScope): Promise<void> {
+  return new Promise((resolve) => {
+    const stop = view.subscribe(() => (view.get().failure || view.get().slow) && goOn());
+    function goOn(): void {
+      stop();
+      resolve();
+    }
+    void refresh().then(goOn);
+  });
+}
+
 /** Now, on reconnecting and on coming to the front. */
 function catchUpWheneverPossible(scope: MemberScope): void {
   const catchUp = (possible: boolean): void => {

@@ -4,7 +4,7 @@ import { alertsFor } from '../../utils/alertWords';
 import { deviceTime } from '../../utils/deviceClock';
 import { changesSince } from '../changes/changeQueue';
 import { cacheShelf } from '../deviceStorage';
-import type { MemberScope } from '../memberScope';
+import { type MemberScope, tryToRefresh } from '../memberScope';
 import type { LiveSnapshot } from '../snapshotStore';
 import { type AlertRecord, noteShown, withRecord } from './alertRecord';
 import { inFront, untilInFront } from './inFront';
@@ -29,6 +29,8 @@ export class AlertDesk {
   async receive(messages: PushMessage[], missed = false): Promise<void> {
     // A test is there to prove the system's notifications.
     const overApp = notifier.showsInFront && (missed || messages.some(({ kind }) => kind === 'test'));
+    // Out of sight, nothing else fetches what another device has chosen, such as quiet hours.
+    if (!inFront.get()) await tryToRefresh(this.scope);
     if (!inFront.get() && notifier.giveWayMs) await new Promise((resolve) => setTimeout(resolve, notifier.giveWayMs));
     if ((overApp || !inFront.get()) && (await this.notify(messages).catch(() => false))) return;
     await untilInFront(this.scope.signal);

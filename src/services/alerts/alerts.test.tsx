@@ -128,6 +128,16 @@ describe('while the app is away', () => {
     expect(centre.badge).toBe(2);
   });
 
+  test('an app that is still listening follows quiet hours set on another device', async () => {
+    const { me, spend } = await openListening();
+    await spend('Corner Grocer');
+    await waitFor(() => expect(centre.badge).toBe(1));
+    await moveAppTo('background');
+    await me.call('PUT', '/settings', { quietHours: { start: '22:00', end: '11:00' } });
+    await spend('Lantern Noodles');
+    await waitFor(() => expect(centre.rung).toMatchObject([{ sound: false }]));
+  });
+
   test('the background task finishes even when the snapshot cannot be fetched', async () => {
     const { server, spend } = await openListening();
     await moveAppTo('background');

@@ -1,7 +1,7 @@
 // The system starts this now and then, with or without the app. It has to be defined as the bundle loads.
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import type { MemberScope } from '../memberScope';
+import { tryToRefresh } from '../memberScope';
 import { SessionKeeper } from '../sessionKeeper';
 import { lastForgottenToken } from '../storedSession';
 import { AlertDesk } from './alertDesk';
@@ -22,18 +22,6 @@ export function shareWithBackgroundTask(desk: AlertDesk): () => void {
   return () => {
     if (openDesk === desk) openDesk = null;
   };
-}
-
-/** A fetch that fails is not tried again until the app is in front, and the messages must not wait for that. */
-function tryToRefresh({ snapshots: { view }, refresh }: MemberScope): Promise<void> {
-  return new Promise((resolve) => {
-    const stop = view.subscribe(() => (view.get().failure || view.get().slow) && goOn());
-    function goOn(): void {
-      stop();
-      resolve();
-    }
-    void refresh().then(goOn);
-  });
 }
 
 async function catchUp(desk: AlertDesk): Promise<void> {
