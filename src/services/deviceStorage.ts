@@ -42,7 +42,7 @@ async function readJson<Value>(key: string): Promise<Value | null> {
 /** What belongs to the device and to no member. */
 export const deviceShelf = shelfAt('device');
 
-/** Copies of what the server holds, which go when the sign-in ends for any reason. */
+/** Copies of what the server holds, and the record of alerts. `forgetSession` clears it when the sign-in ends. */
 export const cacheShelf = (memberId: string): Shelf => shelfAt(`member/${memberId}/cache`);
 
 /** Changes that the server has not accepted. They outlive an expired sign-in. */
