@@ -79,6 +79,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: 14,
   },
-  words: { flex: 1 },
+  // A browser would otherwise keep an unbroken name on one line.
+  words: { flex: 1, minWidth: 0 },
   action: { paddingHorizontal: SPACE.lg },
 }));
