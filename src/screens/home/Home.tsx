@@ -22,6 +22,7 @@ import { BalanceCard } from './BalanceCard';
 import { DaysAheadCard } from './DaysAheadCard';
 import { greetingAt } from './homeWords';
 import { NoNumber } from './NoNumber';
+import { NotificationOffer } from './NotificationOffer';
 import { Shortcuts } from './Shortcuts';
 import { ToReview } from './ToReview';
 
@@ -51,6 +52,7 @@ export function Home(): ReactElement {
           {ledger.institutions.map((institution) => (
             <InstitutionNotice key={institution.id} institution={institution} />
           ))}
+          {Platform.OS !== 'web' && <NotificationOffer />}
           {known && <DaysAheadCard picture={picture} today={today} />}
           <Shortcuts />
           <ToReview />

@@ -53,3 +53,16 @@ test('denied and skipped, Settings leads to the system’s settings and notices 
   await moveAppTo('active');
   await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
 });
+
+test.each([
+  ['Turn on', 'allowed'],
+  ['No', 'undecided'],
+])('on a new phone Home offers notifications once, and “%s” leaves them %s', async (answer, permission) => {
+  const offer = 'Turn on notifications on this phone?';
+  const { me } = await (await startServer()).linkedMember();
+  await openApp(me);
+  await screen.findByText(offer);
+  await tap(answer);
+  await waitFor(() => expect(screen.queryByText(offer)).toBeNull());
+  expect(centre.permission).toBe(permission);
+});
