@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { PushMessage } from '../../core/api';
 import type { Context } from '../context';
@@ -43,11 +44,12 @@ const takePositions = prepared((db, { memberId, count }: OfMember & { count: num
 export async function enqueueMessages(change: MemberChange, drafts: readonly MessageDraft[]): Promise<PushMessage[]> {
   if (!drafts.length) return [];
   const { tx, member } = change;
-  const [{ last_message: last } = member] = await takePositions(tx, { memberId: member.id, count: drafts.length });
+  const [taken] = await takePositions(tx, { memberId: member.id, count: drafts.length });
+  assert(taken);
   const now = Date.now();
   const rows = drafts.map(({ id = newId(), kind, body, transactionId }, index) => ({
     member_id: member.id,
-    position: last - drafts.length + index + 1,
+    position: taken.last_message - drafts.length + index + 1,
     id,
     kind,
     body,
