@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { billBehind, matchBills, type MatchingInput, type OccurrenceRuling } from './billMatching';
+import type { Movement } from './api';
+import { billBehind, candidatesAmong, matchBills, type MatchingInput, type OccurrenceRuling } from './billMatching';
 import { aBill, aMovement, anAccount, dayAround, SEEDED } from './testing/builders';
 
 const accounts = [
@@ -9,9 +10,17 @@ const accounts = [
   anAccount({ id: 'card', type: 'creditCard' }),
   anAccount({ id: 'savings', type: 'savings' }),
 ];
-const match = (input: Partial<MatchingInput>) =>
-  matchBills({ month: '2027-03', bills: [aBill()], accounts, rulings: [], outflows: [], ...input });
-const paid = (input: Partial<MatchingInput>) =>
+type Given = Partial<MatchingInput> & { outflows?: Movement[] };
+const match = ({ bills = [aBill()], outflows = [], ...input }: Given) =>
+  matchBills({
+    month: '2027-03',
+    bills,
+    accounts,
+    rulings: [],
+    candidates: candidatesAmong(outflows, { bills, accounts }),
+    ...input,
+  });
+const paid = (input: Given) =>
   match(input).flatMap(({ billId, dueDate, paidBy }) => (paidBy ? [`${billId} ${dueDate}`] : []));
 const ruling = (fields: Partial<OccurrenceRuling>): OccurrenceRuling => ({
   billId: 'phone',

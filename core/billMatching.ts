@@ -40,8 +40,16 @@ export interface MatchingInput {
   accounts: readonly Pick<Account, 'id' | 'type'>[];
   /** Of any month, since a payment named for one month pays no other. */
   rulings: readonly OccurrenceRuling[];
-  /** Money out that is not released, dated within `matchingSpan(month)`. */
-  outflows: readonly Movement[];
+  /** From the money out that is not released, dated within `matchingSpan(month)`. */
+  candidates: Candidates;
+}
+
+/** The outflows that matter to some bills, arranged so that matching need not go through them all. */
+export interface Candidates {
+  /** Would pay one of the bills, if the date fitted. */
+  paying: readonly Movement[];
+  /** In the name of one of the bills, by day. */
+  named: ReadonlyMap<Day, readonly Movement[]>;
 }
 
 /** What ties an outflow to one bill, whatever its date. */
@@ -82,7 +90,7 @@ export function isOccurrenceOf(bill: Pick<Bill, 'addedOn' | 'dueDay'>, dueDate: 
 }
 
 /** The occurrences from the month before `month` onwards that have a mark, payment, question or rejection. */
-export function matchBills({ month, bills, accounts, rulings, outflows }: MatchingInput): Occurrence[] {
+export function matchBills({ month, bills, accounts, rulings, candidates }: MatchingInput): Occurrence[] {
   const rulingOf = new Map(rulings.map((ruling) => [`${ruling.billId} ${ruling.month}`, ruling]));
   const taken = new Set(rulings.flatMap(({ payment }) => (payment ? [payment.id] : [])));
   const likenessTo = likenessFinder(accounts);
@@ -92,7 +100,7 @@ export function matchBills({ month, bills, accounts, rulings, outflows }: Matchi
   const last = shiftMonth(month, MONTHS_AHEAD);
   for (const bill of bills) {
     const likeness = likenessTo(bill);
-    const paying = outflows.filter(likeness.pays);
+    const paying = candidates.paying.filter(likeness.pays);
     const first = laterDay(shiftMonth(month, -MONTHS_BACK), shiftMonth(monthOf(bill.addedOn), -1));
     const ruledLater = rulings.filter((ruling) => ruling.billId === bill.id && ruling.month > last);
     for (const each of [...monthsThrough(first, last), ...ruledLater.map((ruling) => ruling.month)]) {
@@ -102,7 +110,7 @@ export function matchBills({ month, bills, accounts, rulings, outflows }: Matchi
     }
   }
   award('paidBy', payments, taken);
-  raiseQuestions(slots, outflows, taken);
+  raiseQuestions(slots, candidates, taken);
 
   const shownFrom = firstDayOf(shiftMonth(month, -1));
   return slots
@@ -111,14 +119,16 @@ export function matchBills({ month, bills, accounts, rulings, outflows }: Matchi
     .filter(({ mark, paidBy, question, rejectedIds }) => mark || paidBy || question || rejectedIds.length);
 }
 
-/** Leaves out the outflows that `matchBills` would pass over whatever their date, so the rest can be kept. */
-export function outflowsThatMatter({
-  bills,
-  accounts,
-  outflows,
-}: Omit<MatchingInput, 'month' | 'rulings'>): Movement[] {
+export function candidatesAmong(
+  outflows: readonly Movement[],
+  { bills, accounts }: Pick<MatchingInput, 'bills' | 'accounts'>,
+): Candidates {
   const likenesses = bills.map(likenessFinder(accounts));
-  return outflows.filter((outflow) => likenesses.some(({ pays, named }) => pays(outflow) || named(outflow)));
+  const named = outflows.filter((outflow) => likenesses.some((likeness) => likeness.named(outflow)));
+  return {
+    paying: outflows.filter((outflow) => likenesses.some((likeness) => likeness.pays(outflow))),
+    named: groupBy(named, ({ date }) => date),
+  };
 }
 
 /** The bill that an outflow would pay by its name, amount and account, whatever its date. */
@@ -142,13 +152,12 @@ function award(role: 'paidBy' | 'question', pairs: Pair[], taken: Set<string>): 
 }
 
 /** Works outwards from each due date a day at a time, so that a busy month costs little more than a quiet one. */
-function raiseQuestions(slots: Slot[], outflows: readonly Movement[], taken: Set<string>): void {
-  const days = [...groupBy(outflows, ({ date }) => date)];
-  const rounds: [Slot, Movement[]][][] = [];
+function raiseQuestions(slots: Slot[], { named }: Candidates, taken: Set<string>): void {
+  const rounds: [Slot, readonly Movement[]][][] = [];
   for (const slot of slots) {
     const { dueDate, paidBy, mark } = slot.occurrence;
     if (paidBy || mark || slot.matchingOnly) continue;
-    for (const [day, onDay] of days) {
+    for (const [day, onDay] of named) {
       if (covers(slot, day)) (rounds[Math.abs(daysBetween(dueDate, day))] ??= []).push([slot, onDay]);
     }
   }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import fc from 'fast-check';
-import { matchBills } from '../../core/billMatching';
+import { candidatesAmong, matchBills } from '../../core/billMatching';
 import { LIMITS_OF_USE } from '../../core/limits';
 import { signUp } from '../testing/client';
 import { everyday, seedBank } from '../testing/seed';
@@ -116,7 +116,8 @@ test('what is kept between syncs matches as the whole ledger would', async (t) =
     const outflows = (await me.call('GET', '/transactions')).items
       .filter((item: any) => item.amountCents < 0 && !item.released)
       .map(({ id, accountId, amountCents, merchant, date }: any) => ({ id, accountId, amountCents, merchant, date }));
-    assert.deepEqual(occurrences, matchBills({ month: '2027-03', bills, accounts, outflows, rulings: [] }));
+    const candidates = candidatesAmong(outflows, { bills, accounts });
+    assert.deepEqual(occurrences, matchBills({ month: '2027-03', bills, accounts, candidates, rulings: [] }));
   }
 });
 

@@ -14,7 +14,7 @@ const keptOccurrences = createMemberCache<Occurrence[]>();
 export function currentOccurrences(view: MemberView, bills: Bill[]): Promise<Occurrence[]> {
   return keptOccurrences(view.member.id, view.ledgerStamp, async () =>
     bills.length
-      ? match(view, { bills, month: monthOf(view.today), outflows: await currentOutflows(view, bills) })
+      ? match(view, { bills, month: monthOf(view.today), candidates: await currentOutflows(view, bills) })
       : [],
   );
 }
@@ -77,7 +77,7 @@ async function monthPaidBy(view: MemberView, bills: Bill[], { id, date }: Transa
   if (!occurrence && monthOf(date) < thisMonth) {
     // The snapshot has the last word from last month on.
     const month = monthOf(date);
-    const earlier = await match(view, { bills, month, outflows: await outflowsAround(view, bills, month) });
+    const earlier = await match(view, { bills, month, candidates: await outflowsAround(view, bills, month) });
     occurrence = earlier.filter(({ dueDate }) => monthOf(dueDate) < shiftMonth(thisMonth, -1)).find(isPaidByIt);
   }
   return occurrence && { billId: occurrence.billId, month: monthOf(occurrence.dueDate) };

@@ -1,7 +1,7 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Bill, Movement } from '../../core/api';
-import { matchingSpan, outflowsThatMatter } from '../../core/billMatching';
+import { type Candidates, candidatesAmong, matchingSpan } from '../../core/billMatching';
 import { type Day, type Month, monthOf } from '../../core/days';
 import { equalsUnindexed, isAnyOf } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
@@ -14,7 +14,7 @@ interface Kept {
   /** Everything that chose these outflows, other than the transactions themselves. */
   basis: string;
   revision: number;
-  outflows: Movement[];
+  candidates: Candidates;
 }
 
 const keptOutflows = new LRUCache<string, Kept>({ max: MOST_MEMBERS_KEPT });
@@ -43,27 +43,32 @@ export async function outflowsAround(
   bills: Bill[],
   month: Month,
   onlyIds?: string[],
-): Promise<Movement[]> {
+): Promise<Candidates> {
   const { tx, member, liveAccounts: accounts } = view;
   const rows = await readOutflows(tx, { memberId: member.id, ...matchingSpan(month), onlyIds });
   const liveIds = new Set(accounts.map(({ id }) => id));
-  return outflowsThatMatter({
-    bills,
-    accounts,
-    outflows: rows.filter((row) => liveIds.has(row.account_id)).map(movementOf),
-  });
+  return candidatesAmong(rows.filter((row) => liveIds.has(row.account_id)).map(movementOf), { bills, accounts });
 }
 
 /** The same for this month. After a sync only the rows that it touched are read, however many the months hold. */
-export async function currentOutflows(view: MemberView, bills: Bill[]): Promise<Movement[]> {
+export async function currentOutflows(view: MemberView, bills: Bill[]): Promise<Candidates> {
   const { id: memberId, ledger_revision: revision } = view.member;
   const month = monthOf(view.today);
   const basis = JSON.stringify([month, bills, view.liveAccounts.map(({ id, type }) => id + type)]);
   const kept = keptOutflows.get(memberId);
   const touched = kept?.basis === basis ? touchedBetween(memberId, kept.revision, revision) : undefined;
-  const touchedIds = new Set(touched);
-  const untouched = kept && touched ? kept.outflows.filter(({ id }) => !touchedIds.has(id)) : [];
-  const outflows = [...untouched, ...(await outflowsAround(view, bills, month, touched))];
-  keptOutflows.set(memberId, { basis, revision, outflows });
-  return outflows;
+  const read = await outflowsAround(view, bills, month, touched);
+  const candidates = kept && touched ? replacing(kept.candidates, new Set(touched), read) : read;
+  keptOutflows.set(memberId, { basis, revision, candidates });
+  return candidates;
+}
+
+/** The older ones are left as they are, since another request may be matching with them. */
+function replacing(older: Candidates, touchedIds: ReadonlySet<string>, newer: Candidates): Candidates {
+  const isTouched = ({ id }: Movement): boolean => touchedIds.has(id);
+  const untouched = (outflows: readonly Movement[]): readonly Movement[] =>
+    outflows.some(isTouched) ? outflows.filter((outflow) => !isTouched(outflow)) : outflows;
+  const named = new Map([...older.named].map(([day, outflows]) => [day, untouched(outflows)]));
+  for (const [day, outflows] of newer.named) named.set(day, [...(named.get(day) ?? []), ...outflows]);
+  return { paying: [...untouched(older.paying), ...newer.paying], named };
 }
