@@ -1,13 +1,13 @@
 import { REMINDER_HOUR } from './alerts';
 import type { Movement, Reminder } from './api';
-import { type Day, daysBetween } from './days';
+import { type Day, daysBetween, twoDigits } from './days';
 import { clockWords, longDay, nearDay, shortDay } from './dayWords';
 import { formatCents } from './money';
 import { hasRung } from './reminders';
 import { repaidCents } from './repayments';
 import { singleLine } from './text';
 
-const RING_TIME = `${String(REMINDER_HOUR).padStart(2, '0')}:00`;
+const RING_TIME = `${twoDigits(REMINDER_HOUR)}:00`;
 
 const isNear = (day: Day, today: Day): boolean => Math.abs(daysBetween(today, day)) <= 1;
 
