@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import type { Day } from '../../core/days';
 import type { Context } from '../context';
 import { type OfMember, prepared } from '../db/prepared';
@@ -57,7 +58,8 @@ async function lockMember(tx: Db, memberId: string, followUps: FollowUp[]): Prom
     today: todayOf(member),
     async ledgerChanged(transactionIds) {
       const [raised] = await raiseLedgerRevision(tx, { memberId });
-      if (raised && transactionIds) followUps.push(() => noteTouched(memberId, raised.ledger_revision, transactionIds));
+      assert(raised);
+      if (transactionIds) followUps.push(() => noteTouched(memberId, raised.ledger_revision, transactionIds));
     },
     afterCommit: (followUp) => void followUps.push(followUp),
   };
