@@ -32,7 +32,7 @@ function pageQuery(db: Db, { memberId, state, date, arrival, inMerchant, inNote 
     .where('member_id', '=', memberId)
     .orderBy('date', 'desc')
     .orderBy('arrival', 'desc');
-  if (date && arrival) {
+  if (date && arrival !== undefined) {
     query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'arrival'), '<', tuple(date, arrival)));
   }
   if (inMerchant) query = query.where(holdsText(db, 'merchant_folded', inMerchant));
