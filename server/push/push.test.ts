@@ -129,7 +129,10 @@ test('a poll that finds nothing gets the headers of any other reply, and uses no
   const ordinary = await me.attempt('GET', '/push/messages');
   const { replies } = await fillWithPolls(me);
   await server.stop();
-  for (const reply of await replies) assert.deepEqual([reply.body, lasting(reply)], [ordinary.body, lasting(ordinary)]);
+  assert.deepEqual(
+    (await replies).map((reply) => [reply.body, lasting(reply)]),
+    Array(waitingPollsPerMember).fill([ordinary.body, lasting(ordinary)]),
+  );
 });
 
 test('a poll from now hears the first message after it began, and one from behind is answered at once', async (t) => {
