@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { PushReceiver } from './core/pushChannel';
+import type { PushReceiver } from './core/alerts/pushChannel';
 import { LookProviders } from './src/contexts/LookProviders';
 import { SessionProvider } from './src/contexts/SessionProvider';
 import { CrashNet } from './src/navigation/CrashNet';

@@ -3,6 +3,34 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
+/** From the top down. */
+const SERVER_LAYERS = [
+  'commands',
+  'snapshot',
+  'membership',
+  'statements',
+  'banks',
+  'sync',
+  'ledger',
+  'alerts',
+  'inbox',
+  'finding',
+  'reminders',
+  'balance',
+  'bills',
+  'transactions',
+  'support',
+  'practice',
+  'push',
+  'auth',
+  'members',
+  'providers',
+  'secrets',
+  'jobs',
+  'http',
+  'db',
+];
+
 const forbidImports = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 
 export default defineConfig(
@@ -34,7 +62,7 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(?!\\./|yup$)', message: 'core imports only yup.' }] },
+        { patterns: [{ regex: '^(?!\\.\\.?/|yup$)|/(server|src)/', message: 'core imports only yup.' }] },
       ],
       'no-restricted-globals': ['error', 'Intl'],
       'no-restricted-syntax': [
@@ -51,6 +79,23 @@ export default defineConfig(
     ignores: TESTS,
     rules: forbidImports(['**/src/**'], 'The server shares only core with the app.'),
   },
+  ...SERVER_LAYERS.map((folder, index) => ({
+    files: [`server/${folder}/**`],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: ['/src/', ...SERVER_LAYERS.slice(0, index).map((above) => `^(\\.\\./)+${above}/`)].join('|'),
+              message: 'A server folder imports only from core and from the folders below it.',
+            },
+          ],
+        },
+      ],
+    },
+  })),
   {
     files: ['src/**'],
     ignores: TESTS,

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { PAY_RHYTHMS, type Payday } from './api';
-import { nextPayday } from './billWindow';
+import { PAY_RHYTHMS, type Payday } from './balance/api';
+import { nextPayday } from './balance/window';
 import { dayInMonth, dayOfMonth, daysBetween, isDay, lastDayOf, monthOf, shiftDay } from './days';
 import { clockWords, longDay, nearDay, shortDay } from './dayWords';
-import { dayAround, SEEDED } from './testing/builders';
+import { dayAround, SEEDED } from './testing/seeded';
 
 test('only days on the calendar are days', () => {
   assert.deepEqual(['2028-02-29', '2027-02-29', '2027-04-31', '2027-3-1', '2027-13-01', '2027-03-10\n'].filter(isDay), [

@@ -9,7 +9,7 @@ import {
   readTypedAmount,
   speakMovement,
 } from './money';
-import { SEEDED } from './testing/builders';
+import { SEEDED } from './testing/seeded';
 
 test('amounts are read as people type them', () => {
   const typed = {

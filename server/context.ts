@@ -1,9 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { PushSender } from '../core/pushChannel';
+import type { PushSender } from '../core/alerts/pushChannel';
 import type { Reader } from './db/reader';
 import type { Db } from './db/tables';
 import type { ServerSettings } from './environment';
 import type { JobRunner } from './jobs/runner';
+import type { LedgerFollower } from './members/following';
 import type { BankProvider } from './providers/bankProvider';
 import type { Sealer } from './secrets/sealer';
 
@@ -17,4 +18,5 @@ export interface Context {
   push: PushSender;
   jobs: JobRunner;
   provider: BankProvider;
+  followers: readonly LedgerFollower[];
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import fc from 'fast-check';
-import * as schemas from '../core/schemas';
+import * as schemas from '../core/fields';
 import { setRole } from './commands/members';
 import { clientOf, PASSWORD } from './testing/client';
 import { everyday } from './testing/seed';

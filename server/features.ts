@@ -1,23 +1,28 @@
 import type { FastifyInstance } from 'fastify';
-import type { About } from '../core/api';
-import { PUBLIC, PUBLIC_UNMETERED, requireSignIn } from './auth/guard';
-import { authRoutes } from './auth/routes';
+import type { About } from '../core/members/api';
+import { addAlerts } from './alerts/feature';
+import { requireSignIn } from './auth/guard';
+import { addBalance } from './balance/feature';
 import { addBankFeed } from './banks/feed';
 import { billRoutes } from './bills/routes';
 import type { Context } from './context';
+import { addFinding } from './finding/feature';
+import { PUBLIC, PUBLIC_UNMETERED } from './http/access';
 import { compressReplies } from './http/compression';
 import { addReplyHeaders, limitRates } from './http/safeguards';
 import { serveWebApp } from './http/webApp';
-import { pruningJob } from './jobs/pruning';
-import { memberRoutes } from './members/routes';
+import { transactionRoutes } from './inbox/routes';
+import { pruningJob } from './membership/pruning';
+import { memberRoutes } from './membership/routes';
+import { authRoutes } from './membership/signInRoutes';
 import { resendJob } from './push/outbox';
 import type { OutboxChannel } from './push/outboxChannel';
 import { pushRoutes } from './push/routes';
 import { ringJob } from './reminders/ringing';
 import { reminderRoutes } from './reminders/routes';
 import { snapshotRoutes } from './snapshot/routes';
+import { addStatements } from './statements/feature';
 import { supportRoutes } from './support/routes';
-import { transactionRoutes } from './transactions/routes';
 
 /** Every hook, route and job. */
 export async function addFeatures(app: FastifyInstance, context: Context, channel: OutboxChannel): Promise<void> {
@@ -39,6 +44,10 @@ export async function addFeatures(app: FastifyInstance, context: Context, channe
   billRoutes(app, context);
   reminderRoutes(app, context);
   supportRoutes(app, context);
+  await addAlerts(app, context);
+  await addBalance(app, context);
+  await addFinding(app, context);
+  await addStatements(app, context);
   await addBankFeed(app, context);
   await serveWebApp(app, settings.webDir);
 

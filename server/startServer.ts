@@ -1,11 +1,12 @@
 import type { FastifyInstance } from 'fastify';
-import type { PushSender } from '../core/pushChannel';
+import type { PushSender } from '../core/alerts/pushChannel';
 import { chooseProvider } from './banks/feed';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { openReader } from './db/reader';
 import type { ServerSettings } from './environment';
 import { addFeatures } from './features';
+import { FOLLOWERS } from './followers';
 import { createApp } from './http/createApp';
 import { createJobRunner } from './jobs/runner';
 import { OperatorError } from './operatorError';
@@ -42,7 +43,16 @@ export async function startServer(settings: ServerSettings, substitutes: Substit
   };
   try {
     const push = substitutes.push ?? channel;
-    const basics = { db, reader, settings, log: app.log, jobs, push, sealer: await openSealer(db, settings) };
+    const basics = {
+      db,
+      reader,
+      settings,
+      log: app.log,
+      jobs,
+      push,
+      followers: FOLLOWERS,
+      sealer: await openSealer(db, settings),
+    };
     const context: Context = { ...basics, provider: await (substitutes.provider ?? chooseProvider)(basics) };
     substitutes.prepare?.(app);
     await addFeatures(app, context, channel);

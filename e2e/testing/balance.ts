@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import type { BillFields } from '../../core/api';
+import type { BillFields } from '../../core/bills/api';
 import type { TestMember } from '../../server/testing/client';
 import { see } from './browser';
 

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
-import type { Member } from '../../core/api';
+import type { Member } from '../../core/members/api';
 
 const QUIET_FLAGS = [
   '--disable-background-networking',

@@ -5,11 +5,6 @@ import { forbidden, notSignedIn } from '../http/refusals';
 import { memberOfSession, tokenHashOf } from './sessions';
 
 declare module 'fastify' {
-  interface FastifyContextConfig {
-    /** Unless a route says otherwise, it needs a signed-in member. */
-    access?: 'public' | 'staff';
-  }
-
   interface FastifyRequest {
     /** Absent on public routes. */
     member: Row<'members'>;
@@ -18,10 +13,6 @@ declare module 'fastify' {
     tokenHash: string;
   }
 }
-
-export const PUBLIC = { config: { access: 'public' } } as const;
-export const PUBLIC_UNMETERED = { config: { access: 'public', rateLimit: false } } as const;
-export const STAFF_ONLY = { config: { access: 'staff' } } as const;
 
 export function requireSignIn(app: FastifyInstance, context: Context): void {
   app.decorateRequest('member');

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { countOf } from '../../core/text';
 import type { Db } from '../db/tables';
 import { tooMany } from '../http/refusals';
+import { digest } from '../secrets/digest';
 import { passwordMatches } from './passwords';
-import { digest } from './sessions';
 
 const MOST_FAILURES = 20;
 const WINDOW_MS = 15 * 60_000;

@@ -1,13 +1,12 @@
-import { hash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
+import { digest } from '../secrets/digest';
 
 const HOUR_MS = 3_600_000;
 export const SESSION_MS = 30 * 24 * HOUR_MS;
-
-export const digest = (text: string): string => hash('sha256', text, 'base64url');
 
 /** Empty for a request that carries no sign-in. */
 export function tokenHashOf({ headers }: IncomingMessage): string {

@@ -1,10 +1,10 @@
-import { isSpendingType, whyNotCountable } from '../../core/accounts';
-import type { Account } from '../../core/api';
+import type { Account } from '../../core/accounts/api';
+import { isSpendingType, whyNotCountable } from '../../core/accounts/counting';
 import { toFlag } from '../db/columns';
 import { invalid, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
+import { accountOf } from '../members/holdings';
 import { balanceOf } from './balances';
-import { accountOf } from './holdings';
 
 type AccountChange = Partial<Pick<Account, 'type' | 'includedInSmartBalance' | 'alertsMuted'>>;
 
@@ -35,6 +35,5 @@ export async function changeAccount(change: MemberChange, id: string, wanted: Ac
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (row.type !== stored.type || row.included !== stored.included) await change.ledgerChanged();
   return accountOf(row);
 }

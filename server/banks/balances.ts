@@ -1,4 +1,4 @@
-import type { AccountRow } from '../db/bankTables';
+import type { AccountRow } from '../db/tables/ledger';
 import type { BankAccount } from '../providers/bankProvider';
 
 type Reading = Pick<AccountRow, 'debt' | 'current_cents' | 'available_cents' | 'held_cents'>;

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { createPracticeProvider } from '../practice/practiceProvider';
+import { practiceRoutes } from '../practice/routes';
 import type { BankProvider } from '../providers/bankProvider';
-import { createPracticeProvider } from '../providers/practice/practiceProvider';
-import { practiceRoutes } from '../providers/practice/routes';
 import { syncJob } from '../sync/syncing';
 import { hearBankEvent } from './events';
 import { grantJob } from './grants';

@@ -1,8 +1,8 @@
 // From a public token to an institution. Each step is stored, so that a crash or an outage only delays the next.
 import type { Context } from '../context';
-import { skipLocked } from '../db/portable';
 import type { Row } from '../db/tables';
-import { earliest, type Job } from '../jobs/runner';
+import { dueRows, type DueWork } from '../jobs/dueRows';
+import type { Job } from '../jobs/runner';
 import { changeIfMember } from '../members/changeMember';
 import { troubleOf } from '../providers/bankProvider';
 import { nextTryAt } from '../sync/retries';
@@ -23,21 +23,16 @@ type Exchanged = Grant & { provider_item_id: string };
 
 export function grantJob(context: Context): Job<Grant> {
   const { db, provider } = context;
+  const due = dueRows(db, {
+    table: 'link_grants',
+    dueAt: 'due_at',
+    leaseMs: LEASE_MS,
+    only: (eb) => eb('provider', '=', provider.name),
+  });
   return {
     name: GRANT_JOB,
     concurrency: 64,
-    firstDue: earliest(db, 'link_grants', 'due_at').where('provider', '=', provider.name),
-    claim(room) {
-      const now = Date.now();
-      const due = db.selectFrom('link_grants').select('id').where('due_at', '<=', now);
-      return db
-        .updateTable('link_grants')
-        .set({ due_at: now + LEASE_MS })
-        .where('id', 'in', skipLocked(db, due.where('provider', '=', provider.name).orderBy('due_at').limit(room)))
-        .returningAll()
-        .$narrowType<{ sealed_token: string }>()
-        .execute();
-    },
+    ...(due as DueWork<Grant>),
     async run(claimed) {
       let grant = claimed;
       try {

@@ -1,10 +1,11 @@
 import type { Context } from '../context';
 import type { Db, Row } from '../db/tables';
 import { notFound } from '../http/refusals';
+import { eraseTransactions } from '../ledger/erasing';
 import type { MemberChange } from '../members/changeMember';
+import { followLedger } from '../members/following';
 import { makeDue } from '../sync/accountStore';
 import { SYNC_JOB, syncNow } from '../sync/syncing';
-import { eraseTransactions } from '../transactions/erasing';
 import { queueRevocation } from './revocations';
 import { areSynced, waitUntil } from './waiting';
 
@@ -39,7 +40,7 @@ export async function removeInstitution(change: MemberChange, id: string): Promi
   // Its accounts go with it, and its bills are left without an account.
   await tx.deleteFrom('institutions').where('id', '=', id).execute();
   await queueRevocation(tx, institution);
-  await change.ledgerChanged();
+  await followLedger(change, { reshaped: true });
 }
 
 /** A joint account stays, with its history, under the other login that lists it. */

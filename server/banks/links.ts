@@ -1,15 +1,17 @@
 // A visit to the provider's hosted page, from opening it to learning how it ended.
-import type { LinkProgress, LinkStarted, LinkStatus } from '../../core/api';
+import type { LinkProgress, LinkStarted, LinkStatus } from '../../core/accounts/api';
 import { LIMITS_OF_USE } from '../../core/limits';
-import { digest } from '../auth/sessions';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
-import { isAnyOf, skipLocked } from '../db/portable';
+import { isAnyOf } from '../db/portable';
 import type { Db, Row } from '../db/tables';
+import type { VisitState } from '../db/tables/ledger';
 import { limitReached } from '../http/refusals';
-import { earliest, type Job } from '../jobs/runner';
+import { dueRows } from '../jobs/dueRows';
+import type { Job } from '../jobs/runner';
 import { changeIfMember, changeMember } from '../members/changeMember';
-import { type LinkVisit, troubleOf, type VisitState } from '../providers/bankProvider';
+import { type LinkVisit, troubleOf } from '../providers/bankProvider';
+import { digest } from '../secrets/digest';
 import { makeDue } from '../sync/accountStore';
 import { IN_GOOD_STANDING, logTrouble } from '../sync/standing';
 import { SYNC_JOB } from '../sync/syncing';
@@ -175,13 +177,7 @@ export function linkJob(context: Context): Job<Link> {
   return {
     name: 'check a link',
     concurrency: 16,
-    firstDue: earliest(db, 'links', 'due_at'),
-    claim(room) {
-      const now = Date.now();
-      const due = db.selectFrom('links').select('id').where('due_at', '<=', now).orderBy('due_at').limit(room);
-      const leasing = db.updateTable('links').set({ due_at: now + CHECK_EVERY_MS });
-      return leasing.where('id', 'in', skipLocked(db, due)).returningAll().execute();
-    },
+    ...dueRows(db, { table: 'links', dueAt: 'due_at', leaseMs: CHECK_EVERY_MS }),
     async run(link) {
       const forgetAt = link.created_at + FORGET_AFTER_MS;
       if (Date.now() < forgetAt) {

@@ -1,11 +1,11 @@
 import type { Context } from '../context';
 import { newId } from '../db/ids';
-import { skipLocked } from '../db/portable';
 import type { Db, Row } from '../db/tables';
-import { earliest, type Job } from '../jobs/runner';
+import { dueRows } from '../jobs/dueRows';
+import type { Job } from '../jobs/runner';
 import type { MemberChange } from '../members/changeMember';
+import { createPracticeProvider } from '../practice/practiceProvider';
 import { troubleOf } from '../providers/bankProvider';
-import { createPracticeProvider } from '../providers/practice/practiceProvider';
 import { nextTryAt } from '../sync/retries';
 import { logTrouble } from '../sync/standing';
 
@@ -40,19 +40,12 @@ export function revocationJob(context: Context): Job<Row<'revocations'>> {
   return {
     name: 'revoke',
     concurrency: 16,
-    firstDue: earliest(db, 'revocations', 'due_at').where('provider', 'in', reachable),
-    claim(room) {
-      const now = Date.now();
-      const due = db
-        .selectFrom('revocations')
-        .select('id')
-        .where('due_at', '<=', now)
-        .where('provider', 'in', reachable)
-        .orderBy('due_at')
-        .limit(room);
-      const leasing = db.updateTable('revocations').set({ due_at: now + LEASE_MS });
-      return leasing.where('id', 'in', skipLocked(db, due)).returningAll().execute();
-    },
+    ...dueRows(db, {
+      table: 'revocations',
+      dueAt: 'due_at',
+      leaseMs: LEASE_MS,
+      only: (eb) => eb('provider', 'in', reachable),
+    }),
     async run({ id, ...revocation }) {
       try {
         const holder = revocation.provider === provider.name ? provider : practice;

@@ -1,16 +1,19 @@
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
-import type { Account, BankChoice, LinkProgress, LinkStarted, Listing } from '../../core/api';
-import { accountChangeSchema, linkSchema, searchText } from '../../core/schemas';
+import type { Account, BankChoice, LinkProgress, LinkStarted } from '../../core/accounts/api';
+import { accountChangeSchema, linkSchema } from '../../core/accounts/schemas';
+import type { Listing } from '../../core/api';
+import { searchText } from '../../core/fields';
 import { singleLine } from '../../core/text';
-import { PUBLIC_UNMETERED } from '../auth/guard';
 import type { Context } from '../context';
+import { PUBLIC_UNMETERED } from '../http/access';
 import type { WithParams } from '../http/params';
 import { conflict, notFound, unauthorized, unavailable } from '../http/refusals';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
+import { changeAndFollow } from '../members/following';
+import { openControlPage } from '../practice/visits';
 import { BankTrouble } from '../providers/bankProvider';
-import { openControlPage } from '../providers/practice/visits';
 import { logTrouble } from '../sync/standing';
 import { changeAccount } from './accounts';
 import { hearBankEvent } from './events';
@@ -71,7 +74,7 @@ export function bankRoutes(app: FastifyInstance, context: Context): void {
 
   app.patch<WithParams>('/accounts/:id', async ({ member, params, body }): Promise<Account> => {
     const wanted = validate(accountChangeSchema, body);
-    return changeMember(context, member.id, (change) => changeAccount(change, params.id, wanted));
+    return changeAndFollow(context, member.id, (change) => changeAccount(change, params.id, wanted));
   });
 
   app.register(async (scope) => {

@@ -1,4 +1,4 @@
-import type { Bill } from '../../core/api';
+import type { Bill } from '../../core/bills/api';
 import { toFlag } from '../db/columns';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';

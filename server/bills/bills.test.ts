@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import fc from 'fast-check';
-import { candidatesAmong, matchBills } from '../../core/billMatching';
+import { candidatesAmong, matchBills } from '../../core/bills/matching';
 import { LIMITS_OF_USE } from '../../core/limits';
 import { signUp } from '../testing/client';
 import { everyday, seedBank } from '../testing/seed';

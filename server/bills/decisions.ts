@@ -1,5 +1,5 @@
-import type { BillDecision } from '../../core/api';
-import { isOccurrenceOf } from '../../core/billMatching';
+import type { BillDecision } from '../../core/bills/api';
+import { isOccurrenceOf } from '../../core/bills/matching';
 import { isDay, monthOf } from '../../core/days';
 import { invalid, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
@@ -40,7 +40,6 @@ export async function decideOccurrence(
       .values({ ...key, transaction_id: named })
       .execute();
   }
-  await change.ledgerChanged([]);
 }
 
 async function assertPayment({ tx, member }: MemberChange, id: string, decision: BillDecision['decision']) {

@@ -1,5 +1,5 @@
-import { isSpendingType } from '../../core/accounts';
-import type { Bill, BillFields } from '../../core/api';
+import { isSpendingType } from '../../core/accounts/counting';
+import type { Bill, BillFields } from '../../core/bills/api';
 import { LIMITS_OF_USE } from '../../core/limits';
 import { newId } from '../db/ids';
 import { invalid } from '../http/refusals';
@@ -29,7 +29,6 @@ export async function addBill(change: MemberChange, fields: NewBill): Promise<Bi
     .insertInto('bills')
     .values({ ...billColumns(bill), member_id: member.id })
     .execute();
-  await change.ledgerChanged();
   return bill;
 }
 
@@ -38,14 +37,12 @@ export async function editBill(change: MemberChange, id: string, fields: Partial
   const bill = { ...before, ...fields, name: fields.name?.trim() ?? before.name };
   await assertLinks(change, bill, before);
   await change.tx.updateTable('bills').set(billColumns(bill)).where('id', '=', id).execute();
-  await change.ledgerChanged();
   return bill;
 }
 
-export async function deleteBill({ tx, member, ledgerChanged }: MemberChange, id: string): Promise<void> {
+export async function deleteBill({ tx, member }: MemberChange, id: string): Promise<void> {
   await ownBill(tx, member.id, id);
   await tx.deleteFrom('bills').where('id', '=', id).execute();
-  await ledgerChanged();
 }
 
 /** A link that the bill already has may stay, even if that account has since been retyped. */

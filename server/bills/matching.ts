@@ -1,22 +1,17 @@
-import type { Bill, Occurrence, Transaction, TransactionDetails } from '../../core/api';
-import { matchBills, type MatchingInput, type OccurrenceRuling } from '../../core/billMatching';
+import type { Bill, Occurrence } from '../../core/bills/api';
+import { matchBills, type MatchingInput, type OccurrenceRuling } from '../../core/bills/matching';
 import { dayInMonth, type Month, monthOf, shiftMonth } from '../../core/days';
+import type { Transaction, TransactionDetails } from '../../core/inbox/api';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { createMemberCache } from '../members/memberCache';
 import type { MemberView } from '../members/readMember';
 import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
 import { readBills } from './billRows';
-import { currentOutflows, outflowsAround } from './outflows';
+import { outflowsAround } from './outflows';
 
-const keptOccurrences = createMemberCache<Occurrence[]>();
-
-export function currentOccurrences(view: MemberView, bills: Bill[]): Promise<Occurrence[]> {
-  return keptOccurrences(view.member.id, view.ledgerStamp, async () =>
-    bills.length
-      ? match(view, { bills, month: monthOf(view.today), candidates: await currentOutflows(view, bills) })
-      : [],
-  );
+export async function currentOccurrences(view: MemberView, bills: Bill[]): Promise<Occurrence[]> {
+  const month = monthOf(view.today);
+  return bills.length ? match(view, { bills, month, candidates: await outflowsAround(view, bills, month) }) : [];
 }
 
 async function match(view: MemberView, input: Omit<MatchingInput, 'accounts' | 'rulings'>): Promise<Occurrence[]> {

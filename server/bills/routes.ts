@@ -1,32 +1,34 @@
 import type { FastifyInstance } from 'fastify';
-import type { Bill } from '../../core/api';
-import { billChangeSchema, billDecisionSchema, billSchema } from '../../core/schemas';
+import type { Bill } from '../../core/bills/api';
+import { billChangeSchema, billDecisionSchema, billSchema } from '../../core/bills/schemas';
 import type { Context } from '../context';
 import type { WithParams } from '../http/params';
 import { validate } from '../http/validate';
-import { changeMember } from '../members/changeMember';
+import { changeAndFollow } from '../members/following';
 import { decideOccurrence } from './decisions';
 import { addBill, deleteBill, editBill } from './editing';
 
 export function billRoutes(app: FastifyInstance, context: Context): void {
   app.post('/bills', async ({ member, body }): Promise<Bill> => {
     const fields = validate(billSchema, body);
-    return changeMember(context, member.id, (change) => addBill(change, fields));
+    return changeAndFollow(context, member.id, (change) => addBill(change, fields));
   });
 
   app.patch<WithParams>('/bills/:id', async ({ member, params, body }): Promise<Bill> => {
     const fields = validate(billChangeSchema, body);
-    return changeMember(context, member.id, (change) => editBill(change, params.id, fields));
+    return changeAndFollow(context, member.id, (change) => editBill(change, params.id, fields));
   });
 
   app.delete<WithParams>('/bills/:id', async ({ member, params }, reply) => {
-    await changeMember(context, member.id, (change) => deleteBill(change, params.id));
+    await changeAndFollow(context, member.id, (change) => deleteBill(change, params.id));
     return reply.code(204).send();
   });
 
   app.put<WithParams<'id' | 'dueDate'>>('/bills/:id/occurrences/:dueDate', async ({ member, params, body }, reply) => {
     const decision = validate(billDecisionSchema, body);
-    await changeMember(context, member.id, (change) => decideOccurrence(change, params.id, params.dueDate, decision));
+    await changeAndFollow(context, member.id, (change) =>
+      decideOccurrence(change, params.id, params.dueDate, decision),
+    );
     return reply.code(204).send();
   });
 }

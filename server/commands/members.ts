@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import type { Role } from '../../core/api';
-import { normalEmail } from '../../core/schemas';
+import type { Role } from '../../core/members/api';
+import { normalEmail } from '../../core/members/schemas';
 import { forgetGuessesAt } from '../auth/guessLimit';
 import { hashPassword } from '../auth/passwords';
 import { replacePassword } from '../auth/sessions';

@@ -1,11 +1,7 @@
 import { Migrator } from 'kysely';
 import { OperatorError } from '../operatorError';
-import * as members from './migrations/001-members';
-import * as banks from './migrations/002-banks';
-import * as ledger from './migrations/003-ledger';
+import { MIGRATIONS } from './migrations';
 import type { Db } from './tables';
-
-const MIGRATIONS = { '001-members': members, '002-banks': banks, '003-ledger': ledger };
 
 /** Runs what is missing in one transaction, under a lock that other processes wait for. */
 export async function migrate(db: Db): Promise<void> {

@@ -1,6 +1,6 @@
 import { type AnySchema, ArraySchema, type InferType, ObjectSchema, ValidationError } from 'yup';
+import type { SchemaContext } from '../../core/fields';
 import { LIMITS_OF_USE } from '../../core/limits';
-import type { SchemaContext } from '../../core/schemas';
 import { invalid, unreadable } from './refusals';
 
 const WRONG_VALUE = 'This isn’t a value we can use.';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { PUBLIC_UNMETERED } from '../auth/guard';
+import { PUBLIC_UNMETERED } from './access';
 import type { WithParams } from './params';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;

@@ -1,34 +1,18 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { type AliasableExpression, type SelectQueryBuilder, sql } from 'kysely';
 import type { Millis } from '../db/columns';
 import { prepared } from '../db/prepared';
-import type { Db, Tables } from '../db/tables';
+import type { Db } from '../db/tables';
+import type { DueWork } from './dueRows';
 
 const LOOK_EVERY_MS = 750;
 
 /** Due work lives in database rows, so a restart loses none, and `run` must be safe to repeat. */
-export interface Job<Due> {
+export interface Job<Due> extends DueWork<Due> {
   name: string;
   /** How many `run` calls may be under way at once in this process. */
   concurrency: number;
-  /** Selects when its first item comes due, so that it is left alone until then. */
-  firstDue?: AliasableExpression<unknown>;
-  /** Takes up to `room` due items under a lease, in one statement whose subquery uses `skipLocked`. */
-  claim(room: number): Promise<Due[]>;
   /** A failure is logged, and the item comes due again when its lease ends. */
   run(due: Due): Promise<void>;
-}
-
-/** The `firstDue` of a job whose items carry their time in this column. */
-export function earliest<Table extends keyof Tables>(
-  db: Db,
-  table: Table,
-  column: keyof Tables[Table] & string,
-): SelectQueryBuilder<Tables, Table, { at: Millis | null }> {
-  const dueAt = sql.ref<Millis | null>(column);
-  const rows = db.selectFrom(table) as unknown as SelectQueryBuilder<Tables, Table, object>;
-  // Spelled out, since some of the indexes hold only the rows that have a time.
-  return rows.select(db.fn.min(dueAt).as('at')).where(dueAt, 'is not', null);
 }
 
 export interface JobRunner {

@@ -1,11 +1,12 @@
-import assert from 'node:assert';
 import type { Day } from '../../core/days';
 import type { Context } from '../context';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { notSignedIn } from '../http/refusals';
 import { todayOf } from './clock';
-import { noteTouched } from './ledgerJournal';
+
+/** What a change may know of the server. The database is left out, since only `tx` is safe to use. */
+export type Installation = Pick<Context, 'provider' | 'settings' | 'followers'>;
 
 type FollowUp = (context: Context) => unknown;
 
@@ -15,11 +16,7 @@ export interface MemberChange {
   /** The row as it was when the lock was taken. */
   member: Row<'members'>;
   today: Day;
-  /**
-   * Call it when transactions, accounts, bills or their marks change in a way that matching could see.
-   * Naming every transaction that was added or altered spares the next snapshot from reading the others.
-   */
-  ledgerChanged(transactionIds?: readonly string[]): Promise<void>;
+  installation: Installation;
   /** Runs in the background once the change is committed. */
   afterCommit(work: FollowUp): void;
 }
@@ -33,34 +30,32 @@ export async function changeMembers<Result>(
   work: (lock: LockMember) => Promise<Result>,
 ): Promise<Result> {
   const followUps: FollowUp[] = [];
-  const result = await context.db.transaction().execute((tx) => work((id) => lockMember(tx, id, followUps)));
+  const result = await context.db.transaction().execute((tx) => work((id) => lockMember(context, tx, id, followUps)));
   for (const followUp of followUps) context.jobs.inBackground('after commit', Promise.resolve(context).then(followUp));
   return result;
 }
 
-const raising = (tx: Db, memberId: string, column: 'revision' | 'ledger_revision') =>
+const raiseRevision = prepared((tx, { memberId }: OfMember) =>
   tx
     .updateTable('members')
-    .set(column, (eb) => eb(column, '+', 1))
-    .where('id', '=', memberId);
-
-const raiseRevision = prepared((tx, { memberId }: OfMember) => raising(tx, memberId, 'revision').returningAll());
-const raiseLedgerRevision = prepared((tx, { memberId }: OfMember) =>
-  raising(tx, memberId, 'ledger_revision').returning('ledger_revision'),
+    .set('revision', (eb) => eb('revision', '+', 1))
+    .where('id', '=', memberId)
+    .returningAll(),
 );
 
-async function lockMember(tx: Db, memberId: string, followUps: FollowUp[]): Promise<MemberChange | undefined> {
+async function lockMember(
+  installation: Installation,
+  tx: Db,
+  memberId: string,
+  followUps: FollowUp[],
+): Promise<MemberChange | undefined> {
   const [member] = await raiseRevision(tx, { memberId });
   if (!member) return undefined;
   return {
     tx,
     member,
     today: todayOf(member),
-    async ledgerChanged(transactionIds) {
-      const [raised] = await raiseLedgerRevision(tx, { memberId });
-      assert(raised);
-      if (transactionIds) followUps.push(() => noteTouched(memberId, raised.ledger_revision, transactionIds));
-    },
+    installation,
     afterCommit: (followUp) => void followUps.push(followUp),
   };
 }

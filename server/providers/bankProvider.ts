@@ -1,9 +1,8 @@
-// What the server needs from whoever reaches the banks. Amounts are whole cents, and negative is money out.
-import type { AccountType, BankChoice } from '../../core/api';
+import type { AccountType, BankChoice } from '../../core/accounts/api';
 import type { Day } from '../../core/days';
+import type { MovementCategory } from '../../core/movements/api';
 import type { Millis } from '../db/columns';
-
-export type ProviderName = 'practice' | 'plaid';
+import type { ProviderName, VisitState } from '../db/tables/ledger';
 
 export interface BankAccount {
   id: string;
@@ -28,7 +27,9 @@ export interface BankTransaction {
   merchant: string;
   date: Day;
   pending: boolean;
-  cardPayment: boolean;
+  /** The bank's own text, where `merchant` is the provider's cleaned name for it. */
+  bankText: string | null;
+  category: MovementCategory | null;
 }
 
 export interface BankRemoval {
@@ -58,8 +59,6 @@ export interface LinkOpening {
   /** The connection to sign in to again. */
   accessToken?: string;
 }
-
-export type VisitState = 'open' | 'finished' | 'cancelled' | 'unavailable';
 
 /** What has happened on a hosted page. Each bank that the member connected gives one public token. */
 export interface LinkVisit {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, test, type TestContext } from 'node:test';
+import { openControlPage } from '../practice/visits';
 import { signUp } from '../testing/client';
 import { startPlaidStandIn } from '../testing/plaidStandIn';
 import { submitForm } from '../testing/practicePages';
 import { serverFor } from '../testing/testServer';
 import { type BankTransaction, isRemoval } from './bankProvider';
-import { openControlPage } from './practice/visits';
 
 // Each gives a provider, and the member's side of its hosted page and of the bank.
 async function practice(t: TestContext) {

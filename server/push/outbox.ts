@@ -1,13 +1,15 @@
 import assert from 'node:assert';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { PushMessage } from '../../core/api';
+import type { PushMessage } from '../../core/alerts/api';
+import { groupBy } from '../../core/groupBy';
 import type { Context } from '../context';
 import { toInstant } from '../db/columns';
 import { newId } from '../db/ids';
-import { insertMany, isAnyOf, skipLocked } from '../db/portable';
+import { insertMany, isAnyOf } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
-import { earliest, type Job } from '../jobs/runner';
+import { dueRows } from '../jobs/dueRows';
+import type { Job } from '../jobs/runner';
 import type { MemberChange } from '../members/changeMember';
 
 const RESEND_AFTER_MS = 30_000;
@@ -90,28 +92,19 @@ async function recordHandOver(db: Db, handedOver: HandedOver): Promise<void> {
 /** Hands over the messages that a crash or a failing channel left behind. */
 export function resendJob(context: Context): Job<OutboxRow[]> {
   const { db } = context;
+  const due = dueRows(db, {
+    table: 'outbox',
+    key: ['member_id', 'position'],
+    dueAt: 'send_at',
+    leaseMs: RESEND_AFTER_MS,
+  });
   return {
     name: 'resend',
     concurrency: MEMBERS_PER_RESEND,
-    firstDue: earliest(db, 'outbox', 'send_at'),
+    firstDue: due.firstDue,
     async claim(room) {
-      const now = Date.now();
-      const due = db.selectFrom('outbox').select(['member_id', 'position']).where('send_at', '<=', now);
-      const rows = await db
-        .updateTable('outbox')
-        .set({ send_at: now + RESEND_AFTER_MS })
-        .where(({ eb, refTuple }) =>
-          eb(
-            refTuple('member_id', 'position'),
-            'in',
-            skipLocked(db, due.orderBy('send_at').orderBy('position').limit(room)).$asTuple('member_id', 'position'),
-          ),
-        )
-        .returningAll()
-        .execute();
-      rows.sort((one, other) => one.position - other.position);
-      const memberIds = new Set(rows.map((row) => row.member_id));
-      return [...memberIds].map((memberId) => rows.filter((row) => row.member_id === memberId));
+      const rows = (await due.claim(room)).sort((one, other) => one.position - other.position);
+      return [...groupBy(rows, (row) => row.member_id).values()];
     },
     async run(rows) {
       const owner = db.selectFrom('members').select(['id', 'push_token']);

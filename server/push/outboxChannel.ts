@@ -1,6 +1,6 @@
 import type { ServerResponse } from 'node:http';
+import type { PushSender } from '../../core/alerts/pushChannel';
 import { LIMITS_OF_USE } from '../../core/limits';
-import type { PushSender } from '../../core/pushChannel';
 import type { Context } from '../context';
 import { notSignedIn, tooMany } from '../http/refusals';
 import { createDeviceFinder, type FindDevice } from './devices';

@@ -1,4 +1,4 @@
-import type { MessagePage } from '../../core/api';
+import type { MessagePage } from '../../core/alerts/api';
 import type { Row } from '../db/tables';
 
 export const POLL_PATH = '/push/messages';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import type { MessagePage, PushMessage } from '../../core/api';
+import type { MessagePage, PushMessage } from '../../core/alerts/api';
+import { createLocalChannel } from '../../core/alerts/pushChannel';
 import { LIMITS_OF_USE } from '../../core/limits';
-import { createLocalChannel } from '../../core/pushChannel';
 import { resetPassword } from '../commands/members';
 import { changeMember } from '../members/changeMember';
 import { clientOf, signIn, signUp } from '../testing/client';

@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { object, string } from 'yup';
-import { sampleAlert } from '../../core/alerts';
-import type { Listing, MessagePage, PushMessage } from '../../core/api';
+import type { MessagePage, PushMessage } from '../../core/alerts/api';
+import { sampleAlert } from '../../core/alerts/movements';
+import type { Listing } from '../../core/api';
 import { LIMITS_OF_USE, MESSAGES_PER_PAGE, PAGE_SIZE } from '../../core/limits';
 import type { Context } from '../context';
 import { type OfMember, prepared } from '../db/prepared';

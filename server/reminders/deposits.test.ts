@@ -15,7 +15,7 @@ async function dinnerAndDeposits(t: TestContext) {
   bank.add('checking', 20_00, 'Venmo', { date: '2027-03-08' });
   bank.add('checking', -60_00, 'Lantern Noodles', { date: '2027-03-09' });
   const zelle = bank.add('checking', 50_00, 'Zelle', { pending: true });
-  bank.add('card', 300_00, 'Card payment', { cardPayment: true });
+  bank.add('card', 300_00, 'Card payment', { category: 'cardPayment' });
   await server.link(member, bank);
 
   const { items } = (await member.snapshot()).inbox;

@@ -1,6 +1,6 @@
-import type { ReminderChange } from '../../core/api';
 import { LIMITS_OF_USE } from '../../core/limits';
-import { reminderChangeSchema, reminderSchema } from '../../core/schemas';
+import type { ReminderChange } from '../../core/reminders/api';
+import { reminderChangeSchema, reminderSchema } from '../../core/reminders/schemas';
 import { singleLine } from '../../core/text';
 import { newId } from '../db/ids';
 import type { Row } from '../db/tables';

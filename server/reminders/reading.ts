@@ -1,6 +1,6 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
-import type { Reminder, Repayment } from '../../core/api';
-import { remainingCents } from '../../core/repayments';
+import type { Reminder, Repayment } from '../../core/reminders/api';
+import { remainingCents } from '../../core/reminders/repayments';
 import { foldText } from '../../core/text';
 import { toInstant } from '../db/columns';
 import { isAnyOf } from '../db/portable';

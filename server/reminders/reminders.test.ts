@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
-import { reminderMessageId } from '../../core/alerts';
-import type { PushMessage, Reminder } from '../../core/api';
+import type { PushMessage } from '../../core/alerts/api';
 import { LIMITS_OF_USE } from '../../core/limits';
+import type { Reminder } from '../../core/reminders/api';
+import { reminderMessageId } from '../../core/reminders/ringing';
 import { signUp } from '../testing/client';
 import { everyday, seedBank } from '../testing/seed';
 import { eventually } from '../testing/time';

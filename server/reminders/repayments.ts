@@ -1,6 +1,7 @@
-import type { RepaymentRequest, Transaction } from '../../core/api';
+import type { Transaction } from '../../core/inbox/api';
 import { LIMITS_OF_USE } from '../../core/limits';
-import { whyBeyondDeposit } from '../../core/repayments';
+import type { RepaymentRequest } from '../../core/reminders/api';
+import { whyBeyondDeposit } from '../../core/reminders/repayments';
 import { invalid, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
 import { assertRoom } from '../members/limits';

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
-import { REMINDER_HOUR, reminderAlert, reminderMessageId } from '../../core/alerts';
 import type { Day } from '../../core/days';
+import { REMINDER_HOUR, reminderAlert, reminderMessageId } from '../../core/reminders/ringing';
 import type { Context } from '../context';
 import type { Millis } from '../db/columns';
-import { isAnyOf, skipLocked } from '../db/portable';
+import { isAnyOf } from '../db/portable';
 import type { Db, Row } from '../db/tables';
-import { earliest, type Job } from '../jobs/runner';
+import { dueRows } from '../jobs/dueRows';
+import type { Job } from '../jobs/runner';
 import { changeMembers, type MemberChange } from '../members/changeMember';
 import { hourOnDay } from '../members/clock';
 import { settingsOf } from '../members/memberRows';
@@ -36,29 +37,19 @@ export async function moveRingsToZone(tx: Db, memberId: string, timeZone: string
   }
 }
 
-/** The lease is `ring_at` itself, moved a little later. */
 export function ringJob(context: Context): Job<Claimed[]> {
-  const { db } = context;
+  const due = dueRows(context.db, {
+    table: 'reminders',
+    key: ['member_id', 'id'],
+    dueAt: 'ring_at',
+    leaseMs: LEASE_MS,
+  });
   return {
     name: RING_JOB,
     concurrency: 3,
-    firstDue: earliest(db, 'reminders', 'ring_at'),
+    firstDue: due.firstDue,
     async claim() {
-      const now = Date.now();
-      const due = db
-        .selectFrom('reminders')
-        .select(['member_id', 'id'])
-        .where('ring_at', '<=', now)
-        .orderBy('ring_at')
-        .limit(RINGS_PER_COMMIT);
-      const rows = await db
-        .updateTable('reminders')
-        .set({ ring_at: now + LEASE_MS })
-        .where(({ eb, refTuple }) =>
-          eb(refTuple('member_id', 'id'), 'in', skipLocked(db, due).$asTuple('member_id', 'id')),
-        )
-        .returning(['member_id', 'id', 'ring_at'])
-        .execute();
+      const rows = await due.claim(RINGS_PER_COMMIT);
       return rows.length ? [rows] : [];
     },
     run: (rows) =>

@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
-import type { Deposit, Listing, Reminder } from '../../core/api';
-import { chosenIdSchema, repaymentSchema } from '../../core/schemas';
+import type { Listing } from '../../core/api';
+import { chosenIdSchema } from '../../core/fields';
+import type { Deposit, Reminder } from '../../core/reminders/api';
+import { repaymentSchema } from '../../core/reminders/schemas';
 import type { Context } from '../context';
 import type { WithParams } from '../http/params';
 import { notFound } from '../http/refusals';

@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
-import type { Deposit, Reminder } from '../../core/api';
 import { type Day, earlierDay, shiftDay } from '../../core/days';
 import { PAGE_SIZE } from '../../core/limits';
-import { likelyRepayments } from '../../core/repayments';
+import type { Deposit, Reminder } from '../../core/reminders/api';
+import { likelyRepayments } from '../../core/reminders/repayments';
 import { isAnyOf } from '../db/portable';
 import type { Db } from '../db/tables';
-import { createMemberCache } from '../members/memberCache';
 import type { MemberView } from '../members/readMember';
 import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
 import type { PlainReminder } from './reading';
@@ -13,8 +12,6 @@ import type { PlainReminder } from './reading';
 /** Only the newest are asked about, so that a long history costs no more than a short one. */
 const DEPOSITS_LOOKED_AT = 500;
 const RECENT_DAYS = 90;
-
-const keptSuggestions = createMemberCache<Deposit[][]>();
 
 export async function withLikelyRepayments(view: MemberView, reminders: PlainReminder[]): Promise<Reminder[]> {
   if (!reminders.length) return [];
@@ -33,25 +30,21 @@ export async function withLikelyRepayments(view: MemberView, reminders: PlainRem
     )
     .execute();
 
-  const owed = reminders.map(({ id, remainingCents, fromWhom, repayments }) => [
-    id,
-    remainingCents,
-    fromWhom,
-    repayments,
-  ]);
-  const stamp = JSON.stringify([view.ledgerStamp, owed, declined, [...claims]]);
-  const suggestions = await keptSuggestions(member.id, stamp, async () => {
-    const since = reminders.map(({ transaction }) => transaction.date).reduce(earlierDay);
-    const deposits = await readDeposits(view, since, claims);
-    return reminders.map((reminder) => {
-      const noTo = new Set(declined.filter((row) => row.reminder_id === reminder.id).map((row) => row.transaction_id));
-      return likelyRepayments(
+  const deposits = await readDeposits(
+    view,
+    reminders.map(({ transaction }) => transaction.date).reduce(earlierDay),
+    claims,
+  );
+  return reminders.map((reminder) => {
+    const noTo = new Set(declined.filter((row) => row.reminder_id === reminder.id).map((row) => row.transaction_id));
+    return {
+      ...reminder,
+      likelyRepayments: likelyRepayments(
         reminder,
         deposits.filter(({ id }) => !noTo.has(id)),
-      );
-    });
+      ),
+    };
   });
-  return reminders.map((reminder, index) => ({ ...reminder, likelyRepayments: suggestions[index] ?? [] }));
 }
 
 /** The latest deposits that a repayment could still be tied to, newest first. */
@@ -81,7 +74,7 @@ async function readDeposits(view: MemberView, since: Day, claims: Map<string | n
     .where('amount_cents', '>', sql.lit(0))
     .where('date', '>=', since)
     .where('released_from', 'is', null)
-    .where('card_payment', '=', sql.lit(0))
+    .where(sql`coalesce(category, '')`, '!=', 'cardPayment')
     .orderBy('date', 'desc')
     .orderBy('arrival', 'desc')
     .limit(sql.lit(DEPOSITS_LOOKED_AT))

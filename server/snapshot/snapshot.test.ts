@@ -22,7 +22,9 @@ test('an unchanged snapshot is not sent again, until a write or the member’s m
 test('a card payment is settling until the card shows it, for five days at most', async (t) => {
   const { me, bank, moveTo } = await everyday(t);
   const settling = async () => (await me.snapshot()).settlingPayments.map(({ amountCents }) => amountCents);
-  await bank.add(...[-30_000, -5000].map((amountCents) => ({ merchant: 'Card', amountCents, cardPayment: true })));
+  await bank.add(
+    ...[-30_000, -5000].map((amountCents) => ({ merchant: 'Card', amountCents, category: 'cardPayment' as const })),
+  );
   assert.deepEqual((await settling()).sort(), [30_000, 5000]);
   await bank.addOne('Thank you', 5000, { accountId: bank.card });
   await bank.addOne('Not on a card', 30_000);

@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
-import type { Listing, StaffThread, Thread } from '../../core/api';
-import { supportReplySchema, threadChangeSchema, threadSchema } from '../../core/schemas';
-import { STAFF_ONLY } from '../auth/guard';
+import type { Listing } from '../../core/api';
+import type { StaffThread, Thread } from '../../core/support/api';
+import { supportReplySchema, threadChangeSchema, threadSchema } from '../../core/support/schemas';
 import type { Context } from '../context';
+import { STAFF_ONLY } from '../http/access';
 import type { WithParams } from '../http/params';
 import { notFound } from '../http/refusals';
 import { validate } from '../http/validate';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import type { StaffThread } from '../../core/api';
 import { LIMITS_OF_USE } from '../../core/limits';
+import type { StaffThread } from '../../core/support/api';
 import { setRole } from '../commands/members';
 import { signUp } from '../testing/client';
 import { serverFor } from '../testing/testServer';

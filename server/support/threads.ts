@@ -1,6 +1,7 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
-import type { Role, StaffThread, SupportCategory, SupportMessage, Thread } from '../../core/api';
 import { LIMITS_OF_USE } from '../../core/limits';
+import type { Role } from '../../core/members/api';
+import type { StaffThread, SupportCategory, SupportMessage, Thread } from '../../core/support/api';
 import { toInstant } from '../db/columns';
 import { newId } from '../db/ids';
 import { isAnyOf } from '../db/portable';

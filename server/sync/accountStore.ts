@@ -1,9 +1,9 @@
-import { readAccountRows, readInstitutionRows } from '../banks/holdings';
-import type { AccountRow, SharedAccountRow } from '../db/bankTables';
 import { newId } from '../db/ids';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
+import type { AccountRow, SharedAccountRow } from '../db/tables/ledger';
 import type { MemberChange } from '../members/changeMember';
+import { readAccountRows, readInstitutionRows } from '../members/holdings';
 import type { BankAccount } from '../providers/bankProvider';
 import { type AccountsPlan, planAccounts, withBalance } from './planAccounts';
 
@@ -15,9 +15,6 @@ export interface AtBank {
   known: AccountRow[];
   shares: SharedAccountRow[];
 }
-
-/** The columns that bill matching reads. */
-const MATCHED_ON = ['institution_id', 'type', 'closed', 'included'] as const;
 
 const bankKey = ({ provider, provider_bank_id, name }: Bank): string => `${provider} ${provider_bank_id ?? name}`;
 
@@ -72,7 +69,6 @@ export async function saveAccounts(
 
     const stamped = { ...row, updated_at: Date.now() };
     await (stored ? updateAccount(tx, stamped) : tx.insertInto('accounts').values(stamped).execute());
-    if (MATCHED_ON.some(differs)) await change.ledgerChanged();
     if (row.institution_id !== work.institutionId) await makeDue(tx, row.institution_id);
   }
 

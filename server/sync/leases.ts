@@ -3,9 +3,10 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Context } from '../context';
 import type { Millis } from '../db/columns';
 import { newId } from '../db/ids';
-import { isAnyOf, skipLocked } from '../db/portable';
+import { isAnyOf } from '../db/portable';
 import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
+import { dueRows, type DueWork } from '../jobs/dueRows';
 
 const LEASE_MS = 45_000;
 export const RENEW_EVERY_MS = 10_000;
@@ -15,23 +16,15 @@ export type WhichInstitutions = { itemId: string } | { ids: string[] } | { unlea
 
 const isFree = (now: Millis): Expression<SqlBool> => sql`coalesce(leased_until, 0) <= ${now}`;
 
-export function leaseDue({ db, provider }: Context, room: number): Promise<Leased[]> {
-  const now = Date.now();
-  const due = db
-    .selectFrom('institutions')
-    .select('id')
-    .where('provider', '=', provider.name)
-    .where('next_sync_at', '<=', now)
-    .where(isFree(now))
-    .orderBy('next_sync_at')
-    .limit(room);
-  return db
-    .updateTable('institutions')
-    .set({ lease_id: newId(), leased_until: now + LEASE_MS, sync_again: 0 })
-    .where('id', 'in', skipLocked(db, due))
-    .returningAll()
-    .execute();
-}
+export const dueInstitutions = ({ db, provider }: Context): DueWork<Leased> =>
+  dueRows(db, {
+    table: 'institutions',
+    dueAt: 'next_sync_at',
+    leasedUntil: 'leased_until',
+    leaseMs: LEASE_MS,
+    only: (eb) => eb('provider', '=', provider.name),
+    marks: () => ({ lease_id: newId(), sync_again: 0 as const }),
+  });
 
 interface Offer {
   provider: Leased['provider'];
@@ -58,7 +51,7 @@ const offerLease = prepared((db, { provider, leaseId, now, until, ...which }: Of
 );
 
 /** In one write, leases those that are free and leaves word for those that are syncing to go again. */
-export async function leaseOrLeaveWord({ db, provider }: Context, which: WhichInstitutions): Promise<Leased[]> {
+export async function leaseOrRequestRerun({ db, provider }: Context, which: WhichInstitutions): Promise<Leased[]> {
   const now = Date.now();
   const leaseId = newId();
   const rows = await offerLease(db, { provider: provider.name, leaseId, now, until: now + LEASE_MS, ...which });

@@ -1,7 +1,7 @@
 import { type Day, shiftDay } from '../../core/days';
-import type { AccountRow } from '../db/bankTables';
 import { toFlag } from '../db/columns';
 import type { Row } from '../db/tables';
+import type { AccountRow } from '../db/tables/ledger';
 import type { BankTransaction } from '../providers/bankProvider';
 import type { Report } from './foldChanges';
 
@@ -18,7 +18,8 @@ export const FEED_COLUMNS = [
   'state',
   'released_from',
   'alert_spent',
-  'card_payment',
+  'bank_text',
+  'category',
   'earlier_amount_cents',
   'earlier_pending',
 ] as const;
@@ -75,7 +76,8 @@ export function newDraft(arrival: Arrival): Draft {
     state: old ? 'reviewed' : 'toReview',
     released_from: null,
     alert_spent: toFlag(old || isQuiet(account, first.date)),
-    card_payment: toFlag(first.cardPayment),
+    bank_text: first.bankText,
+    category: first.category,
     earlier_amount_cents: null,
     earlier_pending: null,
   };
@@ -103,7 +105,8 @@ export function revise(draft: Draft, { item, account, position }: Arrival): void
   row.merchant = item.merchant;
   row.date = item.date;
   row.pending = toFlag(item.pending);
-  row.card_payment = toFlag(item.cardPayment);
+  row.bank_text = item.bankText;
+  row.category = item.category;
   row.state = row.released_from ?? row.state;
   row.released_from = null;
 }

@@ -1,9 +1,9 @@
 // Decides what a connection's list of accounts means for the accounts that the member already has. Pure.
-import { isSpendingType } from '../../core/accounts';
+import { isSpendingType } from '../../core/accounts/counting';
 import { type Day, shiftDay } from '../../core/days';
 import { balanceOf, readingOf } from '../banks/balances';
-import type { AccountRow, SharedAccountRow } from '../db/bankTables';
 import { toFlag } from '../db/columns';
+import type { AccountRow, SharedAccountRow } from '../db/tables/ledger';
 import type { BankAccount } from '../providers/bankProvider';
 import { takePairs } from './pairing';
 

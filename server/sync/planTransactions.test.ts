@@ -53,7 +53,8 @@ const posted = (id: string, amountCents: number, rest: Partial<BankTransaction> 
   merchant: 'Juniper Cafe',
   date: '2027-03-10',
   pending: false,
-  cardPayment: false,
+  bankText: null,
+  category: null,
   ...rest,
 });
 const hold = (id: string, amountCents: number, rest = {}) => posted(id, amountCents, { pending: true, ...rest });

@@ -1,14 +1,14 @@
 // Decides which stored transaction each of the bank's reports is about, and what follows from it. Pure.
-import { deservesAlert } from '../../core/alerts';
-import type { AlertSettings } from '../../core/api';
+import type { AlertSettings } from '../../core/alerts/api';
+import { deservesAlert } from '../../core/alerts/movements';
 import { compareText } from '../../core/text';
 import { toFlag } from '../db/columns';
 import { type FoldedChanges, namedIds } from './foldChanges';
 import {
   type Arrival,
   type Draft,
-  FEED_COLUMNS,
   type FedAccount,
+  FEED_COLUMNS,
   type FeedRow,
   firstDayToReview,
   isInherited,

@@ -1,13 +1,13 @@
-import { movementAlert } from '../../core/alerts';
 import { newId } from '../db/ids';
 import type { MemberChange } from '../members/changeMember';
+import { followLedger } from '../members/following';
 import { settingsOf } from '../members/memberRows';
 import type { Trouble } from '../providers/bankProvider';
-import { enqueueMessages } from '../push/outbox';
 import { prepareAccounts, saveAccounts } from './accountStore';
 import type { Fetched } from './fetchSync';
 import type { FoldedChanges } from './foldChanges';
 import { endLease, type Leased } from './leases';
+import { newsOf } from './news';
 import { planTransactions } from './planTransactions';
 import { nextTryAt } from './retries';
 import { IN_GOOD_STANDING, standingAfter } from './standing';
@@ -49,13 +49,7 @@ export async function saveSync(
   const rows = historyComplete ? work.rows.map((row) => ({ ...row, quiet_through: null })) : work.rows;
   await saveAccounts(change, { ...work, rows }, ({ id }) => plan.heldCents.get(id) ?? 0);
   await saveTransactions(change, plan);
-  await enqueueMessages(
-    change,
-    plan.alerts.map(({ row: { id, amount_cents: amountCents, merchant }, account }) => ({
-      ...movementAlert({ amountCents, merchant }, account.name, settings),
-      transactionId: id,
-    })),
-  );
+  await followLedger(change, newsOf(plan, stored));
   return { institution };
 }
 

@@ -1,11 +1,18 @@
 // A sync is three steps: fetch from the provider, plan, and save in one transaction.
 import type { Context } from '../context';
-import { earliest, type Job } from '../jobs/runner';
+import type { Job } from '../jobs/runner';
 import { changeIfMember } from '../members/changeMember';
 import { BankTrouble, troubleOf } from '../providers/bankProvider';
 import { fetchSync } from './fetchSync';
 import { foldChanges } from './foldChanges';
-import { type Leased, leaseDue, leaseOrLeaveWord, RENEW_EVERY_MS, renewLease, type WhichInstitutions } from './leases';
+import {
+  dueInstitutions,
+  type Leased,
+  leaseOrRequestRerun,
+  RENEW_EVERY_MS,
+  renewLease,
+  type WhichInstitutions,
+} from './leases';
 import { saveFailure, saveSync } from './saveSync';
 import { logTrouble } from './standing';
 
@@ -16,15 +23,14 @@ export function syncJob(context: Context): Job<Leased> {
   return {
     name: SYNC_JOB,
     concurrency: 64,
-    firstDue: earliest(context.db, 'institutions', 'next_sync_at').where('provider', '=', context.provider.name),
-    claim: (room) => leaseDue(context, room),
+    ...dueInstitutions(context),
     run: (leased) => syncWhileWanted(context, leased),
   };
 }
 
 /** Starts at once, ahead of any queue or back-off. Resolves when the request is on disk. */
 export async function syncNow(context: Context, which: WhichInstitutions): Promise<void> {
-  for (const leased of await leaseOrLeaveWord(context, which)) {
+  for (const leased of await leaseOrRequestRerun(context, which)) {
     context.jobs.inBackground(SYNC_JOB, syncWhileWanted(context, leased));
   }
 }

@@ -123,8 +123,9 @@ export async function saveTransactions(change: MemberChange, plan: TransactionPl
   const created_at = Date.now();
   const folded = new Map<string, string>();
   const complete = (row: FeedRow) => {
-    const merchant_folded = folded.get(row.merchant) ?? foldText(row.merchant);
-    folded.set(row.merchant, merchant_folded);
+    const searched = row.bank_text ? `${row.merchant} ${row.bank_text}` : row.merchant;
+    const merchant_folded = folded.get(searched) ?? foldText(searched);
+    folded.set(searched, merchant_folded);
     return Object.assign(row, { member_id: member.id, merchant_folded, created_at });
   };
   const write = async (rows: FeedRow[], overwriting: (keyof ReturnType<typeof complete>)[]): Promise<void> => {
@@ -135,8 +136,8 @@ export async function saveTransactions(change: MemberChange, plan: TransactionPl
     }
   };
   // Writing a column rewrites its indexes, even when its value stays.
-  await write(changed, changedColumns.has('merchant') ? [...changedColumns, 'merchant_folded'] : [...changedColumns]);
+  const reworded = changedColumns.has('merchant') || changedColumns.has('bank_text');
+  await write(changed, reworded ? [...changedColumns, 'merchant_folded'] : [...changedColumns]);
   await write(added, []);
   if (added.length) await noteArrivals(tx, { memberId: member.id, last: member.last_arrival + added.length });
-  await change.ledgerChanged([...added, ...changed].map(({ id }) => id));
 }

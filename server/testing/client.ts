@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import type { Refusal, SignedIn, Snapshot } from '../../core/api';
+import type { Refusal } from '../../core/api';
+import type { SignedIn } from '../../core/members/api';
+import type { Snapshot } from '../../core/snapshot';
 
 export const PASSWORD = 'a long and quiet password';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import type { TestContext } from 'node:test';
-import type { MessagePage, Transaction, TransactionPage } from '../../core/api';
+import type { MessagePage } from '../../core/alerts/api';
+import type { Transaction, TransactionPage } from '../../core/inbox/api';
 import { signUp, type TestMember } from './client';
 import { EVERYDAY_ACCOUNTS, type ScriptedAccounts, type ScriptedBank } from './scriptedBank';
 import { startScriptedServer } from './scriptedServer';

@@ -1,5 +1,5 @@
 // Scripted banks as Plaid's typings spell them.
-import type { AccountType } from '../../core/api';
+import type { AccountType } from '../../core/accounts/api';
 import type { BankAccount, BankTransaction, LinkVisit, Trouble } from '../providers/bankProvider';
 
 const KINDS: Record<AccountType, [type: string, subtype: string]> = {
@@ -54,7 +54,7 @@ const PAYMENT_META = blank(
 );
 
 export function wireTransaction(item: BankTransaction) {
-  const detailed = item.cardPayment ? 'LOAN_PAYMENTS_CREDIT_CARD_PAYMENT' : 'GENERAL_MERCHANDISE_OTHER';
+  const detailed = item.category === 'cardPayment' ? 'LOAN_PAYMENTS_CREDIT_CARD_PAYMENT' : 'GENERAL_MERCHANDISE_OTHER';
   return {
     account_id: item.accountId,
     account_owner: null,
@@ -66,7 +66,7 @@ export function wireTransaction(item: BankTransaction) {
     iso_currency_code: 'USD',
     location: LOCATION,
     merchant_name: item.merchant,
-    name: item.merchant.toUpperCase(),
+    name: item.bankText ?? item.merchant,
     payment_channel: 'in store',
     payment_meta: PAYMENT_META,
     pending: item.pending,

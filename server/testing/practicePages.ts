@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { LinkProgress, LinkStarted } from '../../core/api';
+import type { LinkProgress, LinkStarted } from '../../core/accounts/api';
 import type { TestMember } from './client';
 import { eventually } from './time';
 

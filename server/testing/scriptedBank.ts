@@ -1,4 +1,4 @@
-import type { AccountType } from '../../core/api';
+import type { AccountType } from '../../core/accounts/api';
 import type { Day } from '../../core/days';
 import { todayOf } from '../members/clock';
 import type { BankAccount, BankChange, BankTransaction, Trouble } from '../providers/bankProvider';
@@ -24,7 +24,7 @@ export const EVERYDAY_ACCOUNTS = {
   card: { name: 'Maple Card', type: 'creditCard', balanceCents: 300_00, mask: '7730' },
 } satisfies ScriptedAccounts;
 
-interface EntryOptions extends Partial<Pick<BankTransaction, 'pending' | 'date' | 'cardPayment'>> {
+interface EntryOptions extends Partial<Pick<BankTransaction, 'pending' | 'date' | 'bankText' | 'category'>> {
   /** The stated balance already holds it. */
   past?: boolean;
 }
@@ -75,10 +75,20 @@ export class ScriptedBank {
   }
 
   add(account: string, amountCents: number, merchant: string, { past, ...options }: EntryOptions = {}) {
-    const { pending = false, cardPayment = false, date = todayOf({ time_zone: this.timeZone }) } = options;
+    const { pending = false, bankText = null, category = null, date = todayOf({ time_zone: this.timeZone }) } = options;
     const id = `t${++this.serial}`;
     if (!pending && !past) this.move(account, amountCents);
-    return this.record({ id, accountId: account, pendingId: null, amountCents, merchant, date, pending, cardPayment });
+    return this.record({
+      id,
+      accountId: account,
+      pendingId: null,
+      amountCents,
+      merchant,
+      date,
+      pending,
+      bankText,
+      category,
+    });
   }
 
   /** By default under a new id that names the hold. */

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { LinkProgress, LinkRequest, LinkStarted } from '../../core/api';
+import type { LinkProgress, LinkRequest, LinkStarted } from '../../core/accounts/api';
 import type { BankEvent } from '../providers/bankProvider';
 import { clientOf } from './client';
 import type { ScriptedAccounts, ScriptedBank } from './scriptedBank';

@@ -1,13 +1,17 @@
 // Puts a bank's records straight into the database, for tests that are not about the feed.
 import { sql } from 'kysely';
-import type { AccountType, ReviewState } from '../../core/api';
+import type { AccountType } from '../../core/accounts/api';
+import type { ReviewState } from '../../core/inbox/api';
+import type { MovementCategory } from '../../core/movements/api';
 import { foldText } from '../../core/text';
 import type { Context } from '../context';
 import { toFlag } from '../db/columns';
 import { newId } from '../db/ids';
-import { insertMany } from '../db/portable';
-import type { Row } from '../db/tables';
+import { insertMany, isAnyOf } from '../db/portable';
+import type { Db, Row } from '../db/tables';
 import { changeMember } from '../members/changeMember';
+import { followLedger } from '../members/following';
+import { transactionOf } from '../transactions/transactionRows';
 import { signUp } from './client';
 import { serverFor, type TestServerOptions } from './testServer';
 import { travel } from './time';
@@ -18,10 +22,21 @@ interface SeededTransaction {
   accountId?: string;
   date?: string;
   state?: ReviewState;
-  cardPayment?: boolean;
+  pending?: boolean;
+  bankText?: string;
+  category?: MovementCategory;
 }
 
 const NEVER = Number.MAX_SAFE_INTEGER;
+
+async function readEntries(tx: Db, ids: string[]) {
+  const rows = tx
+    .selectFrom('transactions')
+    .selectAll()
+    .where(isAnyOf(tx, 'id', ids))
+    .orderBy('arrival');
+  return (await rows.execute()).map(transactionOf);
+}
 
 /** $1,200 in checking, $300 owed on a card and $5,000 in savings. It never syncs. */
 export async function seedBank(context: Context, memberId: string, provider = context.provider.name) {
@@ -75,7 +90,8 @@ export async function seedBank(context: Context, memberId: string, provider = co
 
   /** Gives the new ids, in order. */
   function add(...items: SeededTransaction[]) {
-    return changeMember(context, memberId, async ({ tx, member, today, ledgerChanged }) => {
+    return changeMember(context, memberId, async (change) => {
+      const { tx, member, today } = change;
       const rows = items.map(
         (item, index) =>
           ({
@@ -86,12 +102,13 @@ export async function seedBank(context: Context, memberId: string, provider = co
             arrival: member.last_arrival + index + 1,
             amount_cents: item.amountCents,
             merchant: item.merchant,
-            merchant_folded: foldText(item.merchant),
+            merchant_folded: foldText(`${item.merchant} ${item.bankText ?? ''}`),
             date: item.date ?? today,
-            pending: 0,
+            pending: toFlag(item.pending ?? false),
             state: item.state ?? 'toReview',
             alert_spent: 1,
-            card_payment: toFlag(item.cardPayment ?? false),
+            bank_text: item.bankText ?? null,
+            category: item.category ?? null,
             created_at: Date.now(),
           }) as const,
       );
@@ -101,15 +118,19 @@ export async function seedBank(context: Context, memberId: string, provider = co
         .set({ last_arrival: member.last_arrival + rows.length })
         .where('id', '=', memberId)
         .execute();
-      await ledgerChanged(rows.map(({ id }) => id));
-      return rows.map(({ id }) => id);
+      const ids = rows.map(({ id }) => id);
+      await followLedger(change, { added: await readEntries(tx, ids) });
+      return ids;
     });
   }
 
   function amend(id: string, columns: Partial<Record<keyof Row<'transactions'>, any>>) {
-    return changeMember(context, memberId, async ({ tx, ledgerChanged }) => {
+    return changeMember(context, memberId, async (change) => {
+      const { tx } = change;
+      const [before] = await readEntries(tx, [id]);
       await tx.updateTable('transactions').set(columns).where('id', '=', id).execute();
-      await ledgerChanged([id]);
+      const [after] = await readEntries(tx, [id]);
+      await followLedger(change, { changed: [{ before: before!, after: after! }] });
     });
   }
 

@@ -1,7 +1,16 @@
-import type { Movement, Transaction } from '../../core/api';
+import type { Transaction } from '../../core/inbox/api';
+import type { Movement } from '../../core/movements/api';
 import type { Db, Row } from '../db/tables';
 
-export const MOVEMENT_COLUMNS = ['id', 'account_id', 'amount_cents', 'merchant', 'date'] as const;
+export const MOVEMENT_COLUMNS = [
+  'id',
+  'account_id',
+  'amount_cents',
+  'merchant',
+  'date',
+  'bank_text',
+  'category',
+] as const;
 
 export const TRANSACTION_COLUMNS = [
   ...MOVEMENT_COLUMNS,
@@ -17,8 +26,12 @@ export const TRANSACTION_COLUMNS = [
 type MovementRow = Pick<Row<'transactions'>, (typeof MOVEMENT_COLUMNS)[number]>;
 type TransactionRow = Pick<Row<'transactions'>, (typeof TRANSACTION_COLUMNS)[number]>;
 
-export function movementOf({ id, account_id, amount_cents, merchant, date }: MovementRow): Movement {
-  return { id, accountId: account_id, amountCents: amount_cents, merchant, date };
+export function movementOf(row: MovementRow): Movement {
+  const { id, merchant, date } = row;
+  const movement: Movement = { id, accountId: row.account_id, amountCents: row.amount_cents, merchant, date };
+  if (row.bank_text) movement.bankText = row.bank_text;
+  if (row.category) movement.category = row.category;
+  return movement;
 }
 
 export function transactionOf(row: TransactionRow): Transaction {

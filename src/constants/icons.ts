@@ -1,5 +1,5 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
-import type { AccountType } from '../../core/api';
+import type { AccountType } from '../../core/accounts/api';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -2,7 +2,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PALETTES } from '../constants/palettes';
-import { deviceShelf } from '../services/deviceStorage';
+import { deviceEntries } from '../services/deviceStorage';
 
 const STORAGE_KEY = 'appearance';
 
@@ -22,7 +22,7 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   const palette = PALETTES[appearance === 'system' ? system : appearance];
 
   useEffect(() => {
-    void deviceShelf.read<AppearanceChoice>(STORAGE_KEY).then((stored) => {
+    void deviceEntries.read<AppearanceChoice>(STORAGE_KEY).then((stored) => {
       if (stored === 'light' || stored === 'dark') setAppearance(stored);
     });
   }, []);
@@ -41,7 +41,7 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
       appearance,
       chooseAppearance(choice) {
         setAppearance(choice);
-        void deviceShelf.write(STORAGE_KEY, choice);
+        void deviceEntries.write(STORAGE_KEY, choice);
       },
     }),
     [appearance],

@@ -3,15 +3,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactElement, useMemo } from 'react';
 import { APP_NAME } from '../constants/tokens';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/look/usePalette';
 import { Welcome } from '../screens/welcome/Welcome';
 import { ADDRESSES, ONBOARDING_ADDRESSES } from './addresses';
 import { laterScreen } from './laterScreen';
 import { navigationRef } from './navigationRef';
+import { PAGES } from './pages';
 import { Tabs } from './Tabs';
 import type { RootRoutes } from './types';
 
 const Root = createNativeStackNavigator<RootRoutes>();
+const PAGE_NAMES = Object.keys(PAGES) as (keyof typeof PAGES)[];
+/** Like a modal, but it stays in the stack, since an iOS modal would cover the toast. */
+const RISING = { animation: 'slide_from_bottom', animationDuration: 250, gestureEnabled: false } as const;
 
 export function RootNavigator({ stage }: { stage: 'welcome' | 'onboarding' | 'tabs' }): ReactElement {
   const { scheme, page } = usePalette();
@@ -42,29 +46,14 @@ export function RootNavigator({ stage }: { stage: 'welcome' | 'onboarding' | 'ta
             ) : (
               <Root.Screen name="Tabs" component={Tabs} />
             )}
-            <Root.Screen
-              name="TransactionDetail"
-              component={laterScreen('TransactionDetail')}
-              options={{ title: 'Transaction' }}
-            />
-            {/* They rise like modals but stay in the stack, since an iOS modal would cover the toast. */}
-            <Root.Group
-              screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250, gestureEnabled: false }}
-            >
-              <Root.Screen name="Formula" component={laterScreen('Formula')} />
-              <Root.Screen name="BillEditor" component={laterScreen('BillEditor')} options={{ title: 'Bill' }} />
+            {PAGE_NAMES.map((name) => (
               <Root.Screen
-                name="LinkAccount"
-                component={laterScreen('LinkAccount')}
-                options={{ title: 'Link account' }}
+                key={name}
+                name={name}
+                component={laterScreen(name)}
+                options={{ title: PAGES[name].title, ...(PAGES[name].rises && RISING) }}
               />
-              <Root.Screen
-                name="PracticeBank"
-                component={laterScreen('PracticeBank')}
-                options={{ title: 'Practice bank' }}
-              />
-              <Root.Screen name="NewThread" component={laterScreen('NewThread')} options={{ title: 'New message' }} />
-            </Root.Group>
+            ))}
           </>
         ) : (
           <Root.Screen name="Welcome" component={Welcome} />

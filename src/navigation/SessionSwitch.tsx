@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { PushReceiver } from '../../core/pushChannel';
+import type { PushReceiver } from '../../core/alerts/pushChannel';
 import { AlertToasts } from '../components/modals/AlertToasts';
 import { ConfirmationProvider } from '../contexts/ConfirmationContext';
 import { MemberProvider } from '../contexts/MemberProvider';
 import { ToasterProvider } from '../contexts/ToasterContext';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/members/useSession';
 import { RootNavigator } from './RootNavigator';
 
 /** Each sign-in gets its own screens, toast and dialog, so that none of one member's is left for the next. */

@@ -6,8 +6,8 @@ import { Tappable } from '../components/common/Tappable';
 import { Words } from '../components/common/Words';
 import { COLUMN, CORNER, SPACE } from '../constants/tokens';
 import { LARGEST_TAB_SCALE } from '../constants/typography';
-import { themedStyles } from '../hooks/usePalette';
-import { useSnapshot } from '../hooks/useSnapshot';
+import { useSnapshot } from '../hooks/data/useSnapshot';
+import { themedStyles } from '../hooks/look/usePalette';
 import type { TabRoutes } from './types';
 
 const TABS = {

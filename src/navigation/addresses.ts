@@ -1,9 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { SUPPORT_CATEGORIES } from '../../core/api';
+import { PAGES } from './pages';
+import { oneOf } from './pages/page';
 import { INBOX_FILTERS, type RootRoutes } from './types';
-
-const oneOf = (choices: readonly string[]) => (text: string) => choices.find((choice) => choice === text);
 
 /** Each screen's address in a browser. They sit under /app/ because the API has the root. */
 export const ADDRESSES: LinkingOptions<RootRoutes> = {
@@ -15,13 +14,7 @@ export const ADDRESSES: LinkingOptions<RootRoutes> = {
     screens: {
       Welcome: 'welcome',
       Onboarding: 'start',
-      Formula: 'formula',
-      // A draft holds a merchant and an amount, which stay out of the browser's history.
-      BillEditor: { path: 'bill/:billId?', stringify: { draft: () => '' }, parse: { draft: () => undefined } },
-      LinkAccount: 'link',
-      PracticeBank: 'practice/:institutionId',
-      TransactionDetail: { path: 'transactions/:id', parse: { walk: (text) => text === 'true' } },
-      NewThread: { path: 'message', parse: { category: oneOf(SUPPORT_CATEGORIES) } },
+      ...Object.fromEntries(Object.entries(PAGES).map(([name, { address }]) => [name, address])),
       Tabs: {
         screens: {
           HomeTab: { initialRouteName: 'Home', screens: { Home: 'home', Bills: 'bills' } },

@@ -1,13 +1,14 @@
 import { type ComponentType, useEffect, useState } from 'react';
 import { FailedView, LoadingView } from '../components/common/PageStates';
-import type { LaterScreens } from './laterScreens';
+
+type LaterScreens = typeof import('./laterScreens');
 
 const PREFETCH_AFTER_MS = 600;
 
 let fetched: LaterScreens | undefined;
 
 async function fetchScreens(): Promise<LaterScreens> {
-  fetched = (await import('./laterScreens')).LATER_SCREENS;
+  fetched = await import('./laterScreens');
   return fetched;
 }
 

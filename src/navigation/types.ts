@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { BillFields, SupportCategory } from '../../core/api';
+import type { PageRoutes } from './pages';
 
 export const INBOX_FILTERS = ['toReview', 'reviewed', 'reminders'] as const;
 export type InboxFilter = (typeof INBOX_FILTERS)[number];
@@ -27,17 +27,10 @@ export type TabRoutes = {
   SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
 };
 
-export type RootRoutes = {
+export type RootRoutes = PageRoutes & {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Onboarding: undefined;
-  Formula: undefined;
-  BillEditor: { billId?: string; draft?: Partial<BillFields> } | undefined;
-  LinkAccount: { institutionId?: string } | undefined;
-  PracticeBank: { institutionId: string };
-  /** With `walk`, reviewing it goes on to the next one to review. */
-  TransactionDetail: { id: string; walk?: boolean };
-  NewThread: { category?: SupportCategory; institutionName?: string } | undefined;
 };
 
 export type RootPageProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const FORMAT_PREFIX = 'mindful/v1/';
 
 /** JSON entries under one key prefix. An entry that is missing or damaged reads as null. */
-export interface Shelf {
+export interface StoredEntries {
   read<Value>(name: string): Promise<Value | null>;
   /** Every sound entry, in the order of their names. */
   readAll<Value>(): Promise<Value[]>;
@@ -13,7 +13,7 @@ export interface Shelf {
   clear(): Promise<void>;
 }
 
-function shelfAt(path: string): Shelf {
+function entriesAt(path: string): StoredEntries {
   const prefix = `${FORMAT_PREFIX}${path}/`;
   const keys = async (): Promise<string[]> => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
   return {
@@ -40,10 +40,10 @@ async function readJson<Value>(key: string): Promise<Value | null> {
 }
 
 /** What belongs to the device and to no member. */
-export const deviceShelf = shelfAt('device');
+export const deviceEntries = entriesAt('device');
 
 /** Copies of what the server holds, and the record of alerts. `forgetSession` clears it when the sign-in ends. */
-export const cacheShelf = (memberId: string): Shelf => shelfAt(`member/${memberId}/cache`);
+export const cachedEntries = (memberId: string): StoredEntries => entriesAt(`member/${memberId}/cache`);
 
 /** Changes that the server has not accepted. They outlive an expired sign-in. */
-export const changeShelf = (memberId: string): Shelf => shelfAt(`member/${memberId}/changes`);
+export const unsentEntries = (memberId: string): StoredEntries => entriesAt(`member/${memberId}/changes`);

@@ -1,4 +1,4 @@
-import type { LinkProgress } from '../../core/api';
+import type { LinkProgress } from '../../core/accounts/api';
 import { failedWith } from '../utils/requestFailure';
 import { getLink } from './api/banks';
 import type { Http } from './http';

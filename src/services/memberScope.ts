@@ -1,12 +1,12 @@
 // Everything that belongs to one sign-in. Nothing here is shared, so nothing of one member's can reach the next.
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import type { Member } from '../../core/api';
+import type { Member } from '../../core/members/api';
 import { deviceZone } from '../utils/deviceClock';
 import { failedWith } from '../utils/requestFailure';
 import { putSettings } from './api/settings';
 import { ChangeQueue } from './changes/changeQueue';
 import { sendChange } from './changes/sendChange';
-import { cacheShelf, changeShelf } from './deviceStorage';
+import { cachedEntries, unsentEntries } from './deviceStorage';
 import { createHttp, type Http } from './http';
 import { SNAPSHOT_KEY, SnapshotStore } from './snapshotStore';
 import type { StoredSession } from './storedSession';
@@ -47,7 +47,7 @@ export async function openScope({ token, member }: StoredSession, onUnauthorized
   const queries = createQueries();
 
   const queue: ChangeQueue = new ChangeQueue({
-    shelf: changeShelf(member.id),
+    storage: unsentEntries(member.id),
     signal,
     send: (change) => sendChange(http, change),
     onAccepted: () => snapshots.save(),
@@ -58,7 +58,7 @@ export async function openScope({ token, member }: StoredSession, onUnauthorized
       void queries.invalidateQueries({ queryKey: TRANSACTIONS_KEY, refetchType });
     },
   });
-  const snapshots = new SnapshotStore({ http, queries, shelf: cacheShelf(member.id), queue: queue.state, signal });
+  const snapshots = new SnapshotStore({ http, queries, storage: cachedEntries(member.id), queue: queue.state, signal });
   await queue.load();
   await snapshots.start();
 

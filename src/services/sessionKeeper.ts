@@ -3,7 +3,7 @@ import { writeCursor } from './alerts/outboxReceiver';
 import { type EmailAndPassword, endToken, type Entrance, postCredentials } from './api/auth';
 import { deleteMember } from './api/member';
 import { reportCrashesAs } from './crashReports';
-import { changeShelf } from './deviceStorage';
+import { unsentEntries } from './deviceStorage';
 import { type MemberScope, openScope } from './memberScope';
 import { forgetSession, onSessionFromAnotherTab, readSession, type StoredSession, writeSession } from './storedSession';
 
@@ -44,7 +44,7 @@ export class SessionKeeper {
   async signOut(): Promise<void> {
     const session = await this.forget();
     if (!session) return;
-    await changeShelf(session.member.id).clear();
+    await unsentEntries(session.member.id).clear();
     this.state.set({ status: 'signedOut' });
     endToken(session.token).catch(() => undefined);
   }
@@ -60,7 +60,7 @@ export class SessionKeeper {
     } finally {
       this.deleting = false;
     }
-    await changeShelf(state.session.member.id).clear();
+    await unsentEntries(state.session.member.id).clear();
     this.state.set({ status: 'signedOut', deleted: true });
   }
 

@@ -1,7 +1,8 @@
 // The snapshot as screens see it: the last one fetched or stored, with the member's changes and today's date.
 import { type QueryClient, type QueryKey, QueryObserver, replaceEqualDeep } from '@tanstack/react-query';
-import type { Instant, Snapshot } from '../../core/api';
+import type { Instant } from '../../core/api';
 import { daysBetween, isDay, shiftDay } from '../../core/days';
+import type { Snapshot } from '../../core/snapshot';
 import type { Change, Fetched } from '../types/changes';
 import { deviceDay } from '../utils/deviceClock';
 import { createStore, type Readable } from '../utils/store';
@@ -9,7 +10,7 @@ import { getSnapshot, type TaggedSnapshot } from './api/snapshot';
 import { changesSince, type QueueState } from './changes/changeQueue';
 import { overlayReminders } from './changes/overlayReminders';
 import { overlayInbox } from './changes/overlayTransactions';
-import type { Shelf } from './deviceStorage';
+import type { StoredEntries } from './deviceStorage';
 import type { Http } from './http';
 
 export const SNAPSHOT_KEY: QueryKey = ['snapshot'];
@@ -23,8 +24,12 @@ const DAY_CHECK_MS = 10_000;
 /** The stored number may be yesterday's, so screens work it out again from the rest. */
 export type LiveSnapshot = Omit<Snapshot, 'smartBalance'>;
 
+/** What the number is made from. A swipe or a reminder leaves it as it is. */
+export type LiveLedger = Omit<LiveSnapshot, 'inbox' | 'reminders' | 'knownPayers'>;
+
 export interface SnapshotView {
   snapshot: LiveSnapshot | null;
+  ledger: LiveLedger | null;
   fetchedAt: Instant | null;
   /** Why the last fetch failed. */
   failure: Error | null;
@@ -38,13 +43,19 @@ interface StoredSnapshot extends TaggedSnapshot {
 interface SnapshotSources {
   http: Http;
   queries: QueryClient;
-  shelf: Shelf;
+  storage: StoredEntries;
   queue: Readable<QueueState>;
   signal: AbortSignal;
 }
 
 export class SnapshotStore {
-  readonly view = createStore<SnapshotView>({ snapshot: null, fetchedAt: null, failure: null, slow: false });
+  readonly view = createStore<SnapshotView>({
+    snapshot: null,
+    ledger: null,
+    fetchedAt: null,
+    failure: null,
+    slow: false,
+  });
   private readonly observer: QueryObserver<Fetched<StoredSnapshot>>;
   private slow = false;
 
@@ -59,8 +70,8 @@ export class SnapshotStore {
 
   /** Shows what is stored, then keeps it fresh until the sign-in ends. */
   async start(): Promise<void> {
-    const { queries, shelf, queue, signal } = this.sources;
-    const stored = await shelf.read<StoredSnapshot>(ENTRY);
+    const { queries, storage, queue, signal } = this.sources;
+    const stored = await storage.read<StoredSnapshot>(ENTRY);
     if (signal.aborted) return;
     if (isWhole(stored)) queries.setQueryData(SNAPSHOT_KEY, { body: stored, acceptedBefore: 0 }, { updatedAt: 0 });
 
@@ -82,12 +93,12 @@ export class SnapshotStore {
 
   /** Stores the snapshot with the changes that the server has accepted since, which are about to leave the queue. */
   async save(): Promise<void> {
-    const { shelf, queue, signal } = this.sources;
+    const { storage, queue, signal } = this.sources;
     const fetched = this.fetched();
     if (!fetched || signal.aborted) return;
     const { body, acceptedBefore } = fetched;
     const accepted = queue.get().accepted.slice(acceptedBefore);
-    await shelf.write(
+    await storage.write(
       ENTRY,
       accepted.length ? { ...body, etag: null, snapshot: overlaid(body.snapshot, accepted) } : body,
     );
@@ -115,8 +126,12 @@ export class SnapshotStore {
   private publish(): void {
     const fetched = this.fetched();
     const { error, failureReason } = this.observer.getCurrentResult();
+    const snapshot = fetched
+      ? live(fetched.body, changesSince(this.sources.queue.get(), fetched.acceptedBefore))
+      : null;
     const next: SnapshotView = {
-      snapshot: fetched ? live(fetched.body, changesSince(this.sources.queue.get(), fetched.acceptedBefore)) : null,
+      snapshot,
+      ledger: snapshot && ledgerOf(snapshot),
       fetchedAt: fetched ? new Date(fetched.body.fetchedAt).toISOString() : null,
       failure: error ?? failureReason,
       slow: this.slow,
@@ -146,6 +161,8 @@ function live({ snapshot, fetchedAt }: StoredSnapshot, changes: readonly Change[
   const midnights = Math.max(daysBetween(deviceDay(new Date(fetchedAt)), deviceDay(new Date())), 0);
   return { ...overlaid(snapshot, changes), today: shiftDay(snapshot.today, midnights) };
 }
+
+const ledgerOf = ({ inbox, reminders, knownPayers, ...ledger }: LiveSnapshot): LiveLedger => ledger;
 
 function isWhole(stored: StoredSnapshot | null): stored is StoredSnapshot {
   if (!stored?.snapshot || typeof stored.fetchedAt !== 'number') return false;

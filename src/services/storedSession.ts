@@ -1,10 +1,10 @@
-import type { Member } from '../../core/api';
+import type { Member } from '../../core/members/api';
 import { createStore } from '../utils/store';
 import { withRecord } from './alerts/alertRecord';
 import { inTurn } from './alerts/inTurn';
 import { notifier } from './alerts/notifier';
 import { ringsAheadOfServer } from './alerts/ringSchedule';
-import { cacheShelf, deviceShelf } from './deviceStorage';
+import { cachedEntries, deviceEntries } from './deviceStorage';
 import { otherTabs } from './otherTabs';
 import { tokenVault } from './tokenVault';
 
@@ -18,7 +18,10 @@ export interface StoredSession {
 }
 
 export async function readSession(): Promise<StoredSession | null> {
-  const [entry, token] = await Promise.all([deviceShelf.read<Omit<StoredSession, 'token'>>(ENTRY), tokenVault.read()]);
+  const [entry, token] = await Promise.all([
+    deviceEntries.read<Omit<StoredSession, 'token'>>(ENTRY),
+    tokenVault.read(),
+  ]);
   // iOS keeps the keychain after an uninstall, so a token by itself is someone's leftover.
   if (token && !entry) await tokenVault.clear();
   return token && entry ? { ...entry, token } : null;
@@ -26,7 +29,7 @@ export async function readSession(): Promise<StoredSession | null> {
 
 export async function writeSession({ token, ...entry }: StoredSession): Promise<void> {
   await tokenVault.write(token);
-  await deviceShelf.write(ENTRY, entry);
+  await deviceEntries.write(ENTRY, entry);
 }
 
 export const onSessionFromAnotherTab = (listener: (signedIn: boolean) => void): (() => void) =>
@@ -43,14 +46,14 @@ export function forgetSession({ token, member }: StoredSession, expired: boolean
   lastForgottenToken.set(token);
   // In turn, so that an alert on its way to the screen cannot land afterwards.
   return inTurn(async () => {
-    const shelf = cacheShelf(member.id);
+    const storage = cachedEntries(member.id);
     // Trouble with the system's notifications, or a full disk, must not keep a member signed in.
-    const rings = expired ? await ringsAheadOfServer(shelf).catch(() => []) : [];
-    await Promise.all([notifier.clear().catch(() => undefined), shelf.clear()]);
-    await withRecord(shelf, async (record) => void (record.rung = rings)).catch(() => undefined);
+    const rings = expired ? await ringsAheadOfServer(storage).catch(() => []) : [];
+    await Promise.all([notifier.clear().catch(() => undefined), storage.clear()]);
+    await withRecord(storage, async (record) => void (record.rung = rings)).catch(() => undefined);
     // Another browser tab may have signed someone in since.
     if ((await tokenVault.read()) !== token) return;
-    await deviceShelf.remove(ENTRY);
+    await deviceEntries.remove(ENTRY);
     await tokenVault.clear();
   });
 }

@@ -1,9 +1,9 @@
-import { deviceShelf } from './deviceStorage';
+import { deviceEntries } from './deviceStorage';
 import type { TokenVault } from './tokenVault.types';
 
 /** A browser has no keychain. The page's content security policy keeps other scripts away from its storage. */
 export const tokenVault: TokenVault = {
-  read: () => deviceShelf.read<string>('token'),
-  write: (token) => deviceShelf.write('token', token),
-  clear: () => deviceShelf.remove('token'),
+  read: () => deviceEntries.read<string>('token'),
+  write: (token) => deviceEntries.write('token', token),
+  clear: () => deviceEntries.remove('token'),
 };

@@ -1,6 +1,6 @@
 // Transactions beyond the snapshot. Each reply is tagged, so that the member's later changes can be laid over it.
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
-import type { ReviewState, Transaction, TransactionDetails, TransactionPage } from '../../core/api';
+import type { ReviewState, Transaction, TransactionDetails, TransactionPage } from '../../core/inbox/api';
 import type { Change, Fetched } from '../types/changes';
 import { getTransaction, getTransactionPage } from './api/transactions';
 import { changesSince, type QueueState } from './changes/changeQueue';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { PASSWORD, type TestMember } from '../../server/testing/client';
 import type { StandIn, StandInOptions } from '../../server/testing/standIn';
-import { cacheShelf } from '../services/deviceStorage';
+import { cachedEntries } from '../services/deviceStorage';
 import { moveAppTo } from './appState';
 import { closeApp, openApp, startServer, tap } from './phone';
 import { notificationCentre } from './systemNotifications';
@@ -22,7 +22,7 @@ export const seeToasts = (...words: string[]) => waitFor(() => expect(alertToast
 /** The words of every system notification so far. */
 export const rungWords = () => notificationCentre.rung.map(({ body }) => body);
 
-export const storedCursor = (me: TestMember) => cacheShelf(me.id).read<string>('messageCursor');
+export const storedCursor = (me: TestMember) => cachedEntries(me.id).read<string>('messageCursor');
 
 /** Resolves once the device has dealt with every message sent so far. */
 export async function caughtUp(me: TestMember) {

@@ -1,5 +1,6 @@
-import { ACCOUNT_TYPE_NAMES, whyNotCountable } from '../../core/accounts';
-import type { Account, Institution, Snapshot } from '../../core/api';
+import type { Account, Institution } from '../../core/accounts/api';
+import { ACCOUNT_TYPE_NAMES, whyNotCountable } from '../../core/accounts/counting';
+import type { Snapshot } from '../../core/snapshot';
 import { countOf } from '../../core/text';
 
 /** "Checking ••4821". */

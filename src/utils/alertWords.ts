@@ -1,5 +1,5 @@
-import { DISCREET_WORDS } from '../../core/alerts';
-import type { PushMessage } from '../../core/api';
+import type { PushMessage } from '../../core/alerts/api';
+import { DISCREET_WORDS } from '../../core/alerts/movements';
 import { countOf } from '../../core/text';
 import type { Alert } from '../types/alerts';
 

@@ -1,4 +1,6 @@
-import type { AccountType, Movement, Transaction } from '../../core/api';
+import type { AccountType } from '../../core/accounts/api';
+import type { Transaction } from '../../core/inbox/api';
+import type { Movement } from '../../core/movements/api';
 import { ACCOUNT_ICONS, type IconName } from '../constants/icons';
 import type { Tone } from '../constants/palettes';
 

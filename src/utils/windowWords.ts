@@ -1,4 +1,4 @@
-import type { BillWindow } from '../../core/api';
+import type { BillWindow } from '../../core/balance/api';
 
 export const WINDOW_WORDS: Record<BillWindow, { name: string; due: string }> = {
   restOfMonth: { name: 'Rest of month', due: 'Due in the rest of this month' },

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type { TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { PushMessage } from '../../../core/api';
+import type { PushMessage } from '../../../core/alerts/api';
 import { diceFrom } from './dice';
 import { type Installation, installation, patiently } from './installation';
 import { killRounds } from './killRounds';

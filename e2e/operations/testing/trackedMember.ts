@@ -1,8 +1,10 @@
 // A member with a bank, and a record kept apart from the server of all that they should find there.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { reminderMessageId } from '../../../core/alerts';
-import type { LinkStarted, MessagePage, PushMessage, Transaction } from '../../../core/api';
+import type { LinkStarted } from '../../../core/accounts/api';
+import type { MessagePage, PushMessage } from '../../../core/alerts/api';
+import type { Transaction } from '../../../core/inbox/api';
+import { reminderMessageId } from '../../../core/reminders/ringing';
 import type { BankTransaction } from '../../../server/providers/bankProvider';
 import { clientOf, signUp } from '../../../server/testing/client';
 import { feedOf } from '../../../server/testing/feedScene';

@@ -1,10 +1,11 @@
 // Plaid's replies in our terms. Anything that does not hold together is refused whole.
 import type { AccountBase, ItemGetResponse, LinkTokenGetResponse, Transaction, TransactionsSyncResponse } from 'plaid';
-import type { AccountType } from '../../../core/api';
+import type { AccountType } from '../../../core/accounts/api';
 import { type Day, isDay } from '../../../core/days';
 import { centsFromDollars } from '../../../core/money';
 import { singleLine } from '../../../core/text';
 import type { BankAccount, BankChange, BankTransaction, LinkVisit } from '../bankProvider';
+import { readCategory } from './categories';
 import { readOrRefuse, troubleFromCode, unreadableReply } from './troubles';
 
 const LONGEST_TEXT = 200;
@@ -73,16 +74,19 @@ export function readAccounts({ accounts }: { accounts: AccountBase[] }): BankAcc
 
 function readTransaction(row: Transaction): BankTransaction {
   if (typeof row.pending !== 'boolean') throw unreadableReply();
+  const bankText = readText(row.name);
+  const merchant = readText(row.merchant_name) ?? bankText ?? 'Unnamed transaction';
   return {
     id: readToken(row.transaction_id),
     accountId: readToken(row.account_id),
     pendingId: row.pending_transaction_id ? readToken(row.pending_transaction_id) : null,
     // Plaid counts money out as positive.
     amountCents: 0 - readCents(row.amount),
-    merchant: readText(row.merchant_name) ?? readText(row.name) ?? 'Unnamed transaction',
+    merchant,
     date: readDay(row.authorized_date ?? row.date),
     pending: row.pending,
-    cardPayment: row.personal_finance_category?.detailed === 'LOAN_PAYMENTS_CREDIT_CARD_PAYMENT',
+    bankText: bankText === merchant ? null : bankText,
+    category: readCategory(row.personal_finance_category),
   };
 }
 

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
-import type { CashPath } from '../../../core/daysAhead';
+import type { CashPath } from '../../../core/balance/daysAhead';
 import { nearDay, shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { washOf } from '../../constants/palettes';
 import { SPACE } from '../../constants/tokens';
 import { TEXT_VARIANTS } from '../../constants/typography';
-import { usePalette } from '../../hooks/usePalette';
-import { useRoom } from '../../hooks/useRoom';
+import { usePalette } from '../../hooks/look/usePalette';
+import { useRoom } from '../../hooks/look/useRoom';
 import { Words } from '../common/Words';
 import { PLOT_HEIGHT, stepLayout } from './stepLayout';
 

@@ -1,6 +1,6 @@
 // Where the parts of the days-ahead chart go, in points from its top left.
+import type { CashPath } from '../../../core/balance/daysAhead';
 import { type Day, daysBetween } from '../../../core/days';
-import type { CashPath } from '../../../core/daysAhead';
 
 export const PLOT_HEIGHT = 76;
 /** Keeps dots whole at the edges. */

@@ -4,7 +4,7 @@ import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/palettes';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { LARGEST_BAND_SCALE } from '../../constants/typography';
-import { themedStyles, usePalette } from '../../hooks/usePalette';
+import { themedStyles, usePalette } from '../../hooks/look/usePalette';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Words } from './Words';

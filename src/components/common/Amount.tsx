@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { formatCents, formatMovement, speakMovement } from '../../../core/money';
 import { TEXT_VARIANTS } from '../../constants/typography';
-import { useRoom } from '../../hooks/useRoom';
+import { useRoom } from '../../hooks/look/useRoom';
 import { amountWidth } from '../../utils/amountWidth';
 import { Words, type WordsProps } from './Words';
 

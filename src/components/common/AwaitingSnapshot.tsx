@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useOnline } from '../../hooks/useOnline';
-import { useMemberScope } from '../../hooks/useSession';
-import { useSnapshotView } from '../../hooks/useSnapshot';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useSnapshotView } from '../../hooks/data/useSnapshot';
+import { useMemberScope } from '../../hooks/members/useSession';
 import { failureMessage } from '../../utils/requestFailure';
 import { FailedView, LoadingView } from './PageStates';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Words } from './Words';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { countOf } from '../../../core/text';
-import { useDismissRefusal, useQueueState } from '../../hooks/useChanges';
-import { useOnline } from '../../hooks/useOnline';
-import { useSnapshotLag } from '../../hooks/useSnapshot';
+import { useDismissRefusal, useQueueState } from '../../hooks/data/useChanges';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useSnapshotLag } from '../../hooks/data/useSnapshot';
 import { ageWords } from '../../utils/instantWords';
 import { refusalWords } from '../../utils/refusalWords';
 import { Notice } from './Notice';

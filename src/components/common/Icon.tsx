@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { type Tone, washOf } from '../../constants/palettes';
 import { CORNER } from '../../constants/tokens';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/look/usePalette';
 
 interface IconProps {
   name: IconName;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/palettes';
 import { SPACE } from '../../constants/tokens';
-import { useCramped } from '../../hooks/useCramped';
+import { useCramped } from '../../hooks/look/useCramped';
 import { IconDisc } from './Icon';
 import { RowFrame, type RowFrameProps } from './RowFrame';
 import { Words } from './Words';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 
 /** A green progress bar. `share` runs from 0 to 1. */
 export function Meter({ share, label }: { share: number; label: string }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { ActionButton, type Offer } from './ActionButton';
 import { Icon } from './Icon';
 import { Words } from './Words';

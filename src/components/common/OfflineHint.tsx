@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/data/useOnline';
 import { Words } from './Words';
 
 /** Says why the controls beside it are off, as in `doing="Sending"`. It draws nothing while online. */

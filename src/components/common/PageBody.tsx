@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { RefreshControl, type ScrollView, View } from 'react-native';
 import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
-import { themedStyles, usePalette } from '../../hooks/usePalette';
-import { useRoom } from '../../hooks/useRoom';
+import { themedStyles, usePalette } from '../../hooks/look/usePalette';
+import { useRoom } from '../../hooks/look/useRoom';
 import { FormScroll } from '../forms/FormScroll';
 
 export interface PageBodyProps {

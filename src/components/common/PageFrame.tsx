@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../constants/tokens';
 import { ToasterContext } from '../../contexts/ToasterContext';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { bringFocusTo } from '../../utils/keyboard';
 
 interface PageFrameProps {

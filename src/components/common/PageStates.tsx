@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { SPACE } from '../../constants/tokens';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/look/usePalette';
 import { ActionButton } from './ActionButton';
 import { Sunrise } from './Sunrise';
 import { Words } from './Words';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { ActionButton } from './ActionButton';
 import { Words } from './Words';
 
@@ -9,6 +9,7 @@ interface QuestionBoxProps {
   question: string;
   detail: string;
   yesLabel: string;
+  noLabel?: string;
   onYes: () => unknown;
   onNo: () => unknown;
   disabled?: boolean;
@@ -19,6 +20,7 @@ export function QuestionBox({
   question,
   detail,
   yesLabel,
+  noLabel = 'No',
   onYes,
   onNo,
   disabled,
@@ -33,7 +35,14 @@ export function QuestionBox({
       <Words variant="small">{detail}</Words>
       <View style={styles.answers}>
         <ActionButton compact label={yesLabel} onPress={onYes} disabled={disabled} style={styles.answer} />
-        <ActionButton compact variant="secondary" label="No" onPress={onNo} disabled={disabled} style={styles.answer} />
+        <ActionButton
+          compact
+          variant="secondary"
+          label={noLabel}
+          onPress={onNo}
+          disabled={disabled}
+          style={styles.answer}
+        />
       </View>
     </View>
   );

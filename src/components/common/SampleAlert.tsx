@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sampleAlert } from '../../../core/alerts';
+import { sampleAlert } from '../../../core/alerts/movements';
 import { APP_NAME, SPACE } from '../../constants/tokens';
-import { useCramped } from '../../hooks/useCramped';
+import { useCramped } from '../../hooks/look/useCramped';
 import { AppMark } from './Sunrise';
 import { Words } from './Words';
 

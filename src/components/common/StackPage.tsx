@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE, TOUCH_TARGET } from '../../constants/tokens';
 import { LARGEST_BAND_SCALE } from '../../constants/typography';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { PageFrame } from './PageFrame';

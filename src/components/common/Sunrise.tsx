@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { IconName } from '../../constants/icons';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/look/usePalette';
 import { Icon } from './Icon';
 
 const halfDisc = (radius: number): string => `M${105 - radius} 88a${radius} ${radius} 0 0 1 ${2 * radius} 0z`;

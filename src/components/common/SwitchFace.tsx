@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Animated, View } from 'react-native';
 import { CORNER } from '../../constants/tokens';
-import { useGlide } from '../../hooks/useGlide';
-import { themedStyles } from '../../hooks/usePalette';
+import { useGlide } from '../../hooks/look/useGlide';
+import { themedStyles } from '../../hooks/look/usePalette';
 
 const TRAVEL = 18;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../../constants/palettes';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { Words } from './Words';
 
 export function Tag({ label, tone = 'secondary' }: { label: string; tone?: Tone }): ReactElement {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Tone } from '../../constants/palettes';
 import { SPACE, TOUCH_TARGET } from '../../constants/tokens';
 import { TEXT_VARIANTS } from '../../constants/typography';
-import { useRoom } from '../../hooks/useRoom';
+import { useRoom } from '../../hooks/look/useRoom';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Words } from './Words';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCents } from '../../../core/money';
 import { SPACE } from '../../constants/tokens';
 import { TEXT_VARIANTS } from '../../constants/typography';
-import { useRoom } from '../../hooks/useRoom';
+import { useRoom } from '../../hooks/look/useRoom';
 import { amountWidth } from '../../utils/amountWidth';
 import { Amount } from './Amount';
 import { Words } from './Words';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Tone } from '../../constants/palettes';
 import { LARGEST_TEXT_SCALE, sizesOf, TEXT_VARIANTS, WEIGHTS } from '../../constants/typography';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/look/usePalette';
 import { BROWSER_TEXT_SCALE } from '../../utils/textScale';
 
 export interface WordsProps extends TextProps {

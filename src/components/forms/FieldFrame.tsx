@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { Words } from '../common/Words';
 import { FormError } from './FormError';
 

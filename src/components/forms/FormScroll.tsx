@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, type Ref, useContext, useImperativeHandle, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, TextInput } from 'react-native';
 import { SPACE } from '../../constants/tokens';
-import { useKeyboardOpened } from '../../hooks/useKeyboardOpened';
+import { useKeyboardOpened } from '../../hooks/forms/useKeyboardOpened';
 
 /** For a field's hint or error. */
 const ROOM_BELOW = SPACE.xxl;

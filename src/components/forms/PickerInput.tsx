@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { dayFromParts } from '../../../core/days';
 import { clockWords, longDay } from '../../../core/dayWords';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/look/usePalette';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { Words } from '../common/Words';

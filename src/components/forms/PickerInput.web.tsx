@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { sizesOf, WEIGHTS } from '../../constants/typography';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/look/usePalette';
 import { useFieldBox } from './FieldFrame';
 import type { PickerInputProps } from './PickerInput.types';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useOnline } from '../../hooks/useOnline';
-import type { Submission } from '../../hooks/useSubmit';
+import { useOnline } from '../../hooks/data/useOnline';
+import type { Submission } from '../../hooks/forms/useSubmit';
 import { ActionButton } from '../common/ActionButton';
 import { OfflineHint } from '../common/OfflineHint';
 import { FormError } from './FormError';

@@ -12,11 +12,11 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import type { Transaction } from '../../../core/api';
 import type { Day } from '../../../core/days';
 import { longDay, nearDay } from '../../../core/dayWords';
+import type { Transaction } from '../../../core/inbox/api';
 import { SPACE } from '../../constants/tokens';
-import { useToday } from '../../hooks/useSnapshot';
+import { useToday } from '../../hooks/data/useSnapshot';
 import { SectionHeading } from '../common/SectionHeading';
 import { InboxRow, type RowAction } from './InboxRow';
 import { useSwipeHold } from './useSwipeHold';

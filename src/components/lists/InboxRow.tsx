@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useEffect } from 'react';
-import type { Transaction } from '../../../core/api';
+import type { Transaction } from '../../../core/inbox/api';
 import { focusById, focusCameByKeyboard } from '../../utils/keyboard';
 import { type SwipeFace, SwipeRow, type SwipeRowProps } from './SwipeRow';
 import { TransactionRow } from './TransactionRow';

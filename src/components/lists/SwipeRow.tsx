@@ -6,7 +6,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { scheduleOnRN } from 'react-native-worklets';
 import type { IconName } from '../../constants/icons';
 import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/look/usePalette';
 import { Icon } from '../common/Icon';
 import { Words } from '../common/Words';
 

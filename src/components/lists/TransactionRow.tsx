@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import type { Transaction } from '../../../core/api';
 import { nearDay, shortDay } from '../../../core/dayWords';
+import type { Transaction } from '../../../core/inbox/api';
 import { speakMovement } from '../../../core/money';
-import { useCramped } from '../../hooks/useCramped';
-import { themedStyles } from '../../hooks/usePalette';
-import { useSnapshot, useToday } from '../../hooks/useSnapshot';
+import { useSnapshot, useToday } from '../../hooks/data/useSnapshot';
+import { useCramped } from '../../hooks/look/useCramped';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { movementIcon, unpostedWord } from '../../utils/transactionLook';
 import { Amount } from '../common/Amount';
 import { Icon, IconDisc } from '../common/Icon';

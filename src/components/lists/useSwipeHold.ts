@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import type { Transaction } from '../../../core/api';
+import type { Transaction } from '../../../core/inbox/api';
 import { type Side, SLIDE_MS, type SwipeRowProps } from './SwipeRow';
 
 interface SwipeHandlers {

@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PushReceiver } from '../../../core/pushChannel';
+import type { PushReceiver } from '../../../core/alerts/pushChannel';
 import { SPACE } from '../../constants/tokens';
-import { useIncomingAlerts } from '../../hooks/useIncomingAlerts';
+import { useIncomingAlerts } from '../../hooks/alerts/useIncomingAlerts';
 import { openAlertTarget } from '../../navigation/openAlertTarget';
 import type { Alert } from '../../types/alerts';
 import { announce } from '../../utils/announce';

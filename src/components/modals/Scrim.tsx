@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
-import { useGlide } from '../../hooks/useGlide';
-import { usePalette } from '../../hooks/usePalette';
+import { useGlide } from '../../hooks/look/useGlide';
+import { usePalette } from '../../hooks/look/usePalette';
 
 /** The dimmed ground behind a sheet or dialog. It is not a `Pressable`, which would take the keyboard's focus. */
 export function Scrim({ onPress }: { onPress: () => void }): ReactElement {

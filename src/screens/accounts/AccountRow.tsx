@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Account, Institution } from '../../../core/api';
+import type { Account, Institution } from '../../../core/accounts/api';
 import { Amount } from '../../components/common/Amount';
 import { ListRow } from '../../components/common/ListRow';
 import { Words } from '../../components/common/Words';

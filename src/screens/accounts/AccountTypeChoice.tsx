@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ACCOUNT_TYPE_NAMES } from '../../../core/accounts';
-import { type Account, ACCOUNT_TYPES, type Institution } from '../../../core/api';
+import { type Account, ACCOUNT_TYPES, type Institution } from '../../../core/accounts/api';
+import { ACCOUNT_TYPE_NAMES } from '../../../core/accounts/counting';
 import { ChipGroup } from '../../components/common/Chips';
 import { Words } from '../../components/common/Words';
 import { FormError } from '../../components/forms/FormError';
 import { SPACE } from '../../constants/tokens';
-import { useAccountType } from '../../hooks/useAccountType';
-import { useOnline } from '../../hooks/useOnline';
-import { useSnapshot } from '../../hooks/useSnapshot';
+import { useAccountType } from '../../hooks/accounts/useAccountType';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
 import { effectWords } from '../../utils/accountWords';
 
 const OPTIONS = ACCOUNT_TYPES.map((value) => ({ value, label: ACCOUNT_TYPE_NAMES[value] }));

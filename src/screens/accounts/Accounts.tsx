@@ -8,9 +8,9 @@ import { OfflineHint } from '../../components/common/OfflineHint';
 import { EmptyView } from '../../components/common/PageStates';
 import { TabPage } from '../../components/common/TabPage';
 import { SPACE } from '../../constants/tokens';
-import { useInstitutionActions } from '../../hooks/useInstitutionActions';
-import { useOnline } from '../../hooks/useOnline';
-import { useSnapshotView } from '../../hooks/useSnapshot';
+import { useInstitutionActions } from '../../hooks/accounts/useInstitutionActions';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useSnapshotView } from '../../hooks/data/useSnapshot';
 import type { AccountsPageProps } from '../../navigation/types';
 import { InstitutionSection } from './InstitutionSection';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { BankChoice } from '../../../core/api';
+import type { BankChoice } from '../../../core/accounts/api';
 import { LIMITS_OF_USE } from '../../../core/limits';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AwaitingQuery } from '../../components/common/AwaitingQuery';
@@ -11,8 +11,8 @@ import { OfflineHint } from '../../components/common/OfflineHint';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Words } from '../../components/common/Words';
 import { TextField } from '../../components/forms/TextField';
-import { useBankSearch, useIsPractice } from '../../hooks/useBankSearch';
-import { useOnline } from '../../hooks/useOnline';
+import { useBankSearch, useIsPractice } from '../../hooks/accounts/useBankSearch';
+import { useOnline } from '../../hooks/data/useOnline';
 
 interface BankSearchProps {
   typed: string;

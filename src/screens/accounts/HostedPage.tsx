@@ -5,8 +5,8 @@ import { WebView } from 'react-native-webview';
 import { ActionButton } from '../../components/common/ActionButton';
 import { FailedView, LoadingView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
-import { useBackButton } from '../../hooks/useBackButton';
-import { themedStyles } from '../../hooks/usePalette';
+import { useBackButton } from '../../hooks/device/useBackButton';
+import { themedStyles } from '../../hooks/look/usePalette';
 import type { HostedPageProps } from './HostedPage.types';
 
 /** A bank's own page. Some banks refuse a web view, so the browser is always on offer. */

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Institution } from '../../../core/api';
+import type { Institution } from '../../../core/accounts/api';
 import { OfflineHint } from '../../components/common/OfflineHint';
 import { RowGroup } from '../../components/common/RowGroup';
 import { LinkRow } from '../../components/common/SettingRows';
 import { Sheet } from '../../components/modals/Sheet';
-import { useInstitutionActions } from '../../hooks/useInstitutionActions';
-import { useOnline } from '../../hooks/useOnline';
+import { useInstitutionActions } from '../../hooks/accounts/useInstitutionActions';
+import { useOnline } from '../../hooks/data/useOnline';
 
 export function InstitutionMenu({
   institution,

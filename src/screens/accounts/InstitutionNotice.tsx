@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Institution, InstitutionProblem } from '../../../core/api';
+import type { Institution, InstitutionProblem } from '../../../core/accounts/api';
 import { Notice } from '../../components/common/Notice';
 import type { IconName } from '../../constants/icons';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/data/useOnline';
 
 type Remedy = 'Reconnect' | 'Link it again' | 'Ask us for help';
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import type { BankChoice } from '../../../core/api';
+import type { BankChoice } from '../../../core/accounts/api';
 import { ActionButton } from '../../components/common/ActionButton';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { EmptyView, LoadingView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
-import { useBankLink } from '../../hooks/useBankLink';
-import { useOnline } from '../../hooks/useOnline';
-import { useShowToast } from '../../hooks/useShowToast';
-import { useSnapshot } from '../../hooks/useSnapshot';
+import { useBankLink } from '../../hooks/accounts/useBankLink';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
+import { useShowToast } from '../../hooks/feedback/useShowToast';
 import type { RootPageProps } from '../../navigation/types';
 import { BankSearch } from './BankSearch';
 import { HostedPage } from './HostedPage';

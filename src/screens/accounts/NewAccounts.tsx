@@ -10,8 +10,8 @@ import { SectionHeading } from '../../components/common/SectionHeading';
 import { StackPage } from '../../components/common/StackPage';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useSavingAccountTypes } from '../../hooks/useAccountType';
-import { useSnapshot } from '../../hooks/useSnapshot';
+import { useSavingAccountTypes } from '../../hooks/accounts/useAccountType';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
 import { AccountRow } from './AccountRow';
 import { AccountTypeChoice } from './AccountTypeChoice';
 

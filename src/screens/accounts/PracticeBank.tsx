@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { StackPage } from '../../components/common/StackPage';
-import { usePracticePageAddress } from '../../hooks/usePracticeBank';
+import { usePracticePageAddress } from '../../hooks/accounts/usePracticeBank';
 import type { RootPageProps } from '../../navigation/types';
 import { HostedPage } from './HostedPage';
 

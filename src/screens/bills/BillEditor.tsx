@@ -1,20 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { countedAccounts } from '../../../core/accounts';
-import type { Bill, BillFields } from '../../../core/api';
+import { countedAccounts } from '../../../core/accounts/counting';
+import type { Bill, BillFields } from '../../../core/bills/api';
+import { ActionButton } from '../../components/common/ActionButton';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { EmptyView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
-import { ActionButton } from '../../components/common/ActionButton';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormField } from '../../components/forms/FormField';
 import { SaveBar } from '../../components/forms/SaveBar';
-import { useBillForm } from '../../hooks/useBillForm';
-import { type DatedLedger, useLedger } from '../../hooks/useLedger';
-import { useOnline } from '../../hooks/useOnline';
+import { type DatedLedger, useLedger } from '../../hooks/balance/useLedger';
+import { readDueDay } from '../../hooks/bills/typedBill';
+import { useBillForm } from '../../hooks/bills/useBillForm';
+import { useOnline } from '../../hooks/data/useOnline';
 import type { RootPageProps } from '../../navigation/types';
-import { readDueDay } from '../../utils/typedBill';
 import { BillLinks } from './BillLinks';
 
 const SHORTEST_MONTH = 28;

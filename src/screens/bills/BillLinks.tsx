@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { whyNotCountableAt } from '../../../core/accounts';
-import type { Account } from '../../../core/api';
-import type { Ledger } from '../../../core/smartBalance';
+import type { Account } from '../../../core/accounts/api';
+import { whyNotCountableAt } from '../../../core/accounts/counting';
+import type { Ledger } from '../../../core/balance/smartBalance';
 import { ChipGroup } from '../../components/common/Chips';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SwitchRow } from '../../components/common/SettingRows';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormError } from '../../components/forms/FormError';
 import { ACCOUNT_ICONS } from '../../constants/icons';
-import type { TypedBill } from '../../utils/typedBill';
+import type { TypedBill } from '../../hooks/bills/typedBill';
 
 /** Accounts that share a name are told apart by their last digits. */
 function optionsFor(accounts: readonly Account[]) {

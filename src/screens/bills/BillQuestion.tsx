@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { Account } from '../../../core/api';
-import type { CalendarEntry } from '../../../core/billCalendar';
+import type { Account } from '../../../core/accounts/api';
+import type { CalendarEntry } from '../../../core/bills/calendar';
 import { QuestionBox } from '../../components/common/QuestionBox';
-import { useBillDecisions } from '../../hooks/useBillDecisions';
-import { useOnline } from '../../hooks/useOnline';
+import { useBillDecisions } from '../../hooks/bills/useBillDecisions';
+import { useOnline } from '../../hooks/data/useOnline';
 import { paymentWords } from './occurrenceWords';
 
 interface BillQuestionProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CalendarEntry, OccurrenceState } from '../../../core/billCalendar';
+import type { CalendarEntry, OccurrenceState } from '../../../core/bills/calendar';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { countOf } from '../../../core/text';
@@ -12,10 +12,10 @@ import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/palettes';
 import { SPACE } from '../../constants/tokens';
-import { useBillDecisions } from '../../hooks/useBillDecisions';
-import { useCramped } from '../../hooks/useCramped';
-import type { DatedLedger } from '../../hooks/useLedger';
-import { useOnline } from '../../hooks/useOnline';
+import type { DatedLedger } from '../../hooks/balance/useLedger';
+import { useBillDecisions } from '../../hooks/bills/useBillDecisions';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useCramped } from '../../hooks/look/useCramped';
 import { BillQuestion } from './BillQuestion';
 import { stateWords } from './occurrenceWords';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import type { CalendarEntry } from '../../../core/billCalendar';
+import type { CalendarEntry } from '../../../core/bills/calendar';
 import { monthName } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { OfflineHint } from '../../components/common/OfflineHint';
@@ -8,9 +8,9 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { LinkRow } from '../../components/common/SettingRows';
 import { Words } from '../../components/common/Words';
 import { Sheet } from '../../components/modals/Sheet';
-import { useBillDecisions } from '../../hooks/useBillDecisions';
-import type { DatedLedger } from '../../hooks/useLedger';
-import { useOnline } from '../../hooks/useOnline';
+import type { DatedLedger } from '../../hooks/balance/useLedger';
+import { useBillDecisions } from '../../hooks/bills/useBillDecisions';
+import { useOnline } from '../../hooks/data/useOnline';
 import { paymentWords, stateWords } from './occurrenceWords';
 import { PaymentChooser } from './PaymentChooser';
 

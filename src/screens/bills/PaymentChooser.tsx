@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Movement, Occurrence } from '../../../core/api';
+import type { Occurrence } from '../../../core/bills/api';
 import { LIMITS_OF_USE } from '../../../core/limits';
+import type { Movement } from '../../../core/movements/api';
 import { FailedView, LoadingView } from '../../components/common/PageStates';
 import { Words } from '../../components/common/Words';
 import { TextField } from '../../components/forms/TextField';
 import { TransactionRow } from '../../components/lists/TransactionRow';
 import { SPACE } from '../../constants/tokens';
-import { usePayments } from '../../hooks/usePayments';
+import { usePayments } from '../../hooks/bills/usePayments';
 
 interface PaymentChooserProps {
   occurrences: readonly Occurrence[];

@@ -1,11 +1,12 @@
-import { countedAccounts } from '../../../core/accounts';
-import type { Account } from '../../../core/api';
-import { billCalendar, type CalendarEntry } from '../../../core/billCalendar';
-import { DAYS_LATE } from '../../../core/billMatching';
-import { windowEnd } from '../../../core/billWindow';
+import type { Account } from '../../../core/accounts/api';
+import { countedAccounts } from '../../../core/accounts/counting';
+import { type Ledger, subtractedCards } from '../../../core/balance/smartBalance';
+import { windowEnd } from '../../../core/balance/window';
+import { billCalendar, type CalendarEntry } from '../../../core/bills/calendar';
+import { DAYS_LATE } from '../../../core/bills/matching';
+import { whyBillStaysOut } from '../../../core/bills/setAside';
 import { type Day, earlierDay, firstDayOf, laterDay, monthOf, shiftDay } from '../../../core/days';
 import { monthName } from '../../../core/dayWords';
-import { type Ledger, subtractedCards, whyBillStaysOut } from '../../../core/smartBalance';
 
 /** Every bill falls due within this many days, so each has at least one card. */
 const LONGEST_MONTH = 31;

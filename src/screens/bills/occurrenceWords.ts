@@ -1,8 +1,9 @@
-import type { Account, Movement } from '../../../core/api';
-import type { CalendarEntry } from '../../../core/billCalendar';
+import type { Account } from '../../../core/accounts/api';
+import type { CalendarEntry } from '../../../core/bills/calendar';
 import { type Day, daysBetween } from '../../../core/days';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
+import type { Movement } from '../../../core/movements/api';
 
 /** "Due tomorrow", "Paid Mar 1" or "Due Mar 8, hasn’t left yet". */
 export function stateWords({ state, dueDate, paidBy }: CalendarEntry, today: Day): string {

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AccountType, FormulaSettings } from '../../../core/api';
+import type { AccountType } from '../../../core/accounts/api';
+import type { FormulaSettings } from '../../../core/balance/api';
+import type { BalancePicture } from '../../../core/balance/smartBalance';
 import { formatCents } from '../../../core/money';
-import type { BalancePicture } from '../../../core/smartBalance';
 import { Amount } from '../../components/common/Amount';
 import { Icon } from '../../components/common/Icon';
 import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { useCramped } from '../../hooks/useCramped';
+import { useCramped } from '../../hooks/look/useCramped';
 import { WINDOW_WORDS } from '../../utils/windowWords';
 
 const LEFT_OUT = 'Not subtracted';

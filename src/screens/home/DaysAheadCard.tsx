@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { type CashPath, daysAhead } from '../../../core/balance/daysAhead';
+import type { BalancePicture } from '../../../core/balance/smartBalance';
 import type { Day } from '../../../core/days';
-import { type CashPath, daysAhead } from '../../../core/daysAhead';
 import { nearDay, shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
-import type { BalancePicture } from '../../../core/smartBalance';
 import { StepChart } from '../../components/charts/StepChart';
 import { Amount } from '../../components/common/Amount';
 import { Panel, Rule } from '../../components/common/Panel';
 import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useCramped } from '../../hooks/useCramped';
+import { useCramped } from '../../hooks/look/useCramped';
 
 export function DaysAheadCard({ picture, today }: { picture: BalancePicture; today: Day }): ReactElement | null {
   const [asList, setAsList] = useState(false);

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { countableAccounts, countedAccounts } from '../../../core/accounts';
-import type { Ledger } from '../../../core/smartBalance';
+import { countableAccounts, countedAccounts } from '../../../core/accounts/counting';
+import type { Ledger } from '../../../core/balance/smartBalance';
 import { ActionButton } from '../../components/common/ActionButton';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/data/useOnline';
 import { isDownloading } from './homeWords';
 
 interface Reason {

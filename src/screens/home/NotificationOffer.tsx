@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { QuestionBox } from '../../components/common/QuestionBox';
-import { useAlertPermission } from '../../hooks/useAlertPermission';
-import { useFirstUseHint } from '../../hooks/useFirstUseHint';
+import { useAlertPermission } from '../../hooks/alerts/useAlertPermission';
+import { useFirstUseHint } from '../../hooks/feedback/useFirstUseHint';
 
 /** A member on a new phone sees no Onboarding, and would otherwise miss every alert and reminder without knowing. */
 export function NotificationOffer(): ReactElement | null {

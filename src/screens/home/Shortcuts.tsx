@@ -6,8 +6,8 @@ import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { useCramped } from '../../hooks/useCramped';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useCramped } from '../../hooks/look/useCramped';
 import type { HomePageProps } from '../../navigation/types';
 
 export function Shortcuts(): ReactElement {

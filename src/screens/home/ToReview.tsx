@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { InboxHead } from '../../../core/api';
+import type { InboxHead } from '../../../core/inbox/api';
 import { groupDigits } from '../../../core/text';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { TransactionRow } from '../../components/lists/TransactionRow';
 import { SPACE } from '../../constants/tokens';
-import { useSnapshot } from '../../hooks/useSnapshot';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
 import type { HomePageProps } from '../../navigation/types';
 
 const SHOWN = 3;

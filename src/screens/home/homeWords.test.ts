@@ -1,6 +1,8 @@
-import type { Ledger } from '../../../core/smartBalance';
-import { smartBalanceOf } from '../../../core/smartBalance';
-import { aBill, aMovement, anAccount, anInstitution, formulaSettings } from '../../../core/testing/builders';
+import { anAccount, anInstitution } from '../../../core/accounts/testing/builders';
+import { type Ledger, smartBalanceOf } from '../../../core/balance/smartBalance';
+import { formulaSettings } from '../../../core/balance/testing/builders';
+import { aBill } from '../../../core/bills/testing/builders';
+import { aMovement } from '../../../core/inbox/testing/builders';
 import { billInDoubt, footnotes, gentleLine, waitingWords } from './homeWords';
 
 function home(parts: Partial<Ledger> = {}, stale = false) {

@@ -1,10 +1,11 @@
 // What Home says around the number.
-import type { Institution } from '../../../core/api';
-import type { CalendarEntry } from '../../../core/billCalendar';
+import type { Institution } from '../../../core/accounts/api';
+import type { BalancePicture, Ledger } from '../../../core/balance/smartBalance';
+import type { CalendarEntry } from '../../../core/bills/calendar';
+import { sumOfBills } from '../../../core/bills/setAside';
 import type { Day } from '../../../core/days';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
-import { type BalancePicture, type Ledger, sumOfBills } from '../../../core/smartBalance';
 import { countOf } from '../../../core/text';
 import type { IconName } from '../../constants/icons';
 

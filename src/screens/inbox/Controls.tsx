@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../components/common/Chips';
 import { SPACE } from '../../constants/tokens';
 import { LARGEST_TAB_SCALE } from '../../constants/typography';
-import { useLowWindow } from '../../hooks/useCramped';
+import { useLowWindow } from '../../hooks/look/useCramped';
 import type { InboxFilter } from '../../navigation/types';
 import { SearchBar } from './SearchBar';
 

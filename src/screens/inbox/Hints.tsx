@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ReviewState } from '../../../core/api';
+import type { ReviewState } from '../../../core/inbox/api';
 import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { Words } from '../../components/common/Words';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { hasKeyboard } from '../../utils/keyboard';
 
 export function SwipeHint({ onDismiss }: { onDismiss: () => void }): ReactElement {

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ReviewState } from '../../../core/api';
+import type { ReviewState } from '../../../core/inbox/api';
 import { groupDigits } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
 import { EmptyView, FailedView, LoadingView } from '../../components/common/PageStates';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { otherState } from '../../hooks/useReviewing';
-import { useSnapshot } from '../../hooks/useSnapshot';
-import type { ListEnd } from '../../hooks/useTransactionList';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
+import { otherState } from '../../hooks/inbox/useReviewing';
+import type { ListEnd } from '../../hooks/inbox/useTransactionList';
 
 interface ListState {
   state: ReviewState;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { isSpendingType } from '../../../core/accounts';
-import type { Transaction } from '../../../core/api';
-import { billBehind } from '../../../core/billMatching';
+import { isSpendingType } from '../../../core/accounts/counting';
+import { billBehind } from '../../../core/bills/matching';
 import { dayOfMonth } from '../../../core/days';
+import type { Transaction } from '../../../core/inbox/api';
 import { LIMITS_OF_USE } from '../../../core/limits';
 import { RowGroup } from '../../components/common/RowGroup';
 import { LinkRow } from '../../components/common/SettingRows';
-import { useLedger } from '../../hooks/useLedger';
+import { useLedger } from '../../hooks/balance/useLedger';
 
 interface MakeBillRowProps {
   transaction: Transaction;

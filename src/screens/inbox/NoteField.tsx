@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Transaction } from '../../../core/api';
+import type { Transaction } from '../../../core/inbox/api';
 import { LIMITS_OF_USE } from '../../../core/limits';
 import { groupDigits } from '../../../core/text';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { Words } from '../../components/common/Words';
 import { TextField } from '../../components/forms/TextField';
 import { SPACE } from '../../constants/tokens';
-import { useOnline } from '../../hooks/useOnline';
-import { useSelfSavingNote } from '../../hooks/useSelfSavingNote';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useSelfSavingNote } from '../../hooks/inbox/useSelfSavingNote';
 
 const { noteLength } = LIMITS_OF_USE;
 const NEARLY_FULL = 0.9 * noteLength;

@@ -5,9 +5,9 @@ import { IconButton } from '../../components/common/IconButton';
 import { TextLink } from '../../components/common/TextLink';
 import { TextField } from '../../components/forms/TextField';
 import { SPACE } from '../../constants/tokens';
-import { useLowWindow } from '../../hooks/useCramped';
-import { useKeys } from '../../hooks/useKeys';
-import { useRoom } from '../../hooks/useRoom';
+import { useKeys } from '../../hooks/device/useKeys';
+import { useLowWindow } from '../../hooks/look/useCramped';
+import { useRoom } from '../../hooks/look/useRoom';
 
 interface SearchBarProps {
   text: string;

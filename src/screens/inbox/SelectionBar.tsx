@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReviewState } from '../../../core/api';
+import type { ReviewState } from '../../../core/inbox/api';
 import { groupDigits } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
 import { SPACE } from '../../constants/tokens';

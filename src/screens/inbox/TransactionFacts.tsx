@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Transaction, TransactionDetails } from '../../../core/api';
 import { longDay, shortDay } from '../../../core/dayWords';
+import type { Transaction, TransactionDetails } from '../../../core/inbox/api';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useSnapshot, useToday } from '../../hooks/useSnapshot';
+import { useSnapshot, useToday } from '../../hooks/data/useSnapshot';
 import { unpostedWord } from '../../utils/transactionLook';
 
 interface TransactionFactsProps {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Transaction } from '../../../core/api';
+import type { Transaction } from '../../../core/inbox/api';
 import { formatCents } from '../../../core/money';
 import { Amount } from '../../components/common/Amount';
 import { Icon, IconDisc } from '../../components/common/Icon';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
-import { useSnapshot } from '../../hooks/useSnapshot';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { movementIcon } from '../../utils/transactionLook';
 
 function remarkOn({ released, earlier, pending }: Transaction): string | null {

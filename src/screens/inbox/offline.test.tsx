@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PASSWORD } from '../../../server/testing/client';
-import { cacheShelf } from '../../services/deviceStorage';
+import { cachedEntries } from '../../services/deviceStorage';
 import { closeApp, openTab, tap } from '../../testing/phone';
 import {
   findRow,
@@ -112,7 +112,7 @@ test('a 500 signs nobody out, and a 401 does but keeps the queue for that member
   const allow = server.faults.refuse('GET /snapshot', 401, { code: 'unauthorized', message: 'Sign in again.' });
   await pullToRefresh();
   await screen.findByLabelText('Password');
-  expect(await cacheShelf(me.id).readAll()).toEqual([]);
+  expect(await cachedEntries(me.id).readAll()).toEqual([]);
   allow();
   recover();
   await signInAs(me.email);

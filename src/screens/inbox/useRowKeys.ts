@@ -1,6 +1,6 @@
-import type { Transaction } from '../../../core/api';
+import type { Transaction } from '../../../core/inbox/api';
 import { focusRow, type RowAction } from '../../components/lists/InboxRow';
-import { useKeys } from '../../hooks/useKeys';
+import { useKeys } from '../../hooks/device/useKeys';
 
 interface RowKeys {
   rows: Transaction[];

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
-import type { Transaction } from '../../../core/api';
-import { useBackButton } from '../../hooks/useBackButton';
+import type { Transaction } from '../../../core/inbox/api';
+import { useBackButton } from '../../hooks/device/useBackButton';
 import type { InboxFilter } from '../../navigation/types';
 
 export interface Selection {

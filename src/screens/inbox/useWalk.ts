@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { Transaction } from '../../../core/api';
+import type { Transaction } from '../../../core/inbox/api';
 import { groupDigits } from '../../../core/text';
-import { useSnapshot } from '../../hooks/useSnapshot';
-import { useTransactionList } from '../../hooks/useTransactionList';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
+import { useTransactionList } from '../../hooks/inbox/useTransactionList';
 
 /** More rows are asked for when this few are left below. */
 const LOOKAHEAD = 10;

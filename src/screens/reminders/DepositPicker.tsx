@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Deposit, Reminder } from '../../../core/api';
 import { nearDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
+import type { Deposit, Reminder } from '../../../core/reminders/api';
 import { Amount } from '../../components/common/Amount';
 import { Icon } from '../../components/common/Icon';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -11,8 +11,8 @@ import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { SPACE } from '../../constants/tokens';
-import { useDepositChoices } from '../../hooks/useDeposits';
-import { useToday } from '../../hooks/useSnapshot';
+import { useToday } from '../../hooks/data/useSnapshot';
+import { useDepositChoices } from '../../hooks/reminders/useDeposits';
 
 const SHOWN_AT_FIRST = 3;
 const HINTS = {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { Deposit, Reminder } from '../../../core/api';
-import { depositQuestion } from '../../../core/reminderWords';
+import type { Deposit, Reminder } from '../../../core/reminders/api';
+import { depositQuestion } from '../../../core/reminders/words';
 import { QuestionBox } from '../../components/common/QuestionBox';
-import { useReminderActions } from '../../hooks/useReminderActions';
+import { useReminderActions } from '../../hooks/reminders/useReminderActions';
 
 interface DepositQuestionProps {
   reminder: Reminder;

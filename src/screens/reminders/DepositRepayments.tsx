@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Reminder } from '../../../core/api';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
+import type { Reminder } from '../../../core/reminders/api';
 import { ActionButton } from '../../components/common/ActionButton';
 import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { SPACE } from '../../constants/tokens';
-import { useRepaidBy } from '../../hooks/useDeposits';
-import { useReminderActions } from '../../hooks/useReminderActions';
-import { useReminderOn, useReminders } from '../../hooks/useReminders';
-import { useToday } from '../../hooks/useSnapshot';
+import { useToday } from '../../hooks/data/useSnapshot';
+import { useRepaidBy } from '../../hooks/reminders/useDeposits';
+import { useReminderActions } from '../../hooks/reminders/useReminderActions';
+import { useReminderOn, useReminders } from '../../hooks/reminders/useReminders';
 import { DepositQuestion } from './DepositQuestion';
 import { RepaymentRow } from './RepaymentRow';
 

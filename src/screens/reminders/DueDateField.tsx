@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
-import type { Reminder } from '../../../core/api';
 import { isDay } from '../../../core/days';
-import { weekAfter } from '../../../core/reminders';
-import { ringWords } from '../../../core/reminderWords';
+import type { Reminder } from '../../../core/reminders/api';
+import { weekAfter } from '../../../core/reminders/reminders';
+import { ringWords } from '../../../core/reminders/words';
 import { ChipGroup } from '../../components/common/Chips';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { DayField } from '../../components/forms/PickerFields';
-import { useClock } from '../../hooks/useClock';
-import { useToday } from '../../hooks/useSnapshot';
+import { useToday } from '../../hooks/data/useSnapshot';
+import { useClock } from '../../hooks/device/useClock';
 import { deviceTime } from '../../utils/deviceClock';
 import type { ReminderValues } from './reminderForm';
 

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActionButton } from '../../components/common/ActionButton';
 import { FormError } from '../../components/forms/FormError';
 import { Sheet } from '../../components/modals/Sheet';
-import { useConfirmation } from '../../hooks/useConfirmation';
-import { DISCARD_CHANGES } from '../../hooks/useLeaveGuard';
-import type { Submission } from '../../hooks/useSubmit';
+import { useConfirmation } from '../../hooks/feedback/useConfirmation';
+import { DISCARD_CHANGES } from '../../hooks/forms/useLeaveGuard';
+import type { Submission } from '../../hooks/forms/useSubmit';
 
 /** A toast would say this under the sheet, out of sight. */
 export const NOT_STORED = { message: 'That wasn’t saved. This device may be out of space.' };

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { formatCents, readTypedAmount } from '../../../core/money';
-import { halfOf } from '../../../core/reminders';
+import { halfOf } from '../../../core/reminders/reminders';
 import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { AmountField } from '../../components/forms/AmountField';
-import { useCramped } from '../../hooks/useCramped';
+import { useCramped } from '../../hooks/look/useCramped';
 import type { ReminderValues } from './reminderForm';
 
 /** Beside a longer one, the typed amount would have no room. */

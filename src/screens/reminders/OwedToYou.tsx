@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { groupByPayer, owedCents, type PayerGroup } from '../../../core/reminders';
+import { groupByPayer, owedCents, type PayerGroup } from '../../../core/reminders/reminders';
 import { countOf } from '../../../core/text';
 import { Amount } from '../../components/common/Amount';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';
 import { SectionHeading } from '../../components/common/SectionHeading';
-import { useReminders } from '../../hooks/useReminders';
+import { useReminders } from '../../hooks/reminders/useReminders';
 
 function whoOwes(groups: PayerGroup[]): string {
   const [first, second] = groups;

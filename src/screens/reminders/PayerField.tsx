@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { payersLike } from '../../../core/reminders';
+import { payersLike } from '../../../core/reminders/reminders';
 import { Chip } from '../../components/common/Chips';
 import { FormField } from '../../components/forms/FormField';
 import { SPACE, TOUCH_TARGET } from '../../constants/tokens';
-import { useReminders } from '../../hooks/useReminders';
-import { useSnapshot } from '../../hooks/useSnapshot';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
+import { useReminders } from '../../hooks/reminders/useReminders';
 import type { ReminderValues } from './reminderForm';
 
 const NAMES_OFFERED = 8;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Reminder } from '../../../core/api';
-import { friendlyMessage } from '../../../core/reminderWords';
+import type { Reminder } from '../../../core/reminders/api';
+import { friendlyMessage } from '../../../core/reminders/words';
 import { ActionButton, type Offer } from '../../components/common/ActionButton';
 import { Icon } from '../../components/common/Icon';
 import { Rule } from '../../components/common/Panel';
@@ -9,9 +9,9 @@ import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import { SPACE } from '../../constants/tokens';
-import { useReminderActions } from '../../hooks/useReminderActions';
-import { useShareMessage } from '../../hooks/useShareMessage';
-import { useToday } from '../../hooks/useSnapshot';
+import { useToday } from '../../hooks/data/useSnapshot';
+import { useReminderActions } from '../../hooks/reminders/useReminderActions';
+import { useShareMessage } from '../../hooks/reminders/useShareMessage';
 import { isDoubleTap } from '../../utils/doubleTap';
 import type { OpenSheet } from './useReminderSheets';
 

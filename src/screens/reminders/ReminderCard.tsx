@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Reminder } from '../../../core/api';
-import { arrivalWords, dueWords } from '../../../core/reminderWords';
+import type { Reminder } from '../../../core/reminders/api';
+import { arrivalWords, dueWords } from '../../../core/reminders/words';
 import { Amount } from '../../components/common/Amount';
 import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useSnapshot, useToday } from '../../hooks/useSnapshot';
+import { useSnapshot, useToday } from '../../hooks/data/useSnapshot';
 import { DepositQuestion } from './DepositQuestion';
 import { ReminderActionBar } from './ReminderActionBar';
 import { RepaymentProgress } from './RepaymentProgress';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { groupByPayer, owedCents, type PayerGroup } from '../../../core/reminders';
+import { groupByPayer, owedCents, type PayerGroup } from '../../../core/reminders/reminders';
 import { ActionButton } from '../../components/common/ActionButton';
 import { Amount } from '../../components/common/Amount';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
@@ -10,8 +10,8 @@ import { Panel } from '../../components/common/Panel';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { Total } from '../../components/common/Total';
 import { SPACE } from '../../constants/tokens';
-import { useReminders } from '../../hooks/useReminders';
-import { useMemberScope } from '../../hooks/useSession';
+import { useMemberScope } from '../../hooks/members/useSession';
+import { useReminders } from '../../hooks/reminders/useReminders';
 import { ReminderCard } from './ReminderCard';
 import { useReminderSheets } from './useReminderSheets';
 

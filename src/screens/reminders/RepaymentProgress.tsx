@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Reminder } from '../../../core/api';
 import { nearDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
-import { repaidCents } from '../../../core/repayments';
+import type { Reminder } from '../../../core/reminders/api';
+import { repaidCents } from '../../../core/reminders/repayments';
 import { Icon } from '../../components/common/Icon';
 import { Meter } from '../../components/common/Meter';
 import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useToday } from '../../hooks/useSnapshot';
+import { useToday } from '../../hooks/data/useSnapshot';
 import { RepaymentRow } from './RepaymentRow';
 
 /** How much has come back. A tap lists the repayments, each with its undo. */

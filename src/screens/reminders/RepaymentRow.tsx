@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Reminder, Repayment } from '../../../core/api';
 import { formatCents } from '../../../core/money';
+import type { Reminder, Repayment } from '../../../core/reminders/api';
 import { Amount } from '../../components/common/Amount';
 import { Rule } from '../../components/common/Panel';
 import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useReminderActions } from '../../hooks/useReminderActions';
+import { useReminderActions } from '../../hooks/reminders/useReminderActions';
 
 interface RepaymentRowProps {
   reminder: Reminder;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Transaction } from '../../../core/api';
+import type { Transaction } from '../../../core/inbox/api';
 import { SectionHeading } from '../../components/common/SectionHeading';
-import { useReminderOn } from '../../hooks/useReminders';
+import { useReminderOn } from '../../hooks/reminders/useReminders';
 import { DepositRepayments } from './DepositRepayments';
 import { ReminderCard } from './ReminderCard';
 import { useReminderSheets } from './useReminderSheets';

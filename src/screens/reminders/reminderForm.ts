@@ -1,8 +1,9 @@
 import { object, type ObjectSchema } from 'yup';
 import type { Day } from '../../../core/days';
+import { positiveCents, typedAmount } from '../../../core/fields';
 import { formatCents, readTypedAmount } from '../../../core/money';
-import type { ReminderTerms } from '../../../core/reminders';
-import { positiveCents, reminderSchema, typedAmount } from '../../../core/schemas';
+import type { ReminderTerms } from '../../../core/reminders/reminders';
+import { reminderSchema } from '../../../core/reminders/schemas';
 import { singleLine } from '../../../core/text';
 
 export interface ReminderValues {

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import type { Reminder } from '../../../core/api';
-import { friendlyMessage } from '../../../core/reminderWords';
-import { useReminderOn } from '../../hooks/useReminders';
-import { useToday } from '../../hooks/useSnapshot';
+import type { Reminder } from '../../../core/reminders/api';
+import { friendlyMessage } from '../../../core/reminders/words';
+import { useToday } from '../../hooks/data/useSnapshot';
+import { useReminderOn } from '../../hooks/reminders/useReminders';
 import { MessageSheet } from './MessageSheet';
 import { ReminderSheet } from './ReminderSheet';
 import { RepaymentSheet } from './RepaymentSheet';

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { LIMITS_OF_USE } from '../../../core/limits';
-import { passwordChangeSchema } from '../../../core/schemas';
+import { passwordChangeSchema } from '../../../core/members/schemas';
 import { ActionButton } from '../../components/common/ActionButton';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { OfflineHint } from '../../components/common/OfflineHint';
@@ -11,11 +11,11 @@ import { Words } from '../../components/common/Words';
 import { FormError } from '../../components/forms/FormError';
 import { FormField } from '../../components/forms/FormField';
 import { PasswordField } from '../../components/forms/PasswordField';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useMembership } from '../../hooks/useMembership';
-import { useOnline } from '../../hooks/useOnline';
-import { useShowToast } from '../../hooks/useShowToast';
-import { useSubmit } from '../../hooks/useSubmit';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useShowToast } from '../../hooks/feedback/useShowToast';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useMembership } from '../../hooks/members/useMembership';
 
 export function ChangePassword(): ReactElement {
   const online = useOnline();

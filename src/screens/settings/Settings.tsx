@@ -8,14 +8,14 @@ import { OfflineHint } from '../../components/common/OfflineHint';
 import { RowGroup } from '../../components/common/RowGroup';
 import { LinkRow, SettingRow } from '../../components/common/SettingRows';
 import { TabPage } from '../../components/common/TabPage';
-import { useAppearance } from '../../hooks/useAppearance';
-import { useMembership } from '../../hooks/useMembership';
-import { useOnline } from '../../hooks/useOnline';
-import { useMemberScope } from '../../hooks/useSession';
-import { useSnapshot } from '../../hooks/useSnapshot';
-import { useThreads } from '../../hooks/useThreads';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
+import { useAppearance } from '../../hooks/look/useAppearance';
+import { useMembership } from '../../hooks/members/useMembership';
+import { useMemberScope } from '../../hooks/members/useSession';
+import { useThreads } from '../../hooks/support/useThreads';
 import type { SettingsPageProps } from '../../navigation/types';
-import { PermissionHint } from './PermissionHint';
+import { PermissionHint } from '../alerts/PermissionHint';
 
 const APPEARANCES = [
   { value: 'system', label: 'System' },

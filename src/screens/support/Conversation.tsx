@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Role, StaffThread, Thread } from '../../../core/api';
+import type { Role } from '../../../core/members/api';
+import type { StaffThread, Thread } from '../../../core/support/api';
 import { Words } from '../../components/common/Words';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { instantWords } from '../../utils/instantWords';
 import { ThreadStatus } from './ThreadStatus';
 import { threadTitle } from './threadWords';

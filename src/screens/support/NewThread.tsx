@@ -1,8 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { SUPPORT_CATEGORIES } from '../../../core/api';
-import { threadSchema } from '../../../core/schemas';
+import { SUPPORT_CATEGORIES } from '../../../core/support/api';
+import { threadSchema } from '../../../core/support/schemas';
 import { ActionButton } from '../../components/common/ActionButton';
 import { ChipGroup } from '../../components/common/Chips';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
@@ -11,11 +11,11 @@ import { StackPage } from '../../components/common/StackPage';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormError } from '../../components/forms/FormError';
 import { FormField } from '../../components/forms/FormField';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useOnline } from '../../hooks/useOnline';
-import { useShowToast } from '../../hooks/useShowToast';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useThreadActions } from '../../hooks/useThreads';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useShowToast } from '../../hooks/feedback/useShowToast';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useSubmit } from '../../hooks/forms/useSubmit';
+import { useThreadActions } from '../../hooks/support/useThreads';
 import type { RootPageProps } from '../../navigation/types';
 import { CATEGORY_LOOKS } from './threadWords';
 

@@ -4,7 +4,7 @@ import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { EmptyView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
-import { useThreads } from '../../hooks/useThreads';
+import { useThreads } from '../../hooks/support/useThreads';
 import type { SettingsPageProps } from '../../navigation/types';
 import { ThreadRow } from './ThreadRow';
 

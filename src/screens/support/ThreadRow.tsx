@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { StaffThread, Thread } from '../../../core/api';
+import type { StaffThread, Thread } from '../../../core/support/api';
 import { singleLine } from '../../../core/text';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';

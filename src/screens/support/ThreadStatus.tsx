@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Thread } from '../../../core/api';
+import type { Thread } from '../../../core/support/api';
 import { Tag } from '../../components/common/Tag';
 import { STATUS_NAMES } from './threadWords';
 

@@ -1,4 +1,4 @@
-import type { SupportCategory, Thread } from '../../../core/api';
+import type { SupportCategory, Thread } from '../../../core/support/api';
 import type { IconName } from '../../constants/icons';
 
 export const CATEGORY_LOOKS: Record<SupportCategory, { label: string; icon: IconName }> = {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyView } from '../../components/common/PageStates';
 import { Words } from '../../components/common/Words';
 import { APP_NAME, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 
 /** Shown in place of the whole app, so it leans on neither the navigator nor a sign-in. */
 export function TroublePage(view: ComponentProps<typeof EmptyView>): ReactElement {

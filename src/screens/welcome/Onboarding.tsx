@@ -11,11 +11,11 @@ import { TabPage } from '../../components/common/TabPage';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
-import { useAlertPermission } from '../../hooks/useAlertPermission';
-import { useOnline } from '../../hooks/useOnline';
-import { themedStyles } from '../../hooks/usePalette';
-import { useSessionKeeper } from '../../hooks/useSession';
-import { useSnapshot } from '../../hooks/useSnapshot';
+import { useAlertPermission } from '../../hooks/alerts/useAlertPermission';
+import { useOnline } from '../../hooks/data/useOnline';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
+import { themedStyles } from '../../hooks/look/usePalette';
+import { useSessionKeeper } from '../../hooks/members/useSession';
 import type { RootPageProps } from '../../navigation/types';
 
 export function Onboarding({ navigation }: RootPageProps<'Onboarding'>): ReactElement | null {

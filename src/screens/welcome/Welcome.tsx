@@ -12,10 +12,10 @@ import { FormError } from '../../components/forms/FormError';
 import { FormField } from '../../components/forms/FormField';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { APP_NAME, COLUMN, SPACE } from '../../constants/tokens';
-import { useEntranceForm } from '../../hooks/useEntranceForm';
-import { useKeyboardOpened } from '../../hooks/useKeyboardOpened';
-import { themedStyles } from '../../hooks/usePalette';
-import { usePasswordHelp } from '../../hooks/usePasswordHelp';
+import { useKeyboardOpened } from '../../hooks/forms/useKeyboardOpened';
+import { themedStyles } from '../../hooks/look/usePalette';
+import { useEntranceForm } from '../../hooks/members/useEntranceForm';
+import { usePasswordHelp } from '../../hooks/members/usePasswordHelp';
 import { WelcomeIntro } from './WelcomeIntro';
 
 export function Welcome(): ReactElement {

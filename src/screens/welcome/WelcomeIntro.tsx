@@ -6,7 +6,7 @@ import { AppMark } from '../../components/common/Sunrise';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import { APP_NAME, COLUMN, SPACE } from '../../constants/tokens';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 
 const PROMISES: [IconName, string][] = [
   ['wallet-outline', 'See what’s left once bills are covered'],

@@ -1,9 +1,9 @@
-import { isQuietAt } from '../../../core/alerts';
-import type { PushMessage } from '../../../core/api';
+import type { PushMessage } from '../../../core/alerts/api';
+import { isQuietAt } from '../../../core/alerts/movements';
 import { alertsFor } from '../../utils/alertWords';
 import { deviceTime } from '../../utils/deviceClock';
 import { changesSince } from '../changes/changeQueue';
-import { cacheShelf } from '../deviceStorage';
+import { cachedEntries } from '../deviceStorage';
 import { type MemberScope, tryToRefresh } from '../memberScope';
 import type { LiveSnapshot } from '../snapshotStore';
 import { type AlertRecord, noteShown, withRecord } from './alertRecord';
@@ -119,7 +119,7 @@ export class AlertDesk {
   private change(work: (record: AlertRecord) => Promise<void>): Promise<void> {
     const { member, signal } = this.scope;
     return inTurn(async () => {
-      if (!signal.aborted) await withRecord(cacheShelf(member.id), work);
+      if (!signal.aborted) await withRecord(cachedEntries(member.id), work);
     });
   }
 }

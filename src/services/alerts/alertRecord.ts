@@ -1,6 +1,6 @@
 // What this device has shown and scheduled for a member. The system keeps no memory of either.
 import type { Day } from '../../../core/days';
-import type { Shelf } from '../deviceStorage';
+import type { StoredEntries } from '../deviceStorage';
 
 const ENTRY = 'alerts';
 const KEPT_IDS = 500;
@@ -37,15 +37,15 @@ export const blankRecord = (): AlertRecord => ({ shownIds: [], planned: [], rung
 
 /** Saves what `work` did to the record, also when it fails part of the way. Call it in turn. */
 export async function withRecord<Result>(
-  shelf: Shelf,
+  storage: StoredEntries,
   work: (record: AlertRecord) => Promise<Result>,
 ): Promise<Result> {
-  const record = { ...blankRecord(), ...(await shelf.read<AlertRecord>(ENTRY)) };
+  const record = { ...blankRecord(), ...(await storage.read<AlertRecord>(ENTRY)) };
   const before = JSON.stringify(record);
   try {
     return await work(record);
   } finally {
-    if (JSON.stringify(record) !== before) await shelf.write(ENTRY, record);
+    if (JSON.stringify(record) !== before) await storage.write(ENTRY, record);
   }
 }
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createLocalChannel } from '../../../core/pushChannel';
+import { createLocalChannel } from '../../../core/alerts/pushChannel';
 import { navigationRef } from '../../navigation/navigationRef';
 import {
   alertToasts,

@@ -1,5 +1,5 @@
 // Connects the open app to its push channel, its snapshot and the system.
-import type { PushReceiver } from '../../../core/pushChannel';
+import type { PushReceiver } from '../../../core/alerts/pushChannel';
 import type { AlertTarget } from '../../types/alerts';
 import { putSettings } from '../api/settings';
 import type { MemberScope } from '../memberScope';

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { APP_NAME } from '../../constants/tokens';
 import type { AlertPermission } from '../../types/alerts';
-import { deviceShelf } from '../deviceStorage';
+import { deviceEntries } from '../deviceStorage';
 import { inFront } from './inFront';
 import type { AlertTap, Notifier, Scheduler, SystemAlert } from './notifier.types';
 
@@ -64,7 +64,7 @@ async function permission(): Promise<AlertPermission> {
   const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return 'allowed';
   // Android says "denied" before it has ever asked.
-  const neverAsked = status === 'undetermined' || (canAskAgain && !(await deviceShelf.read(ASKED_ENTRY)));
+  const neverAsked = status === 'undetermined' || (canAskAgain && !(await deviceEntries.read(ASKED_ENTRY)));
   return neverAsked ? 'undecided' : 'denied';
 }
 
@@ -73,7 +73,7 @@ export const notifier: Notifier = {
   async askPermission() {
     await createChannels();
     await Notifications.requestPermissionsAsync();
-    await deviceShelf.write(ASKED_ENTRY, true);
+    await deviceEntries.write(ASKED_ENTRY, true);
     return permission();
   },
   onReturn: (listener) => inFront.subscribe(() => inFront.get() && listener()),

@@ -1,10 +1,10 @@
 // The device's end of the channel that reads the server's outbox.
 import { onlineManager } from '@tanstack/react-query';
-import type { PushMessage } from '../../../core/api';
+import type { PushMessage } from '../../../core/alerts/api';
+import type { PushHandler, PushReceiver } from '../../../core/alerts/pushChannel';
 import { LIMITS_OF_USE, MESSAGES_PER_PAGE } from '../../../core/limits';
-import type { PushHandler, PushReceiver } from '../../../core/pushChannel';
 import { getMessages } from '../api/push';
-import { cacheShelf } from '../deviceStorage';
+import { cachedEntries } from '../deviceStorage';
 import type { MemberScope } from '../memberScope';
 import { otherTabs } from '../otherTabs';
 import { inFront } from './inFront';
@@ -16,10 +16,10 @@ const LONGEST_RETRY_MS = 30_000;
 
 type Reader = Pick<MemberScope, 'member' | 'http' | 'signal'>;
 
-const readCursor = (memberId: string): Promise<string | null> => cacheShelf(memberId).read(CURSOR_ENTRY);
+const readCursor = (memberId: string): Promise<string | null> => cachedEntries(memberId).read(CURSOR_ENTRY);
 
 export const writeCursor = (memberId: string, cursor: string): Promise<void> =>
-  cacheShelf(memberId).write(CURSOR_ENTRY, cursor);
+  cachedEntries(memberId).write(CURSOR_ENTRY, cursor);
 
 /** Hands over all that is new in one call, and only then moves the cursor. With a `wait`, it waits for news. */
 export async function readOutbox(

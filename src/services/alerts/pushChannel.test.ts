@@ -1,7 +1,7 @@
 // One contract, for the local channel and for the one that reads the outbox.
 import { waitFor } from '@testing-library/react-native';
-import type { PushMessage } from '../../../core/api';
-import { createLocalChannel, type PushReceiver } from '../../../core/pushChannel';
+import type { PushMessage } from '../../../core/alerts/api';
+import { createLocalChannel, type PushReceiver } from '../../../core/alerts/pushChannel';
 import type { TestMember } from '../../../server/testing/client';
 import { listening, shops, storedCursor } from '../../testing/alerts';
 import { moveAppTo } from '../../testing/appState';

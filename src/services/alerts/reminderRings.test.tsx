@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { reminderMessageId } from '../../../core/alerts';
+import { reminderMessageId } from '../../../core/reminders/ringing';
 import { navigationRef } from '../../navigation/navigationRef';
 import {
   alertToasts,
@@ -15,7 +15,7 @@ import { moveAppTo } from '../../testing/appState';
 import { runBackgroundTasks } from '../../testing/backgroundTasks';
 import { tap } from '../../testing/phone';
 import { notificationCentre as centre } from '../../testing/systemNotifications';
-import { cacheShelf, changeShelf } from '../deviceStorage';
+import { cachedEntries, unsentEntries } from '../deviceStorage';
 
 const DUE = '2027-03-17';
 const NINE = '2027-03-17T16:00:00Z';
@@ -38,7 +38,7 @@ async function openOnDinner() {
   const onServer = async () => (await me.snapshot()).reminders[0];
   async function setAndSend() {
     await setReminder();
-    await waitFor(async () => expect(await changeShelf(me.id).readAll()).toEqual([]));
+    await waitFor(async () => expect(await unsentEntries(me.id).readAll()).toEqual([]));
   }
   async function serverRings() {
     server.context.jobs.wake('reminders');
@@ -129,7 +129,7 @@ describe('the phone’s ring and the server’s are one', () => {
     reconnect();
     await launchApp();
     await screen.findByLabelText('Password');
-    const left = await cacheShelf(me.id).readAll();
+    const left = await cachedEntries(me.id).readAll();
     expect([centre.shown.size, JSON.stringify(left)]).toEqual([0, expect.not.stringMatching(/Lantern|\$60/)]);
 
     accept();

@@ -1,7 +1,8 @@
 // Which reminders the phone should ring by itself, and when.
-import { isQuietAt, REMINDER_HOUR, reminderAlert, reminderMessageId } from '../../../core/alerts';
-import type { Reminder } from '../../../core/api';
+import { isQuietAt } from '../../../core/alerts/movements';
 import { type Day, dayOfMonth, monthNumber } from '../../../core/days';
+import type { Reminder } from '../../../core/reminders/api';
+import { REMINDER_HOUR, reminderAlert, reminderMessageId } from '../../../core/reminders/ringing';
 import type { Change } from '../../types/changes';
 import { deviceTime } from '../../utils/deviceClock';
 import type { LiveSnapshot } from '../snapshotStore';

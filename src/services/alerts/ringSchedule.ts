@@ -1,8 +1,8 @@
 // Keeps the system's schedule and the record of it in step, so that the phone's ring and the server's are one.
-import { dueDateInMessageId } from '../../../core/alerts';
-import type { PushMessage } from '../../../core/api';
+import type { PushMessage } from '../../../core/alerts/api';
+import { dueDateInMessageId } from '../../../core/reminders/ringing';
 import { deviceDay } from '../../utils/deviceClock';
-import type { Shelf } from '../deviceStorage';
+import type { StoredEntries } from '../deviceStorage';
 import { type AlertRecord, noteRung, noteShown, type PlannedRing, repeats, withRecord } from './alertRecord';
 import { notifier } from './notifier';
 import type { Scheduler } from './notifier.types';
@@ -25,8 +25,8 @@ export async function noteRingsSince(scheduler: Scheduler, record: AlertRecord, 
 }
 
 /** What the phone has rung and the server may yet send. It holds ids and dates, and no amount or name. */
-export function ringsAheadOfServer(shelf: Shelf): Promise<AlertRecord['rung']> {
-  return withRecord(shelf, async (record) => {
+export function ringsAheadOfServer(storage: StoredEntries): Promise<AlertRecord['rung']> {
+  return withRecord(storage, async (record) => {
     if (notifier.scheduler) await noteRingsSince(notifier.scheduler, record, await isAllowed());
     return record.rung.filter(({ through }) => !through || through >= deviceDay(new Date()));
   });

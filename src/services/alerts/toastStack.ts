@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import type { PushMessage } from '../../../core/api';
+import type { PushMessage } from '../../../core/alerts/api';
 import type { Alert } from '../../types/alerts';
 import { alertsFor } from '../../utils/alertWords';
 import { createStore, type Readable } from '../../utils/store';

@@ -1,4 +1,4 @@
-import type { About } from '../../../core/api';
+import type { About } from '../../../core/members/api';
 import { createHttp } from '../http';
 
 export async function getAbout(): Promise<About> {

@@ -1,4 +1,4 @@
-import type { Account } from '../../../core/api';
+import type { Account } from '../../../core/accounts/api';
 import type { Http } from '../http';
 
 export type AccountChange = Partial<Pick<Account, 'includedInSmartBalance' | 'type' | 'alertsMuted'>>;

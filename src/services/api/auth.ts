@@ -1,4 +1,4 @@
-import type { SignedIn } from '../../../core/api';
+import type { SignedIn } from '../../../core/members/api';
 import { deviceZone } from '../../utils/deviceClock';
 import { failedWith } from '../../utils/requestFailure';
 import { createHttp } from '../http';

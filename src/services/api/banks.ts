@@ -1,4 +1,5 @@
-import type { BankChoice, LinkProgress, LinkRequest, LinkStarted, Listing } from '../../../core/api';
+import type { BankChoice, LinkProgress, LinkRequest, LinkStarted } from '../../../core/accounts/api';
+import type { Listing } from '../../../core/api';
 import type { Http } from '../http';
 
 export async function getBanks(http: Http, q: string): Promise<BankChoice[]> {

@@ -1,4 +1,4 @@
-import type { BillDecision, BillFields, Occurrence } from '../../../core/api';
+import type { BillDecision, BillFields, Occurrence } from '../../../core/bills/api';
 import type { Http } from '../http';
 
 export async function postBill(http: Http, fields: BillFields): Promise<void> {

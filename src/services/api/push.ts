@@ -1,4 +1,5 @@
-import type { Listing, MessagePage, PushMessage } from '../../../core/api';
+import type { MessagePage, PushMessage } from '../../../core/alerts/api';
+import type { Listing } from '../../../core/api';
 import type { Http } from '../http';
 
 const BEYOND_WAIT_MS = 15_000;

@@ -1,4 +1,5 @@
-import type { Deposit, Listing, Reminder, ReminderChange, ReminderRequest, Repayment } from '../../../core/api';
+import type { Listing } from '../../../core/api';
+import type { Deposit, Reminder, ReminderChange, ReminderRequest, Repayment } from '../../../core/reminders/api';
 import type { Http } from '../http';
 
 export async function postReminder(http: Http, transactionId: string, request: ReminderRequest): Promise<Reminder> {

@@ -1,4 +1,4 @@
-import type { SettingsChange } from '../../../core/api';
+import type { SettingsChange } from '../../../core/members/api';
 import type { Http } from '../http';
 
 export async function putSettings(http: Http, change: SettingsChange): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Snapshot } from '../../../core/api';
+import type { Snapshot } from '../../../core/snapshot';
 import type { Http } from '../http';
 
 export interface TaggedSnapshot {

@@ -1,4 +1,5 @@
-import type { Listing, StaffThread, SupportCategory, Thread } from '../../../core/api';
+import type { Listing } from '../../../core/api';
+import type { StaffThread, SupportCategory, Thread } from '../../../core/support/api';
 import type { Http } from '../http';
 
 /** The two sides of the same conversations, named as their routes are. */

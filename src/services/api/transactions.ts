@@ -1,4 +1,4 @@
-import type { ReviewState, TransactionDetails, TransactionPage } from '../../../core/api';
+import type { ReviewState, TransactionDetails, TransactionPage } from '../../../core/inbox/api';
 import type { Http } from '../http';
 
 interface PageRequest {

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
-import { aReminder } from '../../../core/testing/builders';
+import { aReminder } from '../../../core/reminders/testing/builders';
 import type { Change } from '../../types/changes';
 import { RequestFailure } from '../../utils/requestFailure';
-import { changeShelf } from '../deviceStorage';
+import { unsentEntries } from '../deviceStorage';
 import { ChangeQueue } from './changeQueue';
 
 const note = (transactionId: string, text = 'A gift'): Change => ({
@@ -19,7 +19,7 @@ async function startQueue(send: (change: Change) => Promise<string | void>, memb
   const ending = new AbortController();
   endings.push(ending);
   const queue = new ChangeQueue({
-    shelf: changeShelf(memberId),
+    storage: unsentEntries(memberId),
     signal: ending.signal,
     send,
     onAccepted: async () => {},

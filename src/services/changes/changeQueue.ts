@@ -2,7 +2,7 @@ import type { Change, RefusedChange } from '../../types/changes';
 import { newId } from '../../utils/newId';
 import { failedWith } from '../../utils/requestFailure';
 import { createStore } from '../../utils/store';
-import type { Shelf } from '../deviceStorage';
+import type { StoredEntries } from '../deviceStorage';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
@@ -23,7 +23,7 @@ export interface QueueState {
 }
 
 interface QueueOptions {
-  shelf: Shelf;
+  storage: StoredEntries;
   signal: AbortSignal;
   send(change: Change): Promise<string | void>;
   /** Awaited before an accepted change leaves storage, so that a stored snapshot can take it in first. */
@@ -50,7 +50,7 @@ export class ChangeQueue {
   }
 
   async load(): Promise<void> {
-    const entries = await this.options.shelf.readAll<Entry>();
+    const entries = await this.options.storage.readAll<Entry>();
     this.lastOrder = Number.parseInt(entries.at(-1)?.key ?? '0', 10);
     this.update({
       waiting: entries.filter(({ reason }) => !reason),
@@ -66,7 +66,7 @@ export class ChangeQueue {
   }
 
   async dismiss(key: string): Promise<void> {
-    await this.options.shelf.remove(key);
+    await this.options.storage.remove(key);
     this.update({ refused: this.state.get().refused.filter((entry) => entry.key !== key) });
   }
 
@@ -94,18 +94,18 @@ export class ChangeQueue {
     if (this.options.signal.aborted) return;
     this.lastOrder = Math.max(Date.now(), this.lastOrder + 1);
     const entry = { key: `${String(this.lastOrder).padStart(15, '0')}-${newId()}`, change };
-    await this.options.shelf.write(entry.key, entry);
+    await this.options.storage.write(entry.key, entry);
 
     // A note that saves itself while it is typed is one change, not one for each pause.
     const { waiting } = this.state.get();
     const outdated = waiting.find((earlier) => isSameNote(earlier.change, change));
     this.update({ waiting: [...waiting.filter((earlier) => earlier !== outdated), entry] });
-    if (outdated) await this.options.shelf.remove(outdated.key);
+    if (outdated) await this.options.storage.remove(outdated.key);
     void this.flush();
   }
 
   private async settle({ key, change }: Entry): Promise<void> {
-    const { shelf, send, onAccepted } = this.options;
+    const { storage, send, onAccepted } = this.options;
     const others = (): Entry[] => this.state.get().waiting.filter((entry) => entry.key !== key);
     try {
       const serverId = await send(change);
@@ -114,12 +114,12 @@ export class ChangeQueue {
       // A reply with no code came from a proxy, and says nothing about the change.
       if (!failedWith(error, 400, 404, 409) || !error.code) throw error;
       const refusal = { key, change, reason: error.message };
-      await shelf.write(key, refusal);
+      await storage.write(key, refusal);
       return this.update({ waiting: others(), refused: [...this.state.get().refused, refusal] });
     }
     this.update({ waiting: others(), accepted: [...this.state.get().accepted, change] });
     await onAccepted();
-    await shelf.remove(key);
+    await storage.remove(key);
   }
 
   private async adoptReminderId(ownId: string, id: string): Promise<void> {
@@ -132,7 +132,7 @@ export class ChangeQueue {
     });
     this.update({ waiting });
     const renamed = waiting.filter((entry, index) => entry !== before[index]);
-    await Promise.all(renamed.map((entry) => this.options.shelf.write(entry.key, entry)));
+    await Promise.all(renamed.map((entry) => this.options.storage.write(entry.key, entry)));
   }
 
   private update(part: Partial<QueueState>): void {

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
-import type { InboxHead, Transaction } from '../../../core/api';
-import { aMovement, aReminder, aTransaction, SEEDED } from '../../../core/testing/builders';
-import type { Change, ReviewBatch } from '../../types/changes';
+import type { InboxHead, Transaction } from '../../../core/inbox/api';
+import { aMovement, aTransaction } from '../../../core/inbox/testing/builders';
+import { aReminder } from '../../../core/reminders/testing/builders';
+import { SEEDED } from '../../../core/testing/seeded';
+import type { Change } from '../../types/changes';
+import type { ReviewBatch } from '../../types/inboxChanges';
 import { overlayReminders } from './overlayReminders';
 import { overlayInbox, overlayList } from './overlayTransactions';
 

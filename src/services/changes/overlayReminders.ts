@@ -1,6 +1,7 @@
-import type { Deposit, Reminder, ReminderChange } from '../../../core/api';
-import { likelyRepayments, remainingCents, repaidCents } from '../../../core/repayments';
-import type { Change, ReminderEdit } from '../../types/changes';
+import type { Deposit, Reminder, ReminderChange } from '../../../core/reminders/api';
+import { likelyRepayments, remainingCents, repaidCents } from '../../../core/reminders/repayments';
+import type { Change } from '../../types/changes';
+import type { ReminderEdit } from '../../types/reminderChanges';
 import { overlayTransaction } from './overlayTransactions';
 
 /** The open reminders with the member's changes laid over them. A transaction has one, so it is their key. */

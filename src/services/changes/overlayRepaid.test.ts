@@ -1,4 +1,4 @@
-import { aReminder } from '../../../core/testing/builders';
+import { aReminder } from '../../../core/reminders/testing/builders';
 import type { Change } from '../../types/changes';
 import { overlayRepaid } from './overlayReminders';
 

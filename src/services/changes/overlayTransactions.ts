@@ -1,7 +1,8 @@
 // Lays the member's changes over transactions from the server. A reply may already hold a change, so each is safe twice.
-import type { InboxHead, ReviewState, Transaction, TransactionPage } from '../../../core/api';
-import { newestFirst } from '../../../core/inboxOrder';
-import type { Change, ReviewBatch } from '../../types/changes';
+import type { InboxHead, ReviewState, Transaction, TransactionPage } from '../../../core/inbox/api';
+import { newestFirst } from '../../../core/inbox/order';
+import type { Change } from '../../types/changes';
+import type { ReviewBatch } from '../../types/inboxChanges';
 
 /** Whether a list that was read from its start has got as far as this transaction. */
 function reaches({ items, nextCursor }: TransactionPage, transaction: Transaction): boolean {

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import type { Transaction } from '../../../../core/api';
+import type { Transaction } from '../../../../core/inbox/api';
 import type { TestMember } from '../../../../server/testing/client';
 import { checkConnection } from '../../../services/connection';
 import { openApp, openTab, startServer } from '../../../testing/phone';

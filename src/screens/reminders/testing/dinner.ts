@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { Reminder } from '../../../../core/api';
+import type { Reminder } from '../../../../core/reminders/api';
 import { openApp, openTab, startServer, tap } from '../../../testing/phone';
 
 /** A member who was charged at Lantern Noodles on 10 March. */

@@ -1,0 +1,6 @@
+import type { Account, Institution } from './api';
+
+export function oldestData(institutions: readonly Institution[], counted: readonly Account[]): string | null {
+  const behindNumber = institutions.filter(({ id }) => counted.some(({ institutionId }) => institutionId === id));
+  return behindNumber.flatMap(({ dataAsOf, lastSyncAt }) => dataAsOf ?? lastSyncAt ?? []).sort()[0] ?? null;
+}

@@ -1,0 +1,24 @@
+import { array, number, object } from 'yup';
+import { choiceOf, NOT_AN_ID, textUpTo } from '../fields';
+import { LIMITS_OF_USE } from '../limits';
+import { groupDigits } from '../text';
+import { REVIEW_STATES } from './api';
+
+export const transactionChangeSchema = object({
+  state: choiceOf(REVIEW_STATES),
+  note: textUpTo(LIMITS_OF_USE.noteLength).nullable(),
+});
+
+export const reviewSchema = object({
+  // One test over the list: a schema for each id would cost more than the review itself.
+  ids: array<object, string>()
+    .typeError('This should be a list of ids.')
+    .required('Say which transactions to mark.')
+    .max(LIMITS_OF_USE.idsPerReview, `Mark at most ${groupDigits(LIMITS_OF_USE.idsPerReview)} at a time.`)
+    .test('ids', NOT_AN_ID, (ids) => !ids || ids.every((each) => typeof each === 'string' && !each.includes('\0'))),
+  state: choiceOf(REVIEW_STATES).required('Choose toReview or reviewed.'),
+});
+
+export const reviewAllSchema = object({
+  throughArrival: number().required().integer().min(0).max(Number.MAX_SAFE_INTEGER),
+});

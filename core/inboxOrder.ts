@@ -1,6 +1,0 @@
-import type { Transaction } from './api';
-import { compareText } from './text';
-
-/** Newest date first, then newest arrival. */
-export const newestFirst = (one: Transaction, other: Transaction): number =>
-  compareText(other.date, one.date) || other.arrival - one.arrival;

@@ -1,0 +1,36 @@
+import type { AlertSettings } from '../alerts/api';
+import type { FormulaSettings, Inclusion } from '../balance/api';
+
+export type Role = 'member' | 'staff';
+
+export interface Member {
+  id: string;
+  email: string;
+  role: Role;
+}
+
+export interface SignedIn {
+  token: string;
+  role: Role;
+  member: Member;
+  /** The end of the outbox at this moment, where the device starts reading. */
+  messageCursor: string;
+}
+
+/** What anyone may know about this installation. */
+export interface About {
+  contactEmail: string | null;
+  /** True while the practice bank serves in place of a real provider. */
+  practice: boolean;
+}
+
+export interface Settings extends FormulaSettings, AlertSettings {
+  timeZone: string;
+  pushToken: string | null;
+}
+
+/** The Formula's account and bill switches travel with its settings, so that all are saved or none. */
+export interface SettingsChange extends Partial<Settings> {
+  accounts?: Inclusion[];
+  bills?: Inclusion[];
+}

@@ -1,0 +1,16 @@
+import type { AccountsPart } from './accounts/api';
+import type { BalancePart, SmartBalance } from './balance/api';
+import type { BillsPart } from './bills/api';
+import type { Day } from './days';
+import type { FindingPart } from './finding/api';
+import type { InboxPart } from './inbox/api';
+import type { Member, Settings } from './members/api';
+import type { RemindersPart } from './reminders/api';
+
+/** Everything that the app needs to work offline. Each area declares its own part. */
+export interface Snapshot extends AccountsPart, BillsPart, BalancePart, FindingPart, InboxPart, RemindersPart {
+  today: Day;
+  member: Member;
+  settings: Settings;
+  smartBalance: SmartBalance | null;
+}

@@ -1,0 +1,3 @@
+import type { LedgerFollower } from '../members/following';
+
+export const balanceFollower: LedgerFollower = { async follow() {} };

@@ -1,0 +1,46 @@
+import type { Generated } from 'kysely';
+import type { Role } from '../../../core/members/api';
+import type { Flag, Millis } from '../columns';
+import type { AlertColumns } from './alerts';
+import type { FormulaColumns } from './balance';
+
+interface MembersTable extends AlertColumns, FormulaColumns {
+  id: string;
+  email: string;
+  password_hash: string;
+  role: Role;
+  created_at: Millis;
+  time_zone: string;
+  push_token: string | null;
+  /** Rises with every write to the member's records. Raising it is also the lock that puts those writes in order. */
+  revision: Generated<number>;
+  last_arrival: Generated<number>;
+  last_message: Generated<number>;
+  /** Kept by triggers on `transactions`, so that no write can leave it behind. */
+  to_review_count: Generated<number>;
+}
+
+interface SessionsTable {
+  token_hash: string;
+  member_id: string;
+  last_used_at: Millis;
+}
+
+interface SignInFailuresTable {
+  email_hash: string;
+  address_hash: string;
+  failures: number;
+  expires_at: Millis;
+}
+
+interface InstallationTable {
+  name: 'key_fingerprint';
+  value: string;
+}
+
+export interface MemberTables {
+  installation: InstallationTable;
+  sign_in_failures: SignInFailuresTable;
+  members: MembersTable;
+  sessions: SessionsTable;
+}

@@ -1,0 +1,68 @@
+// What follows from a change to the ledger is stored in the same transaction, so that reads only read.
+import type { ReviewState } from '../../core/inbox/api';
+import type { Movement } from '../../core/movements/api';
+import type { Context } from '../context';
+import { changeMember, type MemberChange } from './changeMember';
+import { type MemberView, viewWithin } from './readMember';
+
+export interface LedgerEntry extends Movement {
+  pending: boolean;
+  released: boolean;
+  state: ReviewState;
+}
+
+export interface LedgerNews {
+  added: LedgerEntry[];
+  /** Posted, corrected, released or come back. */
+  changed: { before: LedgerEntry; after: LedgerEntry }[];
+  /** Those that have their one alert now, in the bank's order. */
+  alerting: LedgerEntry[];
+  /** Accounts came, went, were joined or retyped, or transactions were erased, so any row may count differently. */
+  reshaped: boolean;
+  /** The member's records were written by an earlier release, and no follower has seen them yet. */
+  upgraded: boolean;
+}
+
+/** The id that stays, by the id that is about to go. */
+export interface Merger {
+  accounts: ReadonlyMap<string, string>;
+  transactions: ReadonlyMap<string, string>;
+}
+
+/** Whole accounts with all of their transactions, and single transactions. */
+export interface Erasure {
+  accountIds: readonly string[];
+  transactionIds: readonly string[];
+}
+
+/** A change under way, with the member's row and accounts as they now stand. */
+export type ChangeInView = MemberChange & MemberView;
+
+export interface LedgerFollower {
+  /** Moves its records to what stays. */
+  beforeMerger?(change: MemberChange, merger: Merger): Promise<void>;
+  beforeErasure?(change: MemberChange, erasure: Erasure): Promise<void>;
+  /** Also runs, with no news, after the member changes an account, a bill or a setting. */
+  follow(change: ChangeInView, news: LedgerNews): Promise<void>;
+}
+
+const NO_NEWS: LedgerNews = { added: [], changed: [], alerting: [], reshaped: false, upgraded: false };
+
+export async function followLedger(change: MemberChange, news: Partial<LedgerNews> = {}): Promise<void> {
+  const { tx, member, installation } = change;
+  const inView = { ...change, ...(await viewWithin(tx, installation, member.id)) };
+  for (const follower of installation.followers) await follower.follow(inView, { ...NO_NEWS, ...news });
+}
+
+/** `changeMember`, for a write that can move the number. */
+export function changeAndFollow<Result>(
+  context: Context,
+  memberId: string,
+  work: (change: MemberChange) => Promise<Result>,
+): Promise<Result> {
+  return changeMember(context, memberId, async (change) => {
+    const result = await work(change);
+    await followLedger(change);
+    return result;
+  });
+}

@@ -1,0 +1,33 @@
+import { SESSION_MS } from '../auth/sessions';
+import type { Millis } from '../db/columns';
+import type { Db } from '../db/tables';
+import type { Job } from '../jobs/runner';
+
+const EVERY_MS = 60_000;
+const OUTBOX_MS = 30 * 24 * 3_600_000;
+
+/** Deletes what has lapsed. It needs no lease, since any process may do it at any time. */
+export function pruningJob(db: Db): Job<Millis> {
+  let lastRun = 0;
+  return {
+    name: 'pruning',
+    concurrency: 1,
+    async claim() {
+      const now = Date.now();
+      if (Math.abs(now - lastRun) < EVERY_MS) return [];
+      lastRun = now;
+      return [now];
+    },
+    async run(now) {
+      await db
+        .deleteFrom('outbox')
+        .where('created_at', '<', now - OUTBOX_MS)
+        .execute();
+      await db
+        .deleteFrom('sessions')
+        .where('last_used_at', '<', now - SESSION_MS)
+        .execute();
+      await db.deleteFrom('sign_in_failures').where('expires_at', '<', now).execute();
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { shiftDay } from '../../core/days';
+import { sumCents } from '../../core/money';
+import { PRACTICE_BANKS } from './catalog';
+import { practiceHistory } from './history';
+
+const LINK_DAYS = Array.from({ length: 53 }, (_, week) => shiftDay('2027-01-01', week * 7 + (week % 5)));
+
+test('on any link day, no practice account is overdrawn or overpaid', () => {
+  for (const [bank, day] of PRACTICE_BANKS.flatMap((each) => LINK_DAYS.map((linkDay) => [each, linkDay] as const))) {
+    const history = practiceHistory(bank, day);
+    for (const { key, name, type, openingCents } of bank.accounts) {
+      const moved = sumCents(history, ({ account, amountCents }) => (account === key ? amountCents : 0));
+      assert.ok(openingCents + (type === 'creditCard' ? -moved : moved) > 0, `${name} on ${day}`);
+    }
+  }
+});
+
+test('on any link day, Pine Bank has a comfortable balance, rent, card payments and a handful of recent items', () => {
+  const [pine] = PRACTICE_BANKS;
+  const [checking, card] = pine.accounts;
+  for (const day of LINK_DAYS) {
+    const history = practiceHistory(pine, day);
+    const moved = sumCents(history, ({ account, amountCents }) => (account === 'savings' ? 0 : amountCents));
+    const recent = history.filter(({ date }) => date >= shiftDay(day, -7)).length;
+    assert.ok(checking.openingCents - card.openingCents + moved > 2000_00, `the balance on ${day}`);
+    assert.ok(recent >= 4 && recent <= 10, `${recent} recent items on ${day}`);
+    assert.ok(history.filter(({ merchant }) => merchant === 'Cedar Rent').length >= 2);
+    assert.ok(history.filter(({ cardPayment, amountCents }) => cardPayment && amountCents < 0).length >= 2);
+    assert.equal(history.at(-1).date, day);
+  }
+});

@@ -1,0 +1,108 @@
+// A member's login at one practice bank, and the money in it.
+import { toFlag } from '../db/columns';
+import { newId } from '../db/ids';
+import { insertMany } from '../db/portable';
+import type { Db, Row } from '../db/tables';
+import type { PracticeEntryRow } from '../db/tables/ledger';
+import type { MemberChange } from '../members/changeMember';
+import { type PracticeAccount, type PracticeBank, practiceBank } from './catalog';
+import { practiceHistory } from './history';
+
+export interface PracticeLogin extends Row<'practice_logins'> {
+  bank: PracticeBank;
+}
+
+export interface Funds extends PracticeAccount {
+  /** What it holds or, on a card, what is owed, without pending charges. */
+  currentCents: number;
+  heldCents: number;
+}
+
+export async function loginBehind(db: Db, connectionId: string | null): Promise<PracticeLogin | undefined> {
+  const login = await db
+    .selectFrom('practice_connections')
+    .innerJoin('practice_logins', 'practice_logins.id', 'practice_connections.login_id')
+    .selectAll('practice_logins')
+    .where('practice_connections.id', '=', connectionId)
+    .executeTakeFirst();
+  const bank = practiceBank(login?.bank_id);
+  return login && bank && { ...login, bank };
+}
+
+/** As at a real bank, signing in twice reaches the same money through two connections. Gives the new one's id. */
+export async function connect({ tx, member, today }: MemberChange, bank: PracticeBank): Promise<string> {
+  const history = practiceHistory(bank, today);
+  const freshId = newId();
+  const { id: login_id } = await tx
+    .insertInto('practice_logins')
+    .values({ id: freshId, member_id: member.id, bank_id: bank.id, expired: 0, version: history.length })
+    .onConflict((conflict) => conflict.columns(['member_id', 'bank_id']).doUpdateSet({ expired: 0 }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  if (login_id === freshId) {
+    const entries = history.map((past, index): PracticeEntryRow => ({
+      login_id,
+      id: `past${index}`,
+      account_key: past.account,
+      amount_cents: past.amountCents,
+      merchant: past.merchant,
+      date: past.date,
+      status: 'posted',
+      hold_id: null,
+      card_payment: toFlag(past.cardPayment === true),
+      version: index + 1,
+    }));
+    await insertMany(tx, 'practice_entries', entries);
+  }
+  const id = newId();
+  await tx.insertInto('practice_connections').values({ id, member_id: member.id, login_id }).execute();
+  return id;
+}
+
+export async function setExpired(tx: Db, loginId: string, expired: boolean): Promise<void> {
+  await tx
+    .updateTable('practice_logins')
+    .set({ expired: toFlag(expired) })
+    .where('id', '=', loginId)
+    .execute();
+}
+
+export async function readFunds(db: Db, { id, bank }: PracticeLogin): Promise<Funds[]> {
+  const sums = await db
+    .selectFrom('practice_entries')
+    .select(({ fn }) => ['account_key', 'status', fn.sum<number>('amount_cents').as('cents')])
+    .where('login_id', '=', id)
+    .groupBy(['account_key', 'status'])
+    .execute();
+  return bank.accounts.map((account) => {
+    const sumOf = (status: PracticeEntryRow['status']): number =>
+      sums.find((sum) => sum.account_key === account.key && sum.status === status)?.cents ?? 0;
+    const movedCents = account.type === 'creditCard' ? -sumOf('posted') : sumOf('posted');
+    return { ...account, currentCents: account.openingCents + movedCents, heldCents: 0 - sumOf('pending') };
+  });
+}
+
+export function findEntry(db: Db, loginId: string, id: string): Promise<PracticeEntryRow | undefined> {
+  const entries = db.selectFrom('practice_entries').selectAll().where('login_id', '=', loginId);
+  return entries.where('id', '=', id).executeTakeFirst();
+}
+
+export function readHolds(db: Db, loginId: string): Promise<PracticeEntryRow[]> {
+  const entries = db.selectFrom('practice_entries').selectAll().where('login_id', '=', loginId);
+  return entries.where('status', '=', 'pending').orderBy('version').execute();
+}
+
+/** Adds an entry, or changes the status of one that is there. */
+export async function writeEntry(tx: Db, entry: Omit<PracticeEntryRow, 'version'>): Promise<void> {
+  const { version } = await tx
+    .updateTable('practice_logins')
+    .set('version', (eb) => eb('version', '+', 1))
+    .where('id', '=', entry.login_id)
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  await tx
+    .insertInto('practice_entries')
+    .values({ ...entry, version })
+    .onConflict((conflict) => conflict.columns(['login_id', 'id']).doUpdateSet({ status: entry.status, version }))
+    .execute();
+}

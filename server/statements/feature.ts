@@ -1,0 +1,4 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+
+export async function addStatements(_app: FastifyInstance, _context: Context): Promise<void> {}

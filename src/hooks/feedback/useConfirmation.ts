@@ -1,0 +1,4 @@
+import { useContext } from 'react';
+import { type AskToConfirm, ConfirmationContext } from '../../contexts/ConfirmationContext';
+
+export const useConfirmation = (): AskToConfirm => useContext(ConfirmationContext);

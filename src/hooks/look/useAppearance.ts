@@ -1,0 +1,4 @@
+import { useContext } from 'react';
+import { AppearanceContext, type AppearanceControl } from '../../contexts/AppearanceContext';
+
+export const useAppearance = (): AppearanceControl => useContext(AppearanceContext);

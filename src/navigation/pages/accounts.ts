@@ -1,0 +1,11 @@
+import type { Pages } from './page';
+
+export type AccountRoutes = {
+  LinkAccount: { institutionId?: string } | undefined;
+  PracticeBank: { institutionId: string };
+};
+
+export const ACCOUNT_PAGES: Pages<AccountRoutes> = {
+  LinkAccount: { title: 'Link account', address: 'link', rises: true },
+  PracticeBank: { title: 'Practice bank', address: 'practice/:institutionId', rises: true },
+};

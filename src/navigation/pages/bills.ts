@@ -1,0 +1,15 @@
+import type { BillFields } from '../../../core/bills/api';
+import type { Pages } from './page';
+
+export type BillRoutes = {
+  BillEditor: { billId?: string; draft?: Partial<BillFields> } | undefined;
+};
+
+export const BILL_PAGES: Pages<BillRoutes> = {
+  BillEditor: {
+    title: 'Bill',
+    // A draft holds a merchant and an amount, which stay out of the browser's history.
+    address: { path: 'bill/:billId?', stringify: { draft: () => '' }, parse: { draft: () => undefined } },
+    rises: true,
+  },
+};

@@ -1,0 +1,3 @@
+export { Accounts } from './Accounts';
+export { LinkAccount } from './LinkAccount';
+export { PracticeBank } from './PracticeBank';

@@ -1,0 +1,2 @@
+export { BillEditor } from './BillEditor';
+export { Bills } from './Bills';
