@@ -4,12 +4,23 @@ const CARD_TERMINAL_PHRASES = /\b(?:debit|check) ?card\b/g;
 /** Words that banks and people add to any name, so sharing one says nothing. */
 const FILLERS = new Set(
   `the and for from with payment payments pay paid pmt pymt autopay bill bills billpay monthly recurring online
-   purchase debit pos ach ppd web inc llc ltd corp com www`.split(/\s+/),
+   purchase debit pos ach ppd web inc llc ltd corp com www card pending hold authorized preauth ref eft`.split(/\s+/),
 );
 
-// The same merchants come up in every match.
-const wordsByName = new Map<string, ReadonlySet<string>>();
-const MOST_NAMES_KEPT = 5000;
+const MOST_TEXTS_KEPT = 20_000;
+
+/** Works each text out once, as the same merchants come up in every match. */
+export function remembering<Result>(work: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    const known = results.get(text);
+    if (known !== undefined) return known;
+    if (results.size >= MOST_TEXTS_KEPT) results.clear();
+    const result = work(text);
+    results.set(text, result);
+    return result;
+  };
+}
 
 /** Text as it is compared: without letter case or accents, and with a phone's curly apostrophe made straight. */
 export function foldText(text: string): string {
@@ -21,16 +32,30 @@ export function singleLine(text: string): string {
   return text.replace(/[\p{Cc}\s\u202a-\u202e\u2066-\u2069]+/gu, ' ').trim();
 }
 
+/** "AT&T" and "Sam's" as banks write them: "att" and "sams". */
+export const closeUp = (folded: string): string => folded.replace(/(?<=\b\p{L}{1,2}) ?& ?(?=\p{L}{1,2}\b)|'/gu, '');
+
 /** The words that can tell one name from another. "Sam's" gives both "sam" and "sams", as banks drop apostrophes. */
-export function tellingWords(name: string): ReadonlySet<string> {
-  const known = wordsByName.get(name);
-  if (known) return known;
+export const tellingWords = remembering((name: string): ReadonlySet<string> => {
   const folded = foldText(name).replace(CARD_TERMINAL_PHRASES, ' ');
-  const words = `${folded} ${folded.replaceAll("'", '')}`.match(/\p{L}{3,}/gu) ?? [];
-  const telling = new Set(words.filter((word) => !FILLERS.has(word)));
-  if (wordsByName.size >= MOST_NAMES_KEPT) wordsByName.clear();
-  wordsByName.set(name, telling);
-  return telling;
+  const words = `${folded} ${closeUp(folded)}`.match(/\p{L}{3,}/gu) ?? [];
+  return new Set(words.filter((word) => !FILLERS.has(word)));
+});
+
+const piecesOf = remembering((name: string): string[] => closeUp(foldText(name)).match(/[\p{L}\d]+/gu) ?? []);
+
+/** A name with no telling word, such as "BP" or "O2", counts whole. */
+function isShortNameIn(name: string, text: string): boolean {
+  if (tellingWords(name).size > 0) return false;
+  const whole = piecesOf(name)
+    .filter((piece) => !FILLERS.has(piece))
+    .join('');
+  return /\p{L}/u.test(whole) && piecesOf(text).includes(whole);
+}
+
+/** In any letter case, with numbers, fillers and the bank's own words aside. */
+export function shareWord(one: string, other: string): boolean {
+  return sharesWord(tellingWords(one), tellingWords(other)) || isShortNameIn(one, other) || isShortNameIn(other, one);
 }
 
 export function sharesWord(words: ReadonlySet<string>, others: ReadonlySet<string>): boolean {
