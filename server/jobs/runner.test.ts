@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { serverFor } from '../testing/testServer';
 import { eventually } from '../testing/time';
-import { createJobRunner, earliest } from './runner';
+import { dueRows } from './dueRows';
+import { createJobRunner } from './runner';
 
 test('work that hangs or fails holds up no other, and stopping waits for what is in hand', async (t) => {
   const { db } = (await serverFor(t)).context;
@@ -42,7 +43,10 @@ test('a job is left alone until its first item comes due', async (t) => {
     claim: async () => (claims[name]++, []),
     run: async () => {},
   });
-  jobs.add({ ...counting('revocations'), firstDue: earliest(db, 'revocations', 'due_at') });
+  jobs.add({
+    ...counting('revocations'),
+    firstDue: dueRows(db, { table: 'revocations', dueAt: 'due_at', leaseMs: 1 }).firstDue,
+  });
   jobs.add(counting('always'));
   const item = { id: 'a', provider: 'none', sealed_token: '', due_at: Date.now() + 60_000, failures: 0 };
   await db.insertInto('revocations').values(item).execute();
@@ -55,4 +59,27 @@ test('a job is left alone until its first item comes due', async (t) => {
   } finally {
     await jobs.stop();
   }
+});
+
+test('work that a clock far ahead put out of reach comes due again, and ordinary waits are left alone', async (t) => {
+  const { db, log } = (await serverFor(t)).context;
+  const HOUR_MS = 3_600_000;
+  const item = { provider: 'none', sealed_token: '', failures: 0 };
+  await db
+    .insertInto('revocations')
+    .values([
+      { ...item, id: 'astray', due_at: Date.now() + 24 * HOUR_MS },
+      { ...item, id: 'waiting', due_at: Date.now() + HOUR_MS },
+    ])
+    .execute();
+  const jobs = createJobRunner(db, log);
+  const done: string[] = [];
+  jobs.add({
+    name: 'revocations',
+    concurrency: 2,
+    ...dueRows(db, { table: 'revocations', dueAt: 'due_at', leaseMs: 60_000, longestWaitMs: HOUR_MS }),
+    run: async ({ id }) => void done.push(id),
+  });
+  jobs.start();
+  await eventually(() => assert.deepEqual(done, ['astray'])).finally(jobs.stop);
 });

@@ -5,6 +5,7 @@ import type { Db } from '../db/tables';
 import type { DueWork } from './dueRows';
 
 const LOOK_EVERY_MS = 750;
+const RECALL_EVERY_MS = 60_000;
 
 /** Due work lives in database rows, so a restart loses none, and `run` must be safe to repeat. */
 export interface Job<Due> extends DueWork<Due> {
@@ -27,10 +28,11 @@ export interface JobRunner {
 }
 
 export function createJobRunner(db: Db, log: FastifyBaseLogger): JobRunner {
-  const jobs = new Map<string, Pick<Job<unknown>, 'firstDue'> & { wake(): void }>();
+  const jobs = new Map<string, Pick<Job<unknown>, 'firstDue' | 'recall'> & { wake(): void }>();
   const inHand = new Set<Promise<unknown>>();
   let timer: NodeJS.Timeout | undefined;
   let readingFirstDue = false;
+  let recalledAt = 0;
 
   function inBackground(name: string, work: Promise<unknown>): void {
     const tracked = work
@@ -85,6 +87,11 @@ export function createJobRunner(db: Db, log: FastifyBaseLogger): JobRunner {
   );
 
   async function wakeThoseDue(): Promise<void> {
+    // Also as soon as the clock is put back.
+    if (Math.abs(Date.now() - recalledAt) > RECALL_EVERY_MS) {
+      recalledAt = Date.now();
+      for (const { recall } of jobs.values()) await recall?.();
+    }
     if (readingFirstDue) return;
     readingFirstDue = true;
     const [dueAt = {}] = await readFirstDue(db, {}).finally(() => (readingFirstDue = false));
@@ -92,7 +99,7 @@ export function createJobRunner(db: Db, log: FastifyBaseLogger): JobRunner {
   }
 
   return {
-    add: (job) => void jobs.set(job.name, { firstDue: job.firstDue, wake: wakerOf(job) }),
+    add: (job) => void jobs.set(job.name, { firstDue: job.firstDue, recall: job.recall, wake: wakerOf(job) }),
     wake: (name) => jobs.get(name)?.wake(),
     inBackground,
     start() {

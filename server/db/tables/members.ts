@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 import type { Role } from '../../../core/members/api';
-import type { Flag, Millis } from '../columns';
+import type { Millis } from '../columns';
 import type { AlertColumns } from './alerts';
 import type { FormulaColumns } from './balance';
 
