@@ -18,5 +18,7 @@ export interface Context {
   push: PushSender;
   jobs: JobRunner;
   provider: BankProvider;
+  /** Tells the member's listening devices, on every server, to look again. */
+  wakeDevices(memberId: string): Promise<void>;
   followers: readonly LedgerFollower[];
 }

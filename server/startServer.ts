@@ -50,6 +50,7 @@ export async function startServer(settings: ServerSettings, substitutes: Substit
       log: app.log,
       jobs,
       push,
+      wakeDevices: channel.wake,
       followers: FOLLOWERS,
       sealer: await openSealer(db, settings),
     };
