@@ -20,7 +20,15 @@ const clockScript = (shiftMs: number) => `
     get: (target, key) => (key === 'now' ? () => RealDate.now() + ${shiftMs} : target[key]),
   });`;
 
+/** Puts a second between any two clicks, since a test clicks faster than anyone taps on purpose. */
+const UNHURRIED_TAPS = `{
+  let skippedMs = 0;
+  addEventListener('click', (click) => Object.defineProperty(click, 'timeStamp', { value: click.timeStamp + (skippedMs += 1000) }), true);
+}`;
+
 interface DeviceOptions extends BrowserContextOptions {
+  /** Clicks keep their real times, so that two quick ones are a double tap. */
+  quickThumbs?: boolean;
   /** A screen's address, such as '/app/inbox'. */
   path?: string;
 }
@@ -36,18 +44,20 @@ function withDevices<Server extends Awaited<ReturnType<typeof startPracticeStand
   });
 
   /** Opens the app on a new device, signed in if a member is given. */
-  async function open(me?: TestMember, { path = '/', ...options }: DeviceOptions = {}) {
+  async function open(me?: TestMember, { path = '/', quickThumbs, ...options }: DeviceOptions = {}) {
     const context = await (
       await launch()
     ).newContext({
       baseURL: server.url,
       ...PHONE,
       timezoneId: TEST_ZONE,
+      serviceWorkers: 'block',
       storageState: { cookies: [], origins: me ? [{ origin: server.url, localStorage: signedInAs(me) }] : [] },
       ...options,
     });
     context.setDefaultTimeout(20_000);
     await context.addInitScript(clockScript(shift()));
+    if (!quickThumbs) await context.addInitScript(UNHURRIED_TAPS);
     const page = await context.newPage();
     page.on('pageerror', (error) => errors.push(error));
     pages.push(page);

@@ -1,6 +1,7 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/tokens';
+import { isSecondTap } from '../../utils/secondTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
@@ -8,7 +9,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   children: ReactNode;
 }
 
-/** The base of every control: a button unless told otherwise, thumb-sized, and dimmed while pressed. */
+/** The base of every control: a button unless told otherwise, thumb-sized, dimmed while pressed, deaf to a double tap. */
 export function Tappable({ role = 'button', onPress, style, ...pressable }: TappableProps): ReactElement {
   // react-native-web answers the space bar only on buttons; switches, radios and tabs need it too.
   const spaceBar = Platform.OS === 'web' &&
@@ -22,7 +23,7 @@ export function Tappable({ role = 'button', onPress, style, ...pressable }: Tapp
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => isSecondTap(event) || onPress()}
       {...(spaceBar as object)}
       {...pressable}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
