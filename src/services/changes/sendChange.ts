@@ -1,52 +1,10 @@
-import type { Day } from '../../../core/days';
 import type { Change } from '../../types/changes';
-import { failedWith } from '../../utils/requestFailure';
-import { deleteRepayment, patchReminder, postReminder, putDeclinedDeposit, putRepayment } from '../api/reminders';
-import { getSnapshot } from '../api/snapshot';
-import { deleteReviewBatch, patchNote, postReview, putReviewBatch } from '../api/transactions';
 import type { Http } from '../http';
+import { isReminderEdit } from './reminderEdits';
+import { sendInboxChange } from './sendInboxChange';
+import { sendReminderEdit } from './sendReminderEdit';
 
 /** Resolves to the server's id for a reminder that was set, which differs if another device set one first. */
-export async function sendChange(http: Http, change: Change): Promise<string | void> {
-  switch (change.kind) {
-    case 'review':
-      return postReview(
-        http,
-        change.transactions.map(({ id }) => id),
-        change.state,
-      );
-    case 'reviewAll':
-      return putReviewBatch(http, change.batch.id, change.batch.throughArrival);
-    case 'undoReviewAll':
-      return deleteReviewBatch(http, change.batch.id);
-    case 'note':
-      return patchNote(http, change.transactionId, change.note);
-    case 'setReminder': {
-      const { id, transactionId } = change.reminder;
-      return (await dated(http, change.terms, (terms) => postReminder(http, transactionId, { id, ...terms }))).id;
-    }
-    case 'changeReminder':
-      return dated(http, change.fields, (fields) => patchReminder(http, change.reminder.id, fields));
-    case 'repay':
-      return putRepayment(http, change.reminder.id, change.repayment);
-    case 'undoRepay':
-      return deleteRepayment(http, change.reminder.id, change.repayment.id);
-    case 'declineDeposit':
-      return putDeclinedDeposit(http, change.reminder.id, change.depositId);
-  }
-}
-
-/** A date that passed while the change waited becomes today. The server is asked which day that is. */
-async function dated<Fields extends { dueDate?: Day }, Reply>(
-  http: Http,
-  fields: Fields,
-  send: (fields: Fields) => Promise<Reply>,
-): Promise<Reply> {
-  try {
-    return await send(fields);
-  } catch (error) {
-    if (!failedWith(error, 400) || !error.fields.dueDate) throw error;
-    const { today } = (await getSnapshot(http)).snapshot;
-    return send({ ...fields, dueDate: today });
-  }
+export function sendChange(http: Http, change: Change): Promise<string | void> {
+  return isReminderEdit(change) ? sendReminderEdit(http, change) : sendInboxChange(http, change);
 }
