@@ -10,6 +10,8 @@ export type PayRhythm = (typeof PAY_RHYTHMS)[number];
 export interface Payday {
   date: Day;
   every: PayRhythm;
+  /** What can be counted on. It is never added to the number. */
+  amountCents?: number;
 }
 
 export interface FormulaSettings {
@@ -42,6 +44,29 @@ export interface SmartBalance {
   lastUpdatedAt: Instant | null;
 }
 
+/** Money that came into checking, which may be pay. */
+export interface Deposit {
+  accountId: string;
+  date: Day;
+  amountCents: number;
+  /** Null for text that names no one, and for the member's own transfers. */
+  payer: string | null;
+  classedAsPay: boolean;
+}
+
+/** What is known of one card's debt, beyond its balance. */
+export interface CardDebt {
+  cardId: string;
+  /** What was carried when paying it down began. */
+  startCents: number | null;
+  /** An interest charge about which Home has yet to ask. */
+  interestCents: number | null;
+}
+
 export interface BalancePart {
   settlingPayments: SettlingPayment[];
+  deposits: Deposit[];
+  /** When the member last saved their pay. Earlier paydays raise no question. */
+  payConfirmedOn: Day | null;
+  cardDebts: CardDebt[];
 }

@@ -7,7 +7,7 @@ import { sumCents } from '../money';
 import { dayAround, SEEDED } from '../testing/seeded';
 import { daysAhead } from './daysAhead';
 import { smartBalanceOf } from './smartBalance';
-import { formulaSettings } from './testing/builders';
+import { aBalancePart, formulaSettings } from './testing/builders';
 
 const bills = fc.array(
   fc.record({ amountCents: fc.integer({ min: 1, max: 900_00 }), dueDay: fc.integer({ min: 1, max: 31 }) }),
@@ -23,7 +23,7 @@ test('cash starts at checking less cards and cushion, and steps down day by day 
           accounts: [anAccount(), anAccount({ id: 'card', type: 'creditCard', balanceCents: 300_00 })],
           bills: fields.map((bill, index) => aBill({ ...bill, id: `bill${index}` })),
           occurrences: [],
-          settlingPayments: [],
+          ...aBalancePart(),
         },
         today,
       )!;

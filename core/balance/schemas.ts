@@ -1,6 +1,6 @@
 import { array, object } from 'yup';
 import { daysBetween, isDay } from '../days';
-import { centsOrZero, choiceOf, day, flag, id, NOT_AN_ID, type SchemaContext } from '../fields';
+import { centsOrZero, choiceOf, day, flag, id, NOT_AN_ID, positiveCents, type SchemaContext } from '../fields';
 import { LIMITS_OF_USE } from '../limits';
 import { BILL_WINDOWS, PAY_RHYTHMS } from './api';
 
@@ -15,9 +15,10 @@ export const paydayDate = day
     return !today || typeof date !== 'string' || !isDay(date) || daysBetween(today, date) <= 366;
   });
 
-const paydaySchema = object({
+export const paydaySchema = object({
   date: paydayDate,
   every: choiceOf(PAY_RHYTHMS).required('Choose how often you’re paid.'),
+  amountCents: positiveCents,
 });
 
 export const PAYDAY_NEEDED = 'Choose a payday to count up to.';

@@ -10,7 +10,7 @@ import { dayAround, SEEDED } from '../testing/seeded';
 import { BILL_WINDOWS, PAY_RHYTHMS } from './api';
 import { unansweredCardPayments } from './cardPayments';
 import { type Ledger, smartBalanceOf } from './smartBalance';
-import { formulaSettings } from './testing/builders';
+import { aBalancePart, formulaSettings } from './testing/builders';
 
 const TODAY = '2027-03-10';
 const card = anAccount({ id: 'card', name: 'Maple Card', type: 'creditCard', balanceCents: 30_000 });
@@ -20,7 +20,7 @@ const aLedger = (fields: Partial<Ledger> = {}): Ledger => ({
   accounts: [anAccount(), card],
   bills: [],
   occurrences: [],
-  settlingPayments: [],
+  ...aBalancePart(),
   ...fields,
 });
 const picture = (fields: Partial<Ledger>, today = TODAY) => smartBalanceOf(aLedger(fields), today)!;

@@ -8,7 +8,8 @@ import { type Day, daysBetween, shiftDay } from '../days';
 import { sumCents } from '../money';
 import type { BalancePart, FormulaSettings, SettlingPayment, SmartBalance } from './api';
 import { stillSettling } from './cardPayments';
-import { windowEnd } from './window';
+import { payStanding } from './pay';
+import { windowDays } from './window';
 
 const DAYS_PAST_WINDOW = 7;
 
@@ -40,7 +41,7 @@ export function smartBalanceOf(ledger: Ledger, today: Day): BalancePicture | nul
   const counted = countedAccounts(ledger.accounts, ledger.institutions);
   if (!makeANumber(counted)) return null;
 
-  const end = windowEnd(settings, today);
+  const { end } = windowDays(settings.billWindow, payStanding(ledger, today), today);
   const cards = subtractedCards(settings, counted);
   const through = shiftDay(end, DAYS_PAST_WINDOW);
   const setAside = setAsideFor(ledger, { ...settings, today, windowEnd: end, through, wholeCards: cards });

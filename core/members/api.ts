@@ -22,6 +22,8 @@ export interface About {
   contactEmail: string | null;
   /** True while the practice bank serves in place of a real provider. */
   practice: boolean;
+  /** True while an account can be made only with the operator's code. */
+  inviteOnly?: boolean;
 }
 
 export interface Settings extends FormulaSettings, AlertSettings {

@@ -1,9 +1,10 @@
 import type { Ledger } from '../../core/balance/smartBalance';
 import { readBillsPart } from '../bills/snapshotPart';
-import { accountsPartOf } from '../members/holdings';
+import type { ChangeInView } from '../members/following';
+import { accountsPartOf, readHoldings } from '../members/holdings';
 import { settingsOf } from '../members/memberRows';
 import type { MemberView } from '../members/readMember';
-import { readSettlingPayments } from './settlingPayments';
+import { readBalancePart } from './snapshotPart';
 
 /** All that the number is made from. */
 export async function readLedger(view: MemberView): Promise<Ledger> {
@@ -11,6 +12,12 @@ export async function readLedger(view: MemberView): Promise<Ledger> {
     settings: settingsOf(view.member),
     ...accountsPartOf(view),
     ...(await readBillsPart(view)),
-    settlingPayments: await readSettlingPayments(view),
+    ...(await readBalancePart(view)),
   };
+}
+
+/** The same for a follower, whose view was taken before the carried debts followed the change. */
+export async function ledgerWithin(change: ChangeInView): Promise<Ledger> {
+  const { tx, member, installation } = change;
+  return readLedger({ ...change, ...(await readHoldings(tx, member.id, installation)) });
 }

@@ -2,6 +2,7 @@ import { whyNotCountable } from '../../core/accounts/counting';
 import type { Inclusion } from '../../core/balance/api';
 import { PAYDAY_NEEDED } from '../../core/balance/schemas';
 import type { Settings, SettingsChange } from '../../core/members/api';
+import { savePayday } from '../balance/payday';
 import { toFlag } from '../db/columns';
 import { isAnyOf } from '../db/portable';
 import { invalid, notFound } from '../http/refusals';
@@ -10,10 +11,12 @@ import type { Holdings } from '../members/holdings';
 import { settingsColumns, settingsOf } from '../members/memberRows';
 import { moveRingsToZone } from '../reminders/ringing';
 
-export async function saveSettings({ tx, member }: MemberChange, changes: Partial<Settings>): Promise<Settings> {
+export async function saveSettings(change: MemberChange, changes: Partial<Settings>): Promise<Settings> {
+  const { tx, member } = change;
   const settings = { ...settingsOf(member), ...changes };
   if (settings.billWindow === 'untilPayday' && !settings.payday) throw invalid({ payday: PAYDAY_NEEDED });
   await tx.updateTable('members').set(settingsColumns(settings)).where('id', '=', member.id).execute();
+  if (changes.payday !== undefined) await savePayday(change, changes.payday);
   if (settings.timeZone !== member.time_zone) await moveRingsToZone(tx, member.id, settings.timeZone);
   return settings;
 }

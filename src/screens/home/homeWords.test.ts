@@ -1,6 +1,6 @@
 import { anAccount, anInstitution } from '../../../core/accounts/testing/builders';
 import { type Ledger, smartBalanceOf } from '../../../core/balance/smartBalance';
-import { formulaSettings } from '../../../core/balance/testing/builders';
+import { aBalancePart, formulaSettings } from '../../../core/balance/testing/builders';
 import { aBill } from '../../../core/bills/testing/builders';
 import { aMovement } from '../../../core/inbox/testing/builders';
 import { billInDoubt, footnotes, gentleLine, waitingWords } from './homeWords';
@@ -12,7 +12,7 @@ function home(parts: Partial<Ledger> = {}, stale = false) {
     accounts: [anAccount()],
     bills: [aBill()],
     occurrences: [],
-    settlingPayments: [],
+    ...aBalancePart(),
     ...parts,
   };
   const picture = smartBalanceOf(ledger, '2027-03-10')!;

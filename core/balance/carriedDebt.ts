@@ -1,0 +1,120 @@
+// How the debt that is carried on a card follows what happens to the card.
+import { type Day, shiftDay } from '../days';
+import { SETTLING_DAYS } from './cardPayments';
+
+/** A payment can be untied, or tied late, for this long and still move the debt. */
+export const PAY_DOWN_MEMORY_DAYS = 120;
+const DAYS_EARLY = 14;
+
+/** What one occurrence of the card's bill has taken off the debt. */
+interface Lowering {
+  key: string;
+  dueDate: Day;
+  paidCents: number;
+  /** The part that was paid before paying down began, and so takes nothing off. */
+  earlierCents: number;
+  cents: number;
+}
+
+/** The debt followed the card's balance down, perhaps through a payment that no bill has claimed yet. */
+interface Fall {
+  day: Day;
+  /** The member's latest transaction at the time. */
+  arrival: number;
+  cents: number;
+}
+
+export interface PayDown {
+  since: Day;
+  /** The member's latest transaction when it began. The first carried debt already holds those up to this one. */
+  sinceArrival: number;
+  startCents: number;
+  lowerings: Lowering[];
+  falls: Fall[];
+}
+
+export interface CarriedDebt {
+  carriedCents: number;
+  payDown: PayDown;
+}
+
+/** An occurrence of a bill that pays the card. */
+export interface PlannedPayment {
+  key: string;
+  dueDate: Day;
+  billCents: number;
+  /** Zero once it is unpaid again. */
+  paidCents: number;
+  /** The first side of its latest payment to arrive, in checking or on the card. Null if it was only marked paid. */
+  seen: { date: Day; arrival: number } | null;
+}
+
+export interface CardFacts {
+  today: Day;
+  lastArrival: number;
+  /** Less the payments on their way to it. Null while the bank has given no balance. */
+  owedCents: number | null;
+  /** Interest and fees since the last time, less any that were taken back. */
+  chargedCents: number;
+  planned: readonly PlannedPayment[];
+}
+
+export function startPayingDown(
+  carriedCents: number,
+  { today, lastArrival, planned }: Pick<CardFacts, 'today' | 'lastArrival' | 'planned'>,
+): CarriedDebt {
+  const lowerings = planned.map(({ key, dueDate, paidCents }) => {
+ return { key, dueDate, paidCents, earlierCents: paidCents, cents: 0 }; });
+  return {
+    carriedCents,
+    payDown: { since: today, sinceArrival: lastArrival, startCents: carriedCents, lowerings, falls: [] },
+  };
+}
+
+/** Takes up to `cents` out of the falls that this payment can have caused, and gives how much that was. */
+function claimFalls(falls: Fall[], { dueDate, seen }: PlannedPayment, cents: number): number {
+  let claimed = 0;
+  for (const fall of falls) {
+    if (seen ? fall.arrival < seen.arrival : fall.day < shiftDay(dueDate, -DAYS_EARLY)) continue;
+    const share = Math.min(fall.cents, cents - claimed);
+    fall.cents -= share;
+    claimed += share;
+  }
+  return claimed;
+}
+
+/** Older history can arrive late, so the date has to fit as well. */
+function cameAfter({ since, sinceArrival }: PayDown, { dueDate, seen }: PlannedPayment): boolean {
+  return seen ? seen.arrival > sinceArrival && seen.date >= shiftDay(since, -SETTLING_DAYS) : dueDate >= since;
+}
+
+export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFacts): CarriedDebt {
+  const { today, lastArrival, owedCents, chargedCents, planned } = facts;
+  const forgetBefore = shiftDay(today, -PAY_DOWN_MEMORY_DAYS);
+  const lowerings = new Map(payDown.lowerings.map((lowering) => [lowering.key, lowering]));
+  const falls = payDown.falls.map((fall) => ({ ...fall }));
+  let cents = carriedCents + chargedCents;
+
+  for (const payment of planned) {
+    const { key, dueDate, paidCents, billCents } = payment;
+    const before = lowerings.get(key) ?? { paidCents: 0, earlierCents: 0, cents: 0 };
+    if (paidCents === before.paidCents || dueDate < forgetBefore) continue;
+    const earlierCents = cameAfter(payDown, payment) ? Math.min(before.earlierCents, paidCents) : paidCents;
+    const lowers = Math.max(Math.min(paidCents, billCents) - earlierCents, 0);
+    const more = lowers - before.cents;
+    // The card can show a payment before its bill does, and one payment must not lower the debt twice.
+    cents -= more - (more > 0 ? claimFalls(falls, payment, more) : 0);
+    lowerings.set(key, { key, dueDate, paidCents, earlierCents, cents: lowers });
+  }
+
+  const fallCents = owedCents === null ? 0 : cents - Math.max(owedCents, 0);
+  if (fallCents > 0) falls.push({ day: today, arrival: lastArrival, cents: fallCents });
+  return {
+    carriedCents: Math.max(cents - Math.max(fallCents, 0), 0),
+    payDown: {
+      ...payDown,
+      lowerings: [...lowerings.values()].filter(({ dueDate, paidCents }) => paidCents && dueDate >= forgetBefore),
+      falls: falls.filter((fall) => fall.cents && fall.day >= forgetBefore),
+    },
+  };
+}
