@@ -9,7 +9,7 @@ import { paydayFrom, paydaysBetween } from './paydays';
 export const PAY_HISTORY_DAYS = 100;
 const DAYS_EARLY = 4;
 const DAYS_LATE = 3;
-const PAYDAYS_TO_LEARN_FROM = 3;
+const PAYDAYS_HEEDED = 3;
 
 export interface PayFacts extends Pick<BalancePart, 'deposits' | 'payConfirmedOn'> {
   settings: Pick<FormulaSettings, 'payday'>;
@@ -44,7 +44,7 @@ const isNearAmount = (deposit: Deposit, { amountCents }: Payday): boolean =>
 function payerOf(payday: Payday, deposits: readonly Deposit[], paydays: readonly Day[]): string | null {
   const spans = paydays.map((day) => ({ day, from: shiftDay(day, -DAYS_EARLY), through: shiftDay(day, DAYS_LATE) }));
   const paydayAround = ({ date }: Deposit): Day | undefined =>
-    spans.findLast(({ from, through }) => date >= from && date <= through)?.day;
+    spans.find(({ from, through }) => date >= from && date <= through)?.day;
   const punctual = deposits.filter((deposit) => deposit.payer && paydayAround(deposit));
   const sizeable = (deposit: Deposit): boolean => deposit.amountCents * 4 >= (payday.amountCents ?? 0);
   const likely = [...groupBy(punctual, ({ payer }) => payer ?? '').values()].filter(
@@ -70,23 +70,22 @@ function payAmong(deposits: readonly Deposit[], payday: Payday, payer: string | 
 export function payStanding({ settings, deposits, payConfirmedOn }: PayFacts, today: Day): PayStanding | null {
   const { payday } = settings;
   if (!payday) return null;
-  const paydays = paydaysBetween(payday, shiftDay(today, -PAY_HISTORY_DAYS), shiftDay(today, DAYS_EARLY));
-  const passed = paydays.filter((day) => day <= today);
-  const payer = payerOf(payday, deposits, passed.slice(-PAYDAYS_TO_LEARN_FROM));
+  const newestFirst = paydaysBetween(payday, shiftDay(today, -PAY_HISTORY_DAYS), shiftDay(today, DAYS_EARLY)).reverse();
+  const payer = payerOf(payday, deposits, newestFirst.filter((day) => day <= today).slice(0, PAYDAYS_HEEDED));
 
   // A deposit, however late, is a payday's until the next one's can come.
-  const recent = paydays.slice(-PAYDAYS_TO_LEARN_FROM).map((day) => {
+  const recent = newestFirst.slice(0, PAYDAYS_HEEDED).map((day) => {
     const from = shiftDay(day, -DAYS_EARLY);
     const until = shiftDay(paydayFrom(payday, shiftDay(day, 1)), -DAYS_EARLY);
     const inSpan = deposits.filter(({ date }) => date >= from && date < until);
     return { day, came: payAmong(inSpan, payday, payer), overdue: daysBetween(day, today) >= DAYS_LATE };
   });
   const given = recent.filter(({ day }) => day >= payday.date);
-  const arrivedThrough = given.findLast(({ came }) => came.length)?.day ?? today;
+  const arrivedThrough = given.find(({ came }) => came.length)?.day ?? today;
   const next = paydayFrom(payday, laterDay(shiftDay(laterDay(arrivedThrough, today), 1), payday.date));
 
   const setCents = payday.amountCents ?? 0;
-  const judged = given.findLast(({ came, overdue }) => overdue || sumOf(came) >= setCents);
+  const judged = given.find(({ came, overdue }) => overdue || sumOf(came) >= setCents);
   const fellShort = judged && sumOf(judged.came) < setCents && judged.day >= (payConfirmedOn ?? today);
   const short = fellShort ? { day: judged.day, amountCents: sumOf(judged.came) } : null;
   return {
@@ -95,7 +94,7 @@ export function payStanding({ settings, deposits, payConfirmedOn }: PayFacts, to
     amountCents: short?.amountCents ?? payday.amountCents ?? null,
     awaited: given.find(({ day, came, overdue }) => day <= today && !overdue && !came.length)?.day ?? null,
     short,
-    accountId: recent.findLast(({ came }) => came.length)?.came[0]?.accountId ?? null,
+    accountId: recent.find(({ came }) => came.length)?.came[0]?.accountId ?? null,
   };
 }
 

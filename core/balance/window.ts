@@ -1,6 +1,6 @@
 import { type Day, lastDayOf, laterDay, monthOf, shiftDay, shiftMonth } from '../days';
-import type { BillWindow, Payday } from './api';
-import type { PayStanding } from './pay';
+import type { BalancePart, BillWindow, FormulaSettings, Payday } from './api';
+import { type PayStanding, payStanding } from './pay';
 import { paydayFrom } from './paydays';
 
 /** The first payday after today. None comes before the date that the member gave. */
@@ -20,4 +20,13 @@ export function windowDays(billWindow: BillWindow, pay: PayStanding | null, toda
   if (billWindow === 'untilPayday' && pay) return { end: pay.next, mentionThrough: nextPayday(pay.payday, pay.next) };
   const end = shiftDay(today, 30);
   return { end, mentionThrough: end };
+}
+
+/** The window's last day. Without the deposits, pay that has come early goes unseen. */
+export function windowEnd(
+  settings: Pick<FormulaSettings, 'billWindow' | 'payday'>,
+  today: Day,
+  deposits: BalancePart['deposits'] = [],
+): Day {
+  return windowDays(settings.billWindow, payStanding({ settings, deposits, payConfirmedOn: null }, today), today).end;
 }

@@ -2,8 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { BILL_WINDOWS, PAY_RHYTHMS, type Payday, type PayRhythm } from '../../../core/balance/api';
 import { PAYDAY_NEEDED } from '../../../core/balance/schemas';
-import { payStanding } from '../../../core/balance/pay';
-import { nextPayday, windowDays } from '../../../core/balance/window';
+import { nextPayday, windowEnd } from '../../../core/balance/window';
 import { type Day, isDay, shiftDay } from '../../../core/days';
 import { longDay, shortDay } from '../../../core/dayWords';
 import { ChipGroup } from '../../components/common/Chips';
@@ -61,7 +60,10 @@ function SubtractBills({ draft }: RuleProps): ReactElement {
   const [billWindow, date, rhythm] = useWatch({ control, name: ['billWindow', 'payday', 'payRhythm'] });
   const payday = paydayOf(date, rhythm);
   const untilPayday = billWindow === 'untilPayday';
-  const hint = untilPayday && !payday ? PAYDAY_NEEDED : spanWords(today, windowDays(billWindow, payStanding({ ...draft.ledger, settings: { payday } }, today), today).end);
+  const hint =
+    untilPayday && !payday
+      ? PAYDAY_NEEDED
+      : spanWords(today, windowEnd({ billWindow, payday }, today, draft.ledger.deposits));
 
   return (
     <SwitchRow
