@@ -5,6 +5,8 @@ import type { Movement } from '../movements/api';
 export const REVIEW_STATES = ['toReview', 'reviewed'] as const;
 export type ReviewState = (typeof REVIEW_STATES)[number];
 
+export type LookReason = 'fee' | 'duplicate' | 'priceRise' | 'returned' | 'largeNew' | 'grew';
+
 export interface Transaction extends Movement {
   pending: boolean;
   /** The bank took it back with no successor. It is listed as reviewed while that lasts. */
@@ -15,6 +17,12 @@ export interface Transaction extends Movement {
   arrival: number;
   /** What it was before its amount last changed. */
   earlier: { amountCents: number; pending: boolean } | null;
+  /** Why it is worth a look. It stays once the item is reviewed. */
+  flag: LookReason | null;
+  /** The other side, if it is one of a transfer's two. Both are always in one state. */
+  transferId: string | null;
+  /** The account of that other side. */
+  transferAccountId?: string;
 }
 
 export interface TransactionDetails extends Transaction {

@@ -1,5 +1,7 @@
 import type { Transaction } from '../../core/inbox/api';
 import type { Movement } from '../../core/movements/api';
+import { isAnyOf } from '../db/portable';
+import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 
 export const MOVEMENT_COLUMNS = [
@@ -21,6 +23,9 @@ export const TRANSACTION_COLUMNS = [
   'arrival',
   'earlier_amount_cents',
   'earlier_pending',
+  'flag',
+  'transfer_id',
+  'transfer_account_id',
 ] as const;
 
 type MovementRow = Pick<Row<'transactions'>, (typeof MOVEMENT_COLUMNS)[number]>;
@@ -36,14 +41,18 @@ export function movementOf(row: MovementRow): Movement {
 
 export function transactionOf(row: TransactionRow): Transaction {
   const { earlier_amount_cents: earlierCents } = row;
-  return Object.assign(movementOf(row), {
+  const transaction: Transaction = Object.assign(movementOf(row), {
     pending: row.pending === 1,
     released: row.released_from !== null,
     state: row.state,
     note: row.note,
     arrival: row.arrival,
     earlier: earlierCents === null ? null : { amountCents: earlierCents, pending: row.earlier_pending === 1 },
+    flag: row.flag,
+    transferId: row.transfer_id,
   });
+  if (row.transfer_account_id) transaction.transferAccountId = row.transfer_account_id;
+  return transaction;
 }
 
 export async function findTransaction(db: Db, memberId: string, id: string): Promise<Transaction | undefined> {
@@ -55,3 +64,13 @@ export async function findTransaction(db: Db, memberId: string, id: string): Pro
     .executeTakeFirst();
   return row && transactionOf(row);
 }
+
+export const readTransactions = async (db: Db, ids: readonly string[]): Promise<Transaction[]> =>
+  (await readRows(db, { ids })).map(transactionOf);
+
+const readRows = prepared((db, { ids }: { ids: readonly string[] }) =>
+  db
+    .selectFrom('transactions')
+    .select(TRANSACTION_COLUMNS)
+    .where(isAnyOf(db, 'id', ids)),
+);

@@ -18,5 +18,7 @@ export const aTransaction = (fields: Partial<Transaction> = {}): Transaction => 
   note: null,
   arrival: 1,
   earlier: null,
+  flag: null,
+  transferId: null,
   ...fields,
 });
