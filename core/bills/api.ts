@@ -1,10 +1,15 @@
 import type { Day } from '../days';
-import type { Movement } from '../movements/api';
+import type { Movement, MovementCategory } from '../movements/api';
+import type { Schedule } from './schedule';
 
 export interface BillFields {
   name: string;
+  /** The whole amount of the next unpaid occurrence. */
   amountCents: number;
   dueDay: number;
+  schedule: Schedule;
+  varies: boolean;
+  spread: boolean;
   accountId: string | null;
   includedInSmartBalance: boolean;
   paysCardId: string | null;
@@ -13,33 +18,77 @@ export interface BillFields {
 export interface Bill extends BillFields {
   id: string;
   addedOn: Day;
+  /** The merchant that it is paid to, once that is known. */
+  payee: string | null;
+  /** Of its latest payment. */
+  category: MovementCategory | null;
+  /** An unpaid occurrence due before this day does not wait, unless it is `missed`. */
+  waitsFrom: Day;
+  /** When the member last said that it is late and still to be paid. */
+  notYetOn: Day | null;
 }
 
-/**
- * `unpaid` takes back a `paid` or `skipped` and keeps earlier rejections. `auto` forgets what the member said about
- * the named transaction or, with none named, about the whole occurrence.
- */
-export const BILL_DECISIONS = ['paid', 'skipped', 'notThisOne', 'unpaid', 'auto'] as const;
-
-export interface BillDecision {
-  decision: (typeof BILL_DECISIONS)[number];
-  transactionId?: string | null;
+/** A transaction as a bill remembers it. Its ids are null once its bank has been removed. */
+export interface Payment extends Omit<Movement, 'id' | 'accountId'> {
+  id: string | null;
+  accountId: string | null;
 }
 
-/** One bill in one month. */
+export interface PriceChange {
+  fromCents: number;
+  toCents: number;
+}
+
+/** One due date of one bill. */
 export interface Occurrence {
   billId: string;
   dueDate: Day;
   /** What the member said, which outranks matching. */
   mark: 'paid' | 'skipped' | null;
-  paidBy: Movement | null;
+  /** Its latest payment. It is paid, unless there is a `part`. */
+  paidBy: Payment | null;
   /** A likely payment that pays nothing until the member confirms it. */
   question: Movement | null;
   rejectedIds: string[];
+  /** The part payments before `paidBy`. */
+  earlierPayments?: Payment[];
+  /** Its share of a payment that covered several occurrences. */
+  shareCents?: number;
+  /** Its payments do not add up to `ofCents` yet. `answered` once the member has said that there is more to pay. */
+  part?: { ofCents: number; answered: boolean };
+  /** Its payment changed the bill's amount, and the member has not answered that. */
+  newPrice?: PriceChange;
+  /** A payment that came back. `answered` once the member has seen that. */
+  returned?: { payment: Payment; answered: boolean };
+  /** It fell due before the bill was added, and the payee was paid for the one before. */
+  missed?: true;
 }
 
 export interface BillsPart {
   bills: Bill[];
-  /** From last month to the month after next, and only those with a mark, payment, question or rejection. */
+  /** The recent and the future ones, and only those about which something is known. */
   occurrences: Occurrence[];
+}
+
+/**
+ * `unpaid` takes back a `paid`, `part` or `skipped` and keeps earlier rejections. `auto` forgets what the member said
+ * about the named transaction or, with none named, about the whole occurrence. The last five answer Home's questions.
+ */
+export const BILL_DECISIONS = [
+  'paid',
+  'part',
+  'skipped',
+  'notThisOne',
+  'unpaid',
+  'auto',
+  'notYet',
+  'stopped',
+  'newPrice',
+  'onlyOnce',
+  'returnSeen',
+] as const;
+
+export interface BillDecision {
+  decision: (typeof BILL_DECISIONS)[number];
+  transactionId?: string | null;
 }

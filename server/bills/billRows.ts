@@ -1,20 +1,24 @@
 import type { Bill } from '../../core/bills/api';
+import { newBill } from '../../core/bills/newBill';
+import { monthlyOn } from '../../core/bills/schedule';
 import { toFlag } from '../db/columns';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { notFound } from '../http/refusals';
 
 function billOf(row: Row<'bills'>): Bill {
-  return {
-    id: row.id,
-    name: row.name,
-    amountCents: row.amount_cents,
-    dueDay: row.due_day,
-    accountId: row.account_id,
-    includedInSmartBalance: row.included === 1,
-    paysCardId: row.pays_card_id,
-    addedOn: row.added_on,
-  };
+  return newBill(
+    {
+      id: row.id,
+      name: row.name,
+      amountCents: row.amount_cents,
+      schedule: monthlyOn(row.due_day, row.added_on),
+      accountId: row.account_id,
+      includedInSmartBalance: row.included === 1,
+      paysCardId: row.pays_card_id,
+    },
+    row.added_on,
+  );
 }
 
 export function billColumns(bill: Bill): Omit<Row<'bills'>, 'member_id'> {

@@ -1,5 +1,7 @@
 import { isSpendingType } from '../../core/accounts/counting';
 import type { Bill, BillFields } from '../../core/bills/api';
+import { newBill } from '../../core/bills/newBill';
+import { monthlyOn } from '../../core/bills/schedule';
 import { LIMITS_OF_USE } from '../../core/limits';
 import { newId } from '../db/ids';
 import { invalid } from '../http/refusals';
@@ -16,14 +18,7 @@ export async function addBill(change: MemberChange, fields: NewBill): Promise<Bi
   const { billsPerMember } = LIMITS_OF_USE;
   const whenFull = `You can keep up to ${billsPerMember} bills. Delete one to add another.`;
   await assertRoom(tx.selectFrom('bills').where('member_id', '=', member.id), billsPerMember, whenFull);
-  const bill = {
-    id: newId(),
-    addedOn: today,
-    includedInSmartBalance: true,
-    ...UNLINKED,
-    ...fields,
-    name: fields.name.trim(),
-  };
+  const bill = newBill({ id: newId(), ...fields, schedule: monthlyOn(fields.dueDay, today) }, today);
   await assertLinks(change, bill, UNLINKED);
   await tx
     .insertInto('bills')

@@ -28,6 +28,6 @@ export function typedBillOf(fields: Partial<BillFields>): TypedBill {
 }
 
 /** For values that have passed `billFormSchema`. */
-export function billFieldsOf({ name, amount, dueDay, ...rest }: TypedBill): BillFields {
+export function billFieldsOf({ name, amount, dueDay, ...rest }: TypedBill): Partial<BillFields> {
   return { ...rest, name: name.trim(), amountCents: readTypedAmount(amount).cents ?? 0, dueDay: readDueDay(dueDay) };
 }

@@ -1,4 +1,4 @@
-import type { BillDecision } from '../../../core/bills/api';
+import type { BillDecision, Payment } from '../../../core/bills/api';
 import type { CalendarEntry } from '../../../core/bills/calendar';
 import { monthName } from '../../../core/dayWords';
 import type { Movement } from '../../../core/movements/api';
@@ -11,7 +11,7 @@ import { useShowToast } from '../feedback/useShowToast';
 interface BillDecisions {
   markPaid(payment?: Movement): Promise<void>;
   skip(): Promise<void>;
-  reject(payment: Movement): Promise<void>;
+  reject(payment: Payment): Promise<void>;
   /** Takes back a "paid" or a "skip". */
   unmark(): Promise<void>;
   /** Takes back every "Not this one". */

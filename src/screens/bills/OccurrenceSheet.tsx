@@ -83,7 +83,7 @@ export function OccurrenceSheet({ entry, ledger, onClose }: OccurrenceSheetProps
             icon="receipt-outline"
             label="See the payment"
             hint={paymentWords(paidBy, ledger.accounts)}
-            onPress={() => closeAnd(() => navigation.navigate('TransactionDetail', { id: paidBy.id }))}
+            onPress={() => closeAnd(() => navigation.navigate('TransactionDetail', { id: paidBy.id ?? '' }))}
           />
         )}
         <LinkRow

@@ -1,11 +1,11 @@
 import type { BillDecision, BillFields, Occurrence } from '../../../core/bills/api';
 import type { Http } from '../http';
 
-export async function postBill(http: Http, fields: BillFields): Promise<void> {
+export async function postBill(http: Http, fields: Partial<BillFields>): Promise<void> {
   await http.post('/bills', fields);
 }
 
-export async function patchBill(http: Http, id: string, fields: BillFields): Promise<void> {
+export async function patchBill(http: Http, id: string, fields: Partial<BillFields>): Promise<void> {
   await http.patch(`/bills/${id}`, fields);
 }
 
