@@ -6,6 +6,8 @@ alter table members add column pay_cents bigint;
 
 alter table members add column pay_confirmed_on text;
 
+alter table accounts add column carried_cents bigint;
+
 create table card_debts (
   account_id text primary key references accounts on delete cascade,
   member_id text not null references members on delete cascade,
