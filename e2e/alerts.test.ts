@@ -16,7 +16,7 @@ async function listeningWorldFor(t: TestContext) {
   const world = await worldFor(t);
   const waits = new Map<unknown, string>();
   world.app.server.prependListener('request', ({ url = '' }, reply) => {
-    const cursor = /^\/push\/messages\?after=(\d+)&wait=25$/.exec(url)?.[1];
+    const cursor = /^\/push\/messages\?after=(\d+)&wait=25&revision=\d+$/.exec(url)?.[1];
     if (!cursor) return;
     waits.set(reply, cursor);
     reply.on('close', () => waits.delete(reply));

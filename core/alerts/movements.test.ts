@@ -7,6 +7,8 @@ const settings = {
   notifyOut: true,
   notifyIn: false,
   notifyMinAmountCents: 2000,
+  notifyShortfall: true,
+  lowBalanceCents: null,
   hideAlertDetails: false,
   quietHours: null,
 };

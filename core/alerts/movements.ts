@@ -10,6 +10,7 @@ export const DISCREET_WORDS: Record<PushMessage['kind'], string> = {
   moneyOut: 'Money left one of your accounts.',
   moneyIn: 'Money arrived in one of your accounts.',
   reminder: 'A gentle reminder is waiting for you.',
+  headsUp: 'A heads-up is waiting for you.',
   test: 'Money left one of your accounts.',
 };
 
@@ -35,8 +36,10 @@ export function movementAlert(
 }
 
 /** The sample in the alert settings, and the text of a test alert. */
-export const sampleAlert = (privacy: Privacy): string =>
-  movementAlert({ amountCents: -4210, merchant: 'Corner Grocer' }, 'Everyday Checking', privacy).body;
+export const sampleAlert = (privacy: Privacy): Pick<PushMessage, 'body' | 'detail'> => ({
+  body: movementAlert({ amountCents: -4210, merchant: 'Corner Grocer' }, 'Everyday Checking', privacy).body,
+  detail: privacy.hideAlertDetails ? null : 'Your smart balance is now $412.30.',
+});
 
 /** `time` is `HH:MM` on the member's clock. */
 export function isQuietAt(time: string, hours: QuietHours | null): boolean {

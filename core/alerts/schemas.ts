@@ -10,6 +10,8 @@ export const alertSettingFields = {
   notifyOut: flag,
   notifyIn: flag,
   notifyMinAmountCents: centsOrZero,
+  notifyShortfall: flag,
+  lowBalanceCents: centsOrZero.nullable(),
   hideAlertDetails: flag,
   quietHours: object({ start: clockTime, end: clockTime }).nullable().optional().default(undefined),
 };

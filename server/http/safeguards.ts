@@ -7,8 +7,6 @@ import helmet from 'helmet';
 import type { ServerSettings } from '../environment';
 import { tooMany } from './refusals';
 
-const EXPOSED_HEADERS = 'etag, retry-after, content-disposition';
-
 function headersOfEveryReply({ publicUrl }: ServerSettings): OutgoingHttpHeaders {
   const secure = publicUrl.startsWith('https:');
   const setHeaders = helmet({
@@ -38,16 +36,6 @@ function headersOfEveryReply({ publicUrl }: ServerSettings): OutgoingHttpHeaders
   return { ...blank.getHeaders(), 'cache-control': 'no-store' };
 }
 
-/** What the hooks below would give to a short JSON reply, for one that is sent without them. */
-export function plainJsonHeaders(settings: ServerSettings): OutgoingHttpHeaders {
-  return {
-    ...headersOfEveryReply(settings),
-    'access-control-allow-origin': '*',
-    'access-control-expose-headers': EXPOSED_HEADERS,
-    'content-type': 'application/json; charset=utf-8',
-  };
-}
-
 export async function addReplyHeaders(app: FastifyInstance, settings: ServerSettings): Promise<void> {
   const headers = headersOfEveryReply(settings);
   app.addHook('onRequest', (_request, reply, done) => {
@@ -58,7 +46,7 @@ export async function addReplyHeaders(app: FastifyInstance, settings: ServerSett
   // Any origin may call, since a sign-in is a bearer token that no browser sends by itself.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: EXPOSED_HEADERS,
+    exposedHeaders: 'etag, retry-after, content-disposition',
     maxAge: 7200,
   });
 }

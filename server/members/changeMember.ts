@@ -51,6 +51,7 @@ async function lockMember(
 ): Promise<MemberChange | undefined> {
   const [member] = await raiseRevision(tx, { memberId });
   if (!member) return undefined;
+  followUps.push(({ wakeDevices }) => wakeDevices(memberId));
   return {
     tx,
     member,

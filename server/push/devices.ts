@@ -4,27 +4,26 @@ import { prepared } from '../db/prepared';
 import type { Reader } from '../db/reader';
 import type { Row } from '../db/tables';
 
-/** A sign-in, and how far its member's outbox goes. */
-type Device = Row<'sessions'> & Pick<Row<'members'>, 'last_message'>;
+/** How far a member's outbox and records have come. */
+export type Progress = Pick<Row<'members'>, 'last_message' | 'revision'>;
 
 /** Gives nothing for a sign-in that has ended. */
-export type FindDevice = (tokenHash: string) => Promise<Device | undefined>;
+type FindProgress = (tokenHash: string) => Promise<Progress | undefined>;
 
 const readDevices = prepared((db, { tokenHashes }: { tokenHashes: string[] }) =>
   db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'member_id')
-    .selectAll('sessions')
-    .select('last_message')
+    .select(['token_hash', 'last_message', 'revision'])
     .where(isAnyOf(db, 'token_hash', tokenHashes)),
 );
 
 /** Devices come back in crowds, so those that are asked for in one turn of the event loop share a query. */
-export function createDeviceFinder(reader: Reader): FindDevice {
+export function createProgressFinder(reader: Reader): FindProgress {
   let asked: string[] = [];
-  let found: Promise<Map<string, Device>>;
+  let found: Promise<Map<string, Progress>>;
 
-  async function readAsked(): Promise<Map<string, Device>> {
+  async function readAsked(): Promise<Map<string, Progress>> {
     await nextTurn();
     const tokenHashes = asked;
     asked = [];

@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { PushMessage } from '../../core/alerts/api';
+import { MOST_MESSAGES_KEPT } from '../../core/alerts/limits';
 import { groupBy } from '../../core/groupBy';
 import type { Context } from '../context';
 import { toInstant } from '../db/columns';
@@ -25,13 +26,11 @@ interface HandedOver {
 
 const unrecorded = new WeakMap<Db, HandedOver[]>();
 
-interface MessageDraft extends Pick<PushMessage, 'kind' | 'body' | 'transactionId'> {
-  id?: string;
-}
+export type MessageDraft = Pick<PushMessage, 'kind' | 'body'> & Partial<Omit<PushMessage, 'createdAt'>>;
 
 export function messageOf(row: OutboxRow): PushMessage {
-  const { id, kind, body } = row;
-  return { id, kind, body, transactionId: row.transaction_id, createdAt: toInstant(row.created_at) };
+  const { id, kind, body, detail, transaction_id: transactionId, bill_id: billId } = row;
+  return { id, kind, body, detail, transactionId, billId, createdAt: toInstant(row.created_at) };
 }
 
 const takePositions = prepared((db, { memberId, count }: OfMember & { count: number }) =>
@@ -42,6 +41,10 @@ const takePositions = prepared((db, { memberId, count }: OfMember & { count: num
     .returning('last_message'),
 );
 
+const dropOldest = prepared((db, { memberId, lastDropped }: OfMember & { lastDropped: number }) =>
+  db.deleteFrom('outbox').where('member_id', '=', memberId).where('position', '<=', lastDropped),
+);
+
 /** The messages commit with the change that caused them, in this order, and then go to the push channel. */
 export async function enqueueMessages(change: MemberChange, drafts: readonly MessageDraft[]): Promise<PushMessage[]> {
   if (!drafts.length) return [];
@@ -49,17 +52,23 @@ export async function enqueueMessages(change: MemberChange, drafts: readonly Mes
   const [taken] = await takePositions(tx, { memberId: member.id, count: drafts.length });
   assert(taken);
   const now = Date.now();
-  const rows = drafts.map(({ id = newId(), kind, body, transactionId }, index) => ({
-    member_id: member.id,
-    position: taken.last_message - drafts.length + index + 1,
-    id,
-    kind,
-    body,
-    transaction_id: transactionId,
-    created_at: now,
-    send_at: now + RESEND_AFTER_MS,
-  }));
+  const rows = drafts.map(
+    ({ id = newId(), kind, body, detail = null, transactionId = null, billId = null }, index) => ({
+      member_id: member.id,
+      position: taken.last_message - drafts.length + index + 1,
+      id,
+      kind,
+      body,
+      detail,
+      transaction_id: transactionId,
+      bill_id: billId,
+      created_at: now,
+      send_at: now + RESEND_AFTER_MS,
+    }),
+  );
   await insertMany(tx, 'outbox', rows);
+  const lastDropped = taken.last_message - MOST_MESSAGES_KEPT;
+  if (lastDropped > 0) await dropOldest(tx, { memberId: member.id, lastDropped });
   change.afterCommit((context) => handOver(context, member, rows));
   return rows.map(messageOf);
 }

@@ -3,15 +3,17 @@ import type { PushSender } from '../../core/alerts/pushChannel';
 import { LIMITS_OF_USE } from '../../core/limits';
 import type { Context } from '../context';
 import { notSignedIn, tooMany } from '../http/refusals';
-import { createDeviceFinder, type FindDevice } from './devices';
+import { createProgressFinder, type Progress } from './devices';
 import { listenToPostgres, type NewsListener, watchSqlite } from './otherProcesses';
 
-export interface Poll {
+interface Poll {
   memberId: string;
   tokenHash: string;
   /** The position of the last message that the device has. */
   after: number;
-  /** `performance.now()` when the sign-in held and there was nothing after that position. */
+  /** The revision that the device has, if it wants to hear of every change and not only of messages. */
+  revision?: number;
+  /** `performance.now()` when the sign-in held and there was no news. */
   asOf: number;
   seconds: number;
 }
@@ -20,12 +22,8 @@ export interface Poll {
 export interface OutboxChannel extends PushSender {
   /** Makes the member's waiting devices, on every process, look again. */
   wake(memberId: string): Promise<void>;
-  findDevice: FindDevice;
-  /**
-   * True as soon as there is a newer message, and false when the wait is over or the device hangs up.
-   * Throws 401 if the sign-in ends.
-   */
-  waitForMessage(poll: Poll, reply: ServerResponse): Promise<boolean>;
+  /** Gives nothing when the wait is over or the device hangs up. Throws 401 if the sign-in ends. */
+  waitForNews(poll: Poll, reply: ServerResponse): Promise<Progress | undefined>;
   /** Releases every waiting device. */
   close(): Promise<void>;
 }
@@ -33,6 +31,9 @@ export interface OutboxChannel extends PushSender {
 interface Waiter extends Poll {
   wake(): void;
 }
+
+export const isNewsTo = ({ after, revision }: Pick<Poll, 'after' | 'revision'>, progress: Progress): boolean =>
+  progress.last_message > after || (revision !== undefined && revision !== progress.revision);
 
 const BEAT_MS = 2500;
 
@@ -47,7 +48,7 @@ export function createOutboxChannel({
   settings,
   jobs,
 }: Pick<Context, 'db' | 'reader' | 'settings' | 'jobs'>): OutboxChannel {
-  const findDevice = createDeviceFinder(reader);
+  const findProgress = createProgressFinder(reader);
   const waiting = new Map<string, Set<Waiter>>();
   let closed = false;
   let lastNewsAt = 0;
@@ -60,7 +61,8 @@ export function createOutboxChannel({
   }
 
   async function wakeIfNews(waiter: Waiter): Promise<void> {
-    if ((await findDevice(waiter.tokenHash))?.last_message !== waiter.after) waiter.wake();
+    const progress = await findProgress(waiter.tokenHash);
+    if (!progress || isNewsTo(waiter, progress)) waiter.wake();
   }
 
   function wakeThoseWithNews(): Promise<unknown> {
@@ -68,7 +70,10 @@ export function createOutboxChannel({
     return Promise.all(everyone().map(wakeIfNews));
   }
 
-  const listener: NewsListener = { onNews: wakeHere, onDoubt: () => jobs.inBackground('push', wakeThoseWithNews()) };
+  const listener: NewsListener = {
+    onNewsFor: wakeHere,
+    onPossibleNewsForAnyone: () => jobs.inBackground('push', wakeThoseWithNews()),
+  };
   const others = settings.databaseUrl
     ? listenToPostgres(db, settings.databaseUrl, listener)
     : watchSqlite(db, listener);
@@ -90,7 +95,7 @@ export function createOutboxChannel({
     };
   }
 
-  async function waitForMessage(poll: Poll, reply: ServerResponse): Promise<boolean> {
+  async function waitForNews(poll: Poll, reply: ServerResponse): Promise<Progress | undefined> {
     const waiter: Waiter = { ...poll, wake: () => {} };
     const leave = enrol(waiter);
     let over = reply.destroyed;
@@ -102,14 +107,16 @@ export function createOutboxChannel({
     reply.on('close', end);
     try {
       while (!over && !closed) {
-        // Made before looking, so that a message which lands during the look is not slept through.
+        // Made before looking, so that news which lands during the look is not slept through.
         const woken = new Promise<void>((resolve) => (waiter.wake = resolve));
-        const last = lastNewsAt < poll.asOf ? poll.after : (await findDevice(poll.tokenHash))?.last_message;
-        if (last === undefined) throw notSignedIn();
-        if (last > poll.after) return true;
+        if (lastNewsAt >= poll.asOf) {
+          const progress = await findProgress(poll.tokenHash);
+          if (!progress) throw notSignedIn();
+          if (isNewsTo(poll, progress)) return progress;
+        }
         await woken;
       }
-      return false;
+      return undefined;
     } finally {
       clearTimeout(timer);
       leave();
@@ -119,8 +126,7 @@ export function createOutboxChannel({
   return {
     send: ({ memberId }) => wake(memberId),
     wake,
-    findDevice,
-    waitForMessage,
+    waitForNews,
     async close() {
       closed = true;
       for (const waiter of everyone()) waiter.wake();

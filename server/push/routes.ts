@@ -12,39 +12,63 @@ import { givenValues } from '../http/params';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
 import { settingsOf } from '../members/memberRows';
+import type { Progress } from './devices';
 import { enqueueMessages, messageOf } from './outbox';
-import type { OutboxChannel } from './outboxChannel';
-import { CURSOR, emptyPage, isBehind, POLL_PATH } from './polls';
-import { holdQuietPolls } from './quietPolls';
+import { isNewsTo, type OutboxChannel } from './outboxChannel';
 
 const pollSchema = object({
-  after: string().matches(new RegExp(`^(${CURSOR})$`), 'That cursor isn’t one we can read.'),
+  after: string().matches(/^(now|\d{1,15})$/, 'That cursor isn’t one we can read.'),
+  revision: string().matches(/^\d{1,15}$/, 'This should be the revision of an earlier reply.'),
   wait: string().matches(/^\d+(\.\d+)?$/, 'This should be a number of seconds.'),
 });
 
+/** What stands between `reminder_` and the date in a reminder's message id. */
+const REMINDER_ID = sql<string>`substr(outbox.id, 10, length(outbox.id) - 20)`;
+
 const outboxOf = (db: Db, memberId: string) => db.selectFrom('outbox').selectAll().where('member_id', '=', memberId);
 
+/** A reminder's message is held back for as long as the reminder is done. */
 const readNewer = prepared((db, { memberId, position }: OfMember & { position: number }) =>
-  outboxOf(db, memberId).where('position', '>', position).orderBy('position').limit(sql.lit(MESSAGES_PER_PAGE)),
+  outboxOf(db, memberId)
+    .where('position', '>', position)
+    .where((eb) =>
+      eb('kind', '!=', 'reminder').or(
+        eb.not(
+          eb.exists(
+            eb
+              .selectFrom('reminders')
+              .select('reminders.id')
+              .where('reminders.member_id', '=', memberId)
+              .where('reminders.id', '=', REMINDER_ID)
+              .where('reminders.state', '=', 'done'),
+          ),
+        ),
+      ),
+    )
+    .orderBy('position')
+    .limit(sql.lit(MESSAGES_PER_PAGE)),
 );
 
 export function pushRoutes(app: FastifyInstance, context: Context, channel: OutboxChannel): void {
-  async function pageAfter(memberId: string, position: number, cursorIfNone: number): Promise<MessagePage> {
-    const rows = await readNewer(context.db, { memberId, position });
-    return { messages: rows.map(messageOf), cursor: String(rows.at(-1)?.position ?? cursorIfNone) };
+  /** A cursor from ahead of the outbox, as after a restored backup, goes on from its end. */
+  async function pageAfter(memberId: string, position: number, progress: Progress): Promise<MessagePage> {
+    const { last_message: last, revision } = progress;
+    const rows = position < last ? await readNewer(context.reader.free(), { memberId, position }) : [];
+    const reached = rows.at(-1)?.position ?? 0;
+    const cursor = rows.length === MESSAGES_PER_PAGE ? reached : Math.max(reached, last);
+    return { messages: rows.map(messageOf), cursor: String(cursor), revision };
   }
 
-  holdQuietPolls(app, context.settings, channel);
-
-  app.get(POLL_PATH, async ({ member, memberReadAt, tokenHash, query }, reply): Promise<MessagePage> => {
-    const { after = '0', wait = '0' } = validate(pollSchema, givenValues(query));
-    const last = member.last_message;
-    const page = isBehind(after, member) ? await pageAfter(member.id, Number(after), last) : emptyPage(last);
+  app.get('/push/messages', async ({ member, memberReadAt, tokenHash, query }, reply): Promise<MessagePage> => {
+    const { after = '0', revision, wait = '0' } = validate(pollSchema, givenValues(query));
+    const page = await pageAfter(member.id, after === 'now' ? Infinity : Number(after), member);
+    const known = { after: member.last_message, revision: revision ? Number(revision) : undefined };
     const seconds = Math.min(Number(wait), LIMITS_OF_USE.pollSeconds);
-    if (page.messages.length || !seconds) return page;
+    if (page.messages.length || !seconds || isNewsTo(known, member)) return page;
 
-    const poll = { memberId: member.id, tokenHash, after: last, asOf: memberReadAt, seconds };
-    return (await channel.waitForMessage(poll, reply.raw)) ? pageAfter(member.id, last, last) : page;
+    const poll = { ...known, memberId: member.id, tokenHash, asOf: memberReadAt, seconds };
+    const progress = await channel.waitForNews(poll, reply.raw);
+    return progress ? pageAfter(member.id, known.after, progress) : page;
   });
 
   app.get('/push/recent', async ({ member }): Promise<Listing<PushMessage>> => {
@@ -54,7 +78,7 @@ export function pushRoutes(app: FastifyInstance, context: Context, channel: Outb
 
   app.post('/push/test', async ({ member }): Promise<PushMessage | undefined> => {
     const [message] = await changeMember(context, member.id, (change) =>
-      enqueueMessages(change, [{ kind: 'test', body: sampleAlert(settingsOf(change.member)), transactionId: null }]),
+      enqueueMessages(change, [{ ...sampleAlert(settingsOf(change.member)), kind: 'test' }]),
     );
     return message;
   });

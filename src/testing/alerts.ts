@@ -32,7 +32,7 @@ export async function caughtUp(me: TestMember) {
 
 /** Resolves once the app is waiting for the next message. */
 export async function listening({ polls }: { polls: string[] }) {
-  await waitFor(() => expect(polls.at(-1)).toMatch(/^\/push\/messages\?after=\d+&wait=25$/));
+  await waitFor(() => expect(polls.at(-1)).toMatch(/^\/push\/messages\?after=\d+&wait=25&revision=\d+$/));
 }
 
 /** A linked member whose app is open and listening, with notifications allowed. */

@@ -1,1 +1,26 @@
-export async function up(): Promise<void> {}
+import type { Db } from '../tables';
+import { runScript } from './runScript';
+
+const SCRIPT = `
+alter table outbox add column detail text;
+
+alter table outbox add column bill_id text;
+
+alter table members add column notify_shortfall smallint not null default 1;
+
+alter table members add column low_balance_cents bigint;
+
+alter table members add column below_line smallint;
+
+alter table members add column shortfall_look_at bigint;
+
+create index members_by_shortfall_look on members (shortfall_look_at) where shortfall_look_at is not null;
+
+create table shortfall_warnings (
+  member_id text not null references members on delete cascade,
+  bill_id text not null,
+  due_date text not null,
+  primary key (member_id, bill_id, due_date)
+)`;
+
+export const up = (db: Db): Promise<void> => runScript(db, SCRIPT);

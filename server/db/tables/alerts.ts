@@ -7,7 +7,9 @@ interface OutboxTable {
   id: string;
   kind: PushMessage['kind'];
   body: string;
+  detail: string | null;
   transaction_id: string | null;
+  bill_id: string | null;
   created_at: Millis;
   /** When to hand it to the channel again, and null once that has happened. */
   send_at: Millis | null;
@@ -18,6 +20,8 @@ export interface AlertColumns {
   notify_out: Flag;
   notify_in: Flag;
   notify_min_amount_cents: number;
+  notify_shortfall: Flag;
+  low_balance_cents: number | null;
   hide_alert_details: Flag;
   quiet_start: string | null;
   quiet_end: string | null;

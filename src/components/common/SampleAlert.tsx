@@ -22,7 +22,7 @@ export function SampleAlert({ hideAlertDetails = false }: { hideAlertDetails?: b
           </Words>
         </View>
         <Words variant="small" style={!cramped && styles.body}>
-          {sampleAlert({ hideAlertDetails })}
+          {sampleAlert({ hideAlertDetails }).body}
         </Words>
       </View>
     </View>

@@ -18,6 +18,7 @@ const ICONS: Record<PushMessage['kind'], IconName> = {
   moneyOut: 'arrow-up',
   moneyIn: 'arrow-down',
   reminder: 'alarm-outline',
+  headsUp: 'partly-sunny-outline',
   test: 'paper-plane-outline',
 };
 

@@ -4,7 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { tryToRefresh } from '../memberScope';
 import { SessionKeeper } from '../sessionKeeper';
 import { lastForgottenToken } from '../storedSession';
-import { AlertDesk } from './alertDesk';
+import { AlertPresenter } from './alertPresenter';
 import { inTurn } from './inTurn';
 import { readOutbox } from './outboxReceiver';
 
@@ -12,23 +12,23 @@ const TASK = 'catch-up-on-alerts';
 /** The shortest that either system accepts. */
 const INTERVAL_MINUTES = 15;
 
-let openDesk: AlertDesk | null = null;
+let openPresenter: AlertPresenter | null = null;
 
-/** While the app is running, the task works through its desk. Returns the function that ends that. */
-export function shareWithBackgroundTask(desk: AlertDesk): () => void {
-  openDesk = desk;
+/** While the app is running, the task works through its presenter. Returns the function that ends that. */
+export function shareWithBackgroundTask(presenter: AlertPresenter): () => void {
+  openPresenter = presenter;
   // With background refresh turned off, the app still catches up whenever it opens.
   registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }).catch(() => undefined);
   return () => {
-    if (openDesk === desk) openDesk = null;
+    if (openPresenter === presenter) openPresenter = null;
   };
 }
 
-async function catchUp(desk: AlertDesk): Promise<void> {
-  await tryToRefresh(desk.scope);
-  await desk.followSnapshot();
-  await readOutbox(desk.scope, async (messages) => {
-    if (!(await desk.notify(messages))) throw new Error('The messages wait for the app to open.');
+async function catchUp(presenter: AlertPresenter): Promise<void> {
+  await tryToRefresh(presenter.scope);
+  await presenter.followSnapshot();
+  await readOutbox(presenter.scope, async (messages) => {
+    if (!(await presenter.notify(messages))) throw new Error('The messages wait for the app to open.');
   });
 }
 
@@ -40,7 +40,7 @@ async function catchUpAlone(): Promise<void> {
   // The member can open the app and sign out while this runs.
   const stop = lastForgottenToken.subscribe(() => state.scope.close());
   try {
-    await catchUp(new AlertDesk(state.scope));
+    await catchUp(new AlertPresenter(state.scope));
   } finally {
     stop();
     keeper.suspend();
@@ -49,7 +49,7 @@ async function catchUpAlone(): Promise<void> {
 
 defineTask(TASK, async () => {
   try {
-    await (openDesk ? catchUp(openDesk) : catchUpAlone());
+    await (openPresenter ? catchUp(openPresenter) : catchUpAlone());
     return BackgroundTaskResult.Success;
   } catch {
     return BackgroundTaskResult.Failed;

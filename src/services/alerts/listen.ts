@@ -3,50 +3,42 @@ import type { PushReceiver } from '../../../core/alerts/pushChannel';
 import type { AlertTarget } from '../../types/alerts';
 import { putSettings } from '../api/settings';
 import type { MemberScope } from '../memberScope';
-import { otherTabs } from '../otherTabs';
-import type { AlertDesk } from './alertDesk';
+import type { AlertPresenter } from './alertPresenter';
 import { shareWithBackgroundTask } from './backgroundTask';
-import { inFront } from './inFront';
+import { followRevisions } from './liveScreens';
 import { notifier } from './notifier';
-import { createOutboxReceiver, CURSOR_ENTRY } from './outboxReceiver';
+import { createOutboxReceiver } from './outboxReceiver';
+import { oneAtATime } from './oneAtATime';
 import { knownPermission } from './permission';
 
 /** Returns the function that stops it. */
 export function listenForAlerts(
-  desk: AlertDesk,
+  presenter: AlertPresenter,
   given: PushReceiver | undefined,
   open: (target: AlertTarget) => void,
 ): () => void {
-  const { scope } = desk;
-  const receiver = given ?? createOutboxReceiver(scope);
+  const { scope } = presenter;
+  const revisions = followRevisions(scope);
+  const receiver = given ?? createOutboxReceiver({ ...scope, onRevision: revisions.hear });
   const stops = [
-    notifier.onTap((tap) => void desk.takeTap(tap, () => open(tap.target))),
-    followSnapshot(desk),
+    notifier.onTap((tap) => void presenter.takeTap(tap, () => open(tap.target))),
+    followSnapshot(presenter),
     storeToken(scope, receiver),
-    shareWithBackgroundTask(desk),
-    receiver.onReceive((messages, missed) => desk.receive(messages, missed).finally(() => void scope.refresh())),
-    // A window beside the one that listens shows the same number.
-    otherTabs.onStored(CURSOR_ENTRY, (present) => present && inFront.get() && void scope.refresh()),
+    shareWithBackgroundTask(presenter),
+    // Only the outbox reports revisions. On another channel, a message is the one sign of a change.
+    receiver.onReceive((messages, missed) =>
+      presenter.receive(messages, missed).finally(() => given && void scope.refresh()),
+    ),
+    revisions.stop,
   ];
   return () => stops.forEach((stop) => stop());
 }
 
-function followSnapshot(desk: AlertDesk): () => void {
-  const { snapshots, queue } = desk.scope;
-  let running = false;
-  let stale = false;
-  async function follow(): Promise<void> {
-    stale = true;
-    if (running) return;
-    running = true;
-    while (stale) {
-      stale = false;
-      // The next change tries again, and the server's message covers a reminder that could not be scheduled.
-      await desk.followSnapshot().catch(() => undefined);
-    }
-    running = false;
-  }
-  void follow();
+function followSnapshot(presenter: AlertPresenter): () => void {
+  const { snapshots, queue } = presenter.scope;
+  // The next change tries again, and the server's message covers a reminder that could not be scheduled.
+  const follow = oneAtATime(() => presenter.followSnapshot());
+  follow();
   // The zone and the permission can both change while the app is away.
   const stops = [snapshots.view, queue.state, knownPermission].map((source) => source.subscribe(follow));
   stops.push(notifier.onReturn(follow));

@@ -1,6 +1,6 @@
 // The device's end of the channel that reads the server's outbox.
 import { onlineManager } from '@tanstack/react-query';
-import type { PushMessage } from '../../../core/alerts/api';
+import type { MessagePage, PushMessage } from '../../../core/alerts/api';
 import type { PushHandler, PushReceiver } from '../../../core/alerts/pushChannel';
 import { LIMITS_OF_USE, MESSAGES_PER_PAGE } from '../../../core/limits';
 import { getMessages } from '../api/push';
@@ -9,12 +9,22 @@ import type { MemberScope } from '../memberScope';
 import { otherTabs } from '../otherTabs';
 import { inFront } from './inFront';
 import { inTurn } from './inTurn';
+import { pause } from './pause';
 
-export const CURSOR_ENTRY = 'messageCursor';
+const CURSOR_ENTRY = 'messageCursor';
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
-type Reader = Pick<MemberScope, 'member' | 'http' | 'signal'>;
+interface Reader extends Pick<MemberScope, 'member' | 'http' | 'signal'> {
+  /** Hears the member's revision from every reply, before its messages are handed over. */
+  onRevision?(revision: number): void;
+}
+
+interface Waiting {
+  wait?: number;
+  revision?: number;
+  interrupt?: AbortSignal;
+}
 
 const readCursor = (memberId: string): Promise<string | null> => cachedEntries(memberId).read(CURSOR_ENTRY);
 
@@ -23,23 +33,25 @@ export const writeCursor = (memberId: string, cursor: string): Promise<void> =>
 
 /** Hands over all that is new in one call, and only then moves the cursor. With a `wait`, it waits for news. */
 export async function readOutbox(
-  { member, http, signal }: Reader,
+  { member, http, signal, onRevision }: Reader,
   handler: PushHandler,
-  { wait = 0, interrupt = signal } = {},
-): Promise<void> {
+  { wait = 0, revision, interrupt = signal }: Waiting = {},
+): Promise<MessagePage> {
   const stored = await readCursor(member.id);
-  let page = await getMessages(http, stored ?? 'now', stored ? wait : 0, interrupt);
+  let page = await getMessages(http, { after: stored ?? 'now', wait: stored ? wait : 0, revision }, interrupt);
   const messages: PushMessage[] = [...page.messages];
   while (page.messages.length === MESSAGES_PER_PAGE) {
-    page = await getMessages(http, page.cursor, 0, interrupt);
+    page = await getMessages(http, { after: page.cursor, wait: 0 }, interrupt);
     messages.push(...page.messages);
   }
+  onRevision?.(page.revision);
   if (messages.length) await handler(messages, !wait);
-  if (page.cursor === stored) return;
+  if (page.cursor === stored) return page;
   await inTurn(async () => {
     // Another reader may have gone further while these waited to be seen.
     if ((await readCursor(member.id)) === stored && !signal.aborted) await writeCursor(member.id, page.cursor);
   });
+  return page;
 }
 
 export function createOutboxReceiver(reader: Reader): PushReceiver {
@@ -68,11 +80,12 @@ function keepReading(reader: Reader, handler: PushHandler): () => void {
 
   async function read(): Promise<void> {
     let wait = 0;
+    let revision: number | undefined;
     let retryMs = FIRST_RETRY_MS;
     while (!stopped) {
       attempt = new AbortController();
       try {
-        await readOutbox(reader, handler, { wait, interrupt: attempt.signal });
+        ({ revision } = await readOutbox(reader, handler, { wait, revision, interrupt: attempt.signal }));
         // Only a wait that works ends the back-off, since a server can answer a catch-up and refuse to hold a wait.
         if (wait) retryMs = FIRST_RETRY_MS;
         wait = LIMITS_OF_USE.pollSeconds;
@@ -86,15 +99,4 @@ function keepReading(reader: Reader, handler: PushHandler): () => void {
   }
   void read();
   return stop;
-}
-
-function pause(ms: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    if (signal.aborted) return resolve();
-    const timer = setTimeout(resolve, ms);
-    signal.addEventListener('abort', () => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }

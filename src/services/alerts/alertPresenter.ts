@@ -17,7 +17,7 @@ import { followPlan, noteRingsSince, rangAlready } from './ringSchedule';
 import { createToastStack } from './toastStack';
 
 /** Decides, for one sign-in, whether and where each message is shown. Everything that it shows, it shows once. */
-export class AlertDesk {
+export class AlertPresenter {
   readonly toasts = createToastStack(() => this.hidesDetails);
   private badge: number | null = null;
   /** On a full disk neither the record nor the cursor is saved, and the same messages come again. */
