@@ -106,6 +106,7 @@ export function resendJob(context: Context): Job<OutboxRow[]> {
     key: ['member_id', 'position'],
     dueAt: 'send_at',
     leaseMs: RESEND_AFTER_MS,
+    longestWaitMs: RESEND_AFTER_MS,
   });
   return {
     name: 'resend',
