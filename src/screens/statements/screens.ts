@@ -1,1 +1,3 @@
-export {};
+export { ImportStatement } from './ImportStatement';
+export { KeptAccount } from './KeptAccount';
+export { NewKeptAccount } from './NewKeptAccount';

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { LoadingView } from '../../components/common/PageStates';
+
+export function KeptAccount(): ReactElement {
+  return <LoadingView />;
+}

@@ -1,0 +1,5 @@
+import type { HomeQuestion } from '../../types/questions';
+
+export function useStatementQuestions(): HomeQuestion[] {
+  return [];
+}
