@@ -6,6 +6,7 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 /** From the top down. */
 const SERVER_LAYERS = [
   'commands',
+  'upkeep',
   'snapshot',
   'membership',
   'statements',

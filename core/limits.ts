@@ -11,6 +11,7 @@ export const LIMITS_OF_USE = {
   idsPerReview: 1000,
   billsPerMember: 200,
   institutionsPerMember: 30,
+  signInsPerMember: 50,
   threadsPerMember: 200,
   messagesPerThread: 500,
   openRemindersPerMember: 500,

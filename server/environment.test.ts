@@ -7,7 +7,7 @@ test('an empty value is unset, and the defaults stay on this machine', () => {
   assert.deepEqual(settings, readEnvironment({}));
   assert.deepEqual(
     [settings.publicUrl, settings.plaid, settings.trustProxy],
-    ['http://127.0.0.1:4000', undefined, false],
+    ['http://127.0.0.1:4000', undefined, ['loopback']],
   );
 });
 
@@ -25,4 +25,16 @@ test('a wrong or missing setting is named in one line that does not repeat its v
   ] as const) {
     assert.throws(() => readEnvironment(variables), { message: new RegExp(`^${name} must be (?!.*hush).*$`) });
   }
+});
+
+test('sign-ups are by invite once real banks can be linked, unless the operator opens them', () => {
+  const keys = { PLAID_CLIENT_ID: 'id', PLAID_SECRET: 'hush' };
+  const signUps = [
+    {},
+    { SIGNUPS: 'Invite' },
+    { ...keys, PLAID_ENV: 'sandbox' },
+    { ...keys, PLAID_ENV: 'production' },
+    { ...keys, PLAID_ENV: 'production', SIGNUPS: 'open' },
+  ].map((variables) => readEnvironment(variables).signUps);
+  assert.deepEqual(signUps, ['open', 'invite', 'open', 'invite', 'open']);
 });

@@ -5,6 +5,7 @@ import { OperatorError } from './operatorError';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 const PLAID_ENVS = ['sandbox', 'production'] as const;
+const SIGN_UPS = ['open', 'invite'] as const;
 const WEB = ['http:', 'https:'];
 const SHORTEST_KEY = 32;
 
@@ -27,6 +28,7 @@ export interface ServerSettings {
   encryptionKey?: string;
   /** Absent while the practice bank serves. */
   plaid?: PlaidSettings;
+  signUps: (typeof SIGN_UPS)[number];
   contactEmail: string | null;
   /** The addresses of the proxies in front, whose word on a visitor's address is taken. */
   trustProxy: false | string[];
@@ -47,6 +49,7 @@ export function readEnvironment(variables: Variables): ServerSettings {
   }
   const contactEmail = read.text('CONTACT_EMAIL') ?? null;
   if (contactEmail && !/^[^\s@]+@[^\s@]+$/.test(contactEmail)) throw wrong('CONTACT_EMAIL', 'an email address.');
+  const plaid = plaidSettings(read);
   return {
     host,
     port,
@@ -54,9 +57,11 @@ export function readEnvironment(variables: Variables): ServerSettings {
     dataDir: resolve(read.text('DATA_DIR') ?? '.data'),
     databaseUrl: read.url('DATABASE_URL', ['postgres:', 'postgresql:']),
     encryptionKey,
-    plaid: plaidSettings(read),
+    plaid,
+    // In production the operator pays for every bank that anyone links.
+    signUps: read.choice('SIGNUPS', SIGN_UPS) ?? (plaid?.env === 'production' ? 'invite' : 'open'),
     contactEmail,
-    trustProxy: trustedProxies(read.text('TRUST_PROXY')),
+    trustProxy: trustedProxies(read.text('TRUST_PROXY') ?? 'loopback'),
     logLevel: read.choice('LOG_LEVEL', LOG_LEVELS) ?? 'info',
     webDir: resolve(read.text('WEB_DIR') ?? WEB_BUILD),
     perMinute: {
@@ -111,11 +116,11 @@ function plaidSettings(read: ReturnType<typeof readerOf>): PlaidSettings | undef
   return { clientId, secret, env, baseUrl, redirectUri: read.url('PLAID_REDIRECT_URI', WEB) };
 }
 
-function trustedProxies(value: string | undefined): ServerSettings['trustProxy'] {
-  if (!value || value === 'false') return false;
+function trustedProxies(value: string): ServerSettings['trustProxy'] {
+  if (value === 'false') return false;
   const ranges = value.split(',').map((range) => range.trim());
   if (ranges.every((range) => range === 'loopback' || isAddressRange(range))) return ranges;
-  throw wrong('TRUST_PROXY', 'loopback, or the addresses or ranges of your proxies with commas between.');
+  throw wrong('TRUST_PROXY', 'loopback, false, or the addresses or ranges of your proxies with commas between.');
 }
 
 function isAddressRange(range: string): boolean {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
+import { existsSync, readdirSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { test, type TestContext } from 'node:test';
 import fc from 'fast-check';
-import * as schemas from '../core/fields';
 import { setRole } from './commands/members';
 import { clientOf, PASSWORD } from './testing/client';
 import { everyday } from './testing/seed';
@@ -65,9 +66,12 @@ test('no JSON, address or query makes a route fail', async (t) => {
     email: 'new@example.com',
     password: PASSWORD,
   };
-  const fieldNames = Object.values(schemas).flatMap((schema) =>
-    Object.keys((schema as { fields?: object }).fields ?? {}),
-  );
+  const schemaFiles = readdirSync('core')
+    .map((area) => resolve('core', area, 'schemas.ts'))
+    .filter(existsSync);
+  const schemas = (await Promise.all(schemaFiles.map((file) => import(file)))).flatMap(Object.values);
+  const fieldNames = [...new Set(schemas.flatMap((schema) => Object.keys(schema?.fields ?? {})))];
+  assert.ok(fieldNames.length > 40);
   const oddText = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.constantFrom(

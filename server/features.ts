@@ -9,10 +9,11 @@ import type { Context } from './context';
 import { addFinding } from './finding/feature';
 import { PUBLIC, PUBLIC_UNMETERED } from './http/access';
 import { compressReplies } from './http/compression';
+import { noticeUntrustedProxies } from './http/proxyNotice';
 import { addReplyHeaders, limitRates } from './http/safeguards';
 import { serveWebApp } from './http/webApp';
 import { transactionRoutes } from './inbox/routes';
-import { pruningJob } from './membership/pruning';
+import { leavingRoutes } from './membership/leaving';
 import { memberRoutes } from './membership/routes';
 import { authRoutes } from './membership/signInRoutes';
 import { resendJob } from './push/outbox';
@@ -23,21 +24,28 @@ import { reminderRoutes } from './reminders/routes';
 import { snapshotRoutes } from './snapshot/routes';
 import { addStatements } from './statements/feature';
 import { supportRoutes } from './support/routes';
+import { pruningJob } from './upkeep/pruning';
 
 /** Every hook, route and job. */
 export async function addFeatures(app: FastifyInstance, context: Context, channel: OutboxChannel): Promise<void> {
   const { settings, provider, jobs } = context;
   await addReplyHeaders(app, settings);
   await compressReplies(app);
+  noticeUntrustedProxies(app);
   requireSignIn(app, context);
   await limitRates(app, settings);
 
   app.get('/health', PUBLIC_UNMETERED, async () => ({ status: 'ok' }));
   app.get('/about', PUBLIC, async (): Promise<About> => {
-    return { contactEmail: settings.contactEmail, practice: provider.name === 'practice' };
+    return {
+      contactEmail: settings.contactEmail,
+      practice: provider.name === 'practice',
+      inviteOnly: settings.signUps === 'invite',
+    };
   });
-  authRoutes(app, context, channel);
-  memberRoutes(app, context, channel);
+  authRoutes(app, context);
+  leavingRoutes(app, context);
+  memberRoutes(app, context);
   pushRoutes(app, context, channel);
   snapshotRoutes(app, context);
   transactionRoutes(app, context);
@@ -53,5 +61,5 @@ export async function addFeatures(app: FastifyInstance, context: Context, channe
 
   jobs.add(ringJob(context));
   jobs.add(resendJob(context));
-  jobs.add(pruningJob(context.db));
+  jobs.add(pruningJob(context));
 }

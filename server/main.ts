@@ -2,12 +2,14 @@
 import { Command } from 'commander';
 import { version } from '../package.json';
 import { backUp } from './commands/backup';
-import { withExistingDatabase } from './commands/existingDatabase';
-import { resetPassword, setRole } from './commands/members';
+import { doctor } from './commands/doctor';
+import { invite, resetPassword, setRole } from './commands/members';
 import { moveToPostgres } from './commands/moveToPostgres';
+import { closingAfter } from './db/open';
 import type { Db } from './db/tables';
 import { readEnvironment, type ServerSettings } from './environment';
 import { OperatorError } from './operatorError';
+import { openExisting } from './upkeep/liveDatabase';
 
 // Whatever this process creates is for its owner alone.
 process.umask(0o077);
@@ -18,7 +20,7 @@ async function report(command: (settings: ServerSettings) => Promise<string>): P
 
 function onDatabase(command: (db: Db, argument: string, settings: ServerSettings) => Promise<string>) {
   return (argument: string) =>
-    report((settings) => withExistingDatabase(settings, (db) => command(db, argument, settings)));
+    report(async (settings) => closingAfter(await openExisting(settings), (db) => command(db, argument, settings)));
 }
 
 const program = new Command('mindful-budgeting')
@@ -32,6 +34,16 @@ program
   .description('run the API, the web app and the background work')
   // Loaded here, so that the other commands start quickly.
   .action(async () => report((await import('./commands/serve')).serve));
+
+program
+  .command('doctor')
+  .description('check the settings, database, key, syncs, disk, public address and provider keys')
+  .action(() => report(doctor));
+
+program
+  .command('invite <email>')
+  .description('print a code that lets this email sign up while SIGNUPS is invite')
+  .action(onDatabase(invite));
 
 program
   .command('grant-staff <email>')

@@ -2,7 +2,6 @@ import type { FastifyInstance } from 'fastify';
 import type { PushSender } from '../core/alerts/pushChannel';
 import { chooseProvider } from './banks/feed';
 import type { Context } from './context';
-import { openDatabase } from './db/open';
 import { openReader } from './db/reader';
 import type { ServerSettings } from './environment';
 import { addFeatures } from './features';
@@ -12,6 +11,8 @@ import { createJobRunner } from './jobs/runner';
 import { OperatorError } from './operatorError';
 import { createOutboxChannel } from './push/outboxChannel';
 import { openSealer } from './secrets/installationKey';
+import { noteMoveToPostgres, openToServe } from './upkeep/liveDatabase';
+import { upgradeMembers, upgradeTables } from './upkeep/upgrade';
 
 const DRAIN_MS = 5000;
 
@@ -30,7 +31,7 @@ interface RunningServer {
 }
 
 export async function startServer(settings: ServerSettings, substitutes: Substitutes = {}): Promise<RunningServer> {
-  const db = await openDatabase(settings);
+  const db = await openToServe(settings);
   const reader = await openReader(db, settings);
   const app = createApp(settings);
   const jobs = createJobRunner(db, app.log);
@@ -42,6 +43,8 @@ export async function startServer(settings: ServerSettings, substitutes: Substit
     await db.destroy();
   };
   try {
+    await upgradeTables(db, settings);
+    if (settings.databaseUrl) noteMoveToPostgres(settings.dataDir);
     const push = substitutes.push ?? channel;
     const basics = {
       db,
@@ -57,6 +60,7 @@ export async function startServer(settings: ServerSettings, substitutes: Substit
     const context: Context = { ...basics, provider: await (substitutes.provider ?? chooseProvider)(basics) };
     substitutes.prepare?.(app);
     await addFeatures(app, context, channel);
+    await upgradeMembers(context);
     await listen(app, settings);
     jobs.start();
     return { app, context, stop };

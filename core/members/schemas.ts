@@ -1,4 +1,4 @@
-import { object } from 'yup';
+import { type InferType, object } from 'yup';
 import { alertSettingFields } from '../alerts/schemas';
 import { formulaSettingFields } from '../balance/schemas';
 import { characters, filledText, type SchemaContext, textUpTo } from '../fields';
@@ -30,8 +30,17 @@ const timeZone = textUpTo(64).test('zone', 'Choose a time zone like America/New_
 });
 
 export const signInSchema = object({ email, password: knownPassword, timeZone });
-export const signUpSchema = object({ email, password: newPassword, timeZone });
-export const passwordChangeSchema = object({ currentPassword: knownPassword, newPassword });
+export const signUpSchema = object({ email, password: newPassword, timeZone, inviteCode: textUpTo(64) });
+export const passwordChangeSchema = object({
+  currentPassword: knownPassword,
+  newPassword: newPassword.test(
+    'new',
+    'That’s your password now. Choose a different one.',
+    (text, { parent }) => !text || text !== parent.currentPassword,
+  ),
+});
+export type PasswordChange = InferType<typeof passwordChangeSchema>;
+export type Credentials = Omit<InferType<typeof signUpSchema>, 'timeZone'>;
 
 export const settingsSchema = object({
   ...alertSettingFields,

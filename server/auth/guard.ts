@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Row } from '../db/tables';
 import { forbidden, notSignedIn } from '../http/refusals';
@@ -18,15 +18,22 @@ export function requireSignIn(app: FastifyInstance, context: Context): void {
   app.decorateRequest('member');
   app.decorateRequest('memberReadAt', 0);
   app.decorateRequest('tokenHash', '');
+  const isGuarded = ({ routeOptions, is404 }: FastifyRequest): boolean =>
+    routeOptions.config.access !== 'public' && !is404;
+
   app.addHook('onRequest', async (request) => {
-    const { access } = request.routeOptions.config;
-    if (access === 'public' || request.is404) return;
-    request.tokenHash = tokenHashOf(request.raw);
-    if (!request.tokenHash) throw notSignedIn();
+    const tokenHash = isGuarded(request) && tokenHashOf(request.raw);
+    if (!tokenHash) return;
     request.memberReadAt = performance.now();
-    const member = await memberOfSession(context, request.tokenHash);
-    if (!member) throw notSignedIn();
-    if (access === 'staff' && member.role !== 'staff') throw forbidden('This part is for support staff.');
-    request.member = member;
+    const member = await memberOfSession(context, tokenHash);
+    if (member) Object.assign(request, { member, tokenHash });
+  });
+
+  // A step later than the rate limit, so that requests with bad tokens count against their address.
+  app.addHook('preParsing', (request, _reply, _body, done) => {
+    if (!isGuarded(request)) return done();
+    if (!request.tokenHash) return done(notSignedIn());
+    const allowed = request.routeOptions.config.access !== 'staff' || request.member.role === 'staff';
+    done(allowed ? null : forbidden('This part is for support staff.'));
   });
 }

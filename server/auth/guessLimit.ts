@@ -48,3 +48,12 @@ export async function checkGuess(db: Db, stored: string | undefined, guess: Gues
 export async function forgetGuessesAt(tx: Db, email: string): Promise<void> {
   await tx.deleteFrom('sign_in_failures').where('email_hash', '=', digest(email)).execute();
 }
+
+/** Also those counted by a clock that has since been put back. */
+export async function forgetLapsedGuesses(db: Db): Promise<void> {
+  const now = Date.now();
+  await db
+    .deleteFrom('sign_in_failures')
+    .where((eb) => eb('expires_at', '<', now).or('expires_at', '>', now + 2 * WINDOW_MS))
+    .execute();
+}

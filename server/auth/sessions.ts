@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
+import { LIMITS_OF_USE } from '../../core/limits';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
@@ -14,12 +15,21 @@ export function tokenHashOf({ headers }: IncomingMessage): string {
   return token ? digest(token) : '';
 }
 
+/** Past the limit, the sign-in that has gone longest unused ends. */
 export async function startSession(tx: Db, memberId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await tx
     .insertInto('sessions')
     .values({ token_hash: digest(token), member_id: memberId, last_used_at: Date.now() })
     .execute();
+  const kept = tx
+    .selectFrom('sessions')
+    .select('token_hash')
+    .where('member_id', '=', memberId)
+    .orderBy((eb) => eb('token_hash', '=', digest(token)), 'desc')
+    .orderBy('last_used_at', 'desc')
+    .limit(LIMITS_OF_USE.signInsPerMember);
+  await tx.deleteFrom('sessions').where('member_id', '=', memberId).where('token_hash', 'not in', kept).execute();
   return token;
 }
 

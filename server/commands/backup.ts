@@ -1,14 +1,13 @@
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { sql } from 'kysely';
-import { openSqliteFile } from '../db/open';
+import { closingAfter, openSqliteFile } from '../db/open';
 import { isPostgres } from '../db/portable';
 import type { Db } from '../db/tables';
 import type { ServerSettings } from '../environment';
 import { OperatorError } from '../operatorError';
 import { keyPath } from '../secrets/installationKey';
 import { copyDatabase } from './copyDatabase';
-import { closingAfter } from './existingDatabase';
 
 /** Writes a SQLite file whichever database is in use. It takes its name only once it is whole. */
 export async function backUp(db: Db, file: string, { encryptionKey, dataDir }: ServerSettings): Promise<string> {

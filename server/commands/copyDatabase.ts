@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { migrate, migrationsLike, migrationsRun } from '../db/migrate';
 import { insertMany, isPostgres, readTogether } from '../db/portable';
 import type { Db, Tables } from '../db/tables';
 import { OperatorError } from '../operatorError';
@@ -10,18 +11,38 @@ interface TableKey {
   key: string[];
 }
 
-/** In the order that they were made, so each comes after those it refers to. */
-async function tablesOf(sqlite: Db): Promise<TableKey[]> {
-  const { rows } = await sql<{ name: keyof Tables; key: string }>`
-    select name, (select json_group_array(name order by pk) from pragma_table_info(tables.name) where pk > 0) as key
-    from sqlite_master as tables where type = 'table' and name not like 'kysely%' and name not like 'sqlite%'
-    order by rowid`.execute(sqlite);
-  return rows.map(({ name, key }) => ({ table: name, key: JSON.parse(key) as string[] }));
+/** Each comes after those that it refers to. */
+export async function tablesInOrder(sqlite: Db): Promise<TableKey[]> {
+  const { rows } = await sql<{ name: keyof Tables; key: string; parents: string }>`
+    select name,
+      (select json_group_array(name order by pk) from pragma_table_info(tables.name) where pk > 0) as key,
+      (select json_group_array("table") from pragma_foreign_key_list(tables.name)) as parents
+    from sqlite_master as tables where type = 'table' and name not like 'kysely%' and name not like 'sqlite%'`.execute(
+    sqlite,
+  );
+  const ordered = new Map<string, TableKey>();
+  while (ordered.size < rows.length) {
+    const next = rows.find(
+      ({ name, parents }) =>
+        !ordered.has(name) && (JSON.parse(parents) as string[]).every((parent) => ordered.has(parent)),
+    );
+    if (!next) throw new Error('the tables refer to each other in a circle');
+    ordered.set(next.name, { table: next.name, key: JSON.parse(next.key) as string[] });
+  }
+  return [...ordered.values()];
 }
 
-/** Copies one moment of a database into an empty one of the other kind, all or nothing. Returns the row count. */
+/**
+ * Copies one moment of a database into an empty one of the other kind, all or nothing, and returns the row count.
+ * The copy has the same version of the tables, and is upgraded when a server starts on it.
+ */
 export async function copyDatabase(from: Db, to: Db): Promise<number> {
-  const tables = await tablesOf(isPostgres(from) ? to : from);
+  const migrations = await migrationsLike(from);
+  if ((await migrationsRun(to)).length > Object.keys(migrations).length) {
+    throw new OperatorError('The database at DATABASE_URL already has newer tables. Use an empty one.');
+  }
+  await migrate(to, { migrations });
+  const tables = await tablesInOrder(isPostgres(from) ? to : from);
   return to.transaction().execute(async (target) => {
     if (await target.selectFrom('members').select('id').limit(1).executeTakeFirst()) {
       throw new OperatorError('The database at DATABASE_URL already has members. Use an empty one.');

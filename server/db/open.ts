@@ -1,9 +1,9 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { type Dialect, Kysely } from 'kysely';
+import { Kysely } from 'kysely';
 import type { ServerSettings } from '../environment';
 import { OperatorError } from '../operatorError';
-import { migrate } from './migrate';
+import { migrationsRun } from './migrate';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
@@ -12,31 +12,45 @@ export type DatabaseLocation = Pick<ServerSettings, 'dataDir' | 'databaseUrl'>;
 
 export const sqlitePath = (dataDir: string): string => join(dataDir, 'mindful.db');
 
-/** Opens the database and brings its tables up to date. */
-export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Db> {
+export const placeOf = ({ dataDir, databaseUrl }: DatabaseLocation): string =>
+  databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
+
+export const openSqliteFile = async (path: string): Promise<Db> =>
+  new Kysely<Tables>({ dialect: await sqliteDialect(path) });
+
+/** Opens the database as it is, or an empty one. Only starting the server changes its tables. */
+export async function openDatabase(location: DatabaseLocation): Promise<Db> {
+  const { dataDir, databaseUrl } = location;
+  let db: Db | undefined;
   try {
-    if (databaseUrl) return await migrated(postgresDialect(databaseUrl));
-    if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    return await openSqliteFile(dataDir ? sqlitePath(dataDir) : ':memory:');
+    if (!databaseUrl && dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    db = databaseUrl
+      ? new Kysely<Tables>({ dialect: postgresDialect(databaseUrl) })
+      : await openSqliteFile(dataDir ? sqlitePath(dataDir) : ':memory:');
+    await migrationsRun(db);
+    return db;
   } catch (error) {
+    await db?.destroy();
     if (error instanceof OperatorError) throw error;
     const { message, code } = error as NodeJS.ErrnoException;
-    const place = databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR (${dataDir})`;
-    throw new OperatorError(`The database ${place} could not be opened: ${message || code}`);
+    throw new OperatorError(`The database ${placeOf(location)} could not be opened: ${message || code}`);
   }
 }
 
-export async function openSqliteFile(path: string): Promise<Db> {
-  return migrated(await sqliteDialect(path));
+/** Gives nothing, and makes nothing, where no database has been set up. */
+export async function openIfSetUp(location: DatabaseLocation): Promise<Db | undefined> {
+  const { dataDir, databaseUrl } = location;
+  if (!databaseUrl && dataDir && !existsSync(sqlitePath(dataDir))) return undefined;
+  const db = await openDatabase(location);
+  if ((await migrationsRun(db)).length) return db;
+  await db.destroy();
+  return undefined;
 }
 
-async function migrated(dialect: Dialect): Promise<Db> {
-  const db = new Kysely<Tables>({ dialect });
+export async function closingAfter<Result>(db: Db, work: (db: Db) => Promise<Result>): Promise<Result> {
   try {
-    await migrate(db);
-    return db;
-  } catch (error) {
+    return await work(db);
+  } finally {
     await db.destroy();
-    throw error;
   }
 }

@@ -28,7 +28,15 @@ class FileAdapter extends SqliteAdapter {
   }
 }
 
-export const isInTransaction = (db: Db): boolean => (db.getExecutor().adapter as FileAdapter).file.inTransaction;
+const fileOf = (db: Db): BetterSqlite.Database => (db.getExecutor().adapter as FileAdapter).file;
+
+export const isInTransaction = (db: Db): boolean => fileOf(db).inTransaction;
+
+/** Work that finds the file in use gives up at once, where waiting would stop the whole process. */
+export async function withoutWaiting<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
+  fileOf(db).pragma('busy_timeout = 0');
+  return work().finally(() => fileOf(db).pragma(`busy_timeout = ${BUSY_WAIT_MS}`));
+}
 
 class WriteLockingDriver extends SqliteDriver {
   constructor(private readonly file: BetterSqlite.Database) {
@@ -85,6 +93,7 @@ export async function sqliteDialect(path: string): Promise<Dialect> {
   await enterWalMode(file);
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  file.pragma('secure_delete = ON');
   file.pragma('temp_store = MEMORY');
   file.pragma('journal_size_limit = 67108864');
   return {

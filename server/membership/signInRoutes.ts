@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { SignedIn } from '../../core/members/api';
 import { normalEmail, passwordChangeSchema, signInSchema, signUpSchema } from '../../core/members/schemas';
 import { checkGuess } from '../auth/guessLimit';
+import { spendInvite } from '../auth/invites';
 import { hashPassword } from '../auth/passwords';
 import { replacePassword, startSession } from '../auth/sessions';
 import type { Context } from '../context';
@@ -13,7 +14,6 @@ import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
 import { isTimeZone } from '../members/clock';
 import { FIRST_SETTINGS, memberOf, settingsColumns } from '../members/memberRows';
-import type { OutboxChannel } from '../push/outboxChannel';
 import { saveSettings } from './settings';
 
 const EMAIL_TAKEN = 'There’s already an account with this email. Try signing in.';
@@ -24,7 +24,7 @@ async function signedIn(tx: Db, member: Row<'members'>): Promise<SignedIn> {
   return { token, role: member.role, member: memberOf(member), messageCursor: String(member.last_message) };
 }
 
-export function authRoutes(app: FastifyInstance, context: Context, channel: OutboxChannel): void {
+export function authRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
   const signUps = { max: context.settings.perMinute.signUps, timeWindow: 60_000 };
 
@@ -32,6 +32,7 @@ export function authRoutes(app: FastifyInstance, context: Context, channel: Outb
     const {
       email,
       password,
+      inviteCode,
       timeZone = FIRST_SETTINGS.timeZone,
     } = validate(signUpSchema, request.body, { isTimeZone });
     const identity = { id: newId(), email: normalEmail(email), password_hash: await hashPassword(password) };
@@ -48,6 +49,7 @@ export function authRoutes(app: FastifyInstance, context: Context, channel: Outb
         .returningAll()
         .executeTakeFirst();
       if (!member) throw new Refused(409, { code: 'emailTaken', message: EMAIL_TAKEN, fields: { email: EMAIL_TAKEN } });
+      if (context.settings.signUps === 'invite') await spendInvite(tx, member.email, inviteCode);
       return signedIn(tx, member);
     });
   });
@@ -70,7 +72,7 @@ export function authRoutes(app: FastifyInstance, context: Context, channel: Outb
   app.post('/auth/logout', async ({ member, tokenHash }, reply) => {
     await changeMember(context, member.id, async ({ tx, afterCommit }) => {
       await tx.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
-      afterCommit(() => channel.wake(member.id));
+      afterCommit(() => context.wakeDevices(member.id));
     });
     return reply.code(204).send();
   });
@@ -78,12 +80,18 @@ export function authRoutes(app: FastifyInstance, context: Context, channel: Outb
   app.put('/me/password', async ({ member, tokenHash, body, ip }, reply) => {
     const { currentPassword: password, newPassword } = validate(passwordChangeSchema, body);
     const notCurrent = invalid({ currentPassword: 'That isn’t your current password.' });
-    if (!(await checkGuess(db, member.password_hash, { email: member.email, password, address: ip }))) throw notCurrent;
+    const isCurrent = (guess: string): Promise<boolean> =>
+      checkGuess(db, member.password_hash, { email: member.email, password: guess, address: ip });
+    if (!(await isCurrent(password))) {
+      // The change has been made already, by a request whose reply was lost.
+      if (await isCurrent(newPassword)) return reply.code(204).send();
+      throw notCurrent;
+    }
     const passwordHash = await hashPassword(newPassword);
     await changeMember(context, member.id, async (change) => {
       if (change.member.password_hash !== member.password_hash) throw notCurrent;
       await replacePassword(change.tx, member.id, passwordHash, tokenHash);
-      change.afterCommit(() => channel.wake(member.id));
+      change.afterCommit(() => context.wakeDevices(member.id));
     });
     return reply.code(204).send();
   });

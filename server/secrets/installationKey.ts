@@ -1,10 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Db } from '../db/tables';
 import type { ServerSettings } from '../environment';
 import { OperatorError } from '../operatorError';
 import { createSealer, type Sealer } from './sealer';
+
+type KeySettings = Pick<ServerSettings, 'encryptionKey' | 'dataDir'>;
 
 const newKey = (): string => randomBytes(32).toString('hex');
 
@@ -12,18 +14,35 @@ export const keyPath = (dataDir: string): string => join(dataDir, 'encryption.ke
 
 /** The first process to start ties its key to the database, and any other key is refused from then on. */
 export async function openSealer(db: Db, { encryptionKey, dataDir }: ServerSettings): Promise<Sealer> {
-  const inUse = await fingerprintInUse(db);
-  const sealer = createSealer(encryptionKey ?? (dataDir ? keyFromFile(dataDir, !inUse) : newKey()));
-  if (!inUse) {
+  if (!dataDir && !encryptionKey) return createSealer(newKey());
+  if (!(await fingerprintInUse(db))) {
+    if (dataDir && !encryptionKey && readKeyFile(dataDir) === undefined) createOnce(dataDir);
+    const { key, source } = givenKey({ encryptionKey, dataDir });
+    if (!key) throw new OperatorError(`${source} is blank. Restore it, or delete it to have a key made.`);
     await db
       .insertInto('installation')
-      .values({ name: 'key_fingerprint', value: sealer.fingerprint })
+      .values({ name: 'key_fingerprint', value: createSealer(key).fingerprint })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
-  if ((await fingerprintInUse(db)) === sealer.fingerprint) return sealer;
-  const source = encryptionKey || !dataDir ? 'ENCRYPTION_KEY' : keyPath(dataDir);
-  throw new OperatorError(`${source} is not the key that this database was set up with. Use that key.`);
+  return (await keyThatFits(db, { encryptionKey, dataDir })).sealer;
+}
+
+export async function keyThatFits(db: Db, settings: KeySettings): Promise<{ sealer: Sealer; source: string }> {
+  const { key, source } = givenKey(settings);
+  if (key === undefined) {
+    throw new OperatorError(`This database was set up with a key. Set ENCRYPTION_KEY to it, or restore ${source}.`);
+  }
+  const sealer = createSealer(key);
+  if ((await fingerprintInUse(db)) === sealer.fingerprint) return { sealer, source };
+  throw new OperatorError(
+    `${source} is ${key ? '' : 'blank, and '}not the key that this database was set up with. Use that key.`,
+  );
+}
+
+function givenKey({ encryptionKey, dataDir }: KeySettings): { key: string | undefined; source: string } {
+  if (encryptionKey || !dataDir) return { key: encryptionKey, source: 'ENCRYPTION_KEY' };
+  return { key: readKeyFile(dataDir), source: keyPath(dataDir) };
 }
 
 async function fingerprintInUse(db: Db): Promise<string | undefined> {
@@ -31,20 +50,23 @@ async function fingerprintInUse(db: Db): Promise<string | undefined> {
   return row?.value;
 }
 
-function keyFromFile(dataDir: string, mayCreate: boolean): string {
-  const path = keyPath(dataDir);
-  if (!existsSync(path)) {
-    if (!mayCreate) {
-      throw new OperatorError(`This database was set up with a key. Set ENCRYPTION_KEY to it, or restore ${path}.`);
-    }
-    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    createOnce(path);
+/** Gives nothing where there is no such file. */
+export function readKeyFile(dataDir: string): string | undefined {
+  try {
+    return readFileSync(keyPath(dataDir), 'utf8').trim();
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'ENOENT' || code === 'ENOTDIR') return undefined;
+    throw new OperatorError(
+      `${keyPath(dataDir)} could not be read (${code}). It should be a file that this user owns.`,
+    );
   }
-  return readFileSync(path, 'utf8').trim();
 }
 
 /** A link appears whole or not at all, so processes that start together end up with the same key. */
-function createOnce(path: string): void {
+function createOnce(dataDir: string): void {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const path = keyPath(dataDir);
   const draft = `${path}.${randomUUID()}`;
   writeFileSync(draft, `${newKey()}\n`, { mode: 0o600, flush: true });
   try {

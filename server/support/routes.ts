@@ -1,61 +1,75 @@
 import type { FastifyInstance } from 'fastify';
-import type { Listing } from '../../core/api';
-import type { StaffThread, Thread } from '../../core/support/api';
-import { supportReplySchema, threadChangeSchema, threadSchema } from '../../core/support/schemas';
+import type { Thread, ThreadPage } from '../../core/support/api';
+import {
+  supportReplySchema,
+  threadChangeSchema,
+  threadQuerySchema,
+  threadReadSchema,
+  threadSchema,
+} from '../../core/support/schemas';
 import type { Context } from '../context';
+import type { Db } from '../db/tables';
 import { STAFF_ONLY } from '../http/access';
 import type { WithParams } from '../http/params';
 import { notFound } from '../http/refusals';
 import { validate } from '../http/validate';
-import { changeIfMember, changeMember, type MemberChange } from '../members/changeMember';
-import {
-  addReply,
-  ofMember,
-  ownerOfThread,
-  readThreads,
-  setStatus,
-  startThread,
-  UNRESOLVED,
-  withoutEmail,
-} from './threads';
+import { changeIfMember, changeMember } from '../members/changeMember';
+import { findThread, listThreads, threadOf, type Viewer } from './reading';
+import { addReply, markRead, resolve, startThread } from './writing';
+
+const SIDES = [
+  { path: '/support/threads', role: 'member', options: {} },
+  { path: '/staff/threads', role: 'staff', options: STAFF_ONLY },
+] as const;
+
+async function readThread(db: Db, viewer: Viewer, id: string, before?: string): Promise<Thread> {
+  return threadOf(db, viewer, await findThread(db, viewer, id), { before });
+}
 
 export function supportRoutes(app: FastifyInstance, context: Context): void {
-  const { db } = context;
+  const { reader } = context;
 
-  app.get('/support/threads', async ({ member }): Promise<Listing<Thread>> => {
-    return { items: (await readThreads(db, ofMember(member.id))).map(withoutEmail) };
-  });
-
-  app.post('/support/threads', async ({ member, body }): Promise<Thread> => {
-    const fields = validate(threadSchema, body);
-    return withoutEmail(await changeMember(context, member.id, (change) => startThread(change, fields)));
-  });
-
-  app.post<WithParams>('/support/threads/:id/messages', async ({ member, params, body }): Promise<Thread> => {
-    const { text } = validate(supportReplySchema, body);
-    if ((await ownerOfThread(db, params.id)) !== member.id) throw notFound('conversation');
-    return withoutEmail(
-      await changeMember(context, member.id, (change) => addReply(change, params.id, 'member', text)),
+  /** As a change to the thread's member, whoever makes it, so that their devices hear of it. */
+  async function changeThread(viewer: Viewer, named: string, work: (tx: Db, id: string) => Promise<void>) {
+    const { id, member_id } = await findThread(reader.free(), viewer, named);
+    const thread = await changeIfMember(context, member_id, ({ tx }) =>
+      work(tx, id).then(() => readThread(tx, viewer, id)),
     );
-  });
-
-  async function asStaff(threadId: string, work: (change: MemberChange) => Promise<StaffThread>): Promise<StaffThread> {
-    const thread = await changeIfMember(context, await ownerOfThread(db, threadId), work);
     if (!thread) throw notFound('conversation');
     return thread;
   }
 
-  app.get('/staff/threads', STAFF_ONLY, async (): Promise<Listing<StaffThread>> => {
-    return { items: await readThreads(db, UNRESOLVED) };
+  for (const { path, role, options } of SIDES) {
+    const viewerOf = (memberId: string): Viewer => (role === 'staff' ? role : { memberId });
+
+    app.get(path, options, async ({ member, query }): Promise<ThreadPage> => {
+      return listThreads(reader.free(), viewerOf(member.id), validate(threadQuerySchema, query));
+    });
+
+    app.get<WithParams>(`${path}/:id`, options, async ({ member, params, query }): Promise<Thread> => {
+      return readThread(reader.free(), viewerOf(member.id), params.id, validate(threadQuerySchema, query).cursor);
+    });
+
+    app.post<WithParams>(`${path}/:id/messages`, options, async ({ member, params, body }): Promise<Thread> => {
+      const reply = validate(supportReplySchema, body);
+      return changeThread(viewerOf(member.id), params.id, (tx, id) => addReply(tx, id, role, reply));
+    });
+  }
+
+  app.post('/support/threads', async ({ member, body }): Promise<Thread> => {
+    const request = validate(threadSchema, body);
+    return changeMember(context, member.id, async (change) =>
+      readThread(change.tx, { memberId: member.id }, await startThread(change, request)),
+    );
   });
 
-  app.post<WithParams>('/staff/threads/:id/messages', STAFF_ONLY, async ({ params, body }) => {
-    const { text } = validate(supportReplySchema, body);
-    return asStaff(params.id, (change) => addReply(change, params.id, 'staff', text));
+  app.post<WithParams>('/support/threads/:id/read', async ({ member, params, body }): Promise<Thread> => {
+    const { seenMessageId } = validate(threadReadSchema, body);
+    return changeThread({ memberId: member.id }, params.id, (tx, id) => markRead(tx, id, seenMessageId));
   });
 
-  app.patch<WithParams>('/staff/threads/:id', STAFF_ONLY, async ({ params, body }) => {
-    const { status } = validate(threadChangeSchema, body);
-    return asStaff(params.id, (change) => setStatus(change, params.id, status));
+  app.patch<WithParams>('/staff/threads/:id', STAFF_ONLY, async ({ params, body }): Promise<Thread> => {
+    const { seenMessageId } = validate(threadChangeSchema, body);
+    return changeThread('staff', params.id, (tx, id) => resolve(tx, id, seenMessageId));
   });
 }

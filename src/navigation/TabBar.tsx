@@ -47,7 +47,11 @@ function Tab({ route, active, navigation }: TabProps): ReactElement {
   const styles = useStyles();
   const { label, icon } = TABS[route.name as keyof TabRoutes];
   const tone = active ? 'blue' : 'secondary';
-  const count = useSnapshot(({ inbox }) => (route.name === 'InboxTab' ? inbox.toReviewCount : 0)) ?? 0;
+  const countsReplies = route.name === 'SettingsTab';
+  const count =
+    useSnapshot(
+      ({ inbox, unreadThreads }) => ({ InboxTab: inbox.toReviewCount, SettingsTab: unreadThreads })[route.name],
+    ) ?? 0;
 
   function open(): void {
     // The tab's stack hears this, and returns to its first page if the tab is already in view.
@@ -59,7 +63,7 @@ function Tab({ route, active, navigation }: TabProps): ReactElement {
     <Tappable
       role="tab"
       aria-selected={active}
-      aria-label={count ? `${label}, ${count} to review` : label}
+      aria-label={count ? `${label}, ${count} ${countsReplies ? 'to read' : 'to review'}` : label}
       onPress={open}
       style={styles.tab}
     >

@@ -28,7 +28,8 @@ export async function checkConnection(): Promise<void> {
   checking = true;
   const repliesBefore = repliesSeen;
   try {
-    await axios.get(healthAddress(), { timeout: CHECK_TIMEOUT_MS });
+    const { data } = await axios.get<{ status?: string }>(healthAddress(), { timeout: CHECK_TIMEOUT_MS });
+    if (data.status !== 'ok') throw new Error('Something else answered.');
     noteServerReplied();
   } catch {
     if (repliesSeen === repliesBefore) onlineManager.setOnline(false);

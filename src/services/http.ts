@@ -1,11 +1,10 @@
-import axios, { type AxiosError, type AxiosInstance, isCancel } from 'axios';
+import axios, { type AxiosError, type AxiosInstance, type AxiosResponse, isCancel } from 'axios';
 import type { Refusal } from '../../core/api';
 import { checkConnection, noteServerReplied } from './connection';
 import { RequestFailure } from '../utils/requestFailure';
 import { serverAddress } from './serverAddress';
 
 const TIMEOUT_MS = 20_000;
-const GATEWAY_STATUSES = [502, 503, 504];
 
 export type Http = AxiosInstance;
 
@@ -16,6 +15,23 @@ interface Credentials {
   onUnauthorized(): void;
 }
 
+/** A Wi-Fi sign-in page answers 200 to anything, and a proxy has errors of its own. */
+function isOurs({ status, headers, data, config }: AxiosResponse<unknown>): boolean {
+  if (status === 204 || status === 304) return true;
+  if (config.responseType === 'arraybuffer') return String(headers['content-type']).startsWith('text/csv');
+  return typeof data === 'object' && data !== null;
+}
+
+function refusalIn(data: unknown): Refusal | undefined {
+  const { error } = Object(data) as { error?: Refusal };
+  return typeof error?.code === 'string' && typeof error.message === 'string' ? error : undefined;
+}
+
+function noReply(): RequestFailure {
+  void checkConnection();
+  return new RequestFailure(null);
+}
+
 /** The one way to the server. Every failure comes out as a `RequestFailure`. */
 export function createHttp(credentials?: Credentials): Http {
   const http = axios.create({ baseURL: serverAddress(), timeout: TIMEOUT_MS, signal: credentials?.signal });
@@ -23,14 +39,17 @@ export function createHttp(credentials?: Credentials): Http {
 
   http.interceptors.response.use(
     (response) => {
+      if (!isOurs(response)) throw noReply();
       noteServerReplied();
       return response;
     },
-    (error: AxiosError<{ error?: Refusal }>) => {
-      const status = error.response?.status ?? null;
-      const refusal = error.response?.data?.error;
-      if (status !== null && !GATEWAY_STATUSES.includes(status)) noteServerReplied();
-      else if (!isCancel(error)) void checkConnection();
+    (error: AxiosError<unknown>) => {
+      const refusal = refusalIn(error.response?.data);
+      if (!error.response || !refusal) throw isCancel(error) ? new RequestFailure(null) : noReply();
+      const { status, config } = error.response;
+      noteServerReplied();
+      // It is gone, as after a first try whose reply was lost.
+      if (status === 404 && config.method === 'delete') return error.response;
       if (status === 401) credentials?.onUnauthorized();
       throw new RequestFailure(status, refusal);
     },

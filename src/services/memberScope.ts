@@ -23,7 +23,8 @@ export interface MemberScope {
   signal: AbortSignal;
   /** Fetches again all that is on screen. It resolves also when that fails, as each query shows its own failure. */
   refresh(): Promise<void>;
-  close(): void;
+  /** With `keepsUnsent`, what a screen saves as it closes is still stored, for the next sign-in to send. */
+  close(ending: { keepsUnsent: boolean }): void;
 }
 
 function createQueries(): QueryClient {
@@ -70,7 +71,8 @@ export async function openScope({ token, member }: StoredSession, onUnauthorized
     snapshots,
     signal,
     refresh: () => queries.invalidateQueries(),
-    close() {
+    close({ keepsUnsent }) {
+      if (!keepsUnsent) queue.discardFromNowOn();
       ending.abort();
       queries.clear();
     },

@@ -1,7 +1,9 @@
+import type { Credentials } from '../../core/members/schemas';
+import { RequestFailure } from '../utils/requestFailure';
 import { createStore } from '../utils/store';
 import { writeCursor } from './alerts/outboxReceiver';
-import { type EmailAndPassword, endToken, type Entrance, postCredentials } from './api/auth';
-import { deleteMember } from './api/member';
+import { endToken, type Entrance, postCredentials } from './api/auth';
+import { deleteMember, isSignInOver } from './api/member';
 import { reportCrashesAs } from './crashReports';
 import { unsentEntries } from './deviceStorage';
 import { type MemberScope, openScope } from './memberScope';
@@ -17,6 +19,8 @@ export type SessionState =
 export class SessionKeeper {
   readonly state = createStore<SessionState>({ status: 'starting' });
   private deleting = false;
+  /** A deletion got no reply, so a 401 now means that it went through. */
+  private perhapsDeleted = false;
 
   async resume(): Promise<void> {
     const session = await readSession().catch(() => null);
@@ -24,9 +28,13 @@ export class SessionKeeper {
     else this.state.set({ status: 'signedOut' });
   }
 
-  async enter(entrance: Entrance, credentials: EmailAndPassword): Promise<void> {
+  async enter(
+    entrance: Entrance,
+    credentials: Credentials,
+    { onboarding = entrance === 'signup' } = {},
+  ): Promise<void> {
     const { token, member, messageCursor } = await postCredentials(entrance, credentials);
-    const session = { token, member, onboarding: entrance === 'signup' };
+    const session = { token, member, onboarding };
     await writeCursor(member.id, messageCursor);
     await writeSession(session);
     await this.open(session);
@@ -42,11 +50,8 @@ export class SessionKeeper {
 
   /** Clears the device, unsent changes included. Offline, the server's token is left to run out. */
   async signOut(): Promise<void> {
-    const session = await this.forget();
-    if (!session) return;
-    await unsentEntries(session.member.id).clear();
-    this.state.set({ status: 'signedOut' });
-    endToken(session.token).catch(() => undefined);
+    const session = await this.leave({ deleted: false });
+    if (session) endToken(session.token).catch(() => undefined);
   }
 
   async deleteAccount(): Promise<void> {
@@ -56,12 +61,13 @@ export class SessionKeeper {
     this.deleting = true;
     try {
       await deleteMember(state.scope.http);
-      await this.forget();
+    } catch (error) {
+      this.perhapsDeleted ||= error instanceof RequestFailure && error.status === null;
+      if (!this.perhapsDeleted || !(await isSignInOver(state.scope.http))) throw error;
     } finally {
       this.deleting = false;
     }
-    await unsentEntries(state.session.member.id).clear();
-    this.state.set({ status: 'signedOut', deleted: true });
+    await this.leave({ deleted: true });
   }
 
   /** Tabs of one browser sign in and out together. Returns the function that stops it. */
@@ -75,7 +81,7 @@ export class SessionKeeper {
   /** Stops all work and leaves storage as it is, as when the app is closed. */
   suspend(): void {
     const state = this.state.get();
-    if (state.status === 'signedIn') state.scope.close();
+    if (state.status === 'signedIn') state.scope.close({ keepsUnsent: true });
   }
 
   private async open(session: StoredSession): Promise<void> {
@@ -86,14 +92,24 @@ export class SessionKeeper {
 
   private async expire(): Promise<void> {
     if (this.deleting) return;
+    if (this.perhapsDeleted) return void (await this.leave({ deleted: true }));
     const session = await this.forget({ expired: true });
     if (session) this.state.set({ status: 'signedOut', expiredEmail: session.member.email });
+  }
+
+  private async leave({ deleted }: { deleted: boolean }): Promise<StoredSession | null> {
+    const session = await this.forget();
+    if (!session) return null;
+    await unsentEntries(session.member.id).clear();
+    this.state.set({ status: 'signedOut', deleted });
+    return session;
   }
 
   private async forget({ expired = false } = {}): Promise<StoredSession | null> {
     const state = this.state.get();
     if (state.status !== 'signedIn') return null;
-    state.scope.close();
+    state.scope.close({ keepsUnsent: expired });
+    this.perhapsDeleted = false;
     reportCrashesAs(undefined);
     this.state.set({ status: 'starting' });
     await forgetSession(state.session, expired);

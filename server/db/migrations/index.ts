@@ -10,6 +10,7 @@ import * as reminders from './009-reminders';
 import * as inbox from './010-inbox';
 import * as alerts from './011-alerts';
 import * as statements from './012-statements';
+import * as upkeep from './013-upkeep';
 
 export const MIGRATIONS = {
   '001-members': members,
@@ -24,4 +25,5 @@ export const MIGRATIONS = {
   '010-inbox': inbox,
   '011-alerts': alerts,
   '012-statements': statements,
+  '013-upkeep': upkeep,
 };

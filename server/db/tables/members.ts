@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 import type { Role } from '../../../core/members/api';
-import type { Millis } from '../columns';
+import type { Flag, Millis } from '../columns';
 import type { AlertColumns } from './alerts';
 import type { FormulaColumns } from './balance';
 
@@ -14,6 +14,8 @@ interface MembersTable extends AlertColumns, FormulaColumns {
   push_token: string | null;
   /** Rises with every write to the member's records. Raising it is also the lock that puts those writes in order. */
   revision: Generated<number>;
+  /** Set by a migration, until the ledger's followers have seen the member's records. */
+  awaits_upgrade: Generated<Flag>;
   last_arrival: Generated<number>;
   last_message: Generated<number>;
   /** Kept by triggers on `transactions`, so that no write can leave it behind. */
@@ -33,13 +35,20 @@ interface SignInFailuresTable {
   expires_at: Millis;
 }
 
+interface InvitesTable {
+  email_hash: string;
+  code_hash: string;
+  expires_at: Millis;
+}
+
 interface InstallationTable {
-  name: 'key_fingerprint';
+  name: 'key_fingerprint' | 'scrub_due';
   value: string;
 }
 
 export interface MemberTables {
   installation: InstallationTable;
+  invites: InvitesTable;
   sign_in_failures: SignInFailuresTable;
   members: MembersTable;
   sessions: SessionsTable;

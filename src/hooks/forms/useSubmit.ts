@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { newId } from '../../utils/newId';
 import { failureMessage, RequestFailure } from '../../utils/requestFailure';
 
 export interface Submission {
@@ -11,13 +12,22 @@ export interface Submission {
 
 /**
  * Sends a form once however often it is tapped, and puts a refusal beside its field with the input kept.
+ * `send` gets an id for what it creates, the same when the same values are sent again after a failure.
  * The server's `amountCents` is the form's typed `amount`.
  */
 export function useSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  send: (values: Values) => Promise<unknown>,
+  send: (values: Values, id: string) => Promise<unknown>,
 ): Submission {
   const sending = useRef(false);
+  const unconfirmed = useRef<{ values: string; id: string }>(null);
+
+  async function sendOnce(values: Values): Promise<void> {
+    const text = JSON.stringify(values);
+    if (unconfirmed.current?.values !== text) unconfirmed.current = { values: text, id: newId() };
+    await send(values, unconfirmed.current.id);
+    unconfirmed.current = null;
+  }
 
   function show(error: unknown): void {
     const fields = Object.entries(error instanceof RequestFailure ? error.fields : {})
@@ -31,7 +41,7 @@ export function useSubmit<Values extends FieldValues>(
     if (sending.current) return;
     sending.current = true;
     try {
-      await form.handleSubmit((values) => send(values).catch(show))();
+      await form.handleSubmit((values) => sendOnce(values).catch(show))();
     } finally {
       sending.current = false;
     }

@@ -1,17 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { signInSchema, signUpSchema } from '../../../core/members/schemas';
-import type { EmailAndPassword, Entrance } from '../../services/api/auth';
-import { failedWith } from '../../utils/requestFailure';
+import { type Credentials, signInSchema, signUpSchema } from '../../../core/members/schemas';
+import type { Entrance } from '../../services/api/auth';
+import { failedWith, RequestFailure } from '../../utils/requestFailure';
 import { useSubmit } from '../forms/useSubmit';
+import { useInviteOnly } from './useInviteOnly';
 import { useSession, useSessionKeeper } from './useSession';
 
 const SCHEMAS = { login: signInSchema.omit(['timeZone']), signup: signUpSchema.omit(['timeZone']) };
 
 interface EntranceForm extends Omit<ReturnType<typeof useSubmit>, 'submit'> {
-  form: UseFormReturn<EmailAndPassword>;
+  form: UseFormReturn<Credentials>;
   creating: boolean;
+  asksForCode: boolean;
   /** The server, not the member, ended the last sign-in. */
   expired: boolean;
   deleted: boolean;
@@ -28,8 +30,9 @@ export function useEntranceForm(): EntranceForm {
   const { expiredEmail, deleted = false } = session.status === 'signedOut' ? session : {};
   const [entrance, setEntrance] = useState<Entrance>('login');
   const [unmatched, setUnmatched] = useState(false);
-  const form = useForm<EmailAndPassword>({
-    defaultValues: { email: expiredEmail ?? '', password: '' },
+  const unanswered = useRef(false);
+  const form = useForm<Credentials>({
+    defaultValues: { email: expiredEmail ?? '', password: '', inviteCode: '' },
     resolver: yupResolver(SCHEMAS[entrance]),
   });
 
@@ -39,7 +42,17 @@ export function useEntranceForm(): EntranceForm {
       throw error;
     }),
   );
-  const signUp = useSubmit(form, (typed) => keeper.enter('signup', typed));
+  const signUp = useSubmit(form, (typed) =>
+    keeper.enter('signup', typed).catch((error: unknown) => {
+      // The account is theirs if the password fits, as after a sign-up whose reply was lost.
+      if (!unanswered.current || !failedWith(error, 409)) {
+        unanswered.current ||= error instanceof RequestFailure && error.status === null;
+        throw error;
+      }
+      return keeper.enter('login', typed, { onboarding: true }).catch(() => Promise.reject(error));
+    }),
+  );
+  const inviteOnly = useInviteOnly(entrance === 'signup');
 
   function moveTo(next: Entrance): void {
     setEntrance(next);
@@ -51,6 +64,7 @@ export function useEntranceForm(): EntranceForm {
     busy: signIn.busy,
     problem: signIn.problem,
     creating: entrance === 'signup',
+    asksForCode: entrance === 'signup' && (inviteOnly || Boolean(form.formState.errors.inviteCode)),
     expired: expiredEmail !== undefined,
     deleted,
     unmatched,

@@ -1,5 +1,6 @@
+import type { PasswordChange } from '../../../core/members/schemas';
 import { countOf } from '../../../core/text';
-import { getTransactionsCsv, type PasswordChange, putPassword } from '../../services/api/member';
+import { getTransactionsCsv, putPassword } from '../../services/api/member';
 import { handOverCsv } from '../../services/csvFile';
 import { useToday } from '../data/useSnapshot';
 import { useConfirmation } from '../feedback/useConfirmation';

@@ -13,7 +13,6 @@ import { useSnapshot } from '../../hooks/data/useSnapshot';
 import { useAppearance } from '../../hooks/look/useAppearance';
 import { useMembership } from '../../hooks/members/useMembership';
 import { useMemberScope } from '../../hooks/members/useSession';
-import { useThreads } from '../../hooks/support/useThreads';
 import type { SettingsPageProps } from '../../navigation/types';
 import { PermissionHint } from '../alerts/PermissionHint';
 
@@ -30,7 +29,7 @@ export function Settings({ navigation }: SettingsPageProps<'Settings'>): ReactEl
   const { appearance, chooseAppearance } = useAppearance();
   const { exportTransactions, signOut, deleteAccount } = useMembership();
   const exporting = useMutation({ mutationFn: exportTransactions });
-  const answered = useThreads('support').data?.filter(({ status }) => status === 'answered').length;
+  const unread = useSnapshot(({ unreadThreads }) => unreadThreads);
 
   return (
     <TabPage title="Settings" subtitle={email} banner={<ConnectionBanner />}>
@@ -53,7 +52,7 @@ export function Settings({ navigation }: SettingsPageProps<'Settings'>): ReactEl
         <LinkRow
           icon="chatbubbles-outline"
           label="Support"
-          hint={answered ? `We’ve replied in ${countOf(answered, 'conversation')}` : 'Ask a question or send feedback'}
+          hint={unread ? `We’ve replied in ${countOf(unread, 'conversation')}` : 'Ask a question or send feedback'}
           onPress={() => navigation.navigate('Support')}
         />
         {role === 'staff' && (

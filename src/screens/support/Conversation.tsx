@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Role } from '../../../core/members/api';
-import type { StaffThread, Thread } from '../../../core/support/api';
+import type { Thread } from '../../../core/support/api';
+import { ActionButton } from '../../components/common/ActionButton';
 import { Words } from '../../components/common/Words';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/look/usePalette';
@@ -9,18 +10,26 @@ import { instantWords } from '../../utils/instantWords';
 import { ThreadStatus } from './ThreadStatus';
 import { threadTitle } from './threadWords';
 
+interface ConversationProps {
+  thread: Thread;
+  reader: Role;
+  /** Absent once the first message is shown. */
+  onShowEarlier?: () => unknown;
+}
+
 /** A thread's messages, with the reader's own side at the right. */
-export function Conversation({ thread, reader }: { thread: Thread | StaffThread; reader: Role }): ReactElement {
+export function Conversation({ thread, reader, onShowEarlier }: ConversationProps): ReactElement {
   const styles = useStyles();
-  const authors = { member: 'memberEmail' in thread ? thread.memberEmail : 'You', staff: 'Support' };
+  const authors = { member: thread.memberEmail ?? 'You', staff: 'Support' };
   return (
     <>
       <View style={styles.heading}>
         <Words level={2} variant="section" style={styles.title}>
           {threadTitle(thread)}
         </Words>
-        <ThreadStatus status={thread.status} />
+        <ThreadStatus thread={thread} />
       </View>
+      {onShowEarlier && <ActionButton variant="quiet" label="Show earlier messages" onPress={onShowEarlier} />}
       <View role="log" aria-label="Messages" style={styles.messages}>
         {thread.messages.map(({ id, authorRole, text, createdAt }) => {
           const own = authorRole === reader;

@@ -22,16 +22,18 @@ import { CATEGORY_LOOKS } from './threadWords';
 const OPTIONS = SUPPORT_CATEGORIES.map((value) => ({ value, label: CATEGORY_LOOKS[value].label }));
 
 /** Feedback names no bank, and a missing bank's name is message enough. */
-const formSchema = threadSchema.transform((typed: { category: string; text: string; institutionName: string }) => ({
-  ...typed,
-  institutionName: typed.category === 'feedback' ? null : typed.institutionName,
-  text: typed.category === 'missingInstitution' && !typed.text.trim() ? typed.institutionName : typed.text,
-}));
+const formSchema = threadSchema
+  .omit(['id'])
+  .transform((typed: { category: string; text: string; institutionName: string }) => ({
+    ...typed,
+    institutionName: typed.category === 'feedback' ? null : typed.institutionName,
+    text: typed.category === 'missingInstitution' && !typed.text.trim() ? typed.institutionName : typed.text,
+  }));
 
 export function NewThread({ route: { params } }: RootPageProps<'NewThread'>): ReactElement {
   const online = useOnline();
   const showToast = useShowToast();
-  const { start } = useThreadActions('support');
+  const { start } = useThreadActions();
   const form = useForm({
     defaultValues: {
       category: params?.category ?? 'feedback',
@@ -46,8 +48,8 @@ export function NewThread({ route: { params } }: RootPageProps<'NewThread'>): Re
   }).field;
   const { text: wrote, institutionName: named } = form.formState.dirtyFields;
   const leave = useLeaveGuard(Boolean(wrote || named));
-  const { submit, busy, problem } = useSubmit(form, async (request) => {
-    await start(request);
+  const { submit, busy, problem } = useSubmit(form, async (request, id) => {
+    await start({ ...request, id });
     showToast({ message: 'Sent. You’ll find our reply in Settings, under Support.' });
     leave();
   });

@@ -1,38 +1,47 @@
 import { type ReactElement, useState } from 'react';
-import { AwaitingQuery } from '../../components/common/AwaitingQuery';
+import { THREAD_STATUSES, type ThreadStatus } from '../../../core/support/api';
 import { ChipGroup } from '../../components/common/Chips';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { EmptyView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
+import { TextField } from '../../components/forms/TextField';
+import { useDebouncedText } from '../../hooks/forms/useDebouncedText';
 import { useThreads } from '../../hooks/support/useThreads';
 import type { SettingsPageProps } from '../../navigation/types';
-import { ThreadRow } from './ThreadRow';
+import { ThreadList } from './ThreadList';
 import { STATUS_NAMES } from './threadWords';
 
-const STATUSES = ['open', 'answered'] as const;
+const OPTIONS = THREAD_STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] }));
 const WHEN_EMPTY = {
   open: { title: 'No one is waiting', message: 'New messages from members will show up here.' },
   answered: { title: 'Nothing answered', message: 'Conversations stay here from your reply until they’re resolved.' },
+  resolved: { title: 'Nothing resolved', message: 'Resolved conversations are kept here.' },
 };
+const NO_MATCH = { title: 'No matches', message: 'Try another email, or another of the three lists.' };
 
 export function StaffConsole({ navigation }: SettingsPageProps<'StaffConsole'>): ReactElement {
-  const threads = useThreads('staff');
-  const [status, setStatus] = useState<(typeof STATUSES)[number]>('open');
-  const having = (wanted: string) => threads.data?.filter((thread) => thread.status === wanted) ?? [];
-  const options = STATUSES.map((value) => ({ value, label: `${STATUS_NAMES[value]} (${having(value).length})` }));
+  const [status, setStatus] = useState<ThreadStatus>('open');
+  const [typed, setTyped] = useState('');
+  const email = useDebouncedText(typed);
+  const threads = useThreads('staff', { status, email });
 
   return (
     <StackPage title="Staff console" banner={<ConnectionBanner />} onRefresh={threads.refetch}>
-      <AwaitingQuery query={threads} />
-      {threads.data && <ChipGroup label="Show" options={options} value={status} onChange={setStatus} />}
-      {threads.data && having(status).length === 0 && <EmptyView icon="checkmark" {...WHEN_EMPTY[status]} />}
-      {having(status).map((thread) => (
-        <ThreadRow
-          key={thread.id}
-          thread={thread}
-          onPress={() => navigation.navigate('StaffThread', { id: thread.id })}
-        />
-      ))}
+      <ChipGroup label="Show" options={OPTIONS} value={status} onChange={setStatus} />
+      <TextField
+        label="Find by email"
+        icon="search-outline"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <ThreadList
+        threads={threads}
+        whenEmpty={<EmptyView icon="checkmark" {...(email ? NO_MATCH : WHEN_EMPTY[status])} />}
+        onOpen={(id) => navigation.navigate('StaffThread', { id })}
+      />
     </StackPage>
   );
 }

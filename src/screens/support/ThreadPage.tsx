@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import type { Role } from '../../../core/members/api';
 import { supportReplySchema } from '../../../core/support/schemas';
@@ -8,7 +9,7 @@ import { ActionButton } from '../../components/common/ActionButton';
 import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { OfflineHint } from '../../components/common/OfflineHint';
-import { EmptyView, LoadingView } from '../../components/common/PageStates';
+import { EmptyView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
 import { FormError } from '../../components/forms/FormError';
 import { FormField } from '../../components/forms/FormField';
@@ -16,59 +17,58 @@ import { useOnline } from '../../hooks/data/useOnline';
 import { useFailureToast } from '../../hooks/feedback/useFailureToast';
 import { useShowToast } from '../../hooks/feedback/useShowToast';
 import { useKeyboardOpened } from '../../hooks/forms/useKeyboardOpened';
-import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useSubmit } from '../../hooks/forms/useSubmit';
-import { useThreadActions, useThreads } from '../../hooks/support/useThreads';
+import { useKeptDraft } from '../../hooks/support/useKeptDraft';
+import { useThread, useThreadActions } from '../../hooks/support/useThreads';
+import { failedWith } from '../../utils/requestFailure';
 import { Conversation } from './Conversation';
 
 /** One conversation and its reply form, as the member or the staff see it. */
 export function ThreadPage({ id, reader }: { id: string; reader: Role }): ReactElement {
-  const desk = reader === 'staff' ? 'staff' : 'support';
-  const threads = useThreads(desk);
-  const thread = threads.data?.find((each) => each.id === id);
-  const { reply, resolve } = useThreadActions(desk);
+  const navigation = useNavigation();
+  const query = useThread(reader, id);
+  const thread = query.data;
+  const { reply, resolve } = useThreadActions();
   const online = useOnline();
   const showToast = useShowToast();
   const showFailure = useFailureToast();
 
-  const form = useForm({ defaultValues: { text: '' }, resolver: yupResolver(supportReplySchema) });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const { submit, busy, problem } = useSubmit(form, async ({ text }) => {
-    await reply(id, text);
+  const form = useForm({ defaultValues: { text: '' }, resolver: yupResolver(supportReplySchema.omit(['id'])) });
+  const drafting = useWatch({ control: form.control, name: 'text' }).trim() !== '';
+  useKeptDraft(form, id);
+  const { submit, busy, problem } = useSubmit(form, async ({ text }, replyId) => {
+    await reply(reader, id, { id: replyId, text });
     form.reset();
   });
 
   const scroller = useRef<ScrollView>(null);
   useKeyboardOpened(() => scroller.current?.scrollToEnd());
-  const messageCount = thread?.messages.length;
+  const newestId = thread?.messages.at(-1)?.id ?? '';
   useEffect(() => {
     const laidOut = requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));
     return () => cancelAnimationFrame(laidOut);
-  }, [messageCount]);
+  }, [newestId]);
 
   async function markResolved(): Promise<void> {
-    await resolve(id);
+    await resolve(id, newestId);
     showToast({ message: 'Marked as resolved.' });
-    leave();
+    navigation.goBack();
   }
 
   return (
     <StackPage title="Conversation" banner={<ConnectionBanner />} scrollRef={scroller}>
-      <AwaitingQuery query={threads} />
-      {threads.data &&
-        !thread &&
-        (threads.isFetchedAfterMount ? (
-          <EmptyView
-            icon="chatbubble-outline"
-            title="This conversation isn’t here"
-            message="It may have been resolved or removed."
-          />
-        ) : (
-          <LoadingView />
-        ))}
+      {!thread && failedWith(query.error, 404) ? (
+        <EmptyView icon="chatbubble-outline" title="This conversation isn’t here" message="It may have been removed." />
+      ) : (
+        <AwaitingQuery query={query} />
+      )}
       {thread && (
         <>
-          <Conversation thread={thread} reader={reader} />
+          <Conversation
+            thread={thread}
+            reader={reader}
+            onShowEarlier={query.hasNextPage ? query.fetchNextPage : undefined}
+          />
           <FormField
             multiline
             control={form.control}
@@ -79,12 +79,12 @@ export function ThreadPage({ id, reader }: { id: string; reader: Role }): ReactE
           />
           <FormError message={problem} />
           <ActionButton label="Send reply" busy={busy} disabled={!online} onPress={submit} />
-          {reader === 'staff' && (
+          {reader === 'staff' && thread.status !== 'resolved' && (
             <ActionButton
               variant="secondary"
               icon="checkmark"
               label="Mark resolved"
-              disabled={!online || form.formState.isDirty}
+              disabled={!online || drafting}
               onPress={() => markResolved().catch(showFailure)}
             />
           )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { StaffThread, Thread } from '../../../core/support/api';
+import type { Thread } from '../../../core/support/api';
 import { singleLine } from '../../../core/text';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';
@@ -8,7 +8,7 @@ import { ageWords } from '../../utils/instantWords';
 import { ThreadStatus } from './ThreadStatus';
 import { CATEGORY_LOOKS, threadTitle } from './threadWords';
 
-export function ThreadRow({ thread, onPress }: { thread: Thread | StaffThread; onPress: () => void }): ReactElement {
+export function ThreadRow({ thread, onPress }: { thread: Thread; onPress: () => void }): ReactElement {
   const age = ageWords(thread.updatedAt);
   return (
     <Panel flush>
@@ -22,11 +22,11 @@ export function ThreadRow({ thread, onPress }: { thread: Thread | StaffThread; o
               {singleLine(thread.messages.at(-1)?.text ?? '')}
             </Words>
             <Words variant="caption" tone="secondary" numberOfLines={2}>
-              {'memberEmail' in thread ? `${thread.memberEmail} · ${age}` : age}
+              {thread.memberEmail ? `${thread.memberEmail} · ${age}` : age}
             </Words>
           </>
         }
-        trailing={<ThreadStatus status={thread.status} />}
+        trailing={<ThreadStatus thread={thread} />}
       />
     </Panel>
   );

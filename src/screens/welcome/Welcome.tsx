@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIMITS_OF_USE } from '../../../core/limits';
@@ -21,12 +21,17 @@ import { WelcomeIntro } from './WelcomeIntro';
 export function Welcome(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { form, creating, expired, deleted, unmatched, busy, problem, submitAs, switchEntrance } = useEntranceForm();
+  const { form, creating, asksForCode, expired, deleted, unmatched, busy, problem, submitAs, switchEntrance } =
+    useEntranceForm();
   const { help, askForHelp } = usePasswordHelp();
   const submit = (): void => void submitAs(creating);
   const scroller = useRef<ScrollView>(null);
   const cardTop = useRef(0);
-  useKeyboardOpened(() => scroller.current?.scrollTo({ y: cardTop.current - SPACE.sm }));
+  const showCard = useCallback(() => scroller.current?.scrollTo({ y: cardTop.current - SPACE.sm }), []);
+  useKeyboardOpened(showCard);
+  useEffect(() => {
+    if (unmatched) showCard();
+  }, [unmatched, showCard]);
 
   return (
     <PageFrame>
@@ -66,18 +71,32 @@ export function Welcome(): ReactElement {
               enterKeyHint="go"
               onSubmitEditing={submit}
             />
+            {asksForCode && (
+              <FormField
+                control={form.control}
+                name="inviteCode"
+                label="Invite code"
+                icon="ticket-outline"
+                hint="From the person who runs this service."
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="go"
+                onSubmitEditing={submit}
+              />
+            )}
             <FormError message={problem} />
             <ActionButton label={creating ? 'Create account' : 'Sign in'} busy={busy} onPress={submit} />
+            {unmatched && (
+              <ActionButton
+                variant="secondary"
+                label="Create an account with this email"
+                onPress={() => submitAs(true)}
+              />
+            )}
             {!creating && <TextLink inline label="Forgot your password?" onPress={askForHelp} style={styles.forgot} />}
             {!creating && help ? <Notice icon="key-outline" message={help} /> : null}
           </Panel>
-          {unmatched ? (
-            <ActionButton
-              variant="secondary"
-              label="Create an account with this email"
-              onPress={() => submitAs(true)}
-            />
-          ) : (
+          {!unmatched && (
             <ActionButton
               variant="secondary"
               label={creating ? 'I already have an account' : 'Create an account'}

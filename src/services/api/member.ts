@@ -1,11 +1,8 @@
+import type { PasswordChange } from '../../../core/members/schemas';
+import { failedWith } from '../../utils/requestFailure';
 import type { Http } from '../http';
 
 const EXPORT_TIMEOUT_MS = 120_000;
-
-export interface PasswordChange {
-  currentPassword: string;
-  newPassword: string;
-}
 
 export async function putPassword(http: Http, change: PasswordChange): Promise<void> {
   await http.put('/me/password', change);
@@ -19,4 +16,11 @@ export async function getTransactionsCsv(http: Http): Promise<ArrayBuffer> {
 
 export async function deleteMember(http: Http): Promise<void> {
   await http.delete('/me');
+}
+
+export function isSignInOver(http: Http): Promise<boolean> {
+  return http.get('/snapshot').then(
+    () => false,
+    (error: unknown) => failedWith(error, 401),
+  );
 }

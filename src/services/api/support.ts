@@ -1,33 +1,32 @@
-import type { Listing } from '../../../core/api';
-import type { StaffThread, SupportCategory, Thread } from '../../../core/support/api';
+import type { Role } from '../../../core/members/api';
+import type { Thread, ThreadPage } from '../../../core/support/api';
+import type { SupportReply, ThreadQuery, ThreadRequest } from '../../../core/support/schemas';
 import type { Http } from '../http';
 
-/** The two sides of the same conversations, named as their routes are. */
-export interface ThreadAt {
-  support: Thread;
-  staff: StaffThread;
+const THREADS: Record<Role, string> = { member: '/support/threads', staff: '/staff/threads' };
+
+const addressOf = (reader: Role, id: string): string => `${THREADS[reader]}/${encodeURIComponent(id)}`;
+
+export async function getThreads(http: Http, reader: Role, params: ThreadQuery): Promise<ThreadPage> {
+  return (await http.get<ThreadPage>(THREADS[reader], { params })).data;
 }
 
-export type Desk = keyof ThreadAt;
-
-export interface ThreadRequest {
-  category: SupportCategory;
-  text: string;
-  institutionName?: string | null;
+export async function getThread(http: Http, reader: Role, id: string, cursor?: string): Promise<Thread> {
+  return (await http.get<Thread>(addressOf(reader, id), { params: { cursor } })).data;
 }
 
-export async function getThreads<At extends Desk>(http: Http, desk: At): Promise<ThreadAt[At][]> {
-  return (await http.get<Listing<ThreadAt[At]>>(`/${desk}/threads`)).data.items;
+export async function postThread(http: Http, request: ThreadRequest): Promise<void> {
+  await http.post(THREADS.member, request);
 }
 
-export async function postThread(http: Http, request: ThreadRequest): Promise<Thread> {
-  return (await http.post<Thread>('/support/threads', request)).data;
+export async function postReply(http: Http, reader: Role, id: string, reply: SupportReply): Promise<void> {
+  await http.post(`${addressOf(reader, id)}/messages`, reply);
 }
 
-export async function postReply(http: Http, desk: Desk, id: string, text: string): Promise<Thread> {
-  return (await http.post<Thread>(`/${desk}/threads/${id}/messages`, { text })).data;
+export async function postThreadRead(http: Http, id: string, seenMessageId: string): Promise<void> {
+  await http.post(`${addressOf('member', id)}/read`, { seenMessageId });
 }
 
-export async function resolveThread(http: Http, id: string): Promise<void> {
-  await http.patch(`/staff/threads/${id}`, { status: 'resolved' });
+export async function resolveThread(http: Http, id: string, seenMessageId: string): Promise<void> {
+  await http.patch(addressOf('staff', id), { status: 'resolved', seenMessageId });
 }

@@ -1,13 +1,16 @@
+import { forgetLapsedGuesses } from '../auth/guessLimit';
 import { SESSION_MS } from '../auth/sessions';
+import type { Context } from '../context';
 import type { Millis } from '../db/columns';
-import type { Db } from '../db/tables';
+import { scrub } from '../db/scrub';
+import { removeOldUpgradeCopy } from '../db/upgradeCopy';
 import type { Job } from '../jobs/runner';
 
 const EVERY_MS = 60_000;
 const OUTBOX_MS = 30 * 24 * 3_600_000;
 
 /** Deletes what has lapsed. It needs no lease, since any process may do it at any time. */
-export function pruningJob(db: Db): Job<Millis> {
+export function pruningJob({ db, settings: { dataDir } }: Context): Job<Millis> {
   let lastRun = 0;
   return {
     name: 'pruning',
@@ -27,7 +30,10 @@ export function pruningJob(db: Db): Job<Millis> {
         .deleteFrom('sessions')
         .where('last_used_at', '<', now - SESSION_MS)
         .execute();
-      await db.deleteFrom('sign_in_failures').where('expires_at', '<', now).execute();
+      await db.deleteFrom('invites').where('expires_at', '<', now).execute();
+      await forgetLapsedGuesses(db);
+      if (dataDir) removeOldUpgradeCopy(dataDir);
+      await scrub(db, { serving: true });
     },
   };
 }
