@@ -6,9 +6,11 @@ import type { FindingPart } from './finding/api';
 import type { InboxPart } from './inbox/api';
 import type { Member, Settings } from './members/api';
 import type { RemindersPart } from './reminders/api';
+import type { SupportPart } from './support/api';
 
 /** Everything that the app needs to work offline. Each area declares its own part. */
-export interface Snapshot extends AccountsPart, BillsPart, BalancePart, FindingPart, InboxPart, RemindersPart {
+export interface Snapshot
+  extends AccountsPart, BillsPart, BalancePart, FindingPart, InboxPart, RemindersPart, SupportPart {
   today: Day;
   member: Member;
   settings: Settings;

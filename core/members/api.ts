@@ -23,7 +23,7 @@ export interface About {
   /** True while the practice bank serves in place of a real provider. */
   practice: boolean;
   /** True while an account can be made only with the operator's code. */
-  inviteOnly?: boolean;
+  inviteOnly: boolean;
 }
 
 export interface Settings extends FormulaSettings, AlertSettings {

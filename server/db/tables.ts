@@ -4,7 +4,6 @@ import type { AlertTables } from './tables/alerts';
 import type { BalanceTables } from './tables/balance';
 import type { BillTables } from './tables/bills';
 import type { FindingTables } from './tables/finding';
-import type { InboxTables } from './tables/inbox';
 import type { BankTables } from './tables/ledger';
 import type { MemberTables } from './tables/members';
 import type { ReminderTables } from './tables/reminders';
@@ -18,7 +17,6 @@ export interface Tables
     BalanceTables,
     BillTables,
     FindingTables,
-    InboxTables,
     BankTables,
     MemberTables,
     ReminderTables,

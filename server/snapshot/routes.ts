@@ -11,6 +11,7 @@ import { memberOf, settingsOf } from '../members/memberRows';
 import { type MemberView, readMember } from '../members/readMember';
 import { readRemindersPart } from '../reminders/snapshotPart';
 import { digest } from '../secrets/digest';
+import { readSupportPart } from '../support/reading';
 
 const MOST_BYTES_KEPT = 16 * 1024 * 1024;
 
@@ -26,6 +27,7 @@ async function snapshotOf(view: MemberView): Promise<Snapshot> {
     ...(await readFindingPart(view, ledger)),
     ...(await readInboxPart(view)),
     ...(await readRemindersPart(view)),
+    ...(await readSupportPart(view)),
   };
 }
 

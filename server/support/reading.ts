@@ -94,6 +94,6 @@ const readUnread = prepared((db, { memberId }: OfMember) =>
   db.selectFrom('threads').select('id').where('member_id', '=', memberId).where('unread', '=', 1),
 );
 
-export async function readSupportPart({ db, member }: MemberView): Promise<SupportPart> {
-  return { unreadThreads: (await readUnread(db, { memberId: member.id })).length };
+export async function readSupportPart({ tx, member }: MemberView): Promise<SupportPart> {
+  return { unreadThreads: (await readUnread(tx, { memberId: member.id })).length };
 }

@@ -11,6 +11,8 @@ import { createHttp, type Http } from './http';
 import { SNAPSHOT_KEY, SnapshotStore } from './snapshotStore';
 import type { StoredSession } from './storedSession';
 
+const KEEPS_UNSENT = 'keepsUnsent';
+
 export const TRANSACTIONS_KEY = ['transactions'];
 
 export interface MemberScope {
@@ -24,7 +26,7 @@ export interface MemberScope {
   /** Fetches again all that is on screen. It resolves also when that fails, as each query shows its own failure. */
   refresh(): Promise<void>;
   /** With `keepsUnsent`, what a screen saves as it closes is still stored, for the next sign-in to send. */
-  close(ending: { keepsUnsent: boolean }): void;
+  close(ending?: { keepsUnsent: boolean }): void;
 }
 
 function createQueries(): QueryClient {
@@ -71,9 +73,8 @@ export async function openScope({ token, member }: StoredSession, onUnauthorized
     snapshots,
     signal,
     refresh: () => queries.invalidateQueries(),
-    close({ keepsUnsent }) {
-      if (!keepsUnsent) queue.discardFromNowOn();
-      ending.abort();
+    close({ keepsUnsent } = { keepsUnsent: true }) {
+      ending.abort(keepsUnsent ? KEEPS_UNSENT : undefined);
       queries.clear();
     },
   };

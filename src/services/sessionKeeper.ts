@@ -81,7 +81,7 @@ export class SessionKeeper {
   /** Stops all work and leaves storage as it is, as when the app is closed. */
   suspend(): void {
     const state = this.state.get();
-    if (state.status === 'signedIn') state.scope.close({ keepsUnsent: true });
+    if (state.status === 'signedIn') state.scope.close();
   }
 
   private async open(session: StoredSession): Promise<void> {
