@@ -1,8 +1,8 @@
 import type { Payday } from '../balance/api';
-import type { Day } from '../days';
-import type { Movement } from '../movements/api';
+import type { Rhythm, Schedule } from '../bills/schedule';
+import type { Movement, MovementCategory } from '../movements/api';
 
-export type FoundRhythm = 'week' | 'twoWeeks' | 'month' | 'threeMonths' | 'sixMonths' | 'year';
+export type FoundRhythm = Exclude<Rhythm, 'once'>;
 
 /** A bill that the history shows, which counts for nothing until the member accepts it. */
 export interface Suggestion {
@@ -12,8 +12,9 @@ export interface Suggestion {
   amountCents: number;
   varies: boolean;
   /** `from` is the first due date still unpaid. */
-  schedule: { every: FoundRhythm; from: Day };
+  schedule: Schedule;
   accountId: string;
+  category: MovementCategory | null;
   /** Newest first. */
   payments: Pick<Movement, 'id' | 'merchant' | 'date' | 'amountCents'>[];
 }

@@ -105,7 +105,7 @@ interface Plan {
 }
 
 function dueDates({ dice, firstDay, options }: Diary, { every, dueDay, mayStop }: Plan): Day[] {
-  const somewhen = (): Day => shiftDay(firstDay, dice.whole(0, options.days));
+  const somewhen = (): Day => shiftDay(options.lastDay, -dice.whole(0, Math.max(options.days, 730)));
   const start = mayStop && dice.chance(0.25) ? somewhen() : shiftDay(firstDay, -dice.whole(20, 385));
   const end = mayStop && dice.chance(0.3) ? somewhen() : shiftDay(options.lastDay, DAYS_AHEAD);
   const dates: Day[] = [];

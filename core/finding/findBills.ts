@@ -1,0 +1,109 @@
+import { type Day, daysBetween } from '../days';
+import { groupBy } from '../groupBy';
+import { categoryOf, readsAsCardPayment, readsAsCash, readsAsInterest, readsAsReturned } from '../movements/kinds';
+import { namesPayee, type PayeeKey, payeeOf } from '../movements/payee';
+import type { Suggestion } from './api';
+import { BEATS } from './beats';
+import { dateOf, monthlyHalves, scheduleAfter } from './dueDates';
+import { isBill, isHabit, isVarying } from './judging';
+import { FINDING_LIMITS } from './limits';
+import { dayNumber, type Mark, partiesOf, type Party, type PastMovement } from './parties';
+import { isTwiceMonthly, lastDayLive, poolOf, type Run, runsIn } from './runs';
+
+const RETURN_DAYS = 10;
+const MOST_BILLS_A_PAYEE = 12;
+
+export interface FoundBill extends Omit<Suggestion, 'id'> {
+  payee: PayeeKey | null;
+  /** The member's own account on which its payments arrive. */
+  intoAccountId: string | null;
+  paysACard: boolean;
+  /** With no further payment by then, it has stopped. */
+  lapsesOn: Day;
+}
+
+export interface History {
+  /** Of checking accounts and cards, in any order. */
+  movements: readonly PastMovement[];
+  today: Day;
+  /** For an account that is filled from files, the last day that they cover. */
+  knownThrough?: ReadonlyMap<string, Day>;
+}
+
+/** The outflows that stayed out, without cash and interest. */
+function paymentsIn(movements: readonly PastMovement[]): PastMovement[] {
+  const outflows = movements.filter((each) => each.amountCents < 0 && !readsAsCash(each) && !readsAsInterest(each));
+  const byAmount = groupBy(outflows, ({ accountId, amountCents }) => `${accountId} ${-amountCents}`);
+  const cameBack = new Set<PastMovement>();
+  for (const credit of movements) {
+    if (credit.amountCents <= 0 || credit.transferAccountId) continue;
+    const returned = byAmount.get(`${credit.accountId} ${credit.amountCents}`)?.find((outflow) => {
+      if (outflow.date > credit.date || daysBetween(outflow.date, credit.date) > RETURN_DAYS) return false;
+      return !cameBack.has(outflow) && (readsAsReturned(credit) || namesPayee(credit, payeeOf(outflow)));
+    });
+    if (returned) cameBack.add(returned);
+  }
+  return outflows.filter((outflow) => !cameBack.has(outflow));
+}
+
+export const lastDayKnown = ({ marks }: Party, { today, knownThrough }: History): number =>
+  dayNumber(knownThrough?.get(marks[marks.length - 1]!.movement.accountId) ?? today);
+
+/** The strongest run first, and then the strongest among what is left. */
+function billsOf(party: Party, lastDay: number): Run[] {
+  const bills: Run[] = [];
+  let left = party.marks;
+  while (left.length > 1 && bills.length < MOST_BILLS_A_PAYEE) {
+    const habits = new Set<Mark>();
+    const bill = runsIn(poolOf(left, lastDay), BEATS).find((run) => {
+      // Every fourth week of a habit would pass for a monthly bill.
+      if (run.marks.filter((mark) => habits.has(mark)).length * 2 > run.marks.length) return false;
+      if (!isHabit(run)) return isBill(run, party, left.length - run.marks.length);
+      if (run.marks.length > 3 && run.evidence > 0) for (const mark of run.marks) habits.add(mark);
+      return false;
+    });
+    if (!bill) break;
+    bills.push(...(isTwiceMonthly(bill) && bill.marks.length > 3 ? monthlyHalves(bill) : [bill]));
+    const taken = new Set(bill.marks);
+    left = left.filter((mark) => !taken.has(mark));
+  }
+  return bills;
+}
+
+/** The highest of the last three where it varies. Otherwise the latest, unless that looks like a part payment. */
+function amountOf({ marks }: Run, varies: boolean): number {
+  const [latest = 0, before = 0, third = 0] = marks.map(({ cents }) => cents);
+  if (varies) return Math.max(latest, before, third);
+  return latest < before * 0.9 ? before : latest;
+}
+
+function describe(run: Run, { payee }: Party, daysUnseen: number): FoundBill {
+  const payments = run.marks.slice(0, FINDING_LIMITS.payments).map(({ movement }) => movement);
+  const latest = payments[0]!;
+  const varies = isVarying(run);
+  const arrivals = payments.slice(0, 4).flatMap(({ transferAccountId }) => transferAccountId ?? []);
+  return {
+    name: latest.merchant,
+    payee,
+    amountCents: amountOf(run, varies),
+    varies,
+    schedule: scheduleAfter(run, 'later'),
+    accountId: latest.accountId,
+    category: categoryOf(latest),
+    intoAccountId: arrivals.length * 2 >= Math.min(payments.length, 4) ? (arrivals[0] ?? null) : null,
+    paysACard: readsAsCardPayment(latest),
+    lapsesOn: dateOf(lastDayLive(run) + daysUnseen),
+    payments: payments.map(({ id, merchant, date, amountCents }) => ({ id, merchant, date, amountCents })),
+  };
+}
+
+/** Every steady outflow that is still going on and is no habit, largest first. */
+export function findBills(history: History): FoundBill[] {
+  const today = dayNumber(history.today);
+  return partiesOf(paymentsIn(history.movements))
+    .flatMap((party) => {
+      const lastDay = lastDayKnown(party, history);
+      return billsOf(party, lastDay).map((run) => describe(run, party, today - lastDay));
+    })
+    .sort((one, other) => other.amountCents - one.amountCents);
+}

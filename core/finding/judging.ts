@@ -1,0 +1,94 @@
+// Whether a run is a bill or a habit, by what is known of the payee besides dates and amounts.
+import type { MovementCategory } from '../movements/api';
+import { categoryOf, isEverydaySpending, readsAsCardPayment } from '../movements/kinds';
+import { wordingOf } from '../movements/wording';
+import type { Mark, Party } from './parties';
+import { apart, type Run } from './runs';
+
+const ENOUGH = 3.4;
+const LARGE_CENTS = 150_00;
+/** Something bought every week or two for less than this is a treat. */
+const SMALLEST_WEEKLY_CENTS = 12_00;
+
+const BILLED: ReadonlySet<MovementCategory> = new Set(['home', 'utilities', 'phone', 'insurance', 'loan']);
+const CONSUMED: ReadonlySet<MovementCategory> = new Set(['groceries', 'eatingOut', 'fuel', 'travel']);
+const COLLECTED =
+  /\b(?:ach|ppd|des|auto ?pay|recurring|bill ?pay|subscription|membership|premium|dues|tuition|daycare|childcare|tax)\b/;
+
+type Sort = 'billed' | 'consumed' | 'shop' | 'unknown';
+
+function sortOf({ marks }: Run): Sort {
+  const { movement } = marks[0]!;
+  const category = categoryOf(movement);
+  if (category && CONSUMED.has(category)) return 'consumed';
+  if (isEverydaySpending(movement) || category === 'shops') return 'shop';
+  const billed = (category && BILLED.has(category)) || readsAsCardPayment(movement);
+  return billed || COLLECTED.test(wordingOf(movement)) ? 'billed' : 'unknown';
+}
+
+const LEANING: Record<Sort, number> = { billed: 3, unknown: 0, shop: -0.5, consumed: -3.5 };
+
+/** How each of the latest amounts differs from the one before it, newest first. */
+function changesIn({ marks }: Pick<Run, 'marks'>, most: number): number[] {
+  return marks.slice(1, most + 1).map(({ cents }, index) => apart(cents, marks[index]!.cents));
+}
+
+/** A step up in price, or one odd payment, is not varying. */
+export function isVarying(run: Pick<Run, 'marks'>): boolean {
+  const changes = changesIn(run, 6);
+  if (changes.length > 1 && changes[0] === 0 && changes[1] === 0) return false;
+  return changes.filter((change) => change > 0.01).length * 2 > changes.length;
+}
+
+const repeatsIn = (run: Run): number => changesIn(run, 12).filter((change) => change === 0).length;
+
+/** Groceries, fuel and Friday's pizza keep a weekly rhythm too. A weekly bill has a set price or a bill's name. */
+export function isHabit(run: Run): boolean {
+  if (run.beat.months > 0) return false;
+  const sort = sortOf(run);
+  if (sort === 'billed') return false;
+  if (sort !== 'unknown' || run.marks[0]!.cents < SMALLEST_WEEKLY_CENTS) return true;
+  const changes = changesIn(run, 12);
+  const missedTurns = run.turns[changes.length]! - changes.length;
+  if (missedTurns * 4 > changes.length || run.strays * 2 > run.marks.length) return repeatsIn(run) < changes.length || missedTurns * 2 > changes.length;
+  return repeatsIn(run) * 3 < changes.length * 2 && (changes.length < 4 || Math.max(...changes) > 0.12);
+}
+
+/** Nearly every payment repeats the one before, but for steps up in price. */
+function hasSetPrice(run: Run): boolean {
+  const changes = changesIn(run, 12);
+  const kept = changes.filter((change) => change <= 0.03).length;
+  const steps = changes.filter((change) => change > 0.03 && change <= 0.3).length;
+  return kept > 0 && (kept + Math.min(steps, kept)) * 4 >= changes.length * 3 && kept * 2 >= changes.length;
+}
+
+/** Among other payments to the same party, only a price of its own sets a run apart. */
+function standsOut(run: Run, sort: Sort): boolean {
+  const { marks, strays, equalStrays, beat } = run;
+  const alone = strays <= marks.length * 0.34;
+  if (beat.months > 1) return alone || (equalStrays === 0 && repeatsIn(run) * 3 >= changesIn(run, 12).length * 2);
+  return alone || hasSetPrice(run) || (sort === 'billed' && strays <= marks.length * 1.4);
+}
+
+const isListPrice = ({ cents }: Mark): boolean => [0, 49, 50, 95, 99].includes(cents % 100);
+
+/** `others` counts the party's movements, at any time, that belong to no bill found so far nor to this run. */
+export function isBill(run: Run, { payee }: Party, others: number): boolean {
+  const sort = sortOf(run);
+  const { marks, slips } = run;
+  const setPrice = hasSetPrice(run);
+  const repeats = repeatsIn(run);
+  const large = marks[0]!.cents >= LARGE_CENTS;
+  if (!standsOut(run, sort) || (sort === 'consumed' && !setPrice)) return false;
+  if (payee === null && (!setPrice || repeats < Math.min(marks.length - 1, 3) - Number(large && marks.length > 2))) return false;
+
+  let evidence = run.evidence + LEANING[sort];
+  if (sort === 'shop' && !setPrice) evidence -= 3;
+  if (large && repeats > 0) evidence += 1.5;
+  if (repeats === 0 && marks.every(isListPrice) && !isVarying({ marks: marks.slice(1) })) evidence += 1.2;
+  // A small bill is collected by a machine, on time. A haircut is only roughly monthly.
+  if (sort !== 'billed' && !large) evidence -= slips.filter((slip) => slip >= 3).length * 0.9;
+  // The more there is to choose from, the likelier it is that some of it lines up by chance.
+  evidence += others === 0 ? (sort === 'billed' ? 1.5 : 0.7) : -Math.log(1 + others) - run.equalStrays * 0.7;
+  return evidence >= ENOUGH;
+}
