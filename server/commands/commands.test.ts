@@ -5,9 +5,10 @@ import { copyFileSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test, type TestContext } from 'node:test';
 import { version } from '../../package.json';
-import { sqlitePath } from '../db/open';
+import { closingAfter, openDatabase, sqlitePath } from '../db/open';
 import { keyPath } from '../secrets/installationKey';
 import { clientOf, PASSWORD, signIn, signUp } from '../testing/client';
+import { startPlaidStandIn } from '../testing/plaidStandIn';
 import { seedBank } from '../testing/seed';
 import { sharedDatabase } from '../testing/sharedDatabase';
 import { freePort, type TestServer } from '../testing/testServer';
@@ -84,17 +85,60 @@ test('a backup made while the server runs restores everything', async (t) => {
   assert.deepEqual(await clientOf(await start({ dataDir, databaseUrl: undefined }), token).snapshot(), snapshot);
 });
 
-test('the move to PostgreSQL waits for the server to stop, and then carries everything over once', async (t) => {
-  const { start, run, location } = await operator(t);
+test('the move to PostgreSQL waits for the server to stop', async (t) => {
+  const { start, run } = await operator(t);
+  const { port } = (await start({ databaseUrl: undefined })).context.settings;
+  const { output } = await run(['move-to-postgres'], { DATABASE_URL: `postgres://127.0.0.1:${port}/unused` });
+  assert.match(output, /Stop the server/);
+});
+
+const needsPostgres = { skip: !process.env.TEST_POSTGRES_URL && 'needs TEST_POSTGRES_URL' };
+
+test('the move to PostgreSQL carries everything over once, and retires the SQLite file', needsPostgres, async (t) => {
+  const { start, run } = await operator(t);
   const onSqlite = await start({ databaseUrl: undefined });
   const { token, snapshot } = await memberWithHistory(onSqlite);
-  const env = { DATABASE_URL: location.databaseUrl ?? `postgres://127.0.0.1:${onSqlite.context.settings.port}/unused` };
-  assert.match((await run(['move-to-postgres'], env)).output, /Stop the server/);
-  if (!location.databaseUrl) return;
   await onSqlite.stop();
   assert.match((await run(['move-to-postgres'])).output, /^Copied 5,1\d\d rows/);
+  await assert.rejects(start({ databaseUrl: undefined }), /moved to PostgreSQL/);
   assert.deepEqual(await clientOf(await start(), token).snapshot(), snapshot);
   assert.match((await run(['move-to-postgres'])).output, /already has members/);
+});
+
+test('while sign-ups are by invite, a code lets its own email in, once', async (t) => {
+  const { start, run } = await operator(t);
+  const server = await start({ signUps: 'invite' });
+  const visitor = clientOf(server);
+  assert.equal((await visitor.call('GET', '/about')).inviteOnly, true);
+  const [, code = ''] = /Invite code: (\S+)/.exec((await run(['invite', 'Guest@example.com'])).output)!;
+  const signUpAs = (email: string, inviteCode?: string) =>
+    visitor.attempt('POST', '/auth/signup', { email, password: PASSWORD, inviteCode });
+  for (const refused of [signUpAs('guest@example.com'), signUpAs('other@example.com', code), signUpAs('guest@example.com', 'abcd')]) {
+    const { status, body } = await refused;
+    assert.deepEqual([status, Object.keys(body.error.fields)], [403, ['inviteCode']]);
+  }
+  const { body } = await signUpAs('guest@example.com', ` ${code.toUpperCase().replaceAll('-', ' ')}`);
+  await clientOf(server, body.token).call('DELETE', '/me');
+  assert.equal((await signUpAs('guest@example.com', code)).status, 403);
+});
+
+test('the doctor passes a sound installation, and names what is wrong with another', async (t) => {
+  const { start, run } = await operator(t);
+  const server = await start();
+  const plaid = await startPlaidStandIn();
+  t.after(plaid.stop);
+  await seedBank(server.context, (await signUp(server)).id);
+  const sound = await run(['doctor'], { PUBLIC_URL: server.url, ...plaid.env });
+  assert.deepEqual([sound.code, sound.output.match(/^ok/gm)?.length], [0, 7], sound.output);
+
+  await server.stop();
+  await closingAfter(await openDatabase(server.context.settings), (db) =>
+    db.updateTable('institutions').set({ provider: 'plaid', next_sync_at: 1 }).execute(),
+  );
+  const wrong = { PUBLIC_URL: server.url, ...plaid.env, PLAID_SECRET: 'mistyped', ENCRYPTION_KEY: 'x'.repeat(32) };
+  const { code, output } = await run(['doctor'], wrong);
+  assert.deepEqual([code, output.match(/(?<=^FIX +)\w[^:]+/gm)], [1, ['Key', 'Syncs', 'Public address', 'Bank provider']]);
+  assert.match(output, /1 of 1 bank overdue/);
 });
 
 test('servers start together on an empty database, keep files and logs private, and stop cleanly', async (t) => {

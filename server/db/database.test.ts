@@ -3,15 +3,18 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { Migrator, sql } from 'kysely';
+import { tablesInOrder } from '../commands/copyDatabase';
 import { keyPath } from '../secrets/installationKey';
 import { signUp } from '../testing/client';
 import { sharedDatabase } from '../testing/sharedDatabase';
 import { serverFor } from '../testing/testServer';
 import { newId } from './ids';
+import { migrate } from './migrate';
 import { openSqliteFile } from './open';
 
 test('SQLite syncs every commit to disk, and every foreign key leads an index', async (t) => {
   const db = await openSqliteFile(join((await sharedDatabase(t)).folder, 'check.db'));
+  await migrate(db);
   assert.deepEqual((await sql`pragma synchronous`.execute(db)).rows, [{ synchronous: 2 }]);
   const unindexed = await sql`
     select tables.name, keys."from" from sqlite_master as tables, pragma_foreign_key_list(tables.name) as keys
@@ -19,6 +22,7 @@ test('SQLite syncs every commit to disk, and every foreign key leads an index', 
       select 1 from pragma_index_list(tables.name) as indexes, pragma_index_info(indexes.name) as columns
       where columns.name = keys."from" and columns.seqno = keys.seq)`.execute(db);
   assert.deepEqual(unindexed.rows, []);
+  for (const { table, key } of await tablesInOrder(db)) assert.ok(key.length, `${table} cannot be copied in pages`);
   await db.destroy();
 });
 

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestContext } from 'node:test';
+import type { Substitutes } from '../startServer';
 import { freshDatabase } from './freshDatabase';
 import { startTestServer, type TestServer } from './testServer';
 
@@ -16,8 +17,8 @@ export async function sharedDatabase(t: TestContext) {
     await database.drop();
     rmSync(folder, { recursive: true });
   });
-  async function start(settings: object = {}) {
-    const server = await startTestServer({ settings: { ...location, ...settings } });
+  async function start(settings: object = {}, substitutes: Substitutes = {}) {
+    const server = await startTestServer({ ...substitutes, settings: { ...location, ...settings } });
     servers.push(server);
     return server;
   }
