@@ -26,6 +26,23 @@ test('SQLite syncs every commit to disk, and every foreign key leads an index', 
   await db.destroy();
 });
 
+test('every table that can hold a member’s records is emptied when they leave', async () => {
+  const db = await openSqliteFile(':memory:');
+  await migrate(db);
+  const { rows } = await sql<{ name: string }>`
+    with recursive emptied (name) as (
+      select 'members' union
+      select tables.name from emptied, sqlite_master as tables, pragma_foreign_key_list(tables.name) as keys
+      where tables.type = 'table' and keys."table" = emptied.name and keys.on_delete = 'CASCADE')
+    select name from sqlite_master
+    where type = 'table' and name not in emptied and name not like 'kysely%' order by name`.execute(db);
+  assert.deepEqual(
+    rows.map(({ name }) => name),
+    ['installation', 'invites', 'revocations', 'sign_in_failures'],
+  );
+  await db.destroy();
+});
+
 test('a migration that fails leaves nothing behind', async (t) => {
   const { db } = (await (await sharedDatabase(t)).start()).context;
   const up = async (tx: typeof db) => {

@@ -48,19 +48,32 @@ test('the first release’s database opens whole', async (t) => {
   assertKept(now, then);
   for (const occurrence of occurrences) {
     const { billId, dueDate } = occurrence;
-    assertKept(now.occurrences.find((each) => each.billId === billId && each.dueDate === dueDate), occurrence);
+    assertKept(
+      now.occurrences.find((each) => each.billId === billId && each.dueDate === dueDate),
+      occurrence,
+    );
   }
   assertKept(now.inbox, inbox);
   assertKept((await me.call('GET', '/transactions')).items, FIRST_RELEASE.transactions);
-  assertKept((await me.call('GET', '/push/messages')).messages, FIRST_RELEASE.messages);
   assertKept((await me.call('GET', '/support/threads')).items, FIRST_RELEASE.threads);
   assert.equal(await rowsIn(server.context.db, 'transactions'), 108);
   assert.equal((await signIn(server, 'staff@example.com')).role, 'staff');
   assert.equal((await (await signIn(server, 'practice@example.com')).snapshot()).institutions.length, 1);
-  assert.deepEqual(await server.context.db.selectFrom('members').select('id').where('awaits_upgrade', '=', 1).execute(), []);
+  assert.deepEqual(
+    await server.context.db.selectFrom('members').select('id').where('awaits_upgrade', '=', 1).execute(),
+    [],
+  );
 
   await server.stop();
-  assertKept(await clientOf(await start(), FIRST_RELEASE.tokens.member).snapshot(), then);
+  const restarted = clientOf(await start(), FIRST_RELEASE.tokens.member);
+  assertKept(await restarted.snapshot(), then);
+  // A reminder's message is held back while it is done.
+  await restarted.call('PATCH', '/reminders/coffee', { state: 'open' });
+  const { messages } = await restarted.call('GET', '/push/messages');
+  assertKept(
+    messages.filter(({ kind }: any) => kind !== 'headsUp'),
+    FIRST_RELEASE.messages,
+  );
 });
 
 test('commands leave an older database’s tables as they are, and so does its backup', async (t) => {
@@ -118,7 +131,9 @@ test('a member who leaves cannot be read in the SQLite file or its log', async (
   const me = clientOf(await start(), FIRST_RELEASE.tokens.member);
   const traces = () => {
     const bytes = ['', '-wal'].map((end) => readFileSync(sqlitePath(location.dataDir) + end, 'latin1')).join();
-    return ['member@example.com', 'Birthday dinner', 'Harbor Hotel', 'Small Town CU'].filter((text) => bytes.includes(text));
+    return ['member@example.com', 'Birthday dinner', 'Harbor Hotel', 'Small Town CU'].filter((text) =>
+      bytes.includes(text),
+    );
   };
   assert.equal(traces().length, 4);
   await me.call('DELETE', '/me');
