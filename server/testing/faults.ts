@@ -46,6 +46,9 @@ export function createFaults() {
     refuse,
     fail: (route: string, status = 500) =>
       refuse(route, status, { code: 'internal', message: 'Something went wrong on our side.' }),
+    /** As a Wi-Fi network's sign-in page does. */
+    answerWithPage: (route: string) =>
+      turnOn(before, route, async (_request, reply) => reply.type('text/html').send('<h1>Welcome aboard</h1>')),
     delay: (route: string, ms: number) => turnOn(before, route, () => sleep(ms)),
     /** The request waits before the server acts on it. */
     holdRequest: (route: string) => hold(before, route),

@@ -1,3 +1,4 @@
+import { newInviteCode } from '../auth/invites';
 import { signUp } from './client';
 import { createFaults } from './faults';
 import type { ScriptedAccounts, ScriptedBank } from './scriptedBank';
@@ -54,7 +55,7 @@ export async function startStandIn(options: StandInOptions = {}) {
     return { me, pine };
   }
 
-  return { ...server, bank, linkedMember };
+  return { ...server, bank, linkedMember, inviteCode: (email: string) => newInviteCode(server.context.db, email) };
 }
 
 /** The same with the practice bank, as `npm start` has it. */

@@ -11,8 +11,6 @@ import { createHttp, type Http } from './http';
 import { SNAPSHOT_KEY, SnapshotStore } from './snapshotStore';
 import type { StoredSession } from './storedSession';
 
-const KEEPS_UNSENT = 'keepsUnsent';
-
 export const TRANSACTIONS_KEY = ['transactions'];
 
 export interface MemberScope {
@@ -74,7 +72,8 @@ export async function openScope({ token, member }: StoredSession, onUnauthorized
     signal,
     refresh: () => queries.invalidateQueries(),
     close({ keepsUnsent } = { keepsUnsent: true }) {
-      ending.abort(keepsUnsent ? KEEPS_UNSENT : undefined);
+      if (!keepsUnsent) queue.storeNoMore();
+      ending.abort();
       queries.clear();
     },
   };

@@ -103,3 +103,47 @@ test('a deletion that is slow to be answered does not pass for an expired sign-i
   await screen.findByText(/Your account has been deleted/);
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
 });
+
+test('a deletion whose reply is lost is reported as done, and one that never arrived as not', async () => {
+  const server = await startServer();
+  await openApp(await server.newMember());
+  await openTab('Settings');
+  const reconnect = server.faults.cutOff('DELETE /me');
+  await tap('Delete account');
+  await tap('Delete everything');
+  await screen.findByText(/We couldn’t reach the server/);
+  reconnect();
+
+  server.faults.loseReply('DELETE /me');
+  await tap('Delete account');
+  await tap('Delete everything');
+  await screen.findByText(/Your account has been deleted/);
+});
+
+test('a sign-up whose reply is lost goes on when it is tried again, with the invite code that the server asks for', async () => {
+  const server = await startServer({ env: { SIGNUPS: 'invite' } });
+  const code = await server.inviteCode('robin@example.com');
+  await openApp();
+  await tap('Create an account');
+  await type('Email', 'robin@example.com');
+  await type('Password', 'a long and quiet password');
+  await type('Invite code', code);
+  const recover = server.faults.loseReply('POST /auth/signup');
+  await tap('Create account');
+  await screen.findByText(/We couldn’t reach the server/);
+  recover();
+  await tap('Create account');
+  await screen.findByText('Skip for now');
+});
+
+test('a Wi-Fi sign-in page that answers for the server takes no change away', async () => {
+  const server = await startServer();
+  const { me } = await server.linkedMember({ history: (pine) => pine.add('checking', -42_10, 'Corner Grocer') });
+  await openApp(me);
+  await tap(/Corner Grocer/);
+  const signInToWiFi = server.faults.answerWithPage('');
+  await tap('Mark reviewed');
+  await waitFor(() => expect(onlineManager.isOnline()).toBe(false));
+  signInToWiFi();
+  await waitFor(async () => expect((await me.snapshot()).inbox.toReviewCount).toBe(0));
+});

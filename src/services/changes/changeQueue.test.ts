@@ -15,14 +15,18 @@ const note = (transactionId: string, text = 'A gift'): Change => ({
 const offline = () => Promise.reject(new RequestFailure(null));
 let endings: AbortController[] = [];
 
-async function startQueue(send: (change: Change) => Promise<string | void>, memberId = 'robin') {
+async function startQueue(
+  send: (change: Change) => Promise<string | void>,
+  memberId = 'robin',
+  onAccepted = async () => {},
+) {
   const ending = new AbortController();
   endings.push(ending);
   const queue = new ChangeQueue({
     storage: unsentEntries(memberId),
     signal: ending.signal,
     send,
-    onAccepted: async () => {},
+    onAccepted,
     onSettled() {},
   });
   await queue.load();
@@ -99,4 +103,28 @@ test('a change that cannot be stored is not shown', async () => {
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
   await expect(queue.add(note('a'))).rejects.toThrow('disk');
   expect(queue.state.get().waiting).toEqual([]);
+});
+
+test('on a full device, a change that the server took is never sent again after a newer one', async () => {
+  const sent: Change[] = [];
+  const send = async (change: Change) => void sent.push(change);
+  const queue = await startQueue(send, 'robin', () => Promise.reject(new Error('The disk is full')));
+  jest.mocked(AsyncStorage.removeItem).mockRejectedValueOnce(new Error('The disk is full'));
+  await queue.add(note('a', 'Old'));
+  await waitFor(() => expect(sent).toHaveLength(1));
+  await queue.add(note('a', 'New'));
+  await waitFor(async () => expect([sent.length, await AsyncStorage.getAllKeys()]).toEqual([2, []]));
+  await (await startQueue(send)).flush();
+  expect(sent).toEqual([note('a', 'Old'), note('a', 'New')]);
+});
+
+test('what is saved as a sign-in ends waits for the next one, unless the member has left for good', async () => {
+  const send = jest.fn();
+  const queue = await startQueue(send);
+  endings[0].abort();
+  await queue.add(note('a'));
+  queue.storeNoMore();
+  await queue.add(note('b'));
+  expect(send).not.toHaveBeenCalled();
+  expect((await startQueue(offline)).state.get().waiting.map(({ change }) => change)).toEqual([note('a')]);
 });

@@ -3,6 +3,7 @@ import { newId } from '../../utils/newId';
 import { failedWith } from '../../utils/requestFailure';
 import { createStore } from '../../utils/store';
 import type { StoredEntries } from '../deviceStorage';
+import { withReminderId } from './reminderEdits';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
@@ -40,7 +41,10 @@ export function changesSince({ accepted, waiting }: QueueState, acceptedBefore: 
 export class ChangeQueue {
   readonly state = createStore<QueueState>({ accepted: [], waiting: [], refused: [] });
   private lastOrder = 0;
+  private storing = true;
   private sending = false;
+  /** Entries that are dealt with and that storage would not yet let go. */
+  private readonly spentKeys = new Set<string>();
   private retryMs = FIRST_RETRY_MS;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private adding: Promise<unknown> = Promise.resolve();
@@ -65,6 +69,11 @@ export class ChangeQueue {
     return added;
   }
 
+  /** For a member who has left the device for good. */
+  storeNoMore(): void {
+    this.storing = false;
+  }
+
   async dismiss(key: string): Promise<void> {
     await this.options.storage.remove(key);
     this.update({ refused: this.state.get().refused.filter((entry) => entry.key !== key) });
@@ -76,9 +85,11 @@ export class ChangeQueue {
     clearTimeout(this.retryTimer);
     const settled: Change[] = [];
     try {
+      await this.removeSpent();
       for (let entry; !this.options.signal.aborted && (entry = this.state.get().waiting[0]);) {
         await this.settle(entry);
         settled.push(entry.change);
+        await this.removeSpent();
         this.retryMs = FIRST_RETRY_MS;
       }
     } catch {
@@ -91,7 +102,7 @@ export class ChangeQueue {
   }
 
   private async store(change: Change): Promise<void> {
-    if (this.options.signal.aborted) return;
+    if (!this.storing) return;
     this.lastOrder = Math.max(Date.now(), this.lastOrder + 1);
     const entry = { key: `${String(this.lastOrder).padStart(15, '0')}-${newId()}`, change };
     await this.options.storage.write(entry.key, entry);
@@ -100,7 +111,8 @@ export class ChangeQueue {
     const { waiting } = this.state.get();
     const outdated = waiting.find((earlier) => isSameNote(earlier.change, change));
     this.update({ waiting: [...waiting.filter((earlier) => earlier !== outdated), entry] });
-    if (outdated) await this.options.storage.remove(outdated.key);
+    if (outdated) this.spentKeys.add(outdated.key);
+    await this.removeSpent().catch(() => undefined);
     void this.flush();
   }
 
@@ -114,21 +126,29 @@ export class ChangeQueue {
       // A reply with no code came from a proxy, and says nothing about the change.
       if (!failedWith(error, 400, 404, 409) || !error.code) throw error;
       const refusal = { key, change, reason: error.message };
-      await storage.write(key, refusal);
+      await storage.write(key, refusal).catch(() => this.spentKeys.add(key));
       return this.update({ waiting: others(), refused: [...this.state.get().refused, refusal] });
     }
     this.update({ waiting: others(), accepted: [...this.state.get().accepted, change] });
-    await onAccepted();
-    await storage.remove(key);
+    // The server has it, so a device too full for the snapshot loses nothing.
+    await onAccepted().catch(() => undefined);
+    this.spentKeys.add(key);
+  }
+
+  /** Nothing later is sent until this has worked, or a restart would send an old change over a newer one. */
+  private async removeSpent(): Promise<void> {
+    for (const key of this.spentKeys) {
+      await this.options.storage.remove(key);
+      this.spentKeys.delete(key);
+    }
   }
 
   private async adoptReminderId(ownId: string, id: string): Promise<void> {
     if (ownId === id) return;
     const before = this.state.get().waiting;
     const waiting = before.map((entry) => {
-      const { change } = entry;
-      if (!('reminder' in change) || change.reminder.id !== ownId) return entry;
-      return { ...entry, change: { ...change, reminder: { ...change.reminder, id } } };
+      const change = withReminderId(entry.change, ownId, id);
+      return change === entry.change ? entry : { ...entry, change };
     });
     this.update({ waiting });
     const renamed = waiting.filter((entry, index) => entry !== before[index]);
