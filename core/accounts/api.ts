@@ -1,9 +1,12 @@
+import type { InferType } from 'yup';
 import type { Instant } from '../api';
+import type { accountChangeSchema, linkSchema } from './schemas';
 
 export type InstitutionStatus = 'active' | 'needsReauth' | 'error';
 
-/** `expiringSoon` still syncs; `unsupported` needs staff; `linkAgain` means the provider lost the connection. */
-export type InstitutionProblem = 'loginExpired' | 'expiringSoon' | 'outage' | 'unsupported' | 'linkAgain';
+/** `expiringSoon` and `newAccounts` still sync; `unsupported` needs staff; `linkAgain` means the provider lost the connection. */
+export type InstitutionProblem =
+  'loginExpired' | 'expiringSoon' | 'newAccounts' | 'outage' | 'unsupported' | 'linkAgain';
 
 export interface Institution {
   id: string;
@@ -14,8 +17,14 @@ export interface Institution {
   /** When the provider last reached the bank, which can be well before our last sync. */
   dataAsOf: Instant | null;
   practice: boolean;
-  /** Its provider is not the one in use, so it no longer syncs, counts or alerts. */
+  /** Its money is not real and the member's now is, or its provider is off. It no longer syncs, counts or alerts. */
   retired: boolean;
+  /** It is no bank, and holds the accounts that the member keeps by hand. */
+  keptByHand: boolean;
+  /** The provider has not given all of the history yet. */
+  historyPending: boolean;
+  /** Joint accounts that it lists too, while another login feeds them. */
+  sharedAccountIds: string[];
 }
 
 export const ACCOUNT_TYPES = ['checking', 'savings', 'investment', 'creditCard', 'other'] as const;
@@ -31,11 +40,36 @@ export interface Account {
   balanceCents: number;
   /** False until the bank has given a balance; `balanceCents` is then 0 and must not be shown. */
   balanceKnown: boolean;
+  /** When a balance was last given. Transactions may have moved it since. */
+  balanceAsOf: Instant | null;
+  /** The balance is a debt, as on a card or a loan. */
+  owed: boolean;
+  /** The debt on a card that is being paid down. Null on one that is paid in full. */
+  carriedCents: number | null;
   includedInSmartBalance: boolean;
   alertsMuted: boolean;
   closed: boolean;
   /** Not in US dollars. */
   foreign: boolean;
+  keptByHand: boolean;
+  /** It is not counted until the member says whether a newly linked account is this one. */
+  awaitsAnswer: boolean;
+}
+
+/** Something that only the member can tell: whether a new account, or a new login, is one that they already had. */
+export interface AccountDoubt {
+  about: 'account' | 'login';
+  newerId: string;
+  olderId: string;
+}
+
+/** What saying that two accounts are one would do. */
+export interface JoinPreview {
+  /** The account as it would then be. */
+  account: Account;
+  transactionCount: number;
+  /** How many of those are now on both accounts. */
+  repeatedCount: number;
 }
 
 export interface BankChoice {
@@ -43,16 +77,18 @@ export interface BankChoice {
   name: string;
 }
 
-export interface LinkRequest {
-  /** One of the member's own institutions, to sign in to it again. */
-  institutionId?: string;
-  /** A search result, for providers that can open on it. */
-  bankId?: string;
-}
+export type LinkRequest = InferType<typeof linkSchema>;
+
+export type AccountChange = InferType<typeof accountChangeSchema>;
+
+/** Where the provider sends a phone's browser sheet when the member has finished. */
+export const LINK_RETURN_ADDRESS = 'mindfulbudgeting://linked';
 
 export interface LinkStarted {
   id: string;
   url: string;
+  /** The page leads to a bank that refuses a web view, or may. */
+  needsBrowser: boolean;
 }
 
 export type LinkStatus = 'waiting' | 'linked' | 'cancelled' | 'unavailable';
@@ -61,9 +97,16 @@ export interface LinkProgress {
   status: LinkStatus;
   /** The accounts that this link added, for the member to confirm. */
   accountIds: string[];
+  /** Accounts of the connection that it replaced, which the bank no longer lists. */
+  closedIds?: string[];
+  /** Why it is `unavailable`, when the cause is ours and not the bank's. */
+  reason?: string;
 }
 
 export interface AccountsPart {
   institutions: Institution[];
   accounts: Account[];
+  accountDoubts?: AccountDoubt[];
+  /** Brought by a link that ended while the member was not watching. */
+  unconfirmedAccountIds?: string[];
 }

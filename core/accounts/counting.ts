@@ -13,12 +13,13 @@ export const isSpendingType = (type: AccountType): boolean => type === 'checking
 
 /** Why an account cannot be in the smart balance, or null when it can. */
 export function whyNotCountable(
-  account: Pick<Account, 'type' | 'closed' | 'foreign'>,
+  account: Pick<Account, 'type' | 'closed' | 'foreign' | 'awaitsAnswer'>,
   institution?: Pick<Institution, 'practice' | 'retired'>,
 ): string | null {
   if (institution?.retired) return institution.practice ? 'Practice money no longer counts' : 'No longer connected';
   if (account.closed) return 'Closed accounts stay out';
   if (account.foreign) return 'Only US dollars are counted';
+  if (account.awaitsAnswer) return 'Not counted until you say whether you’ve just linked it';
   if (account.type === 'savings') return 'Savings always stay out';
   if (account.type === 'investment') return 'Investments always stay out';
   return isSpendingType(account.type) ? null : 'Only checking and cards are counted';
@@ -37,4 +38,13 @@ export function countedAccounts(accounts: readonly Account[], institutions: read
   return countableAccounts(accounts, institutions).filter((account) => account.includedInSmartBalance);
 }
 
-export const makeANumber = (counted: readonly Account[]): boolean => counted.length > 0;
+export const withoutBalance = (counted: readonly Account[]): Account[] =>
+  counted.filter(({ balanceKnown }) => !balanceKnown);
+
+export function whyNoNumber(counted: readonly Account[]): 'noAccount' | 'noCheckingBalance' | null {
+  if (!counted.length) return 'noAccount';
+  const checking = counted.filter(({ type }) => type === 'checking');
+  return checking.length && !checking.some(({ balanceKnown }) => balanceKnown) ? 'noCheckingBalance' : null;
+}
+
+export const makeANumber = (counted: readonly Account[]): boolean => whyNoNumber(counted) === null;

@@ -1,79 +1,100 @@
 // Makes a new connection one of the member's institutions, in place of any that it repeats.
+import { ACCOUNT_LIMITS } from '../../core/accounts/limits';
 import { LIMITS_OF_USE } from '../../core/limits';
+import type { Context } from '../context';
+import { toFlag } from '../db/columns';
 import { newId } from '../db/ids';
-import type { Db, Row } from '../db/tables';
+import { isAnyOf } from '../db/portable';
+import type { Row } from '../db/tables';
+import { limitReached } from '../http/refusals';
+import { applyBatch } from '../ledger/applyBatch';
+import { TOO_MANY_ACCOUNTS } from '../ledger/keptAccounts';
+import { planListing, saveListing } from '../ledger/listings';
 import type { MemberChange } from '../members/changeMember';
-import type { BankAccount, BankConnection } from '../providers/bankProvider';
-import { type AtBank, prepareAccounts, readAtBank, saveAccounts } from '../sync/accountStore';
-import { takePairs } from '../sync/pairing';
-import { accountLabel } from '../sync/planAccounts';
-import { IN_GOOD_STANDING } from '../sync/standing';
-import { queueRevocation } from './revocations';
+import { bankOf } from '../members/doubts';
+import { isRetired, readHoldingRows, readInstitutionRows } from '../members/holdings';
+import { type BankAccount, type BankConnection, troubleOf } from '../providers/bankProvider';
+import { healthAfter, HEALTHY } from '../sync/connectionHealth';
+import { inTimeToReply } from './waiting';
 
-type Institution = Row<'institutions'>;
-type Credentials = Pick<Institution, 'provider' | 'provider_item_id' | 'sealed_token'>;
+type Login = Row<'institutions'>;
+type Credentials = Pick<Login, 'provider' | 'provider_item_id' | 'sealed_token'>;
 
-export async function hasRoomForInstitution(db: Db, memberId: string): Promise<boolean> {
-  const linked = await db.selectFrom('institutions').select('id').where('member_id', '=', memberId).execute();
-  return linked.length < LIMITS_OF_USE.institutionsPerMember;
+interface NewConnection {
+  connection: BankConnection;
+  listed: BankAccount[];
+  /** The member's logins at the same bank that the provider has lost. */
+  lostIds: string[];
 }
 
-/** Gives the institution's id, or null when the member has no room for another. */
+export const TOO_MANY_BANKS = `You can link up to ${LIMITS_OF_USE.institutionsPerMember} banks. Remove one to add another.`;
+
+export const countBanks = (logins: readonly Login[]): number =>
+  logins.filter(({ provider }) => provider !== 'member').length;
+
+/** Asks the provider, since a loss may not have been noticed yet. */
+export async function findLostLogins(
+  context: Context,
+  memberId: string,
+  connection: BankConnection,
+): Promise<string[]> {
+  const { db, provider, sealer } = context;
+  const bank = bankOf({ provider: provider.name, provider_bank_id: connection.bankId, name: connection.bankName });
+  const logins = await readInstitutionRows(db, { memberId });
+  const atBank = logins.filter((login) => bankOf(login) === bank && !isRetired(login, logins, context));
+  const lostIdOf = async ({ id, problem, sealed_token }: Login): Promise<string[]> =>
+    problem === 'linkAgain'
+      ? [id]
+      : inTimeToReply(provider.describe(sealer.unseal(sealed_token))).then(
+          () => [],
+          (error: unknown) => (troubleOf(error) === 'gone' ? [id] : []),
+        );
+  return (await Promise.all(atBank.map(lostIdOf))).flat();
+}
+
+/** Gives the institution's id. Refuses when the member has no room for what it brings. */
 export async function attachConnection(
   change: MemberChange,
   credentials: Credentials,
-  connection: BankConnection,
-  listed: BankAccount[],
-): Promise<string | null> {
-  const { tx, member } = change;
+  { connection, listed, lostIds }: NewConnection,
+): Promise<string> {
+  const { tx, member, installation } = change;
   const now = Date.now();
-  const columns = {
-    ...credentials,
-    ...IN_GOOD_STANDING,
-    provider_bank_id: connection.bankId,
-    name: connection.bankName,
-    expiring: 0,
-    cursor: null,
-    data_as_of: connection.dataAsOf,
-    next_sync_at: now,
-    // A sync of the old connection that is still under way can no longer save.
-    lease_id: null,
-    leased_until: null,
-  } as const;
-
-  const atBank = await readAtBank(tx, member.id, columns);
-  const repeated = atBank.logins
-    .filter((login) => login.provider_item_id === credentials.provider_item_id || isRepeatedBy(listed, login, atBank))
-    .sort((one, other) => one.created_at - other.created_at);
-  const [kept] = repeated;
-  if (!kept && !(await hasRoomForInstitution(tx, member.id))) return null;
-
-  const id = kept?.id ?? newId();
-  for (const old of repeated) {
-    if (old.provider_item_id !== credentials.provider_item_id) await queueRevocation(tx, old);
-    const accounts = tx.updateTable('accounts').set({ institution_id: id, provider_account_id: '' });
-    await accounts.where('institution_id', '=', old.id).execute();
-    await tx.deleteFrom('shared_accounts').where('institution_id', '=', old.id).execute();
-    if (old.id !== id) await tx.deleteFrom('institutions').where('id', '=', old.id).execute();
-  }
-  const institution = await tx
+  await tx
+    .updateTable('institutions')
+    .set(healthAfter('gone', HEALTHY, 0))
+    .where(isAnyOf(tx, 'id', lostIds))
+    .execute();
+  const added = await tx
     .insertInto('institutions')
-    .values({ id, member_id: member.id, created_at: now, ...columns })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+    .values({
+      id: newId(),
+      member_id: member.id,
+      ...credentials,
+      ...HEALTHY,
+      sandbox: toFlag(installation.settings.plaid?.env === 'sandbox'),
+      provider_bank_id: connection.bankId,
+      name: connection.bankName,
+      may_replace: lostIds.join(' '),
+      data_as_of: connection.dataAsOf,
+      history_awaited_since: now,
+      next_sync_at: now,
+      created_at: now,
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await saveAccounts(change, await prepareAccounts(change, institution, listed), (account) => account.held_cents);
-  return id;
-}
 
-/** Whether every open account of an old login is in the list, by name and mask. */
-function isRepeatedBy(listed: BankAccount[], login: Institution, { known, shares }: AtBank): boolean {
-  const accounts = known.filter(
-    ({ id, institution_id }) =>
-      institution_id === login.id ||
-      shares.some((share) => share.account_id === id && share.institution_id === login.id),
+  const plan = await planListing(
+    change,
+    { login: added, listed, asOf: connection.dataAsOf ?? now },
+    { isNewLogin: true },
   );
-  const missing = new Set(accounts.toSorted((one, other) => one.closed - other.closed));
-  const found = takePairs(missing, new Set(listed), accountLabel, accountLabel);
-  return found.length > 0 && [...missing].every(({ closed }) => closed);
+  const { login, ...accounts } = await saveListing(change, added, plan, []);
+  const after = await readHoldingRows(tx, member.id);
+  if (countBanks(after.logins) > LIMITS_OF_USE.institutionsPerMember) throw limitReached(TOO_MANY_BANKS);
+  if (after.accounts.length > Math.max(ACCOUNT_LIMITS.accounts, plan.before.accounts.length)) {
+    throw limitReached(TOO_MANY_ACCOUNTS);
+  }
+  await applyBatch(change, { source: 'feed', ...accounts, reports: [], removedIds: new Set(), historyComplete: false });
+  return login.id;
 }

@@ -4,11 +4,13 @@ import { createPracticeProvider } from '../practice/practiceProvider';
 import { practiceRoutes } from '../practice/routes';
 import type { BankProvider } from '../providers/bankProvider';
 import { syncJob } from '../sync/syncing';
+import { accountRoutes } from './accountRoutes';
 import { hearBankEvent } from './events';
 import { grantJob } from './grants';
 import { linkJob } from './links';
 import { revocationJob } from './revocations';
 import { bankRoutes, WEBHOOK_PATH } from './routes';
+import { markSandboxLogins } from './sandbox';
 
 export async function chooseProvider(basics: Omit<Context, 'provider'>): Promise<BankProvider> {
   const { plaid, publicUrl } = basics.settings;
@@ -20,7 +22,9 @@ export async function chooseProvider(basics: Omit<Context, 'provider'>): Promise
 
 /** Adds the bank feed's routes and background work. */
 export async function addBankFeed(app: FastifyInstance, context: Context): Promise<void> {
+  await markSandboxLogins(context);
   bankRoutes(app, context);
+  accountRoutes(app, context);
   if (context.provider.name === 'practice') {
     await app.register((scope) => practiceRoutes(scope, context, (event) => hearBankEvent(context, event)));
   }

@@ -1,15 +1,16 @@
 // From a public token to an institution. Each step is stored, so that a crash or an outage only delays the next.
 import type { Context } from '../context';
 import type { Row } from '../db/tables';
+import { Refused } from '../http/refusals';
 import { dueRows, type DueWork } from '../jobs/dueRows';
 import type { Job } from '../jobs/runner';
+import { queueRevocation } from '../ledger/logins';
 import { changeIfMember } from '../members/changeMember';
 import { troubleOf } from '../providers/bankProvider';
-import { nextTryAt } from '../sync/retries';
-import { logTrouble } from '../sync/standing';
+import { LONGEST_RETRY_MS, nextTryAt } from '../sync/retries';
+import { logTrouble } from '../sync/connectionHealth';
 import { syncNow } from '../sync/syncing';
-import { attachConnection } from './attach';
-import { queueRevocation } from './revocations';
+import { attachConnection, findLostLogins } from './attach';
 
 export const GRANT_JOB = 'link a bank';
 const LEASE_MS = 2 * 60_000;
@@ -27,6 +28,7 @@ export function grantJob(context: Context): Job<Grant> {
     table: 'link_grants',
     dueAt: 'due_at',
     leaseMs: LEASE_MS,
+    longestWaitMs: LONGEST_RETRY_MS,
     only: (eb) => eb('provider', '=', provider.name),
   });
   return {
@@ -40,7 +42,7 @@ export function grantJob(context: Context): Job<Grant> {
         if (grant !== claimed && !(await keep(context, grant))) return await queueRevocation(db, grant);
         await attach(context, grant as Exchanged);
       } catch (error) {
-        logTrouble(context.log, GRANT_JOB, error);
+        if (!(error instanceof Refused)) logTrouble(context.log, GRANT_JOB, error);
         await recordFailure(context, grant, error);
       }
     },
@@ -67,13 +69,17 @@ async function attach(context: Context, grant: Exchanged): Promise<void> {
     context.provider.describe(accessToken),
     context.provider.listAccounts(accessToken),
   ]);
+  const lostIds = await findLostLogins(context, grant.member_id, connection);
   const institutionId = await changeIfMember(context, grant.member_id, async (change) => {
     const updating = change.tx.updateTable('link_grants').where('id', '=', grant.id);
     const { numUpdatedRows } = await updating.set(ENDED).where('due_at', 'is not', null).executeTakeFirst();
     if (!numUpdatedRows) return null;
-    const id = await attachConnection(change, { provider, provider_item_id, sealed_token }, connection, listed);
-    if (!id) await queueRevocation(change.tx, grant);
-    await updating.set({ state: id ? 'linked' : 'unavailable', institution_id: id }).execute();
+    const id = await attachConnection(
+      change,
+      { provider, provider_item_id, sealed_token },
+      { connection, listed, lostIds },
+    );
+    await updating.set({ state: 'linked', institution_id: id }).execute();
     return id;
   });
   if (institutionId) await syncNow(context, { unleasedId: institutionId });
@@ -84,14 +90,15 @@ async function recordFailure(context: Context, grant: Grant, error: unknown): Pr
   const trouble = troubleOf(error);
   const failures = grant.failures + 1;
   const mayPass = trouble === 'hiccup' || trouble === 'outage' || trouble === 'misconfigured';
-  const hopeless = !mayPass || Date.now() - grant.created_at > GIVE_UP_AFTER_MS;
+  const refusal = error instanceof Refused ? error.refusal.message : null;
+  const hopeless = refusal !== null || !mayPass || Date.now() - grant.created_at > GIVE_UP_AFTER_MS;
   const state = trouble === 'hiccup' && failures < HICCUPS_BEFORE_UNAVAILABLE ? 'waiting' : 'unavailable';
   await changeIfMember(context, grant.member_id, async ({ tx }) => {
     const { numUpdatedRows } = await tx
       .updateTable('link_grants')
       .set(
         hopeless
-          ? { ...ENDED, state: 'unavailable' }
+          ? { ...ENDED, state: 'unavailable', refusal }
           : { sealed_token, provider_item_id, state, failures, due_at: nextTryAt(failures) },
       )
       .where('id', '=', id)

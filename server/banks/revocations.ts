@@ -1,23 +1,16 @@
 import type { Context } from '../context';
-import { newId } from '../db/ids';
-import type { Db, Row } from '../db/tables';
+import type { Row } from '../db/tables';
 import { dueRows } from '../jobs/dueRows';
 import type { Job } from '../jobs/runner';
+import { queueRevocation } from '../ledger/logins';
 import type { MemberChange } from '../members/changeMember';
 import { createPracticeProvider } from '../practice/practiceProvider';
 import { troubleOf } from '../providers/bankProvider';
-import { nextTryAt } from '../sync/retries';
-import { logTrouble } from '../sync/standing';
+import { LONGEST_RETRY_MS, nextTryAt } from '../sync/retries';
+import { isLeftInSandbox } from './sandbox';
+import { logTrouble } from '../sync/connectionHealth';
 
 const LEASE_MS = 2 * 60_000;
-
-type Connection = Pick<Row<'revocations'>, 'provider' | 'sealed_token'>;
-
-/** The provider bills until it confirms, so the token is kept until then, apart from whose it was. */
-export async function queueRevocation(tx: Db, { provider, sealed_token }: Connection): Promise<void> {
-  const revocation = { id: newId(), provider, sealed_token, due_at: Date.now(), failures: 0 };
-  await tx.insertInto('revocations').values(revocation).execute();
-}
 
 /** Queues the revoking of every connection that the member has. Called just before their row is deleted. */
 export async function queueMemberRevocations({ tx, member }: MemberChange): Promise<void> {
@@ -44,6 +37,7 @@ export function revocationJob(context: Context): Job<Row<'revocations'>> {
       table: 'revocations',
       dueAt: 'due_at',
       leaseMs: LEASE_MS,
+      longestWaitMs: LONGEST_RETRY_MS,
       only: (eb) => eb('provider', 'in', reachable),
     }),
     async run({ id, ...revocation }) {
@@ -51,7 +45,7 @@ export function revocationJob(context: Context): Job<Row<'revocations'>> {
         const holder = revocation.provider === provider.name ? provider : practice;
         await holder.revoke(sealer.unseal(revocation.sealed_token));
       } catch (error) {
-        if (troubleOf(error) !== 'gone') {
+        if (troubleOf(error) !== 'gone' && !isLeftInSandbox(context, revocation.sealed_token, error)) {
           logTrouble(log, 'revoke', error);
           const failures = revocation.failures + 1;
           const retry = { failures, due_at: nextTryAt(failures) };

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
-import type { Account, BankChoice, LinkProgress, LinkStarted } from '../../core/accounts/api';
-import { accountChangeSchema, linkSchema } from '../../core/accounts/schemas';
+import type { BankChoice, LinkProgress, LinkStarted } from '../../core/accounts/api';
+import { linkSchema } from '../../core/accounts/schemas';
 import type { Listing } from '../../core/api';
 import { searchText } from '../../core/fields';
 import { singleLine } from '../../core/text';
@@ -11,14 +11,14 @@ import type { WithParams } from '../http/params';
 import { conflict, notFound, unauthorized, unavailable } from '../http/refusals';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
-import { changeAndFollow } from '../members/following';
 import { openControlPage } from '../practice/visits';
 import { BankTrouble } from '../providers/bankProvider';
-import { logTrouble } from '../sync/standing';
-import { changeAccount } from './accounts';
+import { logTrouble } from '../sync/connectionHealth';
 import { hearBankEvent } from './events';
 import { ownInstitution, refreshInstitutions, removeInstitution } from './institutions';
-import { linkProgress, startLink } from './links';
+import { linkProgress } from './linkProgress';
+import { startLink } from './startLink';
+import { inTimeToReply } from './waiting';
 
 export const WEBHOOK_PATH = '/webhooks/bank';
 
@@ -35,16 +35,11 @@ export function bankRoutes(app: FastifyInstance, context: Context): void {
 
   app.get('/banks', async ({ query }): Promise<Listing<BankChoice>> => {
     const { q = '' } = validate(searchSchema, query);
-    return { items: await provider.searchBanks(singleLine(q)).catch(providerAway) };
+    return { items: await inTimeToReply(provider.searchBanks(singleLine(q))).catch(providerAway) };
   });
 
   app.post('/links', async ({ member, body }): Promise<LinkStarted> => {
-    const { institutionId, bankId } = validate(linkSchema, body);
-    const repairing = institutionId ? await ownInstitution(db, member.id, institutionId) : undefined;
-    if (repairing && repairing.provider !== provider.name) {
-      throw conflict('This bank is no longer connected. You can remove it and link another.');
-    }
-    return startLink(context, member.id, { bankId, repairing }).catch(providerAway);
+    return startLink(context, member.id, validate(linkSchema, body)).catch(providerAway);
   });
 
   app.get<WithParams>('/links/:id', async ({ member, params }): Promise<LinkProgress> => {
@@ -70,11 +65,6 @@ export function bankRoutes(app: FastifyInstance, context: Context): void {
       throw conflict('Only a practice bank that is in use has this page.');
     }
     return { url: await openControlPage(context, member.id, context.sealer.unseal(institution.sealed_token)) };
-  });
-
-  app.patch<WithParams>('/accounts/:id', async ({ member, params, body }): Promise<Account> => {
-    const wanted = validate(accountChangeSchema, body);
-    return changeAndFollow(context, member.id, (change) => changeAccount(change, params.id, wanted));
   });
 
   app.register(async (scope) => {

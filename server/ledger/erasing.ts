@@ -1,18 +1,62 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { isAnyOf } from '../db/portable';
 import type { Db } from '../db/tables';
+import type { MemberChange } from '../members/changeMember';
+import type { Erasure } from '../members/following';
+import { slicesInTurns } from './turns';
 
-const ROWS_PER_DELETE = 1_000;
+const IDS_PER_READ = 5_000;
 
-/** Call it before deleting their owner. SQLite would cascade through a long history in one go, with everyone waiting. */
-export async function eraseTransactions(tx: Db, owner: 'member_id' | 'institution_id', ownerId: string): Promise<void> {
-  for (const account of await tx.selectFrom('accounts').select('id').where(owner, '=', ownerId).execute()) {
-    const rows = await tx.selectFrom('transactions').select('id').where('account_id', '=', account.id).execute();
-    const ids = rows.map(({ id }) => id).sort();
-    for (let start = 0; start < ids.length; start += ROWS_PER_DELETE) {
-      await nextTurn();
-      const some = isAnyOf(tx, 'id', ids.slice(start, start + ROWS_PER_DELETE));
-      await tx.deleteFrom('transactions').where(some).execute();
-    }
+export async function deleteTransactions(tx: Db, ids: readonly string[]): Promise<void> {
+  await slicesInTurns(ids, (some) =>
+    tx
+      .deleteFrom('transactions')
+      .where(isAnyOf(tx, 'id', some))
+      .execute(),
+  );
+}
+
+async function emptyAccount(tx: Db, accountId: string): Promise<void> {
+  const some = tx.selectFrom('transactions').select('id').where('account_id', '=', accountId).limit(IDS_PER_READ);
+  for (let rows = await some.execute(); rows.length; rows = await some.execute()) {
+    await deleteTransactions(tx, rows.map(({ id }) => id).sort());
   }
+}
+
+/** Call it before deleting the member. SQLite would cascade through a long history in one go, with everyone waiting. */
+export async function eraseTransactions(tx: Db, owner: 'member_id', ownerId: string): Promise<void> {
+  for (const { id } of await tx.selectFrom('accounts').select('id').where(owner, '=', ownerId).execute()) {
+    await emptyAccount(tx, id);
+  }
+}
+
+async function warnFollowers(change: MemberChange, erasure: Erasure): Promise<void> {
+  for (const follower of change.installation.followers) await follower.beforeErasure?.(change, erasure);
+}
+
+/** Follow it with `followLedger`, as reshaped. */
+export async function eraseSomeTransactions(change: MemberChange, transactionIds: readonly string[]): Promise<void> {
+  await warnFollowers(change, { accountIds: [], transactionIds });
+  await deleteTransactions(change.tx, transactionIds);
+}
+
+/** Their transactions and alerts go with them, and their bills are left without an account. */
+export async function eraseAccounts(change: MemberChange, accountIds: readonly string[]): Promise<void> {
+  const { tx, member } = change;
+  await warnFollowers(change, { accountIds, transactionIds: [] });
+  const onTheseAccounts = tx
+    .selectFrom('transactions')
+    .select('transactions.id')
+    .where('transactions.id', '=', sql.ref<string>('outbox.transaction_id'))
+    .where(isAnyOf(tx, 'account_id', accountIds));
+  await tx
+    .deleteFrom('outbox')
+    .where('member_id', '=', member.id)
+    .where(({ exists }) => exists(onTheseAccounts))
+    .execute();
+  for (const id of accountIds) await emptyAccount(tx, id);
+  await tx
+    .deleteFrom('accounts')
+    .where(isAnyOf(tx, 'id', accountIds))
+    .execute();
 }

@@ -1,50 +1,100 @@
-import type { Account, AccountsPart, Institution } from '../../core/accounts/api';
-import { toInstant } from '../db/columns';
+import type { Account, AccountsPart, Institution, InstitutionProblem } from '../../core/accounts/api';
+import { ACCOUNT_LIMITS } from '../../core/accounts/limits';
+import { type Millis, toInstant } from '../db/columns';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
-import type { ProviderName } from '../db/tables/ledger';
+import type { AccountRow, SharedAccountRow } from '../db/tables/ledger';
 import type { Installation } from './changeMember';
+import { doubtsAmong, isKeptByHand } from './doubts';
+
+type Login = Row<'institutions'>;
 
 export interface Holdings extends AccountsPart {
   /** Those of institutions that are not retired. Only their transactions pay bills or repay reminders. */
   liveAccounts: Account[];
 }
 
-export const accountsPartOf = ({ institutions, accounts }: Holdings): AccountsPart => ({ institutions, accounts });
+export interface HoldingRows {
+  logins: Login[];
+  accounts: AccountRow[];
+  shares: SharedAccountRow[];
+}
+
+export function accountsPartOf({
+  institutions,
+  accounts,
+  accountDoubts,
+  unconfirmedAccountIds,
+}: Holdings): AccountsPart {
+  return { institutions, accounts, accountDoubts, unconfirmedAccountIds };
+}
 
 export const readInstitutionRows = prepared((db, { memberId }: OfMember) =>
   db.selectFrom('institutions').selectAll().where('member_id', '=', memberId).orderBy('id'),
 );
 
-export const readAccountRows = prepared((db, { memberId }: OfMember) =>
-  db.selectFrom('accounts').selectAll().where('member_id', '=', memberId).orderBy('id'),
+const readAccountRows = prepared((db, { memberId }: OfMember) =>
+  db.selectFrom('accounts').selectAll().where('member_id', '=', memberId).orderBy('appeared_at').orderBy('id'),
 );
 
-export async function readHoldings(db: Db, memberId: string, { provider }: Installation): Promise<Holdings> {
-  const institutions = (await readInstitutionRows(db, { memberId })).map((row) => institutionOf(row, provider.name));
-  const accounts = (await readAccountRows(db, { memberId })).map(accountOf);
-  const retiredIds = new Set(institutions.filter(({ retired }) => retired).map(({ id }) => id));
+const readShares = prepared((db, { memberId }: OfMember) =>
+  db.selectFrom('shared_accounts').selectAll().where('member_id', '=', memberId),
+);
+
+export async function readHoldingRows(db: Db, memberId: string): Promise<HoldingRows> {
+  const logins = await readInstitutionRows(db, { memberId });
+  const accounts = await readAccountRows(db, { memberId });
+  const mayShare = logins.length > 1 || accounts.some(({ provider_account_id }) => !provider_account_id);
+  return { logins, accounts, shares: mayShare ? await readShares(db, { memberId }) : [] };
+}
+
+/** Invented money never mixes with real money. `logins` are all of the member's. */
+export function isRetired(login: Login, logins: readonly Login[], { provider, settings }: Installation): boolean {
+  if (login.provider === 'member') return false;
+  if (login.provider !== provider.name) return true;
+  if (login.provider === 'practice') return logins.some((each) => each.provider === 'member');
+  return login.sandbox === 1 && settings.plaid?.env === 'production';
+}
+
+export async function readHoldings(db: Db, memberId: string, installation: Installation): Promise<Holdings> {
+  const { logins, accounts: rows, shares } = await readHoldingRows(db, memberId);
+  const live = logins.filter((login) => !isRetired(login, logins, installation));
+  const { doubts, heldOutIds } = doubtsAmong(live, rows);
+  const accounts = rows.map((row) => ({ ...accountOf(row), awaitsAnswer: heldOutIds.has(row.id) }));
+  const liveIds = new Set(live.map(({ id }) => id));
   return {
-    institutions,
+    institutions: logins.map((login) => institutionOf(login, !liveIds.has(login.id), shares)),
     accounts,
-    liveAccounts: accounts.filter(({ institutionId }) => !retiredIds.has(institutionId)),
+    accountDoubts: doubts.slice(0, ACCOUNT_LIMITS.doubtsShown),
+    unconfirmedAccountIds: rows.flatMap((row) => (row.unconfirmed && liveIds.has(row.institution_id) ? row.id : [])),
+    liveAccounts: accounts.filter(({ institutionId }) => liveIds.has(institutionId)),
   };
 }
 
-function institutionOf(row: Row<'institutions'>, providerInUse: ProviderName): Institution {
+const instantOrNull = (millis: Millis | null): string | null => (millis === null ? null : toInstant(millis));
+
+function problemOf({ problem, expiring, offers_accounts }: Login): InstitutionProblem | null {
+  return problem ?? (expiring ? 'expiringSoon' : offers_accounts ? 'newAccounts' : null);
+}
+
+function institutionOf(row: Login, retired: boolean, shares: readonly SharedAccountRow[]): Institution {
   return {
     id: row.id,
     name: row.name,
     status: row.status,
-    problem: row.problem ?? (row.expiring ? 'expiringSoon' : null),
-    lastSyncAt: row.last_sync_at === null ? null : toInstant(row.last_sync_at),
-    dataAsOf: row.data_as_of === null ? null : toInstant(row.data_as_of),
+    problem: problemOf(row),
+    lastSyncAt: instantOrNull(row.last_sync_at),
+    dataAsOf: instantOrNull(row.data_as_of),
     practice: row.provider === 'practice',
-    retired: row.provider !== providerInUse,
+    retired,
+    keptByHand: row.provider === 'member',
+    historyPending: !retired && row.history_awaited_since !== null,
+    sharedAccountIds: shares.flatMap((share) => (share.institution_id === row.id ? share.account_id : [])),
   };
 }
 
-export function accountOf(row: Row<'accounts'>): Account {
+/** Only `readHoldings` knows whether it awaits an answer. */
+export function accountOf(row: AccountRow): Account {
   return {
     id: row.id,
     institutionId: row.institution_id,
@@ -53,9 +103,14 @@ export function accountOf(row: Row<'accounts'>): Account {
     type: row.type,
     balanceCents: row.balance_cents ?? 0,
     balanceKnown: row.balance_cents !== null,
+    balanceAsOf: instantOrNull(row.balance_at),
+    owed: row.type === 'creditCard' || (row.type === 'other' && row.debt === 1),
+    carriedCents: row.carried_cents,
     includedInSmartBalance: row.included === 1,
     alertsMuted: row.alerts_muted === 1,
     closed: row.closed === 1,
     foreign: row.foreign_currency === 1,
+    keptByHand: isKeptByHand(row),
+    awaitsAnswer: false,
   };
 }

@@ -16,6 +16,8 @@ export interface BankAccount {
   /** Without pending items. */
   currentCents: number | null;
   availableCents: number | null;
+  /** An overdraft line, which some banks count as available. */
+  overdraftCents?: number;
 }
 
 export interface BankTransaction {
@@ -58,6 +60,14 @@ export interface LinkOpening {
   bankId?: string | null;
   /** The connection to sign in to again. */
   accessToken?: string;
+  onPhone?: boolean;
+}
+
+interface HostedPage {
+  linkToken: string;
+  url: string;
+  /** It leads to a bank that refuses a web view, or may. */
+  needsBrowser?: boolean;
 }
 
 /** What has happened on a hosted page. Each bank that the member connected gives one public token. */
@@ -67,7 +77,7 @@ export interface LinkVisit {
 }
 
 export type BankEvent =
-  | { kind: 'changed' | 'expiring'; itemId: string }
+  | { kind: 'changed' | 'expiring' | 'newAccounts'; itemId: string }
   | { kind: 'trouble'; itemId: string; trouble: Trouble }
   | { kind: 'visitEnded'; linkToken: string; publicTokens: string[] };
 
@@ -77,7 +87,7 @@ export type WebhookVerdict = { verified: false } | { verified: true; event: Bank
 export interface BankProvider {
   readonly name: ProviderName;
   searchBanks(query: string): Promise<BankChoice[]>;
-  startLink(opening: LinkOpening): Promise<{ linkToken: string; url: string }>;
+  startLink(opening: LinkOpening): Promise<HostedPage>;
   readLink(linkToken: string): Promise<LinkVisit>;
   /** Ask only once for each public token. */
   exchange(publicToken: string): Promise<{ accessToken: string; itemId: string }>;
@@ -96,11 +106,12 @@ export interface BankProvider {
  */
 export type Trouble = 'hiccup' | 'outage' | 'loginExpired' | 'unsupported' | 'gone' | 'misconfigured';
 
-/** Holds only a short code, so it is always safe to log. */
+/** Holds only a short code and the provider's id for the request, so it is always safe to log. */
 export class BankTrouble extends Error {
   constructor(
     readonly trouble: Trouble,
     readonly code: string,
+    readonly requestId?: string,
   ) {
     super(`The bank provider reported ${code}.`);
   }

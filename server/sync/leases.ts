@@ -1,12 +1,13 @@
 // One institution has one sync at a time: the one whose id is in its `lease_id`.
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
 import type { Context } from '../context';
 import type { Millis } from '../db/columns';
 import { newId } from '../db/ids';
 import { isAnyOf } from '../db/portable';
 import { prepared } from '../db/prepared';
-import type { Db, Row } from '../db/tables';
+import type { Db, Row, Tables } from '../db/tables';
 import { dueRows, type DueWork } from '../jobs/dueRows';
+import { SYNC_EVERY_MS } from './retries';
 
 const LEASE_MS = 45_000;
 export const RENEW_EVERY_MS = 10_000;
@@ -14,47 +15,56 @@ export const RENEW_EVERY_MS = 10_000;
 export type Leased = Row<'institutions'>;
 export type WhichInstitutions = { itemId: string } | { ids: string[] } | { unleasedId: string };
 
-const isFree = (now: Millis): Expression<SqlBool> => sql`coalesce(leased_until, 0) <= ${now}`;
+/** A lease that ends further ahead than any can was timed by a clock that has since been put back. */
+const isFree = (now: Millis): Expression<SqlBool> =>
+  sql`coalesce(leased_until, 0) not between ${now + 1} and ${now + 10 * LEASE_MS}`;
 
-export const dueInstitutions = ({ db, provider }: Context): DueWork<Leased> =>
-  dueRows(db, {
+/** `isRetired` as a condition, the other way round. */
+export const stillSyncs =
+  ({ provider, settings }: Context) =>
+  (eb: ExpressionBuilder<Tables, 'institutions'>): Expression<SqlBool> => {
+    const inUse = eb('provider', '=', provider.name);
+    if (provider.name !== 'practice') {
+      return settings.plaid?.env === 'production' ? inUse.and(sql<SqlBool>`coalesce(sandbox, 0) = 0`) : inUse;
+    }
+    const own = eb
+      .selectFrom('institutions as own')
+      .select('own.id')
+      .whereRef('own.member_id', '=', 'institutions.member_id')
+      .where('own.provider', '=', 'member');
+    return inUse.and(eb.not(eb.exists(own)));
+  };
+
+export const dueInstitutions = (context: Context): DueWork<Leased> =>
+  dueRows(context.db, {
     table: 'institutions',
     dueAt: 'next_sync_at',
     leasedUntil: 'leased_until',
     leaseMs: LEASE_MS,
-    only: (eb) => eb('provider', '=', provider.name),
+    longestWaitMs: SYNC_EVERY_MS,
+    only: stillSyncs(context),
     marks: () => ({ lease_id: newId(), sync_again: 0 as const }),
   });
 
-interface Offer {
-  provider: Leased['provider'];
-  leaseId: string;
-  now: Millis;
-  until: Millis;
-}
-
-const offerLease = prepared((db, { provider, leaseId, now, until, ...which }: Offer & WhichInstitutions) =>
-  db
+/** In one write, leases those that are free and leaves word for those that are syncing to go again. */
+export async function leaseOrRequestRerun(context: Context, which: WhichInstitutions): Promise<Leased[]> {
+  const now = Date.now();
+  const leaseId = newId();
+  const rows = await context.db
     .updateTable('institutions')
     .set({
       next_sync_at: now,
       lease_id: sql`case when ${isFree(now)} then ${leaseId} else lease_id end`,
-      leased_until: sql`case when ${isFree(now)} then ${until} else leased_until end`,
+      leased_until: sql`case when ${isFree(now)} then ${now + LEASE_MS} else leased_until end`,
       sync_again: sql`case when ${isFree(now)} then 0 else 1 end`,
     })
-    .where('provider', '=', provider)
+    .where(stillSyncs(context))
     .where((eb) => {
       if ('itemId' in which) return eb('provider_item_id', '=', which.itemId);
-      return 'ids' in which ? isAnyOf(db, 'id', which.ids) : eb.and({ id: which.unleasedId, lease_id: null });
+      return 'ids' in which ? isAnyOf(context.db, 'id', which.ids) : eb.and({ id: which.unleasedId, lease_id: null });
     })
-    .returningAll(),
-);
-
-/** In one write, leases those that are free and leaves word for those that are syncing to go again. */
-export async function leaseOrRequestRerun({ db, provider }: Context, which: WhichInstitutions): Promise<Leased[]> {
-  const now = Date.now();
-  const leaseId = newId();
-  const rows = await offerLease(db, { provider: provider.name, leaseId, now, until: now + LEASE_MS, ...which });
+    .returningAll()
+    .execute();
   return rows.filter((row) => row.lease_id === leaseId);
 }
 

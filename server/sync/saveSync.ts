@@ -1,21 +1,13 @@
-import { newId } from '../db/ids';
+import { applyBatch } from '../ledger/applyBatch';
+import type { FoldedChanges } from '../ledger/foldChanges';
+import { planListing, saveListing } from '../ledger/listings';
 import type { MemberChange } from '../members/changeMember';
-import { followLedger } from '../members/following';
-import { settingsOf } from '../members/memberRows';
+import { isRetired } from '../members/holdings';
 import type { Trouble } from '../providers/bankProvider';
-import { prepareAccounts, saveAccounts } from './accountStore';
+import { healthAfter, HEALTHY } from './connectionHealth';
 import type { Fetched } from './fetchSync';
-import type { FoldedChanges } from './foldChanges';
 import { endLease, type Leased } from './leases';
-import { newsOf } from './news';
-import { planTransactions } from './planTransactions';
-import { nextTryAt } from './retries';
-import { IN_GOOD_STANDING, standingAfter } from './standing';
-import { readCandidates, saveTransactions } from './transactionStore';
-
-const SYNC_EVERY_MS = 4 * 3_600_000;
-/** In case the webhook for the rest of the history is lost. */
-const AWAITING_HISTORY_MS = 30 * 60_000;
+import { nextLookForHistoryAt, nextTryAt, SYNC_EVERY_MS } from './retries';
 
 /** Either the institution as it now stands, if the lease still held, or the accounts whose past must be fetched first. */
 type Saved = { institution: Leased | undefined } | { joining: string[] };
@@ -25,32 +17,27 @@ export async function saveSync(
   leased: Leased,
   fetched: Omit<Fetched, 'changes'> & FoldedChanges,
 ): Promise<Saved> {
-  const { cursor, historyComplete, connection, fromTheStart } = fetched;
-  const work = await prepareAccounts(change, leased, fetched.listed);
-  const { joining } = work;
+  const { cursor, historyComplete, connection, fromTheStart, listed, reports, removedIds } = fetched;
+  const now = Date.now();
+  const plan = await planListing(change, { login: leased, listed, asOf: connection.dataAsOf ?? now });
+  const { joining } = plan;
+  if (isRetired(leased, plan.before.logins, change.installation)) return { institution: undefined };
   if (fromTheStart !== 'all' && joining.some((id) => !fromTheStart.includes(id))) return { joining };
 
-  const now = Date.now();
+  const awaitedSince = historyComplete ? null : Math.min(leased.history_awaited_since ?? now, now);
   const institution = await endLease(change.tx, leased, {
-    ...IN_GOOD_STANDING,
+    ...HEALTHY,
     cursor,
     last_sync_at: now,
     data_as_of: connection.dataAsOf ?? leased.data_as_of,
-    next_sync_at: now + (historyComplete ? SYNC_EVERY_MS : AWAITING_HISTORY_MS),
+    history_awaited_since: awaitedSince,
+    next_sync_at: awaitedSince === null ? now + SYNC_EVERY_MS : nextLookForHistoryAt(awaitedSince),
   });
   if (!institution) return { institution };
 
-  const accounts = work.rows.filter((row) => row.institution_id === leased.id && !row.foreign_currency);
-  const settings = settingsOf(change.member);
-  const stored = await readCandidates(change, accounts, fetched);
-  const lastArrival = change.member.last_arrival;
-  const plan = planTransactions({ ...fetched, accounts, stored, settings, lastArrival, newId });
-
-  const rows = historyComplete ? work.rows.map((row) => ({ ...row, quiet_through: null })) : work.rows;
-  await saveAccounts(change, { ...work, rows }, ({ id }) => plan.heldCents.get(id) ?? 0);
-  await saveTransactions(change, plan);
-  await followLedger(change, newsOf(plan, stored));
-  return { institution };
+  const { login, ...accounts } = await saveListing(change, institution, plan, reports);
+  await applyBatch(change, { source: 'feed', ...accounts, reports, removedIds, historyComplete });
+  return { institution: login };
 }
 
 export async function saveFailure({ tx }: MemberChange, leased: Leased, trouble: Trouble): Promise<Leased | undefined> {
@@ -59,7 +46,7 @@ export async function saveFailure({ tx }: MemberChange, leased: Leased, trouble:
   const failures = current.failures + 1;
   const needsMember = trouble === 'loginExpired' || trouble === 'gone';
   return endLease(tx, leased, {
-    ...standingAfter(trouble, current, failures),
+    ...healthAfter(trouble, current, failures),
     failures,
     next_sync_at: needsMember ? Date.now() + SYNC_EVERY_MS : nextTryAt(failures),
   });

@@ -1,10 +1,10 @@
 // A sync is three steps: fetch from the provider, plan, and save in one transaction.
 import type { Context } from '../context';
 import type { Job } from '../jobs/runner';
+import { foldChanges } from '../ledger/foldChanges';
 import { changeIfMember } from '../members/changeMember';
 import { BankTrouble, troubleOf } from '../providers/bankProvider';
 import { fetchSync } from './fetchSync';
-import { foldChanges } from './foldChanges';
 import {
   dueInstitutions,
   type Leased,
@@ -14,7 +14,7 @@ import {
   type WhichInstitutions,
 } from './leases';
 import { saveFailure, saveSync } from './saveSync';
-import { logTrouble } from './standing';
+import { logTrouble } from './connectionHealth';
 
 export const SYNC_JOB = 'sync';
 const MOST_FETCHES = 3;
@@ -74,7 +74,7 @@ async function syncOnce(context: Context, leased: Leased, signal: AbortSignal): 
   let joining: string[] = [];
   for (let fetches = 0; fetches < MOST_FETCHES; fetches++) {
     const { changes, ...rest } = await fetchSync(source, joining);
-    const fetched = { ...rest, ...foldChanges(changes) };
+    const fetched = { ...rest, ...(await foldChanges(changes)) };
     const saved = await changeIfMember(context, leased.member_id, (change) => saveSync(change, leased, fetched));
     if (!saved || 'institution' in saved) return saved?.institution;
     joining = saved.joining;

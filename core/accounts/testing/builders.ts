@@ -9,6 +9,9 @@ export const anInstitution = (fields: Partial<Institution> = {}): Institution =>
   dataAsOf: '2027-03-10T15:00:00.000Z',
   practice: false,
   retired: false,
+  keptByHand: false,
+  historyPending: false,
+  sharedAccountIds: [],
   ...fields,
 });
 
@@ -20,9 +23,14 @@ export const anAccount = (fields: Partial<Account> = {}): Account => ({
   type: 'checking',
   balanceCents: 120_000,
   balanceKnown: true,
+  balanceAsOf: null,
+  owed: fields.type === 'creditCard',
+  carriedCents: null,
   includedInSmartBalance: true,
   alertsMuted: false,
   closed: false,
   foreign: false,
+  keptByHand: false,
+  awaitsAnswer: false,
   ...fields,
 });

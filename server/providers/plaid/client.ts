@@ -8,7 +8,7 @@ export interface PlaidAccess extends PlaidSettings {
   timeoutMs?: number;
 }
 
-interface CallLimits {
+export interface CallLimits {
   signal?: AbortSignal;
   timeoutMs?: number;
 }
@@ -22,7 +22,7 @@ export type PlaidCall = <Reply, Result>(
 
 interface ClientFailure {
   code?: string;
-  response?: { status: number; data?: { error_code?: unknown } };
+  response?: { status: number; data?: { error_code?: unknown; request_id?: unknown } };
 }
 
 const TIMEOUT_MS = 30_000;
@@ -52,9 +52,10 @@ export function createPlaidCall(access: PlaidAccess): PlaidCall {
     if (signal?.aborted) giveUp();
     try {
       const { data } = await send(api, { signal: deadline.signal }).catch(({ code, response }: ClientFailure) => {
-        // The failure holds the secret and the access token, so nothing but its code may leave here.
+        // The failure holds the secret and the access token, so nothing but its code and id may leave here.
         if (deadline.signal.aborted) throw troubleFromCode('TIMED_OUT');
-        throw troubleFromCode(response ? (response.data?.error_code ?? `HTTP_${response.status}`) : code);
+        if (!response) throw troubleFromCode(code);
+        throw troubleFromCode(response.data?.error_code ?? `HTTP_${response.status}`, response.data?.request_id);
       });
       return readOrRefuse(() => read(data));
     } finally {

@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CountryCode, type LinkTokenCreateRequest, Products } from 'plaid';
+import { LINK_RETURN_ADDRESS } from '../../../core/accounts/api';
 import { type BankChange, type BankChanges, type BankProvider, BankTrouble, type LinkOpening } from '../bankProvider';
-import { createPlaidCall, type PlaidAccess, type PlaidCall } from './client';
+import { type CallLimits, createPlaidCall, type PlaidAccess, type PlaidCall } from './client';
 import { type ChangePage, readAccounts, readChangePage, readItem, readText, readToken, readVisit } from './replies';
 import { unreadableReply } from './troubles';
 import { createWebhookReader } from './webhooks';
@@ -11,6 +12,9 @@ interface PlaidSetup extends PlaidAccess {
 }
 
 const IN_THE_US = { country_codes: [CountryCode.Us] };
+/** The most that Plaid gives. It cannot be raised for a connection later, and bills are found from it. */
+const HISTORY_DAYS = 730;
+const BANK_LOOKUP_MS = 3_000;
 const PAGE_ROWS = 500;
 const MOST_PAGES = 5_000;
 const PASS_ATTEMPTS = 3;
@@ -19,11 +23,12 @@ const UNNAMED_BANK = 'Your bank';
 export function createPlaidProvider(setup: PlaidSetup): BankProvider {
   const call = createPlaidCall(setup);
 
-  const nameOfBank = (bankId: string, signal?: AbortSignal): Promise<string | null> =>
+  /** Null when Plaid does not say. */
+  const aboutBank = (bankId: string, limits: CallLimits): Promise<{ name: string | null; oauth: boolean } | null> =>
     call(
       (api, options) => api.institutionsGetById({ institution_id: bankId, ...IN_THE_US }, options),
-      ({ institution }) => readText(institution.name),
-      { signal },
+      ({ institution }) => ({ name: readText(institution.name), oauth: institution.oauth }),
+      limits,
     ).catch(() => null);
 
   return {
@@ -41,11 +46,16 @@ export function createPlaidProvider(setup: PlaidSetup): BankProvider {
       );
     },
 
-    startLink: (opening) =>
-      call(
-        (api, options) => api.linkTokenCreate(linkRequest(setup, opening), options),
-        (reply) => ({ linkToken: readToken(reply.link_token), url: readToken(reply.hosted_link_url) }),
-      ),
+    async startLink(opening) {
+      const [page, bank] = await Promise.all([
+        call(
+          (api, options) => api.linkTokenCreate(linkRequest(setup, opening), options),
+          (reply) => ({ linkToken: readToken(reply.link_token), url: readToken(reply.hosted_link_url) }),
+        ),
+        opening.bankId ? aboutBank(opening.bankId, { timeoutMs: BANK_LOOKUP_MS }) : null,
+      ]);
+      return { ...page, needsBrowser: bank?.oauth !== false };
+    },
 
     readLink: (linkToken) => call((api, options) => api.linkTokenGet({ link_token: linkToken }, options), readVisit),
 
@@ -59,7 +69,7 @@ export function createPlaidProvider(setup: PlaidSetup): BankProvider {
       const item = await call((api, options) => api.itemGet({ access_token: accessToken }, options), readItem, {
         signal,
       });
-      const bankName = item.bankName ?? (item.bankId && (await nameOfBank(item.bankId, signal)));
+      const bankName = item.bankName ?? (item.bankId && (await aboutBank(item.bankId, { signal }))?.name);
       return { ...item, bankName: bankName ?? UNNAMED_BANK };
     },
 
@@ -87,7 +97,9 @@ export function createPlaidProvider(setup: PlaidSetup): BankProvider {
   };
 }
 
-function linkRequest(setup: PlaidSetup, { memberId, accessToken }: LinkOpening): LinkTokenCreateRequest {
+function linkRequest(setup: PlaidSetup, { memberId, accessToken, onPhone }: LinkOpening): LinkTokenCreateRequest {
+  // Plaid refuses `is_mobile_app` without both addresses.
+  const backToPhone = { is_mobile_app: true, completion_redirect_uri: LINK_RETURN_ADDRESS };
   return {
     client_name: 'Mindful Budgeting',
     language: 'en',
@@ -96,10 +108,9 @@ function linkRequest(setup: PlaidSetup, { memberId, accessToken }: LinkOpening):
     webhook: setup.webhookUrl,
     ...(accessToken
       ? { access_token: accessToken, update: { account_selection_enabled: true } }
-      : { products: [Products.Transactions] }),
-    ...(setup.redirectUri
-      ? { redirect_uri: setup.redirectUri, hosted_link: { is_mobile_app: true } }
-      : { hosted_link: {} }),
+      : { products: [Products.Transactions], transactions: { days_requested: HISTORY_DAYS } }),
+    ...(setup.redirectUri && { redirect_uri: setup.redirectUri }),
+    hosted_link: setup.redirectUri && onPhone ? backToPhone : {},
   };
 }
 

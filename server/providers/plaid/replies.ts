@@ -13,7 +13,7 @@ const LARGEST_DOLLARS = 1e11;
 const HALF_CHARACTERS = /\p{Surrogate}/gu;
 const TOKEN_SHAPE = /^[^\0]{1,2048}$/;
 
-const CHECKING_SUBTYPES = ['checking', 'cash management', 'prepaid', 'paypal'];
+const CHECKING_SUBTYPES = ['checking', 'limited purpose checking', 'cash management', 'prepaid', 'paypal'];
 const SAVINGS_SUBTYPES = ['savings', 'money market', 'cd', 'hsa'];
 
 export function readToken(value: unknown): string {
@@ -65,12 +65,17 @@ function readAccount({ balances, ...account }: AccountBase): BankAccount {
     currency: readText(balances.iso_currency_code ?? balances.unofficial_currency_code),
     currentCents: readBalance(balances.current),
     availableCents: readBalance(balances.available),
+    ...(type === 'depository' && balances.limit && { overdraftCents: Math.abs(readCents(balances.limit)) }),
   };
 }
 
 export function readAccounts({ accounts }: { accounts: AccountBase[] }): BankAccount[] {
   return [...new Map(accounts.map(readAccount).map((account) => [account.id, account])).values()];
 }
+
+/** A row in another currency is left out. The account's balance holds what it cost. */
+const isInDollars = (row: Transaction): boolean =>
+  (row.iso_currency_code ?? row.unofficial_currency_code ?? 'USD') === 'USD';
 
 function readTransaction(row: Transaction): BankTransaction {
   if (typeof row.pending !== 'boolean') throw unreadableReply();
@@ -104,8 +109,8 @@ export function readChangePage(page: TransactionsSyncResponse): ChangePage {
   return {
     readRows: () =>
       readOrRefuse(() => [
-        ...page.added.map(readTransaction),
-        ...page.modified.map(readTransaction),
+        ...page.added.filter(isInDollars).map(readTransaction),
+        ...page.modified.filter(isInDollars).map(readTransaction),
         ...page.removed.map((row) => ({ removedId: readToken(row.transaction_id) })),
       ]),
     cursor: page.next_cursor === '' ? null : readToken(page.next_cursor),
@@ -122,8 +127,8 @@ interface ItemFacts {
 
 export function readItem({ item, status }: ItemGetResponse): ItemFacts {
   // Plaid goes on serving its stored data after a login has lapsed, so the item's own error has to be heard.
-  const standing = item.error && troubleFromCode(item.error.error_code);
-  if (standing && standing.trouble !== 'hiccup' && standing.trouble !== 'outage') throw standing;
+  const lapse = item.error && troubleFromCode(item.error.error_code);
+  if (lapse && lapse.trouble !== 'hiccup' && lapse.trouble !== 'outage') throw lapse;
   return {
     bankId: readText(item.institution_id),
     bankName: readText(item.institution_name),

@@ -10,6 +10,8 @@ const CODES: Record<Exclude<Trouble, 'hiccup'>, string[]> = {
     'PASSWORD_RESET_REQUIRED',
     'USER_SETUP_REQUIRED',
     'USER_PERMISSION_REVOKED',
+    'INVALID_CREDENTIALS',
+    'ADDITIONAL_CONSENT_REQUIRED',
   ],
   unsupported: [
     'INSTITUTION_NO_LONGER_SUPPORTED',
@@ -19,7 +21,13 @@ const CODES: Record<Exclude<Trouble, 'hiccup'>, string[]> = {
     'MFA_NOT_SUPPORTED',
   ],
   gone: ['ITEM_NOT_FOUND', 'INVALID_PUBLIC_TOKEN', 'INVALID_LINK_TOKEN', 'INVALID_WEBHOOK_VERIFICATION_KEY_ID'],
-  misconfigured: ['INVALID_API_KEYS', 'INVALID_ACCESS_TOKEN'],
+  misconfigured: [
+    'INVALID_API_KEYS',
+    'INVALID_ACCESS_TOKEN',
+    'INVALID_LINK_CUSTOMIZATION',
+    'INVALID_FIELD',
+    'INVALID_PRODUCT',
+  ],
 };
 
 const TROUBLE_BY_CODE = new Map(
@@ -27,9 +35,10 @@ const TROUBLE_BY_CODE = new Map(
 );
 
 /** An outage and an expired login share an HTTP status, so only Plaid's code tells them apart. */
-export function troubleFromCode(code: unknown): BankTrouble {
+export function troubleFromCode(code: unknown, requestId?: unknown): BankTrouble {
   const safeCode = typeof code === 'string' && /^[A-Z\d_]{1,80}$/.test(code) ? code : 'UNKNOWN_ERROR';
-  return new BankTrouble(TROUBLE_BY_CODE.get(safeCode) ?? 'hiccup', safeCode);
+  const safeId = typeof requestId === 'string' && /^[\w-]{1,64}$/.test(requestId) ? requestId : undefined;
+  return new BankTrouble(TROUBLE_BY_CODE.get(safeCode) ?? 'hiccup', safeCode, safeId);
 }
 
 export const unreadableReply = (): BankTrouble => troubleFromCode('UNREADABLE_REPLY');

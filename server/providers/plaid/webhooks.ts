@@ -76,11 +76,11 @@ function createKeyRing(call: PlaidCall): (keyId: string) => Promise<CryptoKey | 
 
     fetchMethod: async (keyId, knownKey) => {
       unproven.purgeStale();
-      const standing = unproven.get(keyId);
-      if (standing === 'unknown') return undefined;
+      const lastLookup = unproven.get(keyId);
+      if (lastLookup === 'unknown') return undefined;
       // A key that worked before goes on working while the key service is down.
       if (knownKey) return lookUp(keyId).catch(() => knownKey);
-      if (standing || unproven.size < LOOKUPS_A_MINUTE) return lookUp(keyId);
+      if (lastLookup || unproven.size < LOOKUPS_A_MINUTE) return lookUp(keyId);
       if (outage) throw outage;
       return undefined;
     },
@@ -106,8 +106,9 @@ function eventOf(hook: WebhookBody): BankEvent | null {
     case 'SYNC_UPDATES_AVAILABLE':
     case 'LOGIN_REPAIRED':
     case 'USER_ACCOUNT_REVOKED':
-    case 'NEW_ACCOUNTS_AVAILABLE':
       return { kind: 'changed', itemId: readToken(hook.item_id) };
+    case 'NEW_ACCOUNTS_AVAILABLE':
+      return { kind: 'newAccounts', itemId: readToken(hook.item_id) };
     case 'PENDING_DISCONNECT':
     case 'PENDING_EXPIRATION':
       return { kind: 'expiring', itemId: readToken(hook.item_id) };

@@ -23,6 +23,12 @@ const NOTICES: Record<InstitutionProblem, { icon: IconName; title: string; messa
     message: 'Reconnect now to keep it up to date.',
     remedy: 'Reconnect',
   },
+  newAccounts: {
+    icon: 'add-circle-outline',
+    title: 'Your bank has a new account',
+    message: 'Sign in again to choose whether to share it.',
+    remedy: 'Reconnect',
+  },
   outage: {
     icon: 'cloud-offline-outline',
     title: 'isn’t answering right now',

@@ -1,4 +1,5 @@
 import { type BankChange, type BankTransaction, isRemoval } from '../providers/bankProvider';
+import { eachInTurns } from './turns';
 
 /** All that one pass says about one transaction. */
 export interface Report {
@@ -22,11 +23,11 @@ export function namedIds({ item, hold }: Report): string[] {
 }
 
 /** Reduces a pass to one report for each transaction, so that how it was cut into pages makes no difference. */
-export function foldChanges(changes: readonly BankChange[]): FoldedChanges {
+export async function foldChanges(changes: readonly BankChange[]): Promise<FoldedChanges> {
   const reports = new Map<string, Report>();
   const removedIds = new Set<string>();
 
-  changes.forEach((change, position) => {
+  await eachInTurns(changes, (change, position) => {
     if (isRemoval(change)) return void removedIds.add(change.removedId);
     const report = reports.get(change.id);
     if (!report) reports.set(change.id, { item: change, hold: null, position });

@@ -5,7 +5,7 @@ import type { AccountRow } from '../db/tables/ledger';
 import type { BankTransaction } from '../providers/bankProvider';
 import type { Report } from './foldChanges';
 
-/** The columns of a transaction that a sync decides. */
+/** The columns of a transaction that its source decides. */
 export const FEED_COLUMNS = [
   'account_id',
   'provider_txn_id',
@@ -24,20 +24,20 @@ export const FEED_COLUMNS = [
   'earlier_pending',
 ] as const;
 
-export type FeedRow = Pick<Row<'transactions'>, 'id' | 'arrival' | (typeof FEED_COLUMNS)[number]>;
+export type FeedRow = Pick<Row<'transactions'>, 'id' | 'arrival' | 'created_at' | (typeof FEED_COLUMNS)[number]>;
 
 export type FedAccount = Pick<
   AccountRow,
-  'id' | 'provider_account_id' | 'name' | 'alerts_muted' | 'linked_on' | 'quiet_through' | 'generation'
+  'id' | 'provider_account_id' | 'closed' | 'alerts_muted' | 'linked_on' | 'quiet_through' | 'generation'
 >;
 
-/** A transaction while a sync works on it. */
+/** A transaction while a plan works on it. */
 export interface Draft {
   row: FeedRow;
   /** Null when it is new. */
   stored: FeedRow | null;
   account: FedAccount;
-  /** Where the bank first mentioned it in this sync. */
+  /** Where the batch first mentioned it. */
   position: number;
 }
 
@@ -57,7 +57,11 @@ export const isQuiet = ({ quiet_through }: FedAccount, date: Day): boolean =>
 /** Anything dated earlier arrives as reviewed. */
 export const firstDayToReview = ({ linked_on }: FedAccount): Day => shiftDay(linked_on, -DAYS_OF_RECENT_HISTORY);
 
-/** Its id and arrival are given once the plan is whole. */
+export function draftOf(stored: FeedRow, account: FedAccount): Draft {
+  return { row: { ...stored }, stored, account, position: Number.MAX_SAFE_INTEGER };
+}
+
+/** Its id, arrival and time are given once the plan is whole. */
 export function newDraft(arrival: Arrival): Draft {
   const { account, position } = arrival;
   const first = arrival.hold ?? arrival.item;
@@ -65,6 +69,7 @@ export function newDraft(arrival: Arrival): Draft {
   const row: FeedRow = {
     id: '',
     arrival: 0,
+    created_at: 0,
     account_id: account.id,
     provider_txn_id: first.id,
     hold_txn_id: first.pendingId,
@@ -96,7 +101,7 @@ export function revise(draft: Draft, { item, account, position }: Arrival): void
     row.earlier_amount_cents = row.amount_cents;
     row.earlier_pending = row.pending;
   }
-  const replacesHold = row.pending && row.provider_txn_id !== item.id;
+  const replacesHold = row.pending && (!item.pending || row.provider_txn_id !== item.id);
   row.hold_txn_id = item.pendingId ?? (replacesHold ? row.provider_txn_id : row.hold_txn_id);
   row.provider_txn_id = item.id;
   row.account_id = account.id;
@@ -114,6 +119,22 @@ export function revise(draft: Draft, { item, account, position }: Arrival): void
 /** What has posted never goes back to pending, even when a slower connection still shows the hold. */
 function rememberHold(row: FeedRow, hold: BankTransaction): void {
   if (hold.id !== row.provider_txn_id) row.hold_txn_id = hold.id;
+}
+
+/** A stored row as if its bank were telling it now. */
+export function arrivalOf(row: FeedRow, account: FedAccount): Arrival {
+  const item: BankTransaction = {
+    id: row.provider_txn_id,
+    accountId: account.provider_account_id,
+    pendingId: row.hold_txn_id,
+    amountCents: row.amount_cents,
+    merchant: row.merchant,
+    date: row.date,
+    pending: row.pending === 1,
+    bankText: row.bank_text,
+    category: row.category,
+  };
+  return { item, hold: null, position: Number.MAX_SAFE_INTEGER, account, reviewFrom: row.date };
 }
 
 export function release({ row }: Draft): void {

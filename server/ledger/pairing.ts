@@ -1,22 +1,30 @@
-import { groupBy } from '../../core/groupBy';
+import { eachInTurns } from './turns';
 
-/** Pairs one to one, in order, those whose keys are equal, and takes them out of both sets. */
-export function takePairs<Left, Right>(
+/**
+ * Pairs one to one, in order, those that have a key in common, and takes them out of both sets. Its work grows only
+ * with the number of keys, however many are alike.
+ */
+export async function takePairs<Left, Right>(
   lefts: Set<Left>,
   rights: Set<Right>,
-  leftKey: (left: Left) => string,
-  rightKey: (right: Right) => string,
-): [Left, Right][] {
+  leftKeys: (left: Left) => readonly string[],
+  rightKeys: (right: Right) => readonly string[],
+): Promise<[Left, Right][]> {
   if (!lefts.size || !rights.size) return [];
-  const waiting = groupBy([...rights].reverse(), rightKey);
+  const waiting = new Map<string, Right[]>();
+  await eachInTurns([...rights].reverse(), (right) => {
+    for (const key of rightKeys(right)) if (!waiting.get(key)?.push(right)) waiting.set(key, [right]);
+  });
+
   const pairs: [Left, Right][] = [];
-  for (const left of lefts) {
-    const right = waiting.get(leftKey(left))?.pop();
-    if (right === undefined) continue;
-    lefts.delete(left);
-    rights.delete(right);
-    pairs.push([left, right]);
-  }
+  await eachInTurns(lefts, (left) => {
+    for (const key of leftKeys(left)) {
+      const queue = waiting.get(key) ?? [];
+      for (let right = queue.pop(); right !== undefined; right = queue.pop()) {
+        if (rights.delete(right)) return lefts.delete(left) && pairs.push([left, right]);
+      }
+    }
+  });
   return pairs;
 }
 

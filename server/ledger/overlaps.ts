@@ -1,0 +1,61 @@
+// Whether two accounts have had the same transactions lately.
+import { shiftDay } from '../../core/days';
+import type { AccountRow } from '../db/tables/ledger';
+import type { MemberChange } from '../members/changeMember';
+import { todayOf } from '../members/clock';
+import { areOfOneType } from '../members/doubts';
+import { readAccountDays } from './candidates';
+import { type Charge, chargeOfItem, chargeOfRow, spanOf } from './charges';
+import type { Report } from './foldChanges';
+import type { AccountPair, Overlap } from './recognising';
+import { DRIFT_DAYS, pairRetold } from './retelling';
+
+const RECENT = { days: 90, rows: 30 };
+const FEWEST_SHARED = 3;
+/** Two tellings of one account can differ by a hold or a correction. Two accounts with like habits differ by more. */
+const LEAST_SHARE = 0.9;
+const NO_OVERLAP: Overlap = { shared: 0, same: false };
+
+/** Compares them over the days that both cover. */
+async function overlapOf(olds: readonly Charge[], news: readonly Charge[]): Promise<Overlap> {
+  const [oldSpan, newSpan] = [spanOf(olds), spanOf(news)];
+  if (!oldSpan || !newSpan) return NO_OVERLAP;
+  const [from, through] = [shiftDay(oldSpan.from, -DRIFT_DAYS), shiftDay(oldSpan.through, DRIFT_DAYS)];
+  const oldLeft = new Set(olds.filter(({ date }) => date >= newSpan.from));
+  const newLeft = new Set(news.filter(({ date }) => date >= from && date <= through));
+  const shared = (await pairRetold(oldLeft, newLeft, () => true)).length;
+  const unshared = [...oldLeft, ...[...newLeft].filter(({ date }) => date > oldSpan.from && date < oldSpan.through)];
+  const differing = unshared.filter(({ pending }) => !pending).length;
+  return { shared, same: shared >= FEWEST_SHARED && shared >= (shared + differing) * LEAST_SHARE };
+}
+
+/** A new account's transactions are those stored and those in the `reports` that are about to be. */
+export async function readOverlaps(
+  { tx, member }: MemberChange,
+  candidates: readonly AccountPair[],
+  reports: readonly Report[],
+): Promise<(older: AccountRow, newer: AccountRow) => Overlap> {
+  const pairs = candidates.filter(({ older, newer }) => areOfOneType(older, newer));
+  const lastHeard = spanOf(pairs.map(({ older }) => ({ date: todayOf(member, older.balance_at ?? older.updated_at) })));
+  const overlaps = new Map<string, Overlap>();
+  if (lastHeard) {
+    const days = { from: shiftDay(lastHeard.from, -RECENT.days), through: shiftDay(lastHeard.through, DRIFT_DAYS) };
+    const chargesOn = new Map<AccountRow, Charge[]>();
+    for (const account of new Set(pairs.flatMap(({ older, newer }) => [older, newer]))) {
+      const stored = (await readAccountDays(tx, account, days)).filter((row) => row.released_from === null);
+      const storedIds = new Set(stored.map((row) => row.provider_txn_id));
+      const coming = reports.filter(
+        ({ item }) => item.accountId === account.provider_account_id && item.date >= days.from,
+      );
+      chargesOn.set(account, [
+        ...stored.map((row) => chargeOfRow(row, null, '')),
+        ...coming.flatMap(({ item }) => (storedIds.has(item.id) ? [] : chargeOfItem(item, null, ''))),
+      ]);
+    }
+    for (const { older, newer } of pairs) {
+      const olds = chargesOn.get(older)?.slice(-RECENT.rows) ?? [];
+      overlaps.set(`${older.id} ${newer.id}`, await overlapOf(olds, chargesOn.get(newer) ?? []));
+    }
+  }
+  return (older, newer) => overlaps.get(`${older.id} ${newer.id}`) ?? NO_OVERLAP;
+}

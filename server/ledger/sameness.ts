@@ -1,0 +1,93 @@
+// The member's own word on whether two accounts, or two logins, are one. Saying it twice changes nothing more.
+import type { JoinPreview } from '../../core/accounts/api';
+import { whyNotJoinable } from '../../core/accounts/joining';
+import { isAnyOf } from '../db/portable';
+import type { AccountRow } from '../db/tables/ledger';
+import { conflict, notFound } from '../http/refusals';
+import type { MemberChange } from '../members/changeMember';
+import { areOfOneType, isInList, mayReplace } from '../members/doubts';
+import { followLedger } from '../members/following';
+import { accountOf, readHoldingRows } from '../members/holdings';
+import { type MemberView, viewWithin } from '../members/readMember';
+import { findAccount, makeDue, ownAccount, saveAccount } from './accountStore';
+import { joinAccounts, readAndPlanJoin } from './joinAccounts';
+import { replaceLogin } from './logins';
+import type { AccountPair } from './recognising';
+
+function byAge(one: AccountRow, other: AccountRow): AccountPair {
+  const isOlder = one.appeared_at === other.appeared_at ? one.id < other.id : one.appeared_at < other.appeared_at;
+  return isOlder ? { older: one, newer: other } : { older: other, newer: one };
+}
+
+function assertJoinable({ older, newer }: AccountPair, { institutions }: MemberView): void {
+  const whyNot = whyNotJoinable(accountOf(older), accountOf(newer), institutions);
+  if (whyNot) throw conflict(whyNot);
+}
+
+export async function previewJoin(view: MemberView, id: string, otherId: string): Promise<JoinPreview> {
+  const { tx, member, today } = view;
+  const pair = byAge(await ownAccount(tx, member.id, id), await ownAccount(tx, member.id, otherId));
+  assertJoinable(pair, view);
+  const { account, merged } = await readAndPlanJoin(tx, today, pair);
+  const { total } = await tx
+    .selectFrom('transactions')
+    .select((eb) => eb.fn.countAll<number>().as('total'))
+    .where(isAnyOf(tx, 'account_id', [pair.older.id, pair.newer.id]))
+    .executeTakeFirstOrThrow();
+  return { account: accountOf(account), transactionCount: total - merged.length, repeatedCount: merged.length };
+}
+
+export async function answerAboutAccounts(change: MemberChange, ids: [string, string], same: boolean): Promise<void> {
+  const { tx, member, installation } = change;
+  const [one, other] = [await findAccount(tx, member.id, ids[0]), await findAccount(tx, member.id, ids[1])];
+  if (!one && !other) throw notFound('account');
+  // Joining them left only one.
+  if (!one || !other) return;
+  const pair = byAge(one, other);
+  const { older, newer } = pair;
+  if (same) {
+    assertJoinable(pair, await viewWithin(tx, installation, member.id));
+    await joinAccounts(change, pair);
+  } else if (!isInList(newer.apart_from, older.id)) {
+    const existing = (await readHoldingRows(tx, member.id)).accounts.filter(({ id }) => isInList(newer.apart_from, id));
+    await saveAccount(tx, newer, { ...newer, apart_from: [...existing, older].map(({ id }) => id).join(' ') });
+  }
+  await followLedger(change, { reshaped: same });
+}
+
+export async function answerAboutLogins(change: MemberChange, ids: [string, string], same: boolean): Promise<void> {
+  const { tx, member } = change;
+  const { logins, accounts } = await readHoldingRows(tx, member.id);
+  const [newer, older] = ids.map((id) => logins.find((login) => login.id === id));
+  if (!newer && !older) throw notFound('bank');
+  if (!newer || !older || !mayReplace(newer, older)) return;
+
+  if (same) {
+    const openIn = (id: string): AccountRow[] => accounts.filter((each) => each.institution_id === id && !each.closed);
+    const pairs = openIn(older.id).flatMap((one) =>
+      openIn(newer.id)
+        .filter((other) => other.appeared_at > one.appeared_at && areOfOneType(one, other))
+        .filter((other) => one.name === other.name || (one.mask !== null && one.mask === other.mask))
+        .map((other) => ({ older: one, newer: other })),
+    );
+    const isAlone = (pair: AccountPair): boolean =>
+      pairs.every((each) => each === pair || (each.older !== pair.older && each.newer !== pair.newer));
+    for (const pair of pairs.filter(isAlone)) await joinAccounts(change, pair, true);
+    await replaceLogin(change, older, newer.id);
+    // A sync under the id that has gone can no longer save.
+    await tx
+      .updateTable('institutions')
+      .set({ lease_id: null, leased_until: null })
+      .where('id', '=', older.id)
+      .execute();
+    await makeDue(tx, older.id);
+  } else {
+    const others = newer.may_replace.split(' ').filter((id) => id !== older.id);
+    await tx
+      .updateTable('institutions')
+      .set({ may_replace: others.join(' ') })
+      .where('id', '=', newer.id)
+      .execute();
+  }
+  await followLedger(change, { reshaped: same });
+}

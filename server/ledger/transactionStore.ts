@@ -1,0 +1,68 @@
+import { foldText, remembering } from '../../core/text';
+import { insertMany } from '../db/portable';
+import { type OfMember, prepared } from '../db/prepared';
+import type { MemberChange } from '../members/changeMember';
+import type { LedgerEntry, LedgerNews } from '../members/following';
+import { movementOf } from '../transactions/transactionRows';
+import type { FeedRow } from './drafts';
+import { mergeRecords } from './merging';
+import type { LedgerPlan } from './plan';
+import { mapInTurns, slicesInTurns } from './turns';
+
+const searchable = remembering(foldText);
+
+const noteArrivals = prepared((tx, { memberId, last }: OfMember & { last: number }) =>
+  tx.updateTable('members').set({ last_arrival: last }).where('id', '=', memberId),
+);
+
+/** `onProgress` hears how many rows have been written so far. */
+export async function savePlan(
+  change: MemberChange,
+  plan: LedgerPlan,
+  onProgress?: (rows: number) => void,
+): Promise<void> {
+  const { added, changed, changedColumns, merged } = plan;
+  const { tx, member } = change;
+  const complete = (row: FeedRow) => {
+    const merchant_folded = searchable(row.bank_text ? `${row.merchant} ${row.bank_text}` : row.merchant);
+    return Object.assign(row, { member_id: member.id, merchant_folded });
+  };
+  let written = 0;
+  const write = (rows: FeedRow[], overwriting: (keyof ReturnType<typeof complete>)[]): Promise<void> =>
+    slicesInTurns(rows, async (some) => {
+      await insertMany(tx, 'transactions', some.map(complete), overwriting);
+      onProgress?.((written += some.length));
+    });
+
+  if (merged.length) await mergeRecords(change, new Map(), merged);
+  // Writing a column rewrites its indexes, even when its value stays.
+  const reworded = changedColumns.has('merchant') || changedColumns.has('bank_text');
+  await write(
+    changed.map(({ row }) => row),
+    reworded ? [...changedColumns, 'merchant_folded'] : [...changedColumns],
+  );
+  await write(added, []);
+  if (!added.length) return;
+  member.last_arrival += added.length;
+  await noteArrivals(tx, { memberId: member.id, last: member.last_arrival });
+}
+
+const entryOf = (row: FeedRow): LedgerEntry =>
+  Object.assign(movementOf(row), {
+    pending: row.pending === 1,
+    released: row.released_from !== null,
+    state: row.state,
+  });
+
+const TOLD_COLUMNS = ['amount_cents', 'merchant', 'bank_text', 'category', 'date', 'pending', 'released_from'] as const;
+
+/** A row that only got a new id is no news. */
+export async function newsOf({ added, changed, alerts, merged }: LedgerPlan): Promise<Omit<LedgerNews, 'upgraded'>> {
+  const told = changed.filter(({ stored, row }) => TOLD_COLUMNS.some((column) => stored[column] !== row[column]));
+  return {
+    added: await mapInTurns(added, entryOf),
+    changed: await mapInTurns(told, ({ stored, row }) => ({ before: entryOf(stored), after: entryOf(row) })),
+    alerting: alerts.map(entryOf),
+    reshaped: merged.length > 0,
+  };
+}

@@ -1,0 +1,33 @@
+// SQLite answers without yielding and a plan is all computing, so a long history would keep every other member waiting.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const ITEMS_PER_TURN = 1_000;
+
+/** Goes through the items in order, and lets other work run now and then. */
+export async function eachInTurns<Item>(
+  items: Iterable<Item>,
+  work: (item: Item, index: number) => unknown,
+): Promise<void> {
+  let index = 0;
+  for (const item of items) {
+    work(item, index);
+    if (++index % ITEMS_PER_TURN === 0) await nextTurn();
+  }
+}
+
+export async function mapInTurns<Item, Result>(items: Iterable<Item>, map: (item: Item) => Result): Promise<Result[]> {
+  const results: Result[] = [];
+  await eachInTurns(items, (item) => results.push(map(item)));
+  return results;
+}
+
+export async function slicesInTurns<Item>(
+  items: readonly Item[],
+  work: (slice: Item[]) => unknown,
+  size = ITEMS_PER_TURN,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += size) {
+    if (start > 0) await nextTurn();
+    await work(items.slice(start, start + size));
+  }
+}
