@@ -66,7 +66,7 @@ test('every screen and sheet passes axe in light and dark, fits 320 points and h
     ['support', 'Lovely.'],
     [`support/${thread.id}`, 'Send reply'],
     ['message', 'What’s this about?'],
-    ['staff', 'Open (1)'],
+    ['staff', 'Find by email'],
     [`staff/${thread.id}`, 'Mark resolved'],
   ]);
 });

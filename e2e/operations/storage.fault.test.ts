@@ -17,7 +17,10 @@ const CALM: Refusal = { code: 'serverError', message: 'Something went wrong on o
 test('servers outlast a database that ends their sessions and goes away for a while', LIMIT, async (t) => {
   const site = await installation(t, 'PostgreSQL');
   const relay = await databaseRelay(t, site.databaseUrl);
-  const [one, other] = await Promise.all([site.start(relay.url), site.start(relay.url)]);
+  const [one, other] = await Promise.all([
+    site.start({ DATABASE_URL: relay.url }),
+    site.start({ DATABASE_URL: relay.url }),
+  ]);
   const me = await trackedMember(site, one);
   me.spend(42_10);
   await site.notify(me.bank, one);

@@ -65,13 +65,14 @@ export async function installation(t: TestContext, kind: 'SQLite' | 'PostgreSQL'
     rmSync(dataDir, { recursive: true });
   });
 
-  async function start(databaseUrl = database?.url ?? '') {
+  async function start(env: Record<string, string> = {}) {
     const server = await launchProbed(t, {
       ...plaid.env,
       DATA_DIR: dataDir,
-      DATABASE_URL: databaseUrl,
+      DATABASE_URL: database?.url ?? '',
       ENCRYPTION_KEY: 'a key that every process of this test shares',
       MEMBER_REQUESTS_PER_MINUTE: '1000000',
+      ...env,
     });
     launched.push(server);
     return server;

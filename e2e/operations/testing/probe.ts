@@ -19,7 +19,10 @@ export interface Order {
   watch?: string;
 }
 
-const orders: Order = { shiftMs: Number(process.env.CLOCK_SHIFT_MS) };
+const orders: Order = {
+  shiftMs: Number(process.env.CLOCK_SHIFT_MS),
+  tripwire: JSON.parse(process.env.TRIPWIRE ?? 'null'),
+};
 const realNow = Date.now;
 Date.now = () => realNow() + orders.shiftMs;
 
