@@ -1,11 +1,13 @@
 import { type Day, daysBetween, twoDigits } from '../days';
 import { clockWords, longDay, nearDay, shortDay } from '../dayWords';
-import { formatCents } from '../money';
+import { formatCents, sumCents } from '../money';
 import type { Movement } from '../movements/api';
-import { singleLine } from '../text';
+import { countOf, singleLine } from '../text';
 import type { Reminder } from './api';
+import { type Debt, owedCents, payerOf, remindersOf } from './debts';
+import { namesInWords, payersLike } from './names';
+import type { Question } from './questions';
 import { hasRung } from './reminders';
-import { repaidCents } from './repayments';
 import { REMINDER_HOUR } from './ringing';
 
 const RING_TIME = `${twoDigits(REMINDER_HOUR)}:00`;
@@ -30,8 +32,18 @@ export function ringWords(dueDate: Day, { today, time }: { today: Day; time: str
   return `${nearDay(dueDate, today, longDay)} at ${clockWords(RING_TIME)}`;
 }
 
-export function depositQuestion({ fromWhom, transaction }: Reminder): string {
-  return fromWhom ? `Was this from ${fromWhom}?` : `Was this for ${transaction.merchant}?`;
+/** "Lantern Noodles", or "6 charges". */
+export function chargesInWords(reminders: readonly Reminder[]): string {
+  const [only, second] = reminders;
+  return only && !second ? only.transaction.merchant : countOf(reminders.length, 'charge');
+}
+
+export function depositQuestion({ debts, typed }: Pick<Question, 'debts' | 'typed'>): string {
+  if (typed) return `Is this the ${formatCents(typed.amountCents)} that you typed in?`;
+  const payers = debts.map(payerOf);
+  if (payers.includes(null)) return `Was this for ${chargesInWords(remindersOf(debts))}?`;
+  const refund = debts.every(({ reminder }) => reminder.refund) ? 'your refund ' : '';
+  return `Was this ${refund}from ${namesInWords(payersLike('', payers))}?`;
 }
 
 export function arrivalWords(deposit: Movement, accountName: string | undefined, today: Day): string {
@@ -40,20 +52,43 @@ export function arrivalWords(deposit: Movement, accountName: string | undefined,
   return `${formatCents(deposit.amountCents)} arrived${where} ${when} · ${deposit.merchant}`;
 }
 
-export function leftAfterWords({ remainingCents }: Reminder, repaymentCents: number): string {
-  const leftCents = remainingCents - repaymentCents;
+/** What saying yes will do. */
+export function coverWords({ debts, deposit, typed }: Question): string {
+  const leftCents = owedCents(debts) - deposit.unclaimedCents;
+  const charges = chargesInWords(remindersOf(debts));
+  if (typed) return `You counted that much toward ${charges}.`;
+  return leftCents > 0
+    ? `It goes toward ${charges}, with ${formatCents(leftCents)} to go.`
+    : `It covers the ${formatCents(owedCents(debts))} owed for ${charges}.`;
+}
+
+export function shortfallWords(reminders: readonly Reminder[]): string {
+  const takenBack = reminders.some(({ repayments }) => repayments.some(({ released }) => released));
+  const cause = takenBack
+    ? 'The bank took back a deposit that you counted'
+    : 'A deposit that you counted posted for less';
+  return `${cause}, so ${formatCents(sumCents(reminders, ({ remainingCents }) => remainingCents))} is still owed.`;
+}
+
+export function leftAfterWords(owingCents: number, repaymentCents: number): string {
+  const leftCents = owingCents - repaymentCents;
   if (leftCents > 0) return `${formatCents(leftCents)} to go.`;
   return leftCents === 0 ? 'That’s all of it.' : `That’s all of it, and ${formatCents(-leftCents)} more.`;
 }
 
-/** For the person who owes it, who may read it on another day. */
-export function friendlyMessage(reminder: Reminder, today: Day): string {
-  const { fromWhom, transaction, remainingCents } = reminder;
-  const greeting = fromWhom ? `Hi ${fromWhom}` : 'Hi';
-  const repaid = repaidCents(reminder);
-  const owed = repaid
-    ? `Thanks for the ${formatCents(repaid)} so far. There’s ${formatCents(remainingCents)} left`
-    : `It comes to ${formatCents(remainingCents)}`;
-  const purchase = `${transaction.merchant} on ${shortDay(transaction.date, today)}`;
-  return singleLine(`${greeting}, a friendly reminder about ${purchase}. ${owed}, whenever you get a chance.`);
+/** One message for all that a person owes. They may read it on another day. */
+export function friendlyMessage(debts: readonly Debt[], today: Day): string {
+  const owing = debts.filter(({ share }) => share.remainingCents > 0);
+  const purchase = ({ reminder: { split, transaction } }: Debt): string =>
+    singleLine(`${split ? 'your share of ' : ''}${transaction.merchant} on ${shortDay(transaction.date, today)}`);
+  const [first, second] = owing;
+  const name = first?.share.fromWhom;
+  const opening = `${name ? `Hi ${name}` : 'Hi'}, a friendly reminder about`;
+  const repaid = sumCents(owing, ({ share }) => share.amountCents - share.remainingCents);
+  const total = formatCents(owedCents(owing));
+  const owed = repaid ? `Thanks for the ${formatCents(repaid)} so far. There’s ${total} left` : `It comes to ${total}`;
+  const closing = `${owed}, whenever you get a chance.`;
+  if (first && !second) return `${opening} ${purchase(first)}. ${closing}`;
+  const lines = owing.map((debt) => `${formatCents(debt.share.remainingCents)} for ${purchase(debt)}`);
+  return [`${opening} these:`, ...lines, closing].join('\n');
 }

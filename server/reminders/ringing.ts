@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Day } from '../../core/days';
+import { type Day, shiftDay } from '../../core/days';
 import { REMINDER_HOUR, reminderAlert, reminderMessageId } from '../../core/reminders/ringing';
 import type { Context } from '../context';
 import type { Millis } from '../db/columns';
@@ -69,14 +69,19 @@ export function ringJob(context: Context): Job<Claimed[]> {
 async function ring(change: MemberChange, claimed: Claimed[]): Promise<void> {
   const reminderIds = claimed.map(({ id }) => id);
   const leasedUntil = claimed[0]?.ring_at ?? null;
-  const { tx, member } = change;
-  // One that was closed or given a new date since the claim no longer carries the lease.
+  const { tx, member, today } = change;
+  const lastDue = ringTime(today, member.time_zone) <= Date.now() ? today : shiftDay(today, -1);
+  // One that was closed or given a new date since the claim no longer carries the lease. The member's others that are
+  // due ring with these, whoever has claimed them, so that a device gets them together and can show them as one.
   const rung = await tx
     .updateTable('reminders')
     .set({ ring_at: null, notified_at: Date.now() })
     .where('member_id', '=', member.id)
-    .where(isAnyOf(tx, 'id', reminderIds))
-    .where('ring_at', '=', leasedUntil)
+    .where(IS_OPEN)
+    .where('ring_at', 'is not', null)
+    .where((eb) =>
+      eb.or([eb.and([isAnyOf(tx, 'id', reminderIds), eb('ring_at', '=', leasedUntil)]), eb('due_date', '<=', lastDue)]),
+    )
     .returning('id')
     .execute();
   const reminders = await readReminders(tx, member.id, { ids: rung.map(({ id }) => id) });

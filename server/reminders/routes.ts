@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Listing } from '../../core/api';
 import { chosenIdSchema } from '../../core/fields';
 import type { Deposit, Reminder } from '../../core/reminders/api';
-import { repaymentSchema } from '../../core/reminders/schemas';
+import { declineSchema, repaymentSchema, settlementSchema } from '../../core/reminders/schemas';
 import type { Context } from '../context';
 import type { WithParams } from '../http/params';
 import { notFound } from '../http/refusals';
@@ -10,26 +10,35 @@ import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
 import { readMember } from '../members/readMember';
 import { findTransaction } from '../transactions/transactionRows';
+import { readRecentDeposits } from './deposits';
 import { editReminder, setReminder } from './editing';
-import { readReminders } from './reading';
-import { addRepayment, declineDeposit, removeRepayment } from './repayments';
-import { readRecentDeposits, withLikelyRepayments } from './suggestions';
+import { ownReminder, readReminders } from './reading';
+import { addRepayment, declineDeposit, removeRepayment, settle, unsettle } from './repayments';
+import { withOffers } from './snapshotPart';
 
 type RepaymentParams = WithParams<'id' | 'repaymentId'>;
+type DeclineParams = WithParams<'id' | 'transactionId'>;
+
+const MOST_ON_A_CHARGE = 20;
 
 export function reminderRoutes(app: FastifyInstance, context: Context): void {
-  function reminderReply(memberId: string, id: string): Promise<Reminder> {
-    return readMember(context, memberId, async (view) => {
-      const found = await readReminders(view.tx, memberId, { ids: [id] });
-      const [reminder] = await withLikelyRepayments(view, found);
-      if (!reminder) throw notFound('reminder');
-      return reminder;
+  const reminderReply = (memberId: string, id: string): Promise<Reminder> =>
+    readMember(context, memberId, async (view) => withOffers(view, await ownReminder(view, id)));
+
+  function remindersAbout(memberId: string, id: string, relation: 'on' | 'repaidBy'): Promise<Reminder[]> {
+    return readMember(context, memberId, async ({ tx }) => {
+      if (!(await findTransaction(tx, memberId, id))) throw notFound(relation === 'on' ? 'transaction' : 'deposit');
+      return readReminders(tx, memberId, { [relation]: [id] });
     });
   }
 
   app.post<WithParams>('/transactions/:id/reminder', async ({ member, params, body }) => {
     const id = await changeMember(context, member.id, (change) => setReminder(change, params.id, body));
     return reminderReply(member.id, id);
+  });
+
+  app.get<WithParams>('/transactions/:id/reminders', async ({ member, params }): Promise<Listing<Reminder>> => {
+    return { items: (await remindersAbout(member.id, params.id, 'on')).slice(-MOST_ON_A_CHARGE) };
   });
 
   app.patch<WithParams>('/reminders/:id', async ({ member, params, body }) => {
@@ -49,8 +58,9 @@ export function reminderRoutes(app: FastifyInstance, context: Context): void {
     return reminderReply(member.id, params.id);
   });
 
-  app.put<WithParams<'id' | 'transactionId'>>('/reminders/:id/declined/:transactionId', async ({ member, params }) => {
-    await changeMember(context, member.id, (change) => declineDeposit(change, params.id, params.transactionId));
+  app.put<DeclineParams>('/reminders/:id/declined/:transactionId', async ({ member, params, body }) => {
+    const { about } = validate(declineSchema, body);
+    await changeMember(context, member.id, (change) => declineDeposit(change, params.id, params.transactionId, about));
     return reminderReply(member.id, params.id);
   });
 
@@ -59,10 +69,15 @@ export function reminderRoutes(app: FastifyInstance, context: Context): void {
   });
 
   app.get<WithParams>('/deposits/:id/reminders', async ({ member, params }): Promise<Listing<Reminder>> => {
-    return readMember(context, member.id, async ({ tx }) => {
-      if (!(await findTransaction(tx, member.id, params.id))) throw notFound('deposit');
-      const repaid = await readReminders(tx, member.id, { repaidBy: params.id });
-      return { items: repaid.map((reminder) => ({ ...reminder, likelyRepayments: [] })) };
-    });
+    return { items: await remindersAbout(member.id, params.id, 'repaidBy') };
   });
+
+  for (const [action, write] of Object.entries({ settle, unsettle })) {
+    app.post<WithParams>(`/deposits/:id/${action}`, async ({ member, params, body }): Promise<Listing<Reminder>> => {
+      const settlement = validate(settlementSchema, body);
+      const ids = settlement.reminderIds;
+      await changeMember(context, member.id, (change) => write(change, params.id, settlement));
+      return { items: await readMember(context, member.id, ({ tx }) => readReminders(tx, member.id, { ids })) };
+    });
+  }
 }

@@ -2,13 +2,14 @@
 import { type QueryClient, type QueryKey, QueryObserver, replaceEqualDeep } from '@tanstack/react-query';
 import type { Instant } from '../../core/api';
 import { daysBetween, isDay, shiftDay } from '../../core/days';
+import type { RemindersPart } from '../../core/reminders/api';
 import type { Snapshot } from '../../core/snapshot';
 import type { Change, Fetched } from '../types/changes';
 import { deviceDay } from '../utils/deviceClock';
 import { createStore, type Readable } from '../utils/store';
 import { getSnapshot, type TaggedSnapshot } from './api/snapshot';
 import { changesSince, type QueueState } from './changes/changeQueue';
-import { overlayReminders } from './changes/overlayReminders';
+import { overlayRemindersPart } from './changes/overlayReminders';
 import { overlayInbox } from './changes/overlayTransactions';
 import type { StoredEntries } from './deviceStorage';
 import type { Http } from './http';
@@ -25,7 +26,7 @@ const DAY_CHECK_MS = 10_000;
 export type LiveSnapshot = Omit<Snapshot, 'smartBalance'>;
 
 /** What the number is made from. A swipe or a reminder leaves it as it is. */
-export type LiveLedger = Omit<LiveSnapshot, 'inbox' | 'reminders' | 'knownPayers'>;
+export type LiveLedger = Omit<LiveSnapshot, 'inbox' | keyof RemindersPart>;
 
 export interface SnapshotView {
   snapshot: LiveSnapshot | null;
@@ -152,7 +153,7 @@ function overlaid(snapshot: Snapshot, changes: readonly Change[]): Snapshot {
   return {
     ...snapshot,
     inbox: overlayInbox(snapshot.inbox, changes),
-    reminders: overlayReminders(snapshot.reminders, changes),
+    ...overlayRemindersPart(snapshot, changes),
   };
 }
 
@@ -162,7 +163,14 @@ function live({ snapshot, fetchedAt }: StoredSnapshot, changes: readonly Change[
   return { ...overlaid(snapshot, changes), today: shiftDay(snapshot.today, midnights) };
 }
 
-const ledgerOf = ({ inbox, reminders, knownPayers, ...ledger }: LiveSnapshot): LiveLedger => ledger;
+const ledgerOf = ({
+  inbox,
+  reminders,
+  doneReminders,
+  reminderDeposits,
+  knownPayers,
+  ...ledger
+}: LiveSnapshot): LiveLedger => ledger;
 
 function isWhole(stored: StoredSnapshot | null): stored is StoredSnapshot {
   if (!stored?.snapshot || typeof stored.fetchedAt !== 'number') return false;

@@ -1,11 +1,24 @@
-import type { Reminder, ReminderChange, Repayment } from '../../core/reminders/api';
-import type { ReminderTerms } from '../../core/reminders/reminders';
+import type { Decline, Deposit, Reminder, ReminderTerms, Repayment } from '../../core/reminders/api';
+import type { ReminderChange, Settlement } from '../../core/reminders/schemas';
 
 /** `reminder` is the reminder as the member saw it, or for `setReminder` as it starts out. */
-export type ReminderEdit = { reminder: Reminder } & (
-  | { kind: 'setReminder'; terms: ReminderTerms }
+export type SingleEdit = { reminder: Reminder } & (
+  | {
+      kind: 'setReminder';
+      terms: ReminderTerms;
+      /** When it was set, if the device knew of no reminder on that transaction. */
+      madeAt?: number;
+    }
   | { kind: 'changeReminder'; fields: ReminderChange }
-  | { kind: 'repay'; repayment: Repayment }
+  | { kind: 'repay'; repayment: Repayment; deposit?: Deposit }
   | { kind: 'undoRepay'; repayment: Repayment }
-  | { kind: 'declineDeposit'; depositId: string }
+  | ({ kind: 'declineDeposit' } & Decline)
 );
+
+export interface SettlingEdit extends Pick<Settlement, 'shares'> {
+  kind: 'settle' | 'unsettle';
+  reminders: Reminder[];
+  deposit: Deposit;
+}
+
+export type ReminderEdit = SingleEdit | SettlingEdit;

@@ -8,10 +8,11 @@ export function refusalWords({ change, reason }: RefusedChange): { title: string
     return { title: `${what} wasn’t saved`, message: kept ? `${reason}\nYou entered: ${kept}` : reason };
   };
   if (change.kind === 'note') return notice(`Your note on ${change.merchant}`, change.note);
+  if ('reminders' in change) return notice(`A repayment from ${change.deposit.merchant}`);
   if (!('reminder' in change)) return notice('A review mark');
 
   const { merchant } = change.reminder.transaction;
   if (change.kind === 'repay') return notice(`A repayment for ${merchant}`, change.repayment.amountCents);
   const terms = change.kind === 'setReminder' ? change.terms : change.kind === 'changeReminder' ? change.fields : null;
-  return notice(`Your reminder for ${merchant}`, terms?.amountCents, terms?.fromWhom);
+  return notice(`Your reminder for ${merchant}`, terms?.amountCents, terms?.fromWhom, ...(terms?.split?.people ?? []));
 }

@@ -1,22 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Deposit, Reminder } from '../../../core/reminders/api';
-import { getRecentDeposits, getRepaidReminders } from '../../services/api/reminders';
-import { changesSince } from '../../services/changes/changeQueue';
-import { overlayRepaid } from '../../services/changes/overlayReminders';
-import type { Fetched } from '../../types/changes';
+import type { Deposit } from '../../../core/reminders/api';
+import { type Debt, debtKey } from '../../../core/reminders/debts';
+import { couldRepay } from '../../../core/reminders/offers';
+import { isCountedOn } from '../../../core/reminders/repayments';
+import { getRecentDeposits } from '../../services/api/reminders';
 import { useQueueState } from '../data/useChanges';
 import { useOnline } from '../data/useOnline';
 import { useMemberScope } from '../members/useSession';
-import { useReminders } from './useReminders';
+import { useHeldDeposits, useOffers } from './useReminders';
 
 interface DepositChoices {
-  deposits: Deposit[];
-  /** Whether those beyond the likely ones are among them. */
+  /** The likely ones, then others that came after the charge and could be from a person. */
+  possible: Deposit[];
+  /** Pay, transfers, those from before the charge and those that the member said no to. */
+  unlikely: Deposit[];
+  /** Whether those that the device does not hold are among them. */
   others: 'listed' | 'loading' | 'unreachable';
 }
 
-/** What a repayment can be tied to: the likely deposits, then other recent ones. */
-export function useDepositChoices({ likelyRepayments, transactionId }: Reminder): DepositChoices {
+/** What a repayment can be tied to. */
+export function useDepositChoices(debt: Debt): DepositChoices {
   const { http } = useMemberScope();
   const online = useOnline();
   // What a deposit has left is only known once the server has every repayment.
@@ -27,24 +30,15 @@ export function useDepositChoices({ likelyRepayments, transactionId }: Reminder)
     enabled: online && caughtUp,
     gcTime: 0,
   });
-  const taken = new Set([transactionId, ...likelyRepayments.map(({ id }) => id)]);
+  const likely = useOffers().filter(({ debts }) => debts.some((other) => debtKey(other) === debtKey(debt)));
+  const choices = [...likely.map(({ deposit }) => deposit), ...useHeldDeposits(), ...(data ?? [])]
+    .filter(({ id }, index, all) => all.findIndex((other) => other.id === id) === index)
+    .filter(
+      ({ id, unclaimedCents }) => unclaimedCents > 0 && id !== debt.reminder.transactionId && !isCountedOn(debt, id),
+    );
   return {
-    deposits: [...likelyRepayments, ...(data ?? []).filter(({ id }) => !taken.has(id))],
+    possible: choices.filter((deposit) => couldRepay(debt, deposit)),
+    unlikely: choices.filter((deposit) => !couldRepay(debt, deposit)),
     others: data ? 'listed' : online && !isError ? 'loading' : 'unreachable',
   };
-}
-
-/** The reminders, open or done, that a deposit has repaid. Each holds only the repayments tied to it. */
-export function useRepaidBy(depositId: string): Reminder[] {
-  const { http, queue } = useMemberScope();
-  const queueState = useQueueState();
-  const open = useReminders() ?? [];
-  const { data } = useQuery({
-    queryKey: ['repaidBy', depositId],
-    async queryFn(): Promise<Fetched<Reminder[]>> {
-      const acceptedBefore = queue.state.get().accepted.length;
-      return { body: await getRepaidReminders(http, depositId), acceptedBefore };
-    },
-  });
-  return overlayRepaid(depositId, data?.body ?? [], open, changesSince(queueState, data?.acceptedBefore ?? 0));
 }

@@ -1,87 +1,73 @@
 import type { Transaction } from '../../../core/inbox/api';
-import { formatCents } from '../../../core/money';
-import type { Deposit, Reminder, ReminderChange, Repayment } from '../../../core/reminders/api';
-import { centsToTie, hasRung, newReminder, type ReminderTerms, snoozedDate } from '../../../core/reminders/reminders';
-import { dayInSentence, leftAfterWords } from '../../../core/reminders/words';
-import type { ReminderEdit } from '../../types/reminderChanges';
-import { isDoubleTap } from '../../utils/doubleTap';
+import type { Reminder, ReminderTerms } from '../../../core/reminders/api';
+import { changedTerms, hasRung, newReminder, snoozedDate, termsOf } from '../../../core/reminders/reminders';
+import type { ReminderChange } from '../../../core/reminders/schemas';
+import { chargesInWords, dayInSentence } from '../../../core/reminders/words';
+import type { SingleEdit } from '../../types/reminderChanges';
 import { newId } from '../../utils/newId';
-import { useMakeChange } from '../data/useChanges';
 import { useToday } from '../data/useSnapshot';
-import { useShowToast } from '../feedback/useShowToast';
+import { useMemberScope } from '../members/useSession';
+import { useEditing } from './useEditing';
 
 /** Each works offline, and resolves to whether the change was made. */
 interface ReminderActions {
   set(transaction: Transaction, terms: ReminderTerms): Promise<boolean>;
+  /** A charge that has a reminder keeps its amount, and takes the date and any name. */
+  setSeveral(transactions: readonly Transaction[], terms: ReminderTerms): Promise<boolean>;
   edit(reminder: Reminder, fields: ReminderChange): Promise<boolean>;
   markDone(reminder: Reminder): Promise<boolean>;
   snooze(reminder: Reminder): Promise<boolean>;
-  repay(reminder: Reminder, amountCents: number, deposit?: Deposit): Promise<boolean>;
-  undoRepayment(reminder: Reminder, repayment: Repayment): Promise<boolean>;
-  accept(reminder: Reminder, deposit: Deposit): Promise<boolean>;
-  decline(reminder: Reminder, deposit: Deposit): Promise<boolean>;
+  reopen(reminders: readonly Reminder[]): Promise<boolean>;
+  /** Answers the question of whether to reopen them. */
+  leaveDone(reminders: readonly Reminder[]): Promise<boolean>;
 }
 
-const changed = (reminder: Reminder, fields: ReminderChange): ReminderEdit => ({
+export const changed = (reminder: Reminder, fields: ReminderChange): SingleEdit => ({
   kind: 'changeReminder',
   reminder,
   fields,
 });
 
 export function useReminderActions(): ReminderActions {
-  const makeChange = useMakeChange();
-  const showToast = useShowToast();
+  const make = useEditing();
+  const { view } = useMemberScope().snapshots;
   const today = useToday();
+  const moved = (reminders: readonly Reminder[], state: Reminder['state']): SingleEdit[] =>
+    reminders.map((reminder) => changed(reminder, { state }));
 
-  async function make(edit: ReminderEdit, message: string, undo?: ReminderEdit): Promise<boolean> {
-    const stored = await makeChange(edit);
-    if (stored) showToast({ message, action: undo && { label: 'Undo', onPress: () => makeChange(undo) } });
-    return stored;
+  function setting(transaction: Transaction, terms: ReminderTerms): SingleEdit {
+    const followsOne = view.get().snapshot?.doneReminders.some((done) => done.transactionId === transaction.id);
+    const reminder = newReminder(newId(), transaction, terms);
+    return { kind: 'setReminder', reminder, terms, ...(!followsOne && { madeAt: Date.now() }) };
   }
 
-  function markDone(reminder: Reminder): Promise<boolean> {
-    const message = `${reminder.transaction.merchant} marked done`;
-    return make(changed(reminder, { state: 'done' }), message, changed(reminder, { state: 'open' }));
+  function setSeveral(transactions: readonly Transaction[], terms: ReminderTerms): Promise<boolean> {
+    const edits = transactions.map((transaction) => {
+      const open = view.get().snapshot?.reminders.find(({ transactionId }) => transactionId === transaction.id);
+      if (!open) return setting(transaction, terms);
+      const before = termsOf(open);
+      const fromWhom = open.split || open.refund ? before.fromWhom : (terms.fromWhom ?? before.fromWhom);
+      return changed(open, changedTerms(before, { ...before, dueDate: terms.dueDate, fromWhom }));
+    });
+    return make(edits, `${edits.length} reminders set for ${dayInSentence(terms.dueDate, today)}`);
   }
 
   function snooze(reminder: Reminder): Promise<boolean> {
     const dueDate = snoozedDate(reminder.dueDate, today);
     const undo = changed(reminder, { dueDate: reminder.dueDate, alreadyRang: hasRung(reminder, today) });
-    return make(changed(reminder, { dueDate }), `Snoozed until ${dayInSentence(dueDate, today)}`, undo);
-  }
-
-  function repay(reminder: Reminder, amountCents: number, deposit?: Deposit): Promise<boolean> {
-    const repayment = { id: newId(), amountCents, transactionId: deposit?.id ?? null, date: deposit?.date ?? today };
-    const message = `${formatCents(amountCents)} back. ${leftAfterWords(reminder, amountCents)}`;
-    return make({ kind: 'repay', reminder, repayment }, message, { kind: 'undoRepay', reminder, repayment });
-  }
-
-  function undoRepayment(reminder: Reminder, repayment: Repayment): Promise<boolean> {
-    const message = `${formatCents(repayment.amountCents)} is no longer counted`;
-    return make({ kind: 'undoRepay', reminder, repayment }, message, { kind: 'repay', reminder, repayment });
+    return make([changed(reminder, { dueDate })], `Snoozed until ${dayInSentence(dueDate, today)}`, [undo]);
   }
 
   return {
     set: (transaction, terms) =>
-      make(
-        { kind: 'setReminder', reminder: newReminder(newId(), transaction, terms), terms },
-        `Reminder set for ${dayInSentence(terms.dueDate, today)}`,
-      ),
-    edit: (reminder, fields) => make(changed(reminder, fields), 'Reminder saved'),
-    repay,
-    markDone: oneTap('markDone', markDone),
-    snooze: oneTap('snooze', snooze),
-    undoRepayment: oneTap('undoRepayment', undoRepayment),
-    accept: oneTap('accept', (reminder, deposit) => repay(reminder, centsToTie(reminder, deposit), deposit)),
-    decline: oneTap('decline', (reminder, deposit) =>
-      make({ kind: 'declineDeposit', reminder, depositId: deposit.id }, 'We won’t ask about that deposit again'),
-    ),
+      make([setting(transaction, terms)], `Reminder set for ${dayInSentence(terms.dueDate, today)}`),
+    setSeveral,
+    edit: (reminder, fields) => make([changed(reminder, fields)], 'Reminder saved'),
+    markDone: (reminder) =>
+      make(moved([reminder], 'done'), `${reminder.transaction.merchant} marked done`, moved([reminder], 'open')),
+    snooze,
+    reopen: (reminders) =>
+      make(moved(reminders, 'open'), `${chargesInWords(reminders)} reopened`, moved(reminders, 'done')),
+    leaveDone: (reminders) => make(moved(reminders, 'done'), `${chargesInWords(reminders)} left done`),
   };
-}
-
-function oneTap<Input extends unknown[]>(
-  action: keyof ReminderActions,
-  act: (...input: Input) => Promise<boolean>,
-): typeof act {
-  return async (...input) => !isDoubleTap(action) && act(...input);
 }

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/common/ActionButton';
+import { Words } from '../../components/common/Words';
 import { FormError } from '../../components/forms/FormError';
 import { Sheet } from '../../components/modals/Sheet';
+import { SPACE } from '../../constants/tokens';
 import { useConfirmation } from '../../hooks/feedback/useConfirmation';
 import { DISCARD_CHANGES } from '../../hooks/forms/useLeaveGuard';
 import type { Submission } from '../../hooks/forms/useSubmit';
@@ -11,6 +14,8 @@ export const NOT_STORED = { message: 'That wasn’t saved. This device may be ou
 
 interface FormSheetProps {
   title: string;
+  /** What it is about, under the title. */
+  subject: string;
   saveLabel: string;
   submission: Submission;
   dirty: boolean;
@@ -19,7 +24,15 @@ interface FormSheetProps {
 }
 
 /** A sheet with one button that saves. It asks before what was entered is lost. */
-export function FormSheet({ title, saveLabel, submission, dirty, onClose, children }: FormSheetProps): ReactElement {
+export function FormSheet({
+  title,
+  subject,
+  saveLabel,
+  submission,
+  dirty,
+  onClose,
+  children,
+}: FormSheetProps): ReactElement {
   const confirm = useConfirmation();
 
   async function close(): Promise<void> {
@@ -34,7 +47,12 @@ export function FormSheet({ title, saveLabel, submission, dirty, onClose, childr
   );
   return (
     <Sheet title={title} onClose={close} footer={footer}>
+      <Words variant="small" tone="secondary" style={styles.subject}>
+        {subject}
+      </Words>
       {children}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ subject: { marginTop: -SPACE.sm, marginBottom: -SPACE.xs } });

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { formatCents, readTypedAmount } from '../../../core/money';
-import { halfOf } from '../../../core/reminders/reminders';
+import { halfOf } from '../../../core/reminders/shares';
 import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { AmountField } from '../../components/forms/AmountField';
 import { useCramped } from '../../hooks/look/useCramped';
+import { BeyondCharge } from './BeyondCharge';
 import type { ReminderValues } from './reminderForm';
 
 /** Beside a longer one, the typed amount would have no room. */
@@ -16,45 +17,59 @@ interface OwedAmountFieldProps {
   control: Control<ReminderValues>;
   fullCents: number;
   pending: boolean;
+  refund: boolean;
 }
 
-export function OwedAmountField({ control, fullCents, pending }: OwedAmountFieldProps): ReactElement {
+export function OwedAmountField({ control, fullCents, pending, refund }: OwedAmountFieldProps): ReactElement {
   const {
     field: { ref, value: typed, onChange },
     fieldState: { error },
   } = useController({ control, name: 'amount' });
+  const { value: half, onChange: setHalf } = useController({ control, name: 'half' }).field;
   const full = formatCents(fullCents);
-  const halfCents = halfOf(fullCents);
-  const { cents = fullCents } = readTypedAmount(typed ?? '');
+  const untypedCents = half && !refund ? halfOf(fullCents) : fullCents;
+  const { cents = untypedCents } = readTypedAmount(typed ?? '');
   const roomy = !useCramped() && full.length <= LONGEST_BESIDE;
-  const shortcut =
-    cents === halfCents
-      ? { label: 'All', 'aria-label': `All of ${full}`, onPress: () => onChange(null) }
-      : { label: 'Half', onPress: () => onChange(formatCents(halfCents)) };
+  const halved = cents === halfOf(fullCents);
+
+  function follow(): void {
+    setHalf(!halved);
+    onChange(null);
+  }
 
   return (
-    <AmountField
-      ref={ref}
-      label="Amount"
-      optional={fullCents > 0}
-      value={typed ?? full}
-      placeholder={full}
-      onChangeText={onChange}
-      error={error?.message}
-      hint={pending && fullCents > 0 && !typed ? 'If a tip changes the charge, this follows it.' : undefined}
-      suffix={
-        halfCents > 0 && (
-          <>
-            {roomy && cents < fullCents && (
-              <Words variant="small" tone="secondary">
-                of {full}
-              </Words>
-            )}
-            <TextLink {...shortcut} style={styles.shortcut} />
-          </>
-        )
-      }
-    />
+    <>
+      <AmountField
+        ref={ref}
+        label="Amount"
+        optional={fullCents > 0}
+        value={typed ?? formatCents(untypedCents)}
+        placeholder={formatCents(untypedCents)}
+        onChangeText={onChange}
+        error={error?.message}
+        hint={pending && fullCents > 0 && !typed ? 'If a tip changes the charge, this follows it.' : undefined}
+        suffix={
+          halfOf(fullCents) > 0 && (
+            <>
+              {roomy && cents < fullCents && (
+                <Words variant="small" tone="secondary">
+                  of {full}
+                </Words>
+              )}
+              {!refund && (
+                <TextLink
+                  label={halved ? 'All' : 'Half'}
+                  aria-label={halved ? `All of ${full}` : 'Half'}
+                  onPress={follow}
+                  style={styles.shortcut}
+                />
+              )}
+            </>
+          )
+        }
+      />
+      <BeyondCharge cents={cents} fullCents={fullCents} />
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { groupByPayer, owedCents, type PayerGroup } from '../../../core/reminders/reminders';
+import { sumCents } from '../../../core/money';
+import { groupByPayer, type PayerGroup } from '../../../core/reminders/debts';
 import { countOf } from '../../../core/text';
 import { Amount } from '../../components/common/Amount';
 import { ListRow } from '../../components/common/ListRow';
@@ -10,7 +11,7 @@ import { useReminders } from '../../hooks/reminders/useReminders';
 
 function whoOwes(groups: PayerGroup[]): string {
   const [first, second] = groups;
-  if (!first?.name) return countOf(first?.reminders.length ?? 0, 'reminder');
+  if (!first?.name) return countOf(first?.debts.length ?? 0, 'reminder');
   if (!second) return `From ${first.name}`;
   return `From ${first.name} and ${groups.length === 2 && second.name ? second.name : 'others'}`;
 }
@@ -18,7 +19,7 @@ function whoOwes(groups: PayerGroup[]): string {
 /** Home's section. It is in the first script, so it imports no forms or sheets. */
 export function OwedToYou(): ReactElement | null {
   const navigation = useNavigation();
-  const owing = (useReminders() ?? []).filter(({ remainingCents }) => remainingCents > 0);
+  const owing = groupByPayer(useReminders() ?? []).filter(({ owedCents }) => owedCents > 0);
   if (!owing.length) return null;
 
   const showReminders = (): void =>
@@ -29,9 +30,9 @@ export function OwedToYou(): ReactElement | null {
       <Panel flush>
         <ListRow
           icon="alarm-outline"
-          title={whoOwes(groupByPayer(owing))}
+          title={whoOwes(owing)}
           subtitle="Not in your smart balance"
-          trailing={<Amount cents={owedCents(owing)} />}
+          trailing={<Amount cents={sumCents(owing, ({ owedCents }) => owedCents)} />}
           onPress={showReminders}
         />
       </Panel>

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { payersLike } from '../../../core/reminders/reminders';
+import { payersLike } from '../../../core/reminders/names';
 import { Chip } from '../../components/common/Chips';
 import { FormField } from '../../components/forms/FormField';
 import { SPACE, TOUCH_TARGET } from '../../constants/tokens';
-import { useSnapshot } from '../../hooks/data/useSnapshot';
-import { useReminders } from '../../hooks/reminders/useReminders';
+import { usePayerNames } from '../../hooks/reminders/useReminders';
 import type { ReminderValues } from './reminderForm';
 
-const NAMES_OFFERED = 8;
+export const NAMES_OFFERED = 8;
 
 interface PayerFieldProps {
   control: Control<ReminderValues>;
@@ -18,10 +17,7 @@ interface PayerFieldProps {
 
 export function PayerField({ control, onDone }: PayerFieldProps): ReactElement {
   const { value: typed, onChange } = useController({ control, name: 'fromWhom' }).field;
-  const known = useSnapshot(({ knownPayers }) => knownPayers) ?? [];
-  // The server does not know the names on reminders that are still waiting to be sent.
-  const owing = useReminders()?.map(({ fromWhom }) => fromWhom) ?? [];
-  const names = [...known, ...owing];
+  const names = usePayerNames();
 
   return (
     <View style={styles.field}>

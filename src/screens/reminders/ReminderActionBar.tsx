@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Reminder } from '../../../core/reminders/api';
+import { type Debt, debtKey, groupByPayer } from '../../../core/reminders/debts';
 import { friendlyMessage } from '../../../core/reminders/words';
 import { ActionButton, type Offer } from '../../components/common/ActionButton';
 import { Icon } from '../../components/common/Icon';
@@ -11,28 +11,36 @@ import type { IconName } from '../../constants/icons';
 import { SPACE } from '../../constants/tokens';
 import { useToday } from '../../hooks/data/useSnapshot';
 import { useReminderActions } from '../../hooks/reminders/useReminderActions';
+import { useReminders } from '../../hooks/reminders/useReminders';
+import { useRepaymentActions } from '../../hooks/reminders/useRepaymentActions';
 import { useShareMessage } from '../../hooks/reminders/useShareMessage';
-import { isDoubleTap } from '../../utils/doubleTap';
 import type { OpenSheet } from './useReminderSheets';
 
 interface ReminderActionBarProps {
-  reminder: Reminder;
+  debt: Debt;
+  /** On a split's own page, what is done to the whole of it has a card apart from the shares. */
+  part?: 'whole' | 'share';
   openSheet: OpenSheet;
 }
 
-export function ReminderActionBar({ reminder, openSheet }: ReminderActionBarProps): ReactElement {
+export function ReminderActionBar({ debt, part, openSheet }: ReminderActionBarProps): ReactElement | null {
+  const { reminder, share } = debt;
   const today = useToday();
+  const reminders = useReminders();
   const { markDone, snooze } = useReminderActions();
+  const { markSharePaid } = useRepaymentActions();
   const shareMessage = useShareMessage();
   const done = { label: 'Done', onPress: () => markDone(reminder) };
-  const edit = { label: 'Edit', onPress: () => openSheet({ sheet: 'edit', reminder }) };
+  const edit = { label: 'Edit', onPress: () => openSheet({ sheet: 'edit', debt }) };
 
-  async function share(): Promise<void> {
-    if (isDoubleTap('share')) return;
-    if (!(await shareMessage(friendlyMessage(reminder, today)))) openSheet({ sheet: 'message', reminder });
+  async function sendMessage(): Promise<void> {
+    const isTheirs = (debts: Debt[]): boolean => debts.some((other) => debtKey(other) === debtKey(debt));
+    const payer = groupByPayer(reminders ?? []).find(({ name, debts }) => name && isTheirs(debts));
+    const message = friendlyMessage(payer?.debts ?? [debt], today);
+    if (!(await shareMessage(message))) openSheet({ sheet: 'message', message });
   }
 
-  if (reminder.remainingCents === 0) {
+  if (reminder.remainingCents === 0 && part !== 'share') {
     return (
       <View style={styles.closing}>
         <ActionButton compact icon="checkmark" {...done} style={styles.offered} />
@@ -40,15 +48,19 @@ export function ReminderActionBar({ reminder, openSheet }: ReminderActionBarProp
       </View>
     );
   }
+  if (share.remainingCents === 0 && part !== 'whole') return null;
+  const first = reminder.split && part !== 'whole' ? { label: 'Paid', onPress: () => markSharePaid(debt) } : done;
   return (
     <>
       <Rule />
       <View style={styles.bar}>
-        <BarAction icon="checkmark" {...done} />
-        <BarAction icon="cash-outline" label="Got some back" onPress={() => openSheet({ sheet: 'repay', reminder })} />
-        <BarAction icon="alarm-outline" label="Snooze" onPress={() => snooze(reminder)} />
-        <BarAction icon="create-outline" {...edit} />
-        <BarAction icon="share-outline" label="Share" onPress={share} />
+        <BarAction icon="checkmark" {...first} />
+        {part !== 'whole' && (
+          <BarAction icon="cash-outline" label="Got some back" onPress={() => openSheet({ sheet: 'repay', debt })} />
+        )}
+        {part !== 'share' && <BarAction icon="alarm-outline" label="Snooze" onPress={() => snooze(reminder)} />}
+        {part !== 'share' && <BarAction icon="create-outline" {...edit} />}
+        {part !== 'whole' && !reminder.refund && <BarAction icon="share-outline" label="Share" onPress={sendMessage} />}
       </View>
     </>
   );

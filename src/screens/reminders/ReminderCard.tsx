@@ -1,51 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Reminder } from '../../../core/reminders/api';
-import { arrivalWords, dueWords } from '../../../core/reminders/words';
+import type { Day } from '../../../core/days';
+import { type Debt, payerOf, repaymentsOn } from '../../../core/reminders/debts';
+import type { Question } from '../../../core/reminders/questions';
+import { dueWords } from '../../../core/reminders/words';
+import { countOf } from '../../../core/text';
 import { Amount } from '../../components/common/Amount';
 import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
+import type { IconName } from '../../constants/icons';
 import { SPACE } from '../../constants/tokens';
-import { useSnapshot, useToday } from '../../hooks/data/useSnapshot';
+import { useToday } from '../../hooks/data/useSnapshot';
 import { DepositQuestion } from './DepositQuestion';
 import { ReminderActionBar } from './ReminderActionBar';
 import { RepaymentProgress } from './RepaymentProgress';
 import type { OpenSheet } from './useReminderSheets';
 
+/** In the list, or on its transaction's page, where a split has a card for the whole and one for each share. */
+type Place = 'list' | 'detail' | 'whole' | 'share';
+
 interface ReminderCardProps {
-  reminder: Reminder;
-  /** On its transaction's own page, the card names the person and lists every repayment. */
-  inDetail?: boolean;
+  debt: Debt;
+  place: Place;
+  question?: Question;
   openSheet: OpenSheet;
 }
 
-export const ReminderCard = memo(function ReminderCard({
-  reminder,
-  inDetail = false,
-  openSheet,
-}: ReminderCardProps): ReactElement {
+function headOf(debt: Debt, place: Place, today: Day): { title: string; subtitle?: string; icon: IconName } {
+  const { transaction, dueDate, shares, split, refund } = debt.reminder;
+  const icon = dueDate < today ? 'hourglass-outline' : 'alarm-outline';
+  const due = dueWords(dueDate, today);
+  const payer = payerOf(debt);
+  if (place === 'whole')
+    return { icon, title: `Split with ${countOf(shares.length, 'person', 'people')}`, subtitle: due };
+  if (place === 'share') return { icon: 'person-outline', title: payer ?? '' };
+  if (place === 'list') {
+    const kind = refund ? 'Refund · ' : split ? 'Split · ' : '';
+    return { icon, title: transaction.merchant, subtitle: kind + due };
+  }
+  return { icon, title: refund ? 'Waiting for a refund' : payer ? `From ${payer}` : 'Owed to you', subtitle: due };
+}
+
+export function ReminderCard({ debt, place, question, openSheet }: ReminderCardProps): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
-  const { transaction, fromWhom, dueDate, remainingCents } = reminder;
-  const [deposit] = reminder.likelyRepayments;
-  const accountName = useSnapshot(({ accounts }) => accounts.find(({ id }) => id === deposit?.accountId)?.name);
+  const { reminder, share } = debt;
+  const { transaction } = reminder;
+  const { icon, title, subtitle } = headOf(debt, place, useToday());
+  const { remainingCents } = place === 'whole' ? reminder : share;
   const paidBack = remainingCents === 0;
-  const person = fromWhom ? `From ${fromWhom}` : 'Owed to you';
+  const what = reminder.split && place !== 'whole' ? `${share.fromWhom}’s share of` : 'Reminder for';
 
   return (
-    <Panel flush role="group" aria-label={`Reminder for ${transaction.merchant}`}>
+    <Panel flush role="group" aria-label={`${what} ${transaction.merchant}`}>
       <ListRow
-        icon={paidBack ? 'checkmark' : dueDate < today ? 'hourglass-outline' : 'alarm-outline'}
+        icon={paidBack ? 'checkmark' : icon}
         iconTone={paidBack ? 'green' : 'blue'}
-        title={inDetail ? person : transaction.merchant}
-        subtitle={paidBack ? 'Nothing more is owed' : dueWords(dueDate, today)}
+        title={title}
+        subtitle={paidBack ? 'Nothing more is owed' : subtitle}
         trailing={<Amount cents={remainingCents} />}
-        onPress={inDetail ? undefined : () => navigation.navigate('TransactionDetail', { id: transaction.id })}
+        onPress={place === 'list' ? () => navigation.navigate('TransactionDetail', { id: transaction.id }) : undefined}
       />
-      {transaction.released && (
+      {transaction.released && place !== 'share' && (
         <View style={styles.released}>
           <Icon name="information-circle-outline" tone="amber" />
           <Words variant="small" tone="secondary" style={styles.wording}>
@@ -53,19 +71,18 @@ export const ReminderCard = memo(function ReminderCard({
           </Words>
         </View>
       )}
-      {reminder.repayments.length > 0 && <RepaymentProgress reminder={reminder} startOpen={inDetail} />}
-      {deposit && (
-        <DepositQuestion
-          reminder={reminder}
-          deposit={deposit}
-          detail={arrivalWords(deposit, accountName, today)}
-          style={styles.question}
-        />
+      {place !== 'whole' && repaymentsOn(debt).length > 0 && (
+        <RepaymentProgress debt={debt} startOpen={place === 'detail'} />
       )}
-      <ReminderActionBar reminder={reminder} openSheet={openSheet} />
+      {question && <DepositQuestion beside="reminder" question={question} style={styles.question} />}
+      <ReminderActionBar
+        debt={debt}
+        part={place === 'whole' || place === 'share' ? place : undefined}
+        openSheet={openSheet}
+      />
     </Panel>
   );
-});
+}
 
 const styles = StyleSheet.create({
   released: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },

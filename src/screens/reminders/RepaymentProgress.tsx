@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { nearDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
-import type { Reminder } from '../../../core/reminders/api';
-import { repaidCents } from '../../../core/reminders/repayments';
+import { type Debt, repaymentsOn } from '../../../core/reminders/debts';
+import { repaidCents } from '../../../core/reminders/shares';
 import { Icon } from '../../components/common/Icon';
 import { Meter } from '../../components/common/Meter';
 import { Tappable } from '../../components/common/Tappable';
@@ -13,16 +13,18 @@ import { useToday } from '../../hooks/data/useSnapshot';
 import { RepaymentRow } from './RepaymentRow';
 
 /** How much has come back. A tap lists the repayments, each with its undo. */
-export function RepaymentProgress({ reminder, startOpen }: { reminder: Reminder; startOpen: boolean }): ReactElement {
+export function RepaymentProgress({ debt, startOpen }: { debt: Debt; startOpen: boolean }): ReactElement {
   const today = useToday();
   const [open, setOpen] = useState(startOpen);
-  const backCents = repaidCents(reminder);
+  const { reminder, share } = debt;
+  const repayments = repaymentsOn(debt);
+  const backCents = reminder.split ? share.amountCents - share.remainingCents : repaidCents(repayments);
   const back = `${formatCents(backCents)} back`;
-  const whole = `of ${formatCents(reminder.amountCents)}`;
+  const whole = `of ${formatCents(share.amountCents)}`;
 
   return (
     <View style={styles.progress}>
-      <Meter share={backCents / reminder.amountCents} label="Paid back" />
+      <Meter share={backCents / Math.max(share.amountCents, 1)} label="Paid back" />
       <Tappable
         aria-label={`${back} ${whole}, repayments`}
         aria-expanded={open}
@@ -38,7 +40,7 @@ export function RepaymentProgress({ reminder, startOpen }: { reminder: Reminder;
         </Words>
       </Tappable>
       {open &&
-        reminder.repayments.map((repayment) => (
+        repayments.map((repayment) => (
           <RepaymentRow
             key={repayment.id}
             reminder={reminder}

@@ -7,7 +7,7 @@ import { Rule } from '../../components/common/Panel';
 import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useReminderActions } from '../../hooks/reminders/useReminderActions';
+import { useRepaymentActions } from '../../hooks/reminders/useRepaymentActions';
 
 interface RepaymentRowProps {
   reminder: Reminder;
@@ -15,14 +15,19 @@ interface RepaymentRowProps {
   detail: string;
 }
 
+function whyLess({ released, askedCents }: Repayment): string | undefined {
+  if (released) return 'The bank took this deposit back, so it isn’t counted';
+  return askedCents ? `This was ${formatCents(askedCents)}, and its deposit posted for less` : undefined;
+}
+
 export function RepaymentRow({ reminder, repayment, detail }: RepaymentRowProps): ReactElement {
-  const { undoRepayment } = useReminderActions();
+  const { undoRepayment } = useRepaymentActions();
   return (
     <>
       <Rule />
       <View style={styles.row}>
         <Words variant="small" tone="secondary" style={styles.detail}>
-          {repayment.released ? 'The bank took this deposit back, so it isn’t counted' : detail}
+          {whyLess(repayment) ?? detail}
         </Words>
         <Amount variant="label" cents={repayment.amountCents} style={repayment.released && styles.uncounted} />
         <TextLink

@@ -1,91 +1,137 @@
-import type { Deposit, Reminder, ReminderChange } from '../../../core/reminders/api';
-import { likelyRepayments, remainingCents, repaidCents } from '../../../core/reminders/repayments';
+// Lays the member's changes over reminders from the server, with the same rules that the server will apply to them.
+import type { Deposit, Reminder, RemindersPart } from '../../../core/reminders/api';
+import { withLikelyRepayments } from '../../../core/reminders/offers';
+import { revised, setAgain, soonestFirst, withChange, withDecline } from '../../../core/reminders/reminders';
+import { claimedCents, recounted, withoutRepayment, withRepayment } from '../../../core/reminders/repayments';
+import { settled, unsettled } from '../../../core/reminders/settling';
 import type { Change } from '../../types/changes';
-import type { ReminderEdit } from '../../types/reminderChanges';
+import type { ReminderEdit, SettlingEdit, SingleEdit } from '../../types/reminderChanges';
+import { upgradeRemindersPart } from '../upgrades/reminders';
 import { overlayTransaction } from './overlayTransactions';
+import { isReminderEdit } from './reminderEdits';
 
-/** The open reminders with the member's changes laid over them. A transaction has one, so it is their key. */
-export function overlayReminders(reminders: Reminder[], changes: readonly Change[]): Reminder[] {
-  const edits = changes.filter((change) => 'reminder' in change);
-  if (!changes.length || (!reminders.length && !edits.length)) return reminders;
+const isOpen = ({ state }: Reminder): boolean => state === 'open';
 
-  const open = new Map(reminders.map((reminder) => [reminder.transactionId, reminder]));
-  const claimed = new Map<string, number>();
-  for (const edit of edits) {
-    const { transactionId } = edit.reminder;
-    const opens = edit.kind === 'setReminder' || (edit.kind === 'changeReminder' && edit.fields.state === 'open');
-    const before = open.get(transactionId) ?? (opens ? edit.reminder : undefined);
-    if (!before) continue;
-    const after = edited(before, edit);
-    if (after.state === 'open') open.set(transactionId, after);
-    else open.delete(transactionId);
+/** The reminders that the device knows, open and done. A reply may already hold a change, so each is safe twice. */
+class Book {
+  /** The latest to be closed come first. */
+  known: Reminder[];
+  private readonly deposits: Map<string, Deposit>;
+  /** What each deposit has for the known reminders, once those that the device has not seen have had theirs. */
+  private readonly roomCents: Map<string, number>;
 
-    if ('repayment' in edit && edit.repayment.transactionId) {
-      const depositId = edit.repayment.transactionId;
-      claimed.set(depositId, (claimed.get(depositId) ?? 0) + repaidCents(after) - repaidCents(before));
+  constructor({ reminders, doneReminders, reminderDeposits }: RemindersPart) {
+    this.known = [...reminders, ...doneReminders];
+    this.deposits = new Map(reminderDeposits.map((deposit) => [deposit.id, deposit]));
+    this.roomCents = new Map(
+      reminderDeposits.map(({ id, unclaimedCents }) => [id, unclaimedCents + claimedCents(this.known, id)]),
+    );
+  }
+
+  /** With what it has left now. For one that the server did not list, the change's own copy stands in. */
+  deposit(seen: Deposit): Deposit {
+    const roomCents = this.roomCents.get(seen.id) ?? seen.amountCents;
+    const deposit = this.deposits.get(seen.id) ?? seen;
+    return { ...deposit, unclaimedCents: roomCents - claimedCents(this.known, seen.id) };
+  }
+
+  apply(edit: ReminderEdit): void {
+    if ('reminders' in edit) return this.applySettling(edit);
+    const reopens = edit.kind === 'changeReminder' && edit.fields.state === 'open';
+    const before = this.find(edit.reminder, edit.kind === 'setReminder' || reopens);
+    if (!before) return;
+    this.replace([before], [this.edited(before, edit)]);
+    if (edit.kind === 'undoRepay') this.recount(edit.repayment.transactionId);
+  }
+
+  private edited(reminder: Reminder, edit: SingleEdit): Reminder {
+    switch (edit.kind) {
+      case 'setReminder':
+        return isOpen(reminder) ? setAgain(reminder, edit.terms) : reminder;
+      case 'changeReminder':
+        return withChange(reminder, edit.fields, edit.reminder.notifiedAt);
+      case 'repay': {
+        const seen = edit.deposit ?? this.deposits.get(edit.repayment.transactionId ?? '');
+        const repaid = withRepayment(reminder, edit.repayment, seen && this.deposit(seen));
+        return 'problem' in repaid ? reminder : repaid;
+      }
+      case 'undoRepay':
+        return withoutRepayment(reminder, edit.repayment.id);
+      case 'declineDeposit':
+        return withDecline(reminder, edit);
     }
   }
 
-  const lessClaimed = (deposit: Deposit): Deposit => ({
-    ...deposit,
-    unclaimedCents: deposit.unclaimedCents - (claimed.get(deposit.id) ?? 0),
-  });
-  return [...open.values()].map((reminder) => {
-    const owed = {
-      ...reminder,
-      transaction: overlayTransaction(reminder.transaction, changes),
-      remainingCents: remainingCents(reminder.amountCents, reminder.repayments),
-    };
-    return { ...owed, likelyRepayments: likelyRepayments(owed, reminder.likelyRepayments.map(lessClaimed)) };
-  });
-}
-
-/** The reminders that a deposit has repaid, each with only those repayments. `open` has the changes already. */
-export function overlayRepaid(
-  depositId: string,
-  fetched: readonly Reminder[],
-  open: readonly Reminder[],
-  changes: readonly Change[],
-): Reminder[] {
-  const known = new Map(fetched.map((reminder) => [reminder.id, reminder]));
-  for (const edit of changes.filter((change) => 'reminder' in change)) {
-    known.set(edit.reminder.id, edited(known.get(edit.reminder.id) ?? edit.reminder, edit));
+  private applySettling({ kind, reminders, deposit, shares }: SettlingEdit): void {
+    const found = new Map(reminders.map((seen) => [seen.id, this.find(seen, false)]));
+    const before = [...found.values()].filter((reminder) => reminder !== undefined);
+    const chosen = shares?.map((share) => ({ ...share, reminderId: found.get(share.reminderId)?.id ?? '' }));
+    if (kind === 'settle') return this.replace(before, settled(before, this.deposit(deposit), chosen));
+    this.replace(
+      before,
+      before.map((reminder) => unsettled(reminder, deposit.id, chosen)),
+    );
+    this.recount(deposit.id);
   }
-  for (const reminder of open) known.set(reminder.id, reminder);
-  return [...known.values()]
-    .map((reminder) => ({
-      ...reminder,
-      repayments: reminder.repayments.filter(({ transactionId }) => transactionId === depositId),
-    }))
-    .filter(({ repayments }) => repayments.length);
-}
 
-function edited(reminder: Reminder, edit: ReminderEdit): Reminder {
-  switch (edit.kind) {
-    case 'setReminder':
-      return withFields(reminder, edit.terms);
-    case 'changeReminder': {
-      const { alreadyRang, ...fields } = edit.fields;
-      const changed = withFields(reminder, fields);
-      return alreadyRang ? { ...changed, notifiedAt: edit.reminder.notifiedAt } : changed;
-    }
-    case 'repay':
-    case 'undoRepay': {
-      const others = reminder.repayments.filter(({ id }) => id !== edit.repayment.id);
-      return { ...reminder, repayments: edit.kind === 'repay' ? [...others, edit.repayment] : others };
-    }
-    case 'declineDeposit':
-      return { ...reminder, likelyRepayments: reminder.likelyRepayments.filter(({ id }) => id !== edit.depositId) };
+  /** The server may know an open one under another id. One that it did not list is taken as the member saw it. */
+  private find(seen: Reminder, opens: boolean): Reminder | undefined {
+    const found =
+      this.known.find(({ id }) => id === seen.id) ?? (isOpen(seen) ? this.openOn(seen.transactionId) : undefined);
+    if (found || (isOpen(seen) && !opens)) return found;
+    const taken = revised(seen);
+    for (const [id, cents] of this.roomCents) this.roomCents.set(id, cents + claimedCents([taken], id));
+    this.known.push(taken);
+    return taken;
+  }
+
+  private openOn(transactionId: string): Reminder | undefined {
+    return this.known.find((reminder) => isOpen(reminder) && reminder.transactionId === transactionId);
+  }
+
+  /** Like the server, it does nothing if a transaction would have two open reminders. */
+  private replace(before: readonly Reminder[], after: readonly Reminder[]): void {
+    if (after.some((each) => isOpen(each) && (this.openOn(each.transactionId) ?? each).id !== each.id)) return;
+    const closed = after.filter((each) => !isOpen(each) && before.some((was) => was.id === each.id && isOpen(was)));
+    const others = this.known.map((reminder) => after.find(({ id }) => id === reminder.id) ?? reminder);
+    this.known = [...closed, ...others.filter((reminder) => !closed.includes(reminder))];
+  }
+
+  private recount(depositId: string | null): void {
+    const roomCents = this.roomCents.get(depositId ?? '');
+    if (depositId && roomCents !== undefined) this.known = recounted(this.known, depositId, roomCents);
   }
 }
 
-function withFields(reminder: Reminder, { amountCents, ...fields }: ReminderChange): Reminder {
-  const changed = { ...reminder, ...fields };
-  if (changed.dueDate !== reminder.dueDate) changed.notifiedAt = null;
-  if (amountCents === undefined) return changed;
+function withEdits(part: RemindersPart, edits: readonly ReminderEdit[]): RemindersPart {
+  const book = new Book(part);
+  for (const edit of edits) book.apply(edit);
+  const reminderDeposits = part.reminderDeposits.map((deposit) => book.deposit(deposit));
+  const known = withLikelyRepayments(book.known, reminderDeposits);
   return {
-    ...changed,
-    followsTransaction: amountCents === null,
-    amountCents: amountCents ?? Math.abs(reminder.transaction.amountCents),
+    reminders: known.filter(isOpen).sort(soonestFirst),
+    doneReminders: known.filter((reminder) => !isOpen(reminder)),
+    reminderDeposits,
+    knownPayers: part.knownPayers,
   };
+}
+
+export function overlayRemindersPart(stored: RemindersPart, changes: readonly Change[]): RemindersPart {
+  const edits = changes.filter(isReminderEdit);
+  const current = upgradeRemindersPart(stored);
+  const part = edits.length ? withEdits(current, edits) : current;
+  if (edits.length === changes.length) return part;
+
+  const withReviews = (reminder: Reminder): Reminder => ({
+    ...reminder,
+    transaction: overlayTransaction(reminder.transaction, changes),
+  });
+  return { ...part, reminders: part.reminders.map(withReviews), doneReminders: part.doneReminders.map(withReviews) };
+}
+
+/** Of reminders that were fetched apart from the snapshot, those that are done once the changes are made. */
+export function overlayDone(fetched: Reminder[], changes: readonly Change[]): Reminder[] {
+  const part = { reminders: fetched, doneReminders: [], reminderDeposits: [], knownPayers: [] };
+  const { doneReminders } = withEdits(part, changes.filter(isReminderEdit));
+  return doneReminders.filter(({ id }) => fetched.some((reminder) => reminder.id === id));
 }

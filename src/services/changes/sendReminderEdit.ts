@@ -1,7 +1,14 @@
 import type { Day } from '../../../core/days';
 import type { ReminderEdit } from '../../types/reminderChanges';
 import { failedWith } from '../../utils/requestFailure';
-import { deleteRepayment, patchReminder, postReminder, putDeclinedDeposit, putRepayment } from '../api/reminders';
+import {
+  deleteRepayment,
+  patchReminder,
+  postReminder,
+  postSettlement,
+  putDeclinedDeposit,
+  putRepayment,
+} from '../api/reminders';
 import { getSnapshot } from '../api/snapshot';
 import type { Http } from '../http';
 
@@ -9,7 +16,10 @@ export async function sendReminderEdit(http: Http, change: ReminderEdit): Promis
   switch (change.kind) {
     case 'setReminder': {
       const { id, transactionId } = change.reminder;
-      return (await dated(http, change.terms, (terms) => postReminder(http, transactionId, { id, ...terms }))).id;
+      const waitedMs = change.madeAt && Math.max(Date.now() - change.madeAt, 0);
+      return (
+        await dated(http, { id, ...change.terms, waitedMs }, (request) => postReminder(http, transactionId, request))
+      ).id;
     }
     case 'changeReminder':
       return dated(http, change.fields, (fields) => patchReminder(http, change.reminder.id, fields));
@@ -18,7 +28,12 @@ export async function sendReminderEdit(http: Http, change: ReminderEdit): Promis
     case 'undoRepay':
       return deleteRepayment(http, change.reminder.id, change.repayment.id);
     case 'declineDeposit':
-      return putDeclinedDeposit(http, change.reminder.id, change.depositId);
+      return putDeclinedDeposit(http, change.reminder.id, change);
+    case 'settle':
+    case 'unsettle': {
+      const reminderIds = change.reminders.map(({ id }) => id);
+      return postSettlement(http, change.deposit.id, change.kind, { reminderIds, shares: change.shares });
+    }
   }
 }
 
