@@ -24,6 +24,8 @@ export interface Bill extends BillFields {
   category: MovementCategory | null;
   /** An unpaid occurrence due before this day does not wait, unless it is `missed`. */
   waitsFrom: Day;
+  /** The latest due date that is paid or skipped. */
+  lastSettled: Day | null;
   /** When the member last said that it is late and still to be paid. */
   notYetOn: Day | null;
 }

@@ -24,6 +24,7 @@ export function newBill(fields: NewBill, today: Day): Bill {
     payee,
     category: null,
     waitsFrom,
+    lastSettled: null,
     notYetOn: null,
   };
 }

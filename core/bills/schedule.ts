@@ -62,6 +62,20 @@ export function monthlyOn(dueDay: number, start: Day): Schedule {
   return dayOfMonth(from) === dueDay ? { every: 'month', from } : { every: 'month', from, day: dueDay };
 }
 
+/** The same months, on another day of each. */
+export function onDueDay(schedule: Schedule, dueDay: number): Schedule {
+  const moved = monthlyOn(dueDay, schedule.from);
+  return schedule.through ? { ...moved, through: dateOfTurn(moved, turnAt(schedule, schedule.through)) } : moved;
+}
+
+/** Without the fields that say nothing. */
+export function tidySchedule(given: Omit<Schedule, 'through'> & { through?: Day | null }): Schedule {
+  const { every, from, through, day } = given;
+  const isCutShort =
+    !!day && PERIODS[every].months > 0 && day > dayOfMonth(from) && dayInMonth(monthOf(from), day) === from;
+  return { every, from, ...(through && { through }), ...(isCutShort && { day }) };
+}
+
 /** The date `turn` periods after the first, or before it if negative, whatever the last date. */
 export function dateOfTurn(schedule: Schedule, turn: number): Day {
   const { days, months } = PERIODS[schedule.every];

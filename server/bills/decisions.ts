@@ -1,10 +1,17 @@
 import type { BillDecision } from '../../core/bills/api';
-import { isOccurrenceOf } from '../../core/bills/matching';
-import { isDay, monthOf } from '../../core/days';
-import { invalid, notFound } from '../http/refusals';
+import { decide } from '../../core/bills/decisions';
+import { BILL_LIMITS } from '../../core/bills/limits';
+import { daysApart } from '../../core/bills/reach';
+import { type Arrived, type BillRecord, paymentsOn } from '../../core/bills/records';
+import { dueDates } from '../../core/bills/schedule';
+import { type Day, isDay } from '../../core/days';
+import { invalid, limitReached, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
+import type { MemberView } from '../members/readMember';
 import { findTransaction } from '../transactions/transactionRows';
-import { ownBill } from './billRows';
+import { ownRecord, reviseBills, throughHistory, throughNews } from './revising';
+
+const NAMING: readonly BillDecision['decision'][] = ['paid', 'part', 'notThisOne', 'auto'];
 
 export async function decideOccurrence(
   change: MemberChange,
@@ -12,40 +19,43 @@ export async function decideOccurrence(
   dueDate: string,
   { decision, transactionId }: BillDecision,
 ): Promise<void> {
-  const { tx, member } = change;
-  const bill = await ownBill(tx, member.id, billId);
-  if (!isDay(dueDate) || !isOccurrenceOf(bill, dueDate)) throw notFound('due date');
-  const named = decision === 'skipped' || decision === 'unpaid' ? null : (transactionId ?? null);
-  if (named) await assertPayment(change, named, decision);
-
-  const key = { member_id: member.id, bill_id: billId, month: monthOf(dueDate) };
-  const forget = (table: 'bill_marks' | 'bill_rejections', onlyFor: string | null) => {
-    const said = tx.deleteFrom(table).where('bill_id', '=', billId).where('month', '=', key.month);
-    return (onlyFor ? said.where('transaction_id', '=', onlyFor) : said).execute();
+  const named = NAMING.includes(decision) ? transactionId : null;
+  const revise = async (before: readonly BillRecord[], view: MemberView): Promise<BillRecord[]> => {
+    const record = ownRecord(before, billId);
+    const paying = decision === 'paid' || decision === 'part';
+    const isTied = !paying && record.ties.some(({ payment }) => !!named && payment.id === named);
+    if (!isDay(dueDate) || !(isTied || isOccurrence(record, dueDate, view.today))) throw notFound('due date');
+    const row = named ? await (paying ? ownPayment : ownTransaction)(view, named) : null;
+    const others = paymentsOn(record.ties, dueDate).filter(({ payment }) => payment.id !== named);
+    if (decision === 'part' && others.length >= BILL_LIMITS.paymentsPerOccurrence) {
+      throw limitReached(
+        `A bill can be paid in up to ${BILL_LIMITS.paymentsPerOccurrence} parts. Mark it paid instead.`,
+      );
+    }
+    return decide(before, { billId, dueDate, decision, row, today: view.today, accounts: view.liveAccounts });
   };
-
-  const isMark = decision === 'paid' || decision === 'skipped';
-  await forget('bill_marks', isMark ? null : named);
-  if (named || decision === 'auto') await forget('bill_rejections', named);
-  if (isMark) {
-    // A payment pays one occurrence, so naming it here takes it from any other.
-    if (named) await tx.deleteFrom('bill_marks').where('transaction_id', '=', named).execute();
-    await tx
-      .insertInto('bill_marks')
-      .values({ ...key, mark: decision, transaction_id: named })
-      .execute();
-  } else if (decision === 'notThisOne' && named) {
-    await tx
-      .insertInto('bill_rejections')
-      .values({ ...key, transaction_id: named })
-      .execute();
-  }
+  await reviseBills(change, revise, named ? throughHistory : throughNews);
 }
 
-async function assertPayment({ tx, member }: MemberChange, id: string, decision: BillDecision['decision']) {
-  const payment = await findTransaction(tx, member.id, id);
-  if (!payment) throw notFound('transaction');
-  if (decision !== 'paid') return;
+function isOccurrence({ terms, ties, marks }: BillRecord, dueDate: Day, today: Day): boolean {
+  if (marks.has(dueDate) || ties.some((tie) => tie.dueDate === dueDate)) return true;
+  return daysApart(dueDate, today) <= BILL_LIMITS.daysToMark && dueDates(terms.schedule, dueDate, dueDate).length > 0;
+}
+
+async function ownTransaction({ tx, member }: MemberView, id: string): Promise<Arrived & { released: boolean }> {
+  const found = await findTransaction(tx, member.id, id);
+  if (!found) throw notFound('transaction');
+  const { accountId, amountCents, merchant, date, bankText, category, arrival, released } = found;
+  return { id, accountId, amountCents, merchant, date, bankText, category, arrival, released };
+}
+
+/** One of the member's transactions that can pay a bill. */
+export async function ownPayment(view: MemberView, id: string): Promise<Arrived> {
+  const { released, ...payment } = await ownTransaction(view, id);
   if (payment.amountCents >= 0) throw invalid({ transactionId: 'Choose a transaction where money went out.' });
-  if (payment.released) throw invalid({ transactionId: 'The bank released that hold, so it didn’t pay anything.' });
+  if (released) throw invalid({ transactionId: 'The bank released that hold, so it didn’t pay anything.' });
+  if (!view.liveAccounts.some((account) => account.id === payment.accountId)) {
+    throw invalid({ transactionId: 'That account no longer counts, so it can’t pay a bill.' });
+  }
+  return payment;
 }

@@ -1,50 +1,73 @@
 import { isSpendingType } from '../../core/accounts/counting';
-import type { Bill, BillFields } from '../../core/bills/api';
-import { newBill } from '../../core/bills/newBill';
-import { monthlyOn } from '../../core/bills/schedule';
+import type { Bill } from '../../core/bills/api';
+import { editRecord, newRecord, withPayments } from '../../core/bills/editing';
+import { billOf } from '../../core/bills/lessons';
+import type { Arrived, BillRecord } from '../../core/bills/records';
+import { monthlyOn, tidySchedule } from '../../core/bills/schedule';
+import type { BillChange, BillRequest } from '../../core/bills/schemas';
 import { LIMITS_OF_USE } from '../../core/limits';
 import { newId } from '../db/ids';
-import { invalid } from '../http/refusals';
+import { invalid, limitReached } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
-import { assertRoom } from '../members/limits';
-import { billColumns, ownBill } from './billRows';
+import type { MemberView } from '../members/readMember';
+import { cardPaidBy } from './cardLinks';
+import { ownPayment } from './decisions';
+import { forgetFormerLinks } from './formerLinks';
+import { momentOf, ownRecord, reviseBills, throughHistory, throughNews } from './revising';
 
-type NewBill = Pick<BillFields, 'name' | 'amountCents' | 'dueDay'> & Partial<BillFields>;
+type Links = Pick<Bill, 'accountId' | 'paysCardId'>;
 
-const UNLINKED = { accountId: null, paysCardId: null };
-
-export async function addBill(change: MemberChange, fields: NewBill): Promise<Bill> {
-  const { tx, member, today } = change;
-  const { billsPerMember } = LIMITS_OF_USE;
-  const whenFull = `You can keep up to ${billsPerMember} bills. Delete one to add another.`;
-  await assertRoom(tx.selectFrom('bills').where('member_id', '=', member.id), billsPerMember, whenFull);
-  const bill = newBill({ id: newId(), ...fields, schedule: monthlyOn(fields.dueDay, today) }, today);
-  await assertLinks(change, bill, UNLINKED);
-  await tx
-    .insertInto('bills')
-    .values({ ...billColumns(bill), member_id: member.id })
-    .execute();
-  return bill;
+export function assertRoomFor(count: number): void {
+  const most = LIMITS_OF_USE.billsPerMember;
+  if (count > most) throw limitReached(`You can keep up to ${most} bills. Delete one to add another.`);
 }
 
-export async function editBill(change: MemberChange, id: string, fields: Partial<BillFields>): Promise<Bill> {
-  const before = await ownBill(change.tx, change.member.id, id);
-  const bill = { ...before, ...fields, name: fields.name?.trim() ?? before.name };
-  await assertLinks(change, bill, before);
-  await change.tx.updateTable('bills').set(billColumns(bill)).where('id', '=', id).execute();
-  return bill;
+/** An id that the member already has changes nothing. */
+export async function addBill(change: MemberChange, request: BillRequest): Promise<Bill> {
+  const { id = newId(), dueDay = 1, transactionId, ...fields } = request;
+  const records = await reviseBills(change, async (before, view) => {
+    if (before.some(({ terms }) => terms.id === id)) return before;
+    assertRoomFor(before.length + 1);
+    assertLinks(view, fields, {});
+    const madeFrom: Arrived[] = transactionId ? [await ownPayment(view, transactionId)] : [];
+    const schedule = fields.schedule ? tidySchedule(fields.schedule) : monthlyOn(dueDay, view.today);
+    const paysCardId = fields.paysCardId === undefined ? await cardPaidBy(view, madeFrom) : fields.paysCardId;
+    const record: BillRecord = newRecord({ ...fields, id, schedule, paysCardId }, momentOf(view));
+    return withPayments([...before, record], id, madeFrom);
+  });
+  return billOf(ownRecord(records, id));
 }
 
-export async function deleteBill({ tx, member }: MemberChange, id: string): Promise<void> {
-  await ownBill(tx, member.id, id);
-  await tx.deleteFrom('bills').where('id', '=', id).execute();
+export async function editBill(change: MemberChange, id: string, fields: BillChange): Promise<Bill> {
+  const { includedInSmartBalance, spread, ...telling } = fields;
+  const records = await reviseBills(
+    change,
+    (before, view) => {
+      const record = ownRecord(before, id);
+      assertLinks(view, fields, record.terms);
+      return before.map((each) => (each === record ? editRecord(record, fields, momentOf(view)) : each));
+    },
+    Object.keys(telling).length > 0 ? throughHistory : throughNews,
+  );
+  await forgetFormerLinks(change, id, fields);
+  return billOf(ownRecord(records, id));
+}
+
+export async function deleteBill(change: MemberChange, id: string): Promise<void> {
+  const without = (before: readonly BillRecord[]): BillRecord[] => {
+    const record = ownRecord(before, id);
+    return before.filter((each) => each !== record);
+  };
+  await reviseBills(change, without, throughNews);
 }
 
 /** A link that the bill already has may stay, even if that account has since been retyped. */
-async function assertLinks({ tx, member }: MemberChange, bill: Bill, before: Pick<Bill, keyof typeof UNLINKED>) {
-  const accounts = await tx.selectFrom('accounts').select(['id', 'type']).where('member_id', '=', member.id).execute();
+function assertLinks(
+  { accounts }: MemberView,
+  { accountId, paysCardId }: Partial<Links>,
+  before: Partial<Links>,
+): void {
   const typeOf = (id: string) => accounts.find((account) => account.id === id)?.type ?? 'other';
-  const { accountId, paysCardId } = bill;
   const fields: Record<string, string> = {};
   if (accountId && accountId !== before.accountId && !isSpendingType(typeOf(accountId))) {
     fields.accountId = 'Choose one of your checking accounts or cards.';

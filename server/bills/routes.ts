@@ -1,12 +1,15 @@
 import type { FastifyInstance } from 'fastify';
-import type { Bill } from '../../core/bills/api';
+import type { Listing } from '../../core/api';
+import type { Bill, Occurrence } from '../../core/bills/api';
 import { billChangeSchema, billDecisionSchema, billSchema } from '../../core/bills/schemas';
 import type { Context } from '../context';
 import type { WithParams } from '../http/params';
 import { validate } from '../http/validate';
 import { changeAndFollow } from '../members/following';
+import { readMember } from '../members/readMember';
 import { decideOccurrence } from './decisions';
 import { addBill, deleteBill, editBill } from './editing';
+import { readBillHistory } from './snapshotPart';
 
 export function billRoutes(app: FastifyInstance, context: Context): void {
   app.post('/bills', async ({ member, body }): Promise<Bill> => {
@@ -22,6 +25,10 @@ export function billRoutes(app: FastifyInstance, context: Context): void {
   app.delete<WithParams>('/bills/:id', async ({ member, params }, reply) => {
     await changeAndFollow(context, member.id, (change) => deleteBill(change, params.id));
     return reply.code(204).send();
+  });
+
+  app.get<WithParams>('/bills/:id/occurrences', async ({ member, params }): Promise<Listing<Occurrence>> => {
+    return { items: await readMember(context, member.id, (view) => readBillHistory(view, params.id)) };
   });
 
   app.put<WithParams<'id' | 'dueDate'>>('/bills/:id/occurrences/:dueDate', async ({ member, params, body }, reply) => {

@@ -3,7 +3,6 @@ import { countedAccounts } from '../../../core/accounts/counting';
 import { type Ledger, subtractedCards } from '../../../core/balance/smartBalance';
 import { windowEnd } from '../../../core/balance/window';
 import { billCalendar, type CalendarEntry } from '../../../core/bills/calendar';
-import { DAYS_LATE } from '../../../core/bills/matching';
 import { whyBillStaysOut } from '../../../core/bills/setAside';
 import { type Day, earlierDay, firstDayOf, laterDay, monthOf, shiftDay } from '../../../core/days';
 import { monthName } from '../../../core/dayWords';
@@ -25,7 +24,7 @@ export interface BillOverview {
 /** From the start of this month, or earlier while one of last month's could still wait, to a month ahead. */
 export function billOverview(ledger: Ledger, today: Day): BillOverview {
   const end = windowEnd(ledger.settings, today);
-  const from = earlierDay(firstDayOf(monthOf(today)), shiftDay(today, -DAYS_LATE));
+  const from = earlierDay(firstDayOf(monthOf(today)), shiftDay(today, -35));
   const calendar = billCalendar(ledger, today, from, laterDay(end, shiftDay(today, LONGEST_MONTH)));
   const cards = subtractedCards(ledger.settings, countedAccounts(ledger.accounts, ledger.institutions));
   const that = (state: CalendarEntry['state']): CalendarEntry[] => calendar.filter((entry) => entry.state === state);

@@ -1,0 +1,145 @@
+// The bills and the outflows of one round of matching, and which of them are spoken for.
+import type { Account } from '../accounts/api';
+import { isSpendingType } from '../accounts/counting';
+import type { Day } from '../days';
+import { groupBy } from '../groupBy';
+import { type PayeeKey, payeeKey, payeeOf, sameKey } from '../movements/payee';
+import { compareText } from '../text';
+import { lessonsOf } from './lessons';
+import { type Followed, isWeak } from './reach';
+import { type Arrived, dropTies, isAQuarterOf, newTie, type Tie, type TieBasis } from './records';
+import { isRarerThanMonthly } from './schedule';
+
+export type DeskAccount = Pick<Account, 'id' | 'type'> & { carriedCents?: number | null };
+
+export interface Outflow {
+  row: Arrived;
+  cents: number;
+  key: PayeeKey | null;
+  /** Who the bank's own text names, where there is one. */
+  textKey: PayeeKey | null;
+  /** From checking or a card. */
+  spendable: boolean;
+}
+
+/** What an outflow would pay, and how well it fits. */
+export interface Claim {
+  bill: Followed;
+  outflow: Outflow;
+  basis: TieBasis;
+  dueDate: Day;
+  /** The occurrences that it pays, `dueDate` first. */
+  shares: { dueDate: Day; cents: number }[];
+  fit: 'exact' | 'whole' | 'part';
+}
+
+export const goesTo = ({ key, textKey }: Outflow, payee: PayeeKey | null): boolean =>
+  sameKey(key, payee) || sameKey(textKey, payee);
+
+export const isLargerCardPayment = (accounts: readonly DeskAccount[], bill: Followed, cents: number): boolean =>
+  cents > bill.lessons.amountCents &&
+  accounts.some(({ id, carriedCents }) => id === bill.terms.paysCardId && typeof carriedCents === 'number');
+
+export class Desk {
+  /** Oldest first. */
+  readonly outflows: Outflow[];
+  private readonly byInitial: Map<string, Outflow[]>;
+  private readonly holders = new Map<string | null, { bill: Followed; tie: Tie }>();
+
+  constructor(
+    readonly bills: readonly Followed[],
+    private readonly accounts: readonly DeskAccount[],
+    movements: readonly Arrived[],
+    /** The credit that brought an outflow back, by the outflow's id. */
+    readonly returns: ReadonlyMap<string, string>,
+    /** Earlier outflows only tell what else a merchant is paid for, unless the bill is a rare one. */
+    private readonly since: Day,
+  ) {
+    const spendingIds = new Set(accounts.flatMap(({ id, type }) => (isSpendingType(type) ? id : [])));
+    this.outflows = movements
+      .filter(({ amountCents }) => amountCents < 0)
+      .sort((one, other) => compareText(one.date, other.date) || one.arrival - other.arrival)
+      .map((row) => ({
+        row,
+        cents: -row.amountCents,
+        key: payeeOf(row),
+        textKey: row.bankText ? payeeKey(row.bankText) : null,
+        spendable: spendingIds.has(row.accountId),
+      }));
+    this.byInitial = groupBy(this.outflows, ({ key }) => key?.[0] ?? '');
+    for (const bill of bills) {
+      for (const tie of bill.ties) {
+        if (tie.role === 'pays' || tie.role === 'returned') this.holders.set(tie.payment.id, { bill, tie });
+      }
+    }
+  }
+
+  toMerchantOf({ key }: Outflow): Arrived[] {
+    return (this.byInitial.get(key?.[0] ?? '') ?? []).filter((other) => sameKey(other.key, key)).map(({ row }) => row);
+  }
+
+  holderOf({ row }: Outflow): { bill: Followed; tie: Tie } | undefined {
+    return this.holders.get(row.id);
+  }
+
+  /** Free, or held by amount alone. */
+  canBeClaimed(outflow: Outflow): boolean {
+    const holder = this.holderOf(outflow);
+    return !holder || (holder.tie.role === 'pays' && isWeak(holder.bill, holder.tie));
+  }
+
+  /** A charge on a card never pays that card. */
+  mayConsider(bill: Followed, { row }: Outflow): boolean {
+    const { schedule, paysCardId } = bill.terms;
+    return (
+      (row.date >= this.since || isRarerThanMonthly(schedule.every)) &&
+      row.accountId !== paysCardId &&
+      !bill.ties.some(({ role, payment }) => role === 'rejected' && payment.id === row.id)
+    );
+  }
+
+  grant({ bill, outflow, basis, shares, fit }: Claim): void {
+    const returnId = this.returns.get(outflow.row.id) ?? null;
+    const holder = this.holderOf(outflow);
+    if (holder) this.untie(holder.bill, (tie) => tie === holder.tie);
+    const dueCents = bill.lessons.amountCents;
+    const onlyOnce = isLargerCardPayment(this.accounts, bill, outflow.cents);
+    for (const { dueDate, cents } of shares) {
+      const givesWay = (tie: Tie): boolean => isWeak(bill, tie) || (tie.payment.id === null && !tie.part);
+      if (!returnId) this.untie(bill, (tie) => tie.role === 'pays' && tie.dueDate === dueDate && givesWay(tie));
+      const role = returnId ? 'returned' : 'pays';
+      const tie = newTie(outflow.row, {
+        dueDate,
+        role,
+        basis,
+        cents,
+        dueCents,
+        part: fit === 'part',
+        onlyOnce,
+        returnId,
+      });
+      bill.ties.push(tie);
+      this.holders.set(outflow.row.id, { bill, tie });
+    }
+    relearn(bill);
+  }
+
+  private untie(bill: Followed, isGone: (tie: Tie) => boolean): void {
+    const gone = bill.ties.filter(isGone);
+    if (gone.length === 0) return;
+    for (const { payment } of gone) this.holders.delete(payment.id);
+    dropTies(bill, (tie) => gone.includes(tie));
+    relearn(bill);
+  }
+}
+
+/** Once a bill varies, what looked like a part of it pays it, unless the member has said otherwise. */
+export function relearn(bill: Followed): void {
+  bill.lessons = lessonsOf(bill);
+  if (!bill.lessons.varies) return;
+  const parts = bill.ties.filter(
+    ({ part, basis, cents, dueCents }) => part && basis !== 'member' && isAQuarterOf(cents, dueCents),
+  );
+  for (const tie of parts) tie.part = false;
+  if (parts.length > 0) bill.lessons = lessonsOf(bill);
+}

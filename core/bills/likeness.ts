@@ -1,0 +1,82 @@
+// How an outflow resembles a bill, and what speaks against it.
+import { type Day, daysBetween } from '../days';
+import { groupBy } from '../groupBy';
+import { sumCents } from '../money';
+import type { Movement } from '../movements/api';
+import { payeeKey } from '../movements/payee';
+import { shareWord } from '../text';
+import type { Bill } from './api';
+import { daysApart, type Followed, nearestDueDate } from './reach';
+import { isAQuarterOf, isWithinOnePercent, paymentsOn, paysInFull } from './records';
+
+const BUSY = { outflows: 3, days: 60 };
+/** The days between two payments of a steady rhythm, from weekly to yearly. */
+const STEADY_GAPS = [
+  [6, 8],
+  [12, 16],
+  [26, 35],
+  [86, 96],
+  [176, 189],
+  [358, 372],
+] as const;
+
+/** By its merchant, or by the bank's own text where the merchant is no one. */
+export function isInNameOf({ name }: Pick<Bill, 'name'>, { merchant, bankText }: Movement): boolean {
+  return shareWord(name, merchant) || (!!bankText && !payeeKey(merchant) && shareWord(name, bankText));
+}
+
+/** Of the other outflows to a merchant, those that are neither this bill's payments nor look like one. */
+export function strangersAmong(
+  bill: Followed,
+  outflow: Movement,
+  toMerchant: readonly Movement[],
+  looksLikeIt: (cents: number) => boolean,
+): Movement[] {
+  const { schedule } = bill.terms;
+  const own = new Set(
+    bill.ties.flatMap(({ role, payment }) => (role === 'pays' || role === 'returned' ? payment.id : [])),
+  );
+  const untied = toMerchant.filter(({ id }) => !own.has(id));
+  if (schedule.every === 'once') return untied.filter(({ id }) => id !== outflow.id);
+
+  return [...groupBy(untied, ({ date }) => nearestDueDate(schedule, date))].flatMap(([dueDate, around]) => {
+    const others = around.filter(({ id }) => id !== outflow.id);
+    if (paysInFull(paymentsOn(bill.ties, dueDate))) return others;
+    if (
+      isWithinOnePercent(
+        sumCents(around, ({ amountCents }) => -amountCents),
+        bill.lessons.amountCents,
+      )
+    )
+      return [];
+    const itsPayment = others.length === around.length && others.find(({ amountCents }) => looksLikeIt(-amountCents));
+    return others.filter((other) => other !== itsPayment);
+  });
+}
+
+/** Near enough to the bill's amount that it could be another month's payment. */
+export const isRoughly = ({ lessons: { amountCents, varies } }: Followed, cents: number): boolean =>
+  varies ? isAQuarterOf(cents, amountCents) : Math.abs(cents - amountCents) * 2 <= amountCents;
+
+/** Whether three of these fall within 60 days that also hold `day`. */
+export function isBusy(strangers: readonly Movement[], day: Day): boolean {
+  const offsets = strangers.map(({ date }) => daysBetween(day, date)).sort((one, other) => one - other);
+  return offsets.some((first, index) => {
+    const last = offsets[index + BUSY.outflows - 1];
+    return last !== undefined && Math.max(last, 0) - Math.min(first, 0) <= BUSY.days;
+  });
+}
+
+/** Whether two like amounts, perhaps this one among them, keep a rhythm that is still going on. */
+export function hasAnotherRhythm(strangers: readonly Movement[], outflow: Movement): boolean {
+  const all = [...strangers, outflow];
+  return all.some((later) =>
+    all.some((earlier) => {
+      if (!isWithinOnePercent(-later.amountCents, -earlier.amountCents)) return false;
+      const gap = daysBetween(earlier.date, later.date);
+      return STEADY_GAPS.some(
+        ([least, most]) => gap >= least && gap <= most && daysApart(later.date, outflow.date) <= most,
+      );
+    }),
+  );
+}

@@ -1,0 +1,40 @@
+// Bills that were found in the history, with the payments behind them.
+import { newRecord, withPayments } from '../../core/bills/editing';
+import { lessonsOf } from '../../core/bills/lessons';
+import type { NewBill } from '../../core/bills/newBill';
+import { earlierDay } from '../../core/days';
+import type { MemberChange } from '../members/changeMember';
+import { cardPaidBy } from './cardLinks';
+import { assertRoomFor } from './editing';
+import { readArrived } from './ledgerReads';
+import { momentOf, ownRecord, reviseBills } from './revising';
+
+export interface FoundBill extends NewBill {
+  paymentIds: readonly string[];
+}
+
+/** One whose id the member already has is passed over. A first due date that has passed waits. */
+export async function adoptBills(change: MemberChange, found: readonly FoundBill[]): Promise<void> {
+  await reviseBills(change, async (before, view) => {
+    let records = before;
+    for (const { paymentIds, ...fields } of found) {
+      if (records.some(({ terms }) => terms.id === fields.id)) continue;
+      assertRoomFor(records.length + 1);
+      const payments = await readArrived(view, paymentIds);
+      const paysCardId = fields.paysCardId ?? (await cardPaidBy(view, payments));
+      const waitsFrom = earlierDay(fields.schedule.from, view.today);
+      const record = newRecord({ ...fields, paysCardId, waitsFrom }, momentOf(view));
+      records = withPayments([...records, record], fields.id, payments);
+    }
+    return records;
+  });
+}
+
+/** Teaches a typed bill its payee, unless it has one. */
+export async function joinBill(change: MemberChange, billId: string, paymentIds: readonly string[]): Promise<void> {
+  await reviseBills(change, async (before, view) =>
+    lessonsOf(ownRecord(before, billId)).payee
+      ? before
+      : withPayments(before, billId, await readArrived(view, paymentIds)),
+  );
+}

@@ -1,0 +1,107 @@
+// The part of the ledger that matching looks at.
+import { lessonsOf } from '../../core/bills/lessons';
+import type { MatchingLedger } from '../../core/bills/matching';
+import type { Arrived, BillRecord } from '../../core/bills/records';
+import { dateOfTurn, isRarerThanMonthly, turnAt } from '../../core/bills/schedule';
+import { type Day, shiftDay } from '../../core/days';
+import { isAnyOf } from '../db/portable';
+import { type OfMember, prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
+import type { MemberView } from '../members/readMember';
+import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
+
+/** What else a merchant is paid for is judged over this many days. */
+const DAYS_OF_CONTEXT = 60;
+const DAYS_OF_YEARLY_CONTEXT = 380;
+const RARE_TURNS_BACK = [0, 1, 2];
+const DAYS_AROUND_A_RARE_DATE = 14;
+
+const rowsOf = (db: Db, memberId: string) =>
+  db
+    .selectFrom('transactions')
+    .select([...MOVEMENT_COLUMNS, 'arrival'])
+    .where('member_id', '=', memberId)
+    .where('released_from', 'is', null);
+
+type StoredRow = Parameters<typeof movementOf>[0] & { arrival: number };
+const arrivedOf = (row: StoredRow): Arrived => Object.assign(movementOf(row), { arrival: row.arrival });
+
+interface Span extends OfMember {
+  from: Day;
+  through: Day;
+}
+
+const readFrom = prepared((db, { memberId, from }: OfMember & { from: Day }) =>
+  rowsOf(db, memberId).where('date', '>=', from),
+);
+
+const inSpan = (db: Db, { memberId, from, through }: Span) =>
+  rowsOf(db, memberId).where((eb) => eb.between('date', from, through));
+
+const readSized = prepared((db, { least, most, ...span }: Span & { least: number; most: number }) =>
+  inSpan(db, span).where((eb) => eb.between('amount_cents', least, most)),
+);
+
+/** The ones that are not released. */
+export async function readArrived({ tx, member }: MemberView, ids: readonly string[]): Promise<Arrived[]> {
+  if (ids.length === 0) return [];
+  const rows = tx.selectFrom('transactions').select([...MOVEMENT_COLUMNS, 'arrival', 'member_id', 'released_from']);
+  const found = await rows.where(isAnyOf(tx, 'id', ids)).execute();
+  return found.filter((row) => row.member_id === member.id && row.released_from === null).map(arrivedOf);
+}
+
+export async function readMovementsFrom(view: MemberView, from: Day): Promise<Arrived[]> {
+  return live(view, await readFrom(view.tx, { memberId: view.member.id, from }));
+}
+
+function live({ liveAccounts }: MemberView, rows: readonly StoredRow[]): Arrived[] {
+  const liveIds = new Set(liveAccounts.map(({ id }) => id));
+  return rows.filter((row) => liveIds.has(row.account_id)).map(arrivedOf);
+}
+
+export interface Reach {
+  since: Day;
+  /** Also reads the last few payments of bills that are rarer than monthly. */
+  withRareBills: boolean;
+  /** Also reads a year of outflows of just these amounts, which may be a rhythm of their own. */
+  amounts: readonly number[];
+}
+
+export async function readMatchingLedger(
+  view: MemberView,
+  records: readonly BillRecord[],
+  reach: Reach,
+): Promise<MatchingLedger> {
+  const { tx, member, today } = view;
+  const from = shiftDay(reach.since, -DAYS_OF_CONTEXT);
+  const older = { memberId: member.id, from: shiftDay(today, -DAYS_OF_YEARLY_CONTEXT), through: shiftDay(from, -1) };
+  const rows: StoredRow[] = [];
+  if (reach.amounts.length > 0) {
+    rows.push(
+      ...(await inSpan(tx, older)
+        .where(isAnyOf(tx, 'amount_cents', reach.amounts))
+        .execute()),
+    );
+  }
+  for (const record of records) {
+    const { schedule } = record.terms;
+    if (!reach.withRareBills || !isRarerThanMonthly(schedule.every)) continue;
+    const { amountCents } = lessonsOf(record);
+    const sizes = { least: -amountCents * 2, most: -Math.floor(amountCents / 2) };
+    for (const back of RARE_TURNS_BACK) {
+      const dueDate = dateOfTurn(schedule, turnAt(schedule, today) - back);
+      const span = {
+        from: shiftDay(dueDate, -DAYS_AROUND_A_RARE_DATE),
+        through: shiftDay(dueDate, DAYS_AROUND_A_RARE_DATE),
+      };
+      if (span.from < from) rows.push(...(await readSized(tx, { memberId: member.id, ...span, ...sizes })));
+    }
+  }
+  const earlier = new Map(rows.flatMap((row) => (row.date < from ? [[row.id, row]] : [])));
+  const movements = [...live(view, [...earlier.values()]), ...(await readMovementsFrom(view, from))];
+
+  const tied = new Map(movements.map((row) => [row.id, row]));
+  const others = records.flatMap(({ ties }) => ties.flatMap(({ payment: { id } }) => (id && !tied.has(id) ? id : [])));
+  for (const row of await readArrived(view, others)) tied.set(row.id, row);
+  return { accounts: view.liveAccounts, movements, tied, since: reach.since };
+}

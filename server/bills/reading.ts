@@ -1,0 +1,114 @@
+// What other features ask about bills. Each answer is read from the stored ties.
+import type { Bill, PriceChange } from '../../core/bills/api';
+import { paidCentsOf, paymentsByDueDate } from '../../core/bills/records';
+import type { Day } from '../../core/days';
+import type { Transaction, TransactionDetails } from '../../core/inbox/api';
+import { isAnyOf } from '../db/portable';
+import type { Db } from '../db/tables';
+import type { MemberView } from '../members/readMember';
+import { billOfRow, readBillRows } from './billRows';
+import { readTiesAndMarks } from './tieRows';
+
+export async function readBills(db: Db, memberId: string): Promise<Bill[]> {
+  return (await readBillRows(db, { memberId })).map(billOfRow);
+}
+
+export interface BillPayment {
+  billId: string;
+  billName: string;
+  dueDate: Day;
+  /** It is one part of what was due. */
+  part: boolean;
+  price: PriceChange | null;
+  returned: boolean;
+}
+
+/** The bill that each of these paid. A payment that came back, and the credit that brought it, are `returned`. */
+export async function readBillPayments(
+  db: Db,
+  memberId: string,
+  ids: readonly string[],
+): Promise<Map<string, BillPayment>> {
+  const payments = new Map<string, BillPayment>();
+  if (ids.length === 0) return payments;
+  const tiesBy = (column: 'transaction_id' | 'return_id', roles: ('pays' | 'returned')[]) =>
+    db
+      .selectFrom('bill_ties')
+      .innerJoin('bills', (join) =>
+        join.onRef('bills.member_id', '=', 'bill_ties.member_id').onRef('bills.id', '=', 'bill_id'),
+      )
+      .select([
+        `${column} as id`,
+        'bills.member_id',
+        'bill_id',
+        'name',
+        'due_date',
+        'role',
+        'part',
+        'former_cents',
+        'share_cents',
+      ])
+      .where(isAnyOf(db, column, ids))
+      .where(column, 'is not', null)
+      .where('role', 'in', roles);
+  for (const row of await tiesBy('transaction_id', ['pays', 'returned'])
+    .unionAll(tiesBy('return_id', ['returned']))
+    .execute()) {
+    const known = payments.get(row.id ?? '');
+    if (!row.id || row.member_id !== memberId || (known && known.dueDate < row.due_date)) continue;
+    payments.set(row.id, {
+      billId: row.bill_id,
+      billName: row.name,
+      dueDate: row.due_date,
+      part: row.part === 1,
+      price: row.former_cents === null ? null : { fromCents: row.former_cents, toCents: row.share_cents },
+      returned: row.role === 'returned',
+    });
+  }
+  return payments;
+}
+
+export async function billPaidBy(
+  { tx, member }: MemberView,
+  { id }: Transaction,
+): Promise<TransactionDetails['paidBill']> {
+  const paid = (await readBillPayments(tx, member.id, [id])).get(id);
+  return paid && !paid.returned ? { id: paid.billId, name: paid.billName, dueDate: paid.dueDate } : null;
+}
+
+/** The bill that each paying transaction pays, by the transaction's id. */
+export async function readTiedIds(db: Db, memberId: string): Promise<Map<string, string>> {
+  const ties = db.selectFrom('bill_ties').select(['transaction_id', 'bill_id']).where('member_id', '=', memberId);
+  const rows = await ties.where('role', '=', 'pays').execute();
+  return new Map(rows.flatMap(({ transaction_id: id, bill_id }) => (id ? [[id, bill_id]] : [])));
+}
+
+export interface CardBillPayment {
+  cardId: string;
+  billId: string;
+  dueDate: Day;
+  /** The bill's amount, for one that is only marked paid. */
+  paidCents: number;
+  /** The bill's amount when it was paid. */
+  billCents: number;
+  transactionIds: string[];
+}
+
+/** Every occurrence of a card's bill that has a payment or is marked paid. */
+export async function readCardBillPayments(db: Db, memberId: string): Promise<CardBillPayment[]> {
+  const found: CardBillPayment[] = [];
+  for (const { id: billId, paysCardId: cardId, amountCents } of await readBills(db, memberId)) {
+    if (!cardId) continue;
+    const { ties, marks } = (await readTiesAndMarks(db, { memberId, billId })).of(billId);
+    const paid = paymentsByDueDate(ties);
+    const marked = [...marks].flatMap(([dueDate, mark]) => (mark === 'paid' ? dueDate : []));
+    for (const dueDate of new Set([...paid.keys(), ...marked])) {
+      const payments = paid.get(dueDate) ?? [];
+      const billCents = payments.at(-1)?.dueCents ?? amountCents;
+      const paidCents = marked.includes(dueDate) && payments.length === 0 ? billCents : paidCentsOf(payments);
+      const transactionIds = payments.flatMap(({ payment }) => payment.id ?? []);
+      found.push({ cardId, billId, dueDate, paidCents, billCents, transactionIds });
+    }
+  }
+  return found;
+}

@@ -1,0 +1,63 @@
+import { lessonsOf } from '../../core/bills/lessons';
+import { matchBills } from '../../core/bills/matching';
+import type { BillRecord, Moment } from '../../core/bills/records';
+import { type Day, shiftDay } from '../../core/days';
+import { notFound } from '../http/refusals';
+import type { MemberChange } from '../members/changeMember';
+import { type MemberView, viewWithin } from '../members/readMember';
+import { type Reach, readMatchingLedger } from './ledgerReads';
+import { openRecords } from './recordStore';
+
+/** Enough for half a year of a monthly bill's payments. */
+const DAYS_OF_HISTORY = 190;
+const DAYS_OF_NEWS = 45;
+
+export const throughHistory = (today: Day): Reach => ({
+  since: shiftDay(today, -DAYS_OF_HISTORY),
+  withRareBills: true,
+  amounts: [],
+});
+export const throughNews = (today: Day): Reach => ({
+  since: shiftDay(today, -DAYS_OF_NEWS),
+  withRareBills: false,
+  amounts: [],
+});
+
+export const momentOf = ({ member, today }: MemberView): Moment => ({ today, arrival: member.last_arrival });
+
+const payeesOf = (records: readonly BillRecord[]): string =>
+  records.map((record) => lessonsOf(record).payee?.key).join();
+
+/** A bill that has just learned its payee looks back for that payee's earlier payments. */
+export async function rematch(view: MemberView, records: readonly BillRecord[], reach: Reach): Promise<BillRecord[]> {
+  if (records.length === 0) return [];
+  const matched = matchBills(records, await readMatchingLedger(view, records, reach));
+  const learned = !reach.withRareBills && payeesOf(matched) !== payeesOf(records);
+  return learned ? rematch(view, matched, throughHistory(view.today)) : matched;
+}
+
+type Revision = (
+  records: readonly BillRecord[],
+  view: MemberView,
+) => readonly BillRecord[] | Promise<readonly BillRecord[]>;
+
+/** Every write to bills: revise the records, match again, and save what differs. Giving them back as they are saves nothing. */
+export async function reviseBills(
+  { tx, installation, member }: MemberChange,
+  revise: Revision,
+  reachOn: (today: Day) => Reach = throughHistory,
+): Promise<readonly BillRecord[]> {
+  const view = await viewWithin(tx, installation, member.id);
+  const stored = await openRecords(tx, member.id);
+  const revised = await revise(stored.records, view);
+  if (revised === stored.records) return revised;
+  const matched = await rematch(view, revised, reachOn(view.today));
+  await stored.save(matched);
+  return matched;
+}
+
+export function ownRecord(records: readonly BillRecord[], id: string): BillRecord {
+  const record = records.find(({ terms }) => terms.id === id);
+  if (!record) throw notFound('bill');
+  return record;
+}
