@@ -10,7 +10,7 @@ import { type Followed, isWeak } from './reach';
 import { type Arrived, dropTies, isAQuarterOf, newTie, type Tie, type TieBasis } from './records';
 import { isRarerThanMonthly } from './schedule';
 
-export type DeskAccount = Pick<Account, 'id' | 'type'> & { carriedCents?: number | null };
+export type DeskAccount = Pick<Account, 'id' | 'type' | 'carriedCents'>;
 
 export interface Outflow {
   row: Arrived;
@@ -38,7 +38,7 @@ export const goesTo = ({ key, textKey }: Outflow, payee: PayeeKey | null): boole
 
 export const isLargerCardPayment = (accounts: readonly DeskAccount[], bill: Followed, cents: number): boolean =>
   cents > bill.lessons.amountCents &&
-  accounts.some(({ id, carriedCents }) => id === bill.terms.paysCardId && typeof carriedCents === 'number');
+  accounts.some(({ id, carriedCents }) => id === bill.terms.paysCardId && carriedCents !== null);
 
 export class Desk {
   /** Oldest first. */

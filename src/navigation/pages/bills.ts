@@ -2,10 +2,12 @@ import type { BillFields } from '../../../core/bills/api';
 import type { Pages } from './page';
 
 export type BillRoutes = {
+  BillPage: { billId: string };
   BillEditor: { billId?: string; draft?: Partial<BillFields> } | undefined;
 };
 
 export const BILL_PAGES: Pages<BillRoutes> = {
+  BillPage: { title: 'Bill', address: { path: 'bills/:billId' } },
   BillEditor: {
     title: 'Bill',
     // A draft holds a merchant and an amount, which stay out of the browser's history.

@@ -1,2 +1,3 @@
 export { BillEditor } from './BillEditor';
 export { Bills } from './Bills';
+export { BillEditor as BillPage } from './BillEditor';
