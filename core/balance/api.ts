@@ -32,15 +32,22 @@ export interface Inclusion {
 export interface SettlingPayment {
   amountCents: number;
   date: Day;
+  /** The card that it is on its way to, if that is known. */
+  cardId: string | null;
 }
 
 export interface SmartBalance {
   totalCents: number;
   checkingCents: number;
   cardsCents: number;
+  /** All that is set aside for bills, with `keptBackCents`. */
   billsCents: number;
   cushionCents: number;
   waitingCents: number;
+  /** For the bills after payday that pay will not cover. */
+  keptBackCents: number;
+  /** Spending this every day leaves the bills covered. */
+  perDayCents: number;
   lastUpdatedAt: Instant | null;
 }
 

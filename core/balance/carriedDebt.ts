@@ -3,12 +3,12 @@ import { type Day, shiftDay } from '../days';
 import { SETTLING_DAYS } from './cardPayments';
 
 /** A payment can be untied, or tied late, for this long and still move the debt. */
-export const PAY_DOWN_MEMORY_DAYS = 120;
+const MEMORY_DAYS = 80;
 const DAYS_EARLY = 14;
 
 /** What one occurrence of the card's bill has taken off the debt. */
 interface Lowering {
-  key: string;
+  billId: string;
   dueDate: Day;
   paidCents: number;
   /** The part that was paid before paying down began, and so takes nothing off. */
@@ -38,12 +38,11 @@ export interface CarriedDebt {
   payDown: PayDown;
 }
 
-/** An occurrence of a bill that pays the card. */
+/** A paid occurrence of a bill that pays the card. */
 export interface PlannedPayment {
-  key: string;
+  billId: string;
   dueDate: Day;
   billCents: number;
-  /** Zero once it is unpaid again. */
   paidCents: number;
   /** The first side of its latest payment to arrive, in checking or on the card. Null if it was only marked paid. */
   seen: { date: Day; arrival: number } | null;
@@ -56,15 +55,20 @@ export interface CardFacts {
   owedCents: number | null;
   /** Interest and fees since the last time, less any that were taken back. */
   chargedCents: number;
+  /** The bills that pay the card now. What a deleted one paid stays paid. */
+  billIds: readonly string[];
   planned: readonly PlannedPayment[];
 }
+
+const keyOf = ({ billId, dueDate }: Pick<Lowering, 'billId' | 'dueDate'>): string => `${billId} ${dueDate}`;
 
 export function startPayingDown(
   carriedCents: number,
   { today, lastArrival, planned }: Pick<CardFacts, 'today' | 'lastArrival' | 'planned'>,
 ): CarriedDebt {
-  const lowerings = planned.map(({ key, dueDate, paidCents }) => {
- return { key, dueDate, paidCents, earlierCents: paidCents, cents: 0 }; });
+  const lowerings = planned.map(({ billId, dueDate, paidCents }) => {
+    return { billId, dueDate, paidCents, earlierCents: paidCents, cents: 0 };
+  });
   return {
     carriedCents,
     payDown: { since: today, sinceArrival: lastArrival, startCents: carriedCents, lowerings, falls: [] },
@@ -89,22 +93,29 @@ function cameAfter({ since, sinceArrival }: PayDown, { dueDate, seen }: PlannedP
 }
 
 export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFacts): CarriedDebt {
-  const { today, lastArrival, owedCents, chargedCents, planned } = facts;
-  const forgetBefore = shiftDay(today, -PAY_DOWN_MEMORY_DAYS);
-  const lowerings = new Map(payDown.lowerings.map((lowering) => [lowering.key, lowering]));
+  const { today, lastArrival, owedCents, chargedCents, billIds, planned } = facts;
+  const forgetBefore = shiftDay(today, -MEMORY_DAYS);
+  const lowerings = new Map(payDown.lowerings.map((lowering) => [keyOf(lowering), lowering]));
   const falls = payDown.falls.map((fall) => ({ ...fall }));
   let cents = carriedCents + chargedCents;
 
+  const stillPaid = new Set(planned.map(keyOf));
+  for (const [key, lowering] of lowerings) {
+    if (stillPaid.has(key) || !billIds.includes(lowering.billId)) continue;
+    cents += lowering.cents;
+    lowerings.delete(key);
+  }
+
   for (const payment of planned) {
-    const { key, dueDate, paidCents, billCents } = payment;
-    const before = lowerings.get(key) ?? { paidCents: 0, earlierCents: 0, cents: 0 };
+    const { billId, dueDate, paidCents, billCents } = payment;
+    const before = lowerings.get(keyOf(payment)) ?? { paidCents: 0, earlierCents: 0, cents: 0 };
     if (paidCents === before.paidCents || dueDate < forgetBefore) continue;
     const earlierCents = cameAfter(payDown, payment) ? Math.min(before.earlierCents, paidCents) : paidCents;
     const lowers = Math.max(Math.min(paidCents, billCents) - earlierCents, 0);
     const more = lowers - before.cents;
     // The card can show a payment before its bill does, and one payment must not lower the debt twice.
     cents -= more - (more > 0 ? claimFalls(falls, payment, more) : 0);
-    lowerings.set(key, { key, dueDate, paidCents, earlierCents, cents: lowers });
+    lowerings.set(keyOf(payment), { billId, dueDate, paidCents, earlierCents, cents: lowers });
   }
 
   const fallCents = owedCents === null ? 0 : cents - Math.max(owedCents, 0);
@@ -113,7 +124,7 @@ export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFa
     carriedCents: Math.max(cents - Math.max(fallCents, 0), 0),
     payDown: {
       ...payDown,
-      lowerings: [...lowerings.values()].filter(({ dueDate, paidCents }) => paidCents && dueDate >= forgetBefore),
+      lowerings: [...lowerings.values()].filter(({ dueDate }) => dueDate >= forgetBefore),
       falls: falls.filter((fall) => fall.cents && fall.day >= forgetBefore),
     },
   };

@@ -3,15 +3,15 @@ import { countedAccounts, makeANumber } from '../accounts/counting';
 import { oldestData } from '../accounts/freshness';
 import type { BillsPart } from '../bills/api';
 import type { CalendarEntry } from '../bills/calendar';
-import { setAsideFor, sumOfBills } from '../bills/setAside';
-import { type Day, daysBetween, shiftDay } from '../days';
+import { setAsideFor, type SpreadShare, sumOfBills } from '../bills/setAside';
+import { type Day, daysBetween, laterDay, shiftDay } from '../days';
 import { sumCents } from '../money';
 import type { BalancePart, FormulaSettings, SettlingPayment, SmartBalance } from './api';
 import { stillSettling } from './cardPayments';
-import { payStanding } from './pay';
+import { type CardStanding, cardStandings, wholeCards } from './cards';
+import { keptBackFor, leftByDay, type Obligations, OUTLOOK_DAYS, perDayWithin } from './outlook';
+import { payAhead, type PayStanding, payStanding } from './pay';
 import { windowDays } from './window';
-
-const DAYS_PAST_WINDOW = 7;
 
 /** The part of a snapshot that the number is made from. */
 export interface Ledger extends AccountsPart, BillsPart, BalancePart {
@@ -22,48 +22,79 @@ export interface Ledger extends AccountsPart, BillsPart, BalancePart {
 export interface BalancePicture {
   balance: SmartBalance;
   counted: Account[];
+  cards: CardStanding[];
   windowEnd: Day;
-  /** What `billsCents` is made of, by date. */
+  /** The occurrences that are set aside whole, by date. */
   subtracted: CalendarEntry[];
+  /** Those after the window of which a share is set aside. */
+  spreading: SpreadShare[];
   waiting: CalendarEntry[];
-  /** Due in the week after a window that is shorter than a month can be. */
+  /** Due in the month, or by the payday, after a short window. */
   justPastWindow: CalendarEntry[];
   /** The total once waiting bills have left. */
   afterWaitingCents: number;
-  /** `afterWaitingCents` spread over the window's days, and never below zero. */
-  perDayCents: number;
+  pay: PayStanding | null;
+  /** The bills and pay of the coming weeks, whatever the window. */
+  ahead: Obligations;
+  /** What those leave on each day from today. Null without a pay amount. */
+  left: number[] | null;
   settling: SettlingPayment[];
 }
 
-/** Null when no account is counted, since there is then no number to give. */
+/** Null when the counted accounts make no number. */
 export function smartBalanceOf(ledger: Ledger, today: Day): BalancePicture | null {
   const { settings } = ledger;
+  const { cushionCents, subtractBills } = settings;
   const counted = countedAccounts(ledger.accounts, ledger.institutions);
   if (!makeANumber(counted)) return null;
 
-  const { end } = windowDays(settings.billWindow, payStanding(ledger, today), today);
-  const cards = subtractedCards(settings, counted);
-  const through = shiftDay(end, DAYS_PAST_WINDOW);
-  const setAside = setAsideFor(ledger, { ...settings, today, windowEnd: end, through, wholeCards: cards });
-  const { cents: billsCents, subtracted, waiting, upcoming } = setAside;
-
+  const cards = cardStandings(ledger, today);
   const checkingCents = sumCents(counted, ({ type, balanceCents }) => (type === 'checking' ? balanceCents : 0));
-  const cardsCents = sumCents(cards, ({ balanceCents }) => Math.max(balanceCents, 0));
-  const waitingCents = sumOfBills(waiting);
-  const { cushionCents } = settings;
-  const totalCents = checkingCents - cardsCents - billsCents - cushionCents;
-  const afterWaitingCents = totalCents - setAside.stillToLeaveCents;
-  const lastUpdatedAt = oldestData(ledger.institutions, counted);
+  const cardsCents = sumCents(cards, ({ subtractedCents }) => subtractedCents);
+  const beforeBillsCents = checkingCents - cardsCents - cushionCents;
 
+  const pay = payStanding(ledger, today);
+  const payIsKnown = pay !== null && pay.amountCents !== null;
+  const { end: windowEnd, mentionThrough } = windowDays(settings.billWindow, pay, today);
+  const through = laterDay(mentionThrough, payIsKnown ? shiftDay(today, OUTLOOK_DAYS) : today);
+  const terms = { ...settings, today, windowEnd, through, wholeCards: wholeCards(cards) };
+  const setAside = setAsideFor(ledger, terms);
+  const { subtracted, spreading, waiting, upcoming } = setAside;
+
+  // The per-day figure is a promise about every bill, also while bills are not subtracted.
+  const every = subtractBills || !payIsKnown ? setAside : setAsideFor(ledger, { ...terms, subtractBills: true });
+  const ahead = { bills: [...waiting, ...every.upcoming], shares: every.shares, pay: payAhead(pay, through) };
+  const left = payIsKnown ? leftByDay(beforeBillsCents, ahead, today) : null;
+  const keepsBack = payIsKnown && subtractBills && settings.billWindow === 'untilPayday';
+  const keptBackCents = keepsBack ? keptBackFor(ahead, windowEnd, today) : 0;
+
+  const billsCents = setAside.cents + keptBackCents;
+  const totalCents = beforeBillsCents - billsCents;
+  const afterWaitingCents = totalCents - setAside.stillToLeaveCents;
+  const windowLength = Math.max(daysBetween(today, windowEnd), 1);
   return {
-    balance: { totalCents, checkingCents, cardsCents, billsCents, cushionCents, waitingCents, lastUpdatedAt },
+    balance: {
+      totalCents,
+      checkingCents,
+      cardsCents,
+      billsCents,
+      cushionCents,
+      keptBackCents,
+      waitingCents: sumOfBills(waiting),
+      perDayCents: left ? perDayWithin(left) : Math.floor(Math.max(afterWaitingCents, 0) / windowLength),
+      lastUpdatedAt: oldestData(ledger.institutions, counted),
+    },
     counted,
-    windowEnd: end,
+    cards,
+    windowEnd,
     subtracted,
+    spreading,
     waiting,
-    justPastWindow: settings.billWindow === 'next30' ? [] : upcoming.filter(({ dueDate }) => dueDate > end),
+    justPastWindow: upcoming.filter(({ dueDate }) => dueDate > windowEnd && dueDate <= mentionThrough),
     afterWaitingCents,
-    perDayCents: Math.floor(Math.max(afterWaitingCents, 0) / Math.max(daysBetween(today, end), 1)),
+    pay,
+    ahead,
+    left,
     settling: ledger.settlingPayments.filter((payment) => stillSettling(payment, today)),
   };
 }
@@ -72,7 +103,6 @@ export function smartBalanceOf(ledger: Ledger, today: Day): BalancePicture | nul
 export const hasKnownBalance = (picture: BalancePicture | null): picture is BalancePicture =>
   picture !== null && picture.counted.some(({ balanceKnown }) => balanceKnown);
 
-/** The cards whose debt comes off the number. */
 export function subtractedCards({ subtractCards }: FormulaSettings, counted: readonly Account[]): Account[] {
   return subtractCards ? counted.filter(({ type }) => type === 'creditCard') : [];
 }

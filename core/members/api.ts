@@ -1,5 +1,6 @@
 import type { AlertSettings } from '../alerts/api';
-import type { FormulaSettings, Inclusion } from '../balance/api';
+import type { FormulaSettings } from '../balance/api';
+import type { FormulaChange } from '../balance/schemas';
 
 export type Role = 'member' | 'staff';
 
@@ -31,8 +32,4 @@ export interface Settings extends FormulaSettings, AlertSettings {
   pushToken: string | null;
 }
 
-/** The Formula's account and bill switches travel with its settings, so that all are saved or none. */
-export interface SettingsChange extends Partial<Settings> {
-  accounts?: Inclusion[];
-  bills?: Inclusion[];
-}
+export type SettingsChange = Partial<Settings> & FormulaChange;

@@ -1,3 +1,23 @@
+import { readCardBillPayments } from '../bills/reading';
 import type { LedgerFollower } from '../members/following';
+import { readSettlingPayments, touchesCardPayments, traceCards } from './cardPayments';
+import { followCarriedDebts, mergeCardDebts } from './carriedDebt';
+import { noteInterest } from './interestOffers';
 
-export const balanceFollower: LedgerFollower = { async follow() {} };
+export const balanceFollower: LedgerFollower = {
+  beforeMerger: mergeCardDebts,
+
+  async follow(change, news) {
+    if (!change.accounts.some(({ type, carriedCents }) => type === 'creditCard' || carriedCents !== null)) return;
+    const entries = [...news.added, ...news.changed.flatMap(({ before, after }) => [before, after])];
+    const billed = await readCardBillPayments(change.tx, change.member.id);
+    const tiedIds = new Set(billed.flatMap(({ transactionIds }) => transactionIds));
+    // With no news, the member may have tied a payment to a card's bill, or untied one.
+    const mayHaveMoved = entries.length
+      ? entries.some(({ id }) => tiedIds.has(id)) || (await touchesCardPayments(change, entries))
+      : billed.length > 0 || (await readSettlingPayments(change)).length > 0;
+    const trace = news.reshaped || mayHaveMoved ? await traceCards(change, billed) : undefined;
+    await followCarriedDebts(change, news, billed, trace);
+    await noteInterest(change, trace?.movements ?? news.added);
+  },
+};

@@ -18,6 +18,7 @@ export async function readLedger(view: MemberView): Promise<Ledger> {
 
 /** The same for a follower, whose view was taken before the carried debts followed the change. */
 export async function ledgerWithin(change: ChangeInView): Promise<Ledger> {
-  const { tx, member, installation } = change;
+  const { tx, member, installation, accounts } = change;
+  if (accounts.every(({ carriedCents }) => carriedCents === null)) return readLedger(change);
   return readLedger({ ...change, ...(await readHoldings(tx, member.id, installation)) });
 }

@@ -7,7 +7,8 @@ import { isAnyOf } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
 import type { MemberView } from '../members/readMember';
 import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
-import { readSettlingPayments } from './settlingPayments';
+import { readSettlingPayments } from './cardPayments';
+import { readCardDebts } from './carriedDebt';
 
 const MOST_DEPOSITS = 60;
 
@@ -40,10 +41,11 @@ async function readDeposits({ tx, member, today, liveAccounts }: MemberView): Pr
 }
 
 export async function readBalancePart(view: MemberView): Promise<BalancePart> {
+  const hasCards = view.liveAccounts.some(({ type }) => type === 'creditCard');
   return {
-    settlingPayments: await readSettlingPayments(view),
+    settlingPayments: hasCards ? await readSettlingPayments(view) : [],
     deposits: await readDeposits(view),
     payConfirmedOn: view.member.pay_confirmed_on,
-    cardDebts: [],
+    cardDebts: hasCards ? await readCardDebts(view) : [],
   };
 }

@@ -1,90 +1,150 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
-import type { CashPath } from '../../../core/balance/daysAhead';
-import { nearDay, shortDay } from '../../../core/dayWords';
+import type { CashPath, CashStep } from '../../../core/balance/daysAhead';
+import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { washOf } from '../../constants/palettes';
-import { SPACE } from '../../constants/tokens';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { usePalette } from '../../hooks/look/usePalette';
 import { useRoom } from '../../hooks/look/useRoom';
-import { Words } from '../common/Words';
-import { PLOT_HEIGHT, stepLayout } from './stepLayout';
+import { Words, type WordsProps } from '../common/Words';
+import { nearestDot, PLOT_HEIGHT, type StepLayout, stepLayout } from './stepLayout';
 
-const LABEL_WIDTH = 46;
+const DAY_WIDTH = 48;
 const LARGEST_LABEL_SCALE = 1.4;
-const TICK = 4;
+/** Of a caption's letters, on average. */
+const LETTER_WIDTH = 7.2;
+const DOT_CLEARANCE = 5;
 
-/** Cash stepping down at each bill. */
-export function StepChart({ path }: { path: CashPath }): ReactElement {
+interface StepChartProps {
+  path: CashPath;
+  /** What a screen reader says in its place. */
+  label: string;
+  touched: CashStep | undefined;
+  onTouch: (step: CashStep | undefined) => void;
+}
+
+/** Cash stepping down at bills and up at pay. What is below zero is drawn in the neutral colour. */
+export function StepChart({ path, label, touched, onTouch }: StepChartProps): ReactElement {
   const [width, setWidth] = useState(0);
   const scale = Math.min(useRoom().textScale, LARGEST_LABEL_SCALE);
+  const labelHeight = TEXT_VARIANTS.caption.lineHeight * scale;
+  const layout = stepLayout(path, { width, labelWidth: DAY_WIDTH * scale, labelHeight });
+  const touch = ({ nativeEvent }: GestureResponderEvent): void =>
+    onTouch(nearestDot(layout.dots, nativeEvent.locationX, nativeEvent.locationY)?.step);
   return (
     <View
       accessible
       role="img"
-      aria-label={inWords(path)}
+      aria-label={label}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={{ height: PLOT_HEIGHT + TICK + TEXT_VARIANTS.caption.lineHeight * scale }}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={touch}
+      style={{ height: PLOT_HEIGHT + labelHeight }}
     >
-      {width > 0 && <Plot path={path} width={width} labelWidth={LABEL_WIDTH * scale} />}
+      {width > 0 && (
+        <View aria-hidden style={styles.untouchable}>
+          <Plot {...{ layout, width, touched }} lowest={path.lowest} />
+          <Labels {...{ path, layout, width, scale }} />
+        </View>
+      )}
     </View>
   );
 }
 
-function inWords({ from, through, startCents, steps, endCents }: CashPath): string {
-  const drops = steps.map(
-    ({ day, billNames, leftCents }) =>
-      `${nearDay(day, from)}, after ${billNames.join(', ')}: ${formatCents(leftCents)}.`,
-  );
-  return [`From ${formatCents(startCents)} now to ${formatCents(endCents)} on ${shortDay(through)}.`, ...drops].join(
-    ' ',
+interface PlotProps {
+  layout: StepLayout;
+  width: number;
+  lowest: CashStep | null;
+  touched: CashStep | undefined;
+}
+
+function Plot({ layout: { above, below, zeroY, dots }, width, lowest, touched }: PlotProps): ReactElement {
+  const { blue, card, green, secondary } = usePalette();
+  const stroke = { fill: 'none', strokeWidth: 2, strokeLinejoin: 'round' } as const;
+  const ring = dots.find(({ step }) => step === touched);
+  return (
+    <Svg width={width} height={PLOT_HEIGHT}>
+      <Path d={above.area} fill={washOf(blue)} />
+      <Path d={below.area} fill={washOf(secondary)} />
+      <Line x2={width} y1={zeroY} y2={zeroY} stroke={secondary} strokeDasharray="2 4" />
+      <Path d={above.line} stroke={blue} {...stroke} />
+      <Path d={below.line} stroke={secondary} {...stroke} />
+      {ring && <Circle cx={ring.x} cy={ring.y} r={10} fill={blue} opacity={0.25} />}
+      {dots.map(({ x, y, step }, index) => {
+        const colour = step.kind === 'pay' ? green : step.leftCents < 0 ? secondary : blue;
+        const filled = step.kind === 'pay' || step === lowest;
+        return <Circle key={index} cx={x} cy={y} r={3} fill={filled ? colour : card} stroke={colour} strokeWidth={2} />;
+      })}
+    </Svg>
   );
 }
 
-function Plot({ path, width, labelWidth }: { path: CashPath; width: number; labelWidth: number }): ReactElement {
-  const { blue, card, border, secondary } = usePalette();
-  const { line, area, dots, end, zeroY, ticks } = stepLayout(path, width, labelWidth);
-  const caption = { variant: 'caption', tone: 'secondary', maxFontSizeMultiplier: LARGEST_LABEL_SCALE } as const;
+interface LabelsProps {
+  path: CashPath;
+  layout: StepLayout;
+  width: number;
+  scale: number;
+}
+
+function Labels({ path, layout: { dots, days, zeroY }, width, scale }: LabelsProps): ReactElement {
+  const height = TEXT_VARIANTS.caption.lineHeight * scale;
+  const centred = (text: string, x: number, top: number): { left: number; top: number; width: number } => {
+    const needed = (text.length + 1) * LETTER_WIDTH * scale;
+    return { left: Math.min(Math.max(x - needed / 2, 0), width - needed), top, width: needed };
+  };
+  const low = dots.find(({ step }) => step === path.lowest);
+  const lowText = `Lowest ${formatCents(path.lowest?.leftCents ?? 0)}`;
+  // Nothing is drawn under the lowest step. With no room there, its label goes to the top, which is kept free.
+  const lowTop = low && low.y + DOT_CLEARANCE + height <= PLOT_HEIGHT ? low.y + DOT_CLEARANCE : null;
+  const lowBox = low && centred(lowText, low.x, lowTop ?? 0);
+  const isClear = (box: ReturnType<typeof centred>): boolean =>
+    !lowBox ||
+    Math.abs(box.top - lowBox.top) >= height ||
+    box.left >= lowBox.left + lowBox.width ||
+    box.left + box.width <= lowBox.left;
+  const zeroBox = centred('$0', 0, zeroY - height);
+  const payBoxes = dots
+    .filter(({ step }) => step.kind === 'pay')
+    .map(({ x, y }) => centred('Pay', x, y - DOT_CLEARANCE - height));
   return (
-    <View aria-hidden>
-      <Svg width={width} height={PLOT_HEIGHT + TICK}>
-        <Path d={area} fill={washOf(blue)} />
-        <Line x2={width} y1={PLOT_HEIGHT} y2={PLOT_HEIGHT} stroke={border} />
-        {zeroY !== null && <Line x2={width} y1={zeroY} y2={zeroY} stroke={secondary} strokeDasharray="2 4" />}
-        {ticks.map(({ day, x }) => (
-          <Line key={day} x1={x} x2={x} y1={PLOT_HEIGHT} y2={PLOT_HEIGHT + TICK} stroke={secondary} />
-        ))}
-        <Path d={line} fill="none" stroke={blue} strokeWidth={2} strokeLinejoin="round" strokeLinecap="round" />
-        {dots.map(({ x, y }) => (
-          <Circle key={x} cx={x} cy={y} r={3} fill={card} stroke={blue} strokeWidth={2} />
-        ))}
-        <Circle cx={end.x} cy={end.y} r={4.5} fill={blue} />
-      </Svg>
-      {zeroY !== null && (
-        <Words
-          {...caption}
-          style={[styles.zero, { top: zeroY > PLOT_HEIGHT / 2 ? zeroY - TEXT_VARIANTS.caption.lineHeight : zeroY }]}
-        >
-          $0
-        </Words>
+    <>
+      {isClear(zeroBox) && <Label style={zeroBox}>$0</Label>}
+      {payBoxes.filter(isClear).map((box) => (
+        <Label key={box.left} tone="green" weight="medium" style={box}>
+          Pay
+        </Label>
+      ))}
+      {lowBox && (
+        <Label tone="text" weight="medium" style={lowBox}>
+          {lowText}
+        </Label>
       )}
-      {ticks.map(({ day, labelLeft }) => (
-        <Words
+      {days.map(({ day, left }) => (
+        <Label
           key={day}
-          {...caption}
-          align={day === path.through ? 'right' : 'center'}
-          style={[styles.day, { left: labelLeft, width: labelWidth }]}
+          align={day === path.from ? undefined : day === path.through ? 'right' : 'center'}
+          style={{ left, top: PLOT_HEIGHT, width: DAY_WIDTH * scale }}
         >
           {day === path.from ? 'Today' : shortDay(day)}
-        </Words>
+        </Label>
       ))}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  zero: { position: 'absolute', left: SPACE.sm },
-  day: { position: 'absolute', top: PLOT_HEIGHT + TICK },
-});
+function Label({ style, ...words }: WordsProps): ReactElement {
+  return (
+    <Words
+      variant="caption"
+      tone="secondary"
+      align="center"
+      maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+      {...words}
+      style={[styles.label, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' }, label: { position: 'absolute' } });

@@ -1,65 +1,97 @@
 // Where the parts of the days-ahead chart go, in points from its top left.
-import type { CashPath } from '../../../core/balance/daysAhead';
+import type { CashPath, CashStep } from '../../../core/balance/daysAhead';
 import { type Day, daysBetween } from '../../../core/days';
 
-export const PLOT_HEIGHT = 76;
+export const PLOT_HEIGHT = 104;
 /** Keeps dots whole at the edges. */
 const MARGIN = 5;
-/** The lowest step stays above the axis, so that a positive balance never looks like nothing. */
-const FOOT = 14;
 
-interface Point {
+export interface Dot {
   x: number;
   y: number;
+  step: CashStep;
 }
 
-interface Tick {
+interface Label {
   day: Day;
-  x: number;
-  labelLeft: number;
+  left: number;
 }
 
-interface StepLayout {
+interface Drawing {
   line: string;
   area: string;
-  dots: Point[];
-  end: Point;
-  /** Null unless the line crosses zero. */
-  zeroY: number | null;
-  ticks: Tick[];
 }
 
-export function stepLayout(path: CashPath, width: number, labelWidth: number): StepLayout {
-  const { from, through, startCents, steps, endCents } = path;
-  const days = Math.max(daysBetween(from, through), 1);
-  // Above zero the scale starts at zero, so that a small bill is drawn as a small step.
-  const lowest = Math.min(endCents, 0);
-  const range = Math.max(startCents - lowest, 1);
-  const xOf = (day: Day): number => MARGIN + (daysBetween(from, day) / days) * (width - 2 * MARGIN);
-  const yOf = (cents: number): number => MARGIN + ((startCents - cents) / range) * (PLOT_HEIGHT - MARGIN - FOOT);
+export interface StepLayout {
+  above: Drawing;
+  below: Drawing;
+  zeroY: number;
+  dots: Dot[];
+  days: Label[];
+}
 
-  const dots = steps.map(({ day, leftCents }) => ({ x: xOf(day), y: yOf(leftCents) }));
-  const end = { x: width - MARGIN, y: yOf(endCents) };
-  const line = `M${MARGIN} ${MARGIN}${dots.map(({ x, y }) => `H${x}V${y}`).join('')}H${end.x}`;
+interface Room {
+  width: number;
+  labelWidth: number;
+  /** Of a label, which is kept free above the highest step and under one that is below zero. */
+  labelHeight: number;
+}
 
-  const tickAt = (day: Day, x: number): Tick => {
-    return { day, x, labelLeft: Math.min(Math.max(x - labelWidth / 2, 0), width - labelWidth) };
-  };
-  const last = tickAt(through, end.x);
-  const ticks: Tick[] = [];
-  let freeFrom = 0;
-  for (const tick of steps.map(({ day }) => tickAt(day, xOf(day)))) {
-    if (tick.labelLeft < freeFrom || tick.labelLeft + labelWidth > last.labelLeft) continue;
-    ticks.push(tick);
-    freeFrom = tick.labelLeft + labelWidth;
+/** The part of the path on one side of zero. `clamp` brings a height on the other side back to zero. */
+function side(corners: readonly { x: number; y: number }[], zeroY: number, clamp: typeof Math.min): Drawing {
+  const held = corners.map(({ x, y }) => ({ x, y: clamp(y, zeroY), own: clamp(y, zeroY) === y }));
+  const line = held.map(({ x, y, own }, index) => {
+    const before = held[index - 1];
+    const drawn = before && (x === before.x ? y !== before.y : own && (y !== zeroY || clamp === Math.min));
+    return `${drawn ? 'L' : 'M'}${x} ${y}`;
+  });
+  const area = `M${MARGIN} ${zeroY}${held.map(({ x, y }) => `L${x} ${y}`).join('')}V${zeroY}Z`;
+  return { line: line.join(''), area };
+}
+
+/** The two ends, then the lowest day and the paydays, then the other bills, for as long as there is room. */
+function dayLabels(path: CashPath, xOf: (day: Day) => number, { width, labelWidth }: Room): Label[] {
+  const telling = path.steps.filter((step) => step === path.lowest || step.kind === 'pay');
+  const labels: Label[] = [];
+  for (const day of [path.from, path.through, ...[...telling, ...path.steps].map((step) => step.day)]) {
+    const left = Math.min(Math.max(xOf(day) - labelWidth / 2, 0), width - labelWidth);
+    if (labels.every((label) => Math.abs(label.left - left) >= labelWidth)) labels.push({ day, left });
   }
+  return labels;
+}
 
+export function stepLayout(path: CashPath, room: Room): StepLayout {
+  const { from, through, startCents, steps } = path;
+  const days = Math.max(daysBetween(from, through), 1);
+  // The scale always holds zero, so that a small bill is drawn as a small step.
+  const levels = [0, startCents, ...steps.map(({ leftCents }) => leftCents)];
+  const [highest, lowest] = [Math.max(...levels), Math.min(...levels)];
+  const top = room.labelHeight + MARGIN;
+  const bottom = PLOT_HEIGHT - MARGIN - (lowest < 0 ? room.labelHeight : 0);
+  const xOf = (day: Day): number => MARGIN + (daysBetween(from, day) / days) * (room.width - 2 * MARGIN);
+  const yOf = (cents: number): number => top + ((highest - cents) / Math.max(highest - lowest, 1)) * (bottom - top);
+
+  const dots = steps.map((step) => ({ x: xOf(step.day), y: yOf(step.leftCents), step }));
+  const corners = [
+    { x: MARGIN, y: yOf(startCents) },
+    ...dots.flatMap(({ x, y, step }) => [
+      { x, y: yOf(step.leftCents - step.changeCents) },
+      { x, y },
+    ]),
+    { x: room.width - MARGIN, y: yOf(path.endCents) },
+  ];
+  const zeroY = yOf(0);
   return {
-    line,
-    area: `${line}V${PLOT_HEIGHT}H${MARGIN}Z`,
+    above: side(corners, zeroY, Math.min),
+    below: side(corners, zeroY, Math.max),
+    zeroY,
     dots,
-    end,
-    zeroY: startCents > 0 && endCents < 0 ? yOf(0) : null,
-    ticks: [...ticks, last],
+    days: dayLabels(path, xOf, room),
   };
+}
+
+/** Mostly by day, and by height between the steps of one day. */
+export function nearestDot(dots: readonly Dot[], x: number, y: number): Dot | undefined {
+  const distance = (dot: Dot): number => Math.abs(dot.x - x) + Math.abs(dot.y - y) / 4;
+  return [...dots].sort((one, other) => distance(one) - distance(other))[0];
 }

@@ -1,24 +1,25 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useCallback, useDeferredValue, useState, useSyncExternalStore } from 'react';
-import { type Resolver, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { object, string } from 'yup';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import type { Inclusion } from '../../../core/balance/api';
 import {
+  cardKey,
   choicesOf,
-  type FormulaChange,
+  type DatedLedger as LedgerOfDay,
   formulaChange,
   type FormulaChoices,
   hasUnsaved,
+  ledgerAfter,
+  openCards,
   type Switches,
 } from '../../../core/balance/formulaChoices';
-import { paydayDate } from '../../../core/balance/schemas';
-import { centsOrZero, type SchemaContext, typedAmount } from '../../../core/fields';
 import { putSettings } from '../../services/api/settings';
+import { newId } from '../../utils/newId';
 import { createStore, type Store } from '../../utils/store';
 import { useServerAction } from '../data/useServerAction';
 import { useShowToast } from '../feedback/useShowToast';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { type Submission, useSubmit } from '../forms/useSubmit';
+import { formulaResolver } from './formulaForm';
 import type { DatedLedger } from './useLedger';
 
 export interface FormulaDraft {
@@ -26,31 +27,37 @@ export interface FormulaDraft {
   form: UseFormReturn<FormulaChoices>;
   /** Apart from the form, so that one of hundreds of switches can change without the others hearing of it. */
   switches: Store<Switches>;
+  formId: string;
 }
 
-// Only these two are typed; the other choices cannot be wrong.
-const resolver = yupResolver(
-  object({
-    cushion: typedAmount(centsOrZero),
-    payday: string().when('billWindow', {
-      is: 'untilPayday',
-      then: () => paydayDate.transform((day: string) => day || undefined),
-    }),
-  }),
-) as unknown as Resolver<FormulaChoices, SchemaContext>;
+/**
+ * The member's unsaved choices. Those that they have not touched follow what is saved, also from another device.
+ * Whoever holds the draft is not redrawn when they change.
+ */
+export function useFormulaDraft(ledger: DatedLedger, payDownId?: string): FormulaDraft {
+  const values = useMemo(() => choicesOf(ledger), [ledger]);
+  const form = useForm({
+    values,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resolver: formulaResolver,
+    context: { today: ledger.today },
+    mode: 'onTouched',
+  });
+  const [own] = useState(() => ({ switches: createStore<Switches>({}), formId: newId() }));
 
-/** The member's unsaved choices. Whoever holds the draft is not redrawn when they change. */
-export function useFormulaDraft(ledger: DatedLedger): FormulaDraft {
-  const context = { today: ledger.today };
-  const form = useForm({ defaultValues: choicesOf(ledger.settings), resolver, context, mode: 'onTouched' });
-  const [switches] = useState(() => createStore<Switches>({}));
-  return { ledger, form, switches };
+  const [toPayDown] = useState(() => openCards(ledger).find(({ id }) => id === payDownId));
+  useEffect(() => {
+    if (toPayDown) form.setValue(`cards.${cardKey(toPayDown)}.payingDown`, true, { shouldDirty: true });
+  }, [form, toPayDown]);
+
+  return useMemo(() => ({ ledger, form, ...own }), [ledger, form, own]);
 }
 
-/** What Save would send now. It redraws on every choice. */
-export function useFormulaChange(draft: FormulaDraft): FormulaChange {
+/** The ledger as it would be after saving. It redraws on every choice. */
+export function useLedgerAfter({ ledger, form, formId, ...draft }: FormulaDraft): LedgerOfDay {
   const switches = useSyncExternalStore(draft.switches.subscribe, draft.switches.get);
-  return formulaChange(draft.ledger, useWatch({ control: draft.form.control }) as FormulaChoices, switches);
+  const choices = useWatch({ control: form.control }) as FormulaChoices;
+  return ledgerAfter(ledger, formulaChange(ledger, { choices, switches, formId }));
 }
 
 /** The switch of one account or bill. */
@@ -60,12 +67,15 @@ export function useInclusion(
 ): { value: boolean; onChange: (value: boolean) => void } {
   return {
     value: useSyncExternalStore(switches.subscribe, () => switches.get()[id] ?? includedInSmartBalance),
-    onChange: (value) => switches.set({ ...switches.get(), [id]: value }),
+    onChange(value) {
+      const { [id]: _touched, ...others } = switches.get();
+      switches.set(value === includedInSmartBalance ? others : { ...others, [id]: value });
+    },
   };
 }
 
 /** Whether leaving would lose anything. It redraws only when that changes. */
-function useUnsaved({ ledger, form, switches }: FormulaDraft): boolean {
+function useUnsaved({ ledger, form, switches, formId }: FormulaDraft): boolean {
   const subscribe = useCallback(
     (callback: () => void) => {
       const stops = [switches.subscribe(callback), form.subscribe({ formState: { values: true }, callback })];
@@ -73,19 +83,20 @@ function useUnsaved({ ledger, form, switches }: FormulaDraft): boolean {
     },
     [form, switches],
   );
-  return useSyncExternalStore(subscribe, () => hasUnsaved(ledger, form.getValues(), switches.get()));
+  return useSyncExternalStore(subscribe, () =>
+    hasUnsaved(ledger, { choices: form.getValues(), switches: switches.get(), formId }),
+  );
 }
 
-/** Saves everything in one request and leaves. Until then, leaving with changes asks first. */
+/** Saves what changed in one request and leaves. Until then, leaving with changes asks first. */
 export function useSaveFormula(draft: FormulaDraft): Submission {
-  const { ledger, form, switches } = draft;
+  const { ledger, form, switches, formId } = draft;
   // Turning the guard on redraws the navigators, which the preview should not wait for.
   const leave = useLeaveGuard(useDeferredValue(useUnsaved(draft)));
   const save = useServerAction(putSettings);
   const showToast = useShowToast();
-
   return useSubmit(form, async (choices) => {
-    await save(formulaChange(ledger, choices, switches.get()));
+    await save(formulaChange(ledger, { choices, switches: switches.get(), formId }));
     leave();
     showToast({ message: 'Formula saved' });
   });

@@ -1,11 +1,9 @@
 import { useSyncExternalStore } from 'react';
-import type { Ledger } from '../../../core/balance/smartBalance';
-import type { Day } from '../../../core/days';
+import type { DatedLedger as LedgerOfDay } from '../../../core/balance/formulaChoices';
+import type { FindingPart } from '../../../core/finding/api';
 import { useMemberScope } from '../members/useSession';
 
-export interface DatedLedger extends Ledger {
-  today: Day;
-}
+export interface DatedLedger extends LedgerOfDay, FindingPart {}
 
 /** What the number is made from, or null before the first snapshot. The inbox and reminders never redraw it. */
 export function useLedger(): DatedLedger | null {

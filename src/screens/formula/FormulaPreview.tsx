@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ledgerAfter } from '../../../core/balance/formulaChoices';
+import { countedAccounts } from '../../../core/accounts/counting';
 import { hasKnownBalance, smartBalanceOf } from '../../../core/balance/smartBalance';
 import { formatCents } from '../../../core/money';
 import { Amount } from '../../components/common/Amount';
@@ -9,7 +9,7 @@ import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { useAnnouncedAmount } from '../../hooks/balance/useAnnouncedAmount';
-import { type FormulaDraft, useFormulaChange } from '../../hooks/balance/useFormula';
+import { type FormulaDraft, useLedgerAfter } from '../../hooks/balance/useFormula';
 import { useCramped } from '../../hooks/look/useCramped';
 import { useRoom } from '../../hooks/look/useRoom';
 import { amountWidth } from '../../utils/amountWidth';
@@ -21,7 +21,9 @@ const LABEL_WIDTH = 4.4;
 export function FormulaPreview({ draft }: { draft: FormulaDraft }): ReactElement {
   const { ledger } = draft;
   const saved = useMemo(() => smartBalanceOf(ledger, ledger.today), [ledger]);
-  const picture = smartBalanceOf(ledgerAfter(ledger, useFormulaChange(draft)), ledger.today);
+  const after = useLedgerAfter(draft);
+  const picture = smartBalanceOf(after, ledger.today);
+  const counts = picture !== null || countedAccounts(after.accounts, after.institutions).length > 0;
   const balance = hasKnownBalance(picture) ? picture.balance : null;
   useAnnouncedAmount('With these choices,', balance?.totalCents);
 
@@ -50,7 +52,7 @@ export function FormulaPreview({ draft }: { draft: FormulaDraft }): ReactElement
       ) : (
         <View style={styles.why}>
           <Caption
-            text={picture ? 'Your bank hasn’t sent a balance yet.' : 'Count a checking account or a card to see one.'}
+            text={counts ? 'There’s no balance to go by yet.' : 'Count a checking account or a card to see one.'}
           />
         </View>
       )}

@@ -1,17 +1,16 @@
 // The switches for each account and each bill.
 import { memo, type ReactElement } from 'react';
 import type { Account } from '../../../core/accounts/api';
-import { countedAccounts, whyNotCountableAt } from '../../../core/accounts/counting';
-import { ledgerAfter } from '../../../core/balance/formulaChoices';
-import { subtractedCards } from '../../../core/balance/smartBalance';
+import { whyNotCountableAt } from '../../../core/accounts/counting';
+import { cardStandings, wholeCards } from '../../../core/balance/cards';
 import type { Bill } from '../../../core/bills/api';
+import { scheduleWords } from '../../../core/bills/schedule';
 import { whyBillStaysOut } from '../../../core/bills/setAside';
-import { ordinal } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SwitchRow } from '../../components/common/SettingRows';
 import { ACCOUNT_ICONS } from '../../constants/icons';
-import { type FormulaDraft, useFormulaChange, useInclusion } from '../../hooks/balance/useFormula';
+import { type FormulaDraft, useInclusion, useLedgerAfter } from '../../hooks/balance/useFormula';
 
 export function AccountSwitches({ draft }: { draft: FormulaDraft }): ReactElement | null {
   const { accounts, institutions } = draft.ledger;
@@ -83,16 +82,15 @@ const BillSwitch = memo(function BillSwitch({ draft, bill, reason }: BillSwitchP
     <SwitchRow
       icon="calendar-clear-outline"
       label={bill.name}
-      hint={reason ?? `${formatCents(bill.amountCents)} on the ${ordinal(bill.dueDay)}`}
+      hint={reason ?? `${formatCents(bill.amountCents)} · ${scheduleWords(bill.schedule)}`}
       {...useInclusion(draft, bill)}
     />
   );
 });
 
-/** Unlike other bills, it depends on other choices: it stays out while its card is subtracted. */
+/** Unlike other bills, it depends on other choices: it stays out while its card's whole debt is subtracted. */
 function CardPaymentSwitch({ draft, bill }: BillSwitchProps): ReactElement {
-  const { settings, accounts, institutions } = ledgerAfter(draft.ledger, useFormulaChange(draft));
-  const cards = subtractedCards(settings, countedAccounts(accounts, institutions));
+  const cards = wholeCards(cardStandings(useLedgerAfter(draft), draft.ledger.today));
   return (
     <BillSwitch draft={draft} bill={bill} reason={whyBillStaysOut({ ...bill, includedInSmartBalance: true }, cards)} />
   );

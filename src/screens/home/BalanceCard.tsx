@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { BalancePicture, Ledger } from '../../../core/balance/smartBalance';
+import type { BalancePicture } from '../../../core/balance/smartBalance';
 import { Amount } from '../../components/common/Amount';
 import { Icon } from '../../components/common/Icon';
 import { Panel, Rule } from '../../components/common/Panel';
@@ -10,19 +10,22 @@ import { Tappable } from '../../components/common/Tappable';
 import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
-import type { Tone } from '../../constants/palettes';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { useAnnouncedAmount } from '../../hooks/balance/useAnnouncedAmount';
+import type { DatedLedger } from '../../hooks/balance/useLedger';
 import { useClock } from '../../hooks/device/useClock';
 import { themedStyles } from '../../hooks/look/usePalette';
-import { instantWords, isOverADayOld } from '../../utils/instantWords';
-import { BillQuestion } from '../bills/BillQuestion';
+import { isOverADayOld } from '../../utils/instantWords';
 import { Breakdown } from './Breakdown';
-import { billInDoubt, countsChecking, footnotes, gentleLine, waitingWords } from './homeWords';
+import { countsChecking, footnotes, gentleLine, isStillFinding, waitingWords } from './homeWords';
+import { LastUpdated } from './LastUpdated';
+import { Note } from './Note';
+import { Questions } from './Questions';
+import { SinceLastLook } from './SinceLastLook';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: BalancePicture }): ReactElement {
+export function BalanceCard({ ledger, picture }: { ledger: DatedLedger; picture: BalancePicture }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { totalCents, lastUpdatedAt } = picture.balance;
@@ -30,7 +33,6 @@ export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: Bala
   const sources = ledger.institutions.filter(({ id }) => picture.counted.some((each) => each.institutionId === id));
   const showAge = stale || sources.some(({ status }) => status !== 'active');
   const [stillToLeave, afterIt] = waitingWords(picture);
-  const inDoubt = billInDoubt(picture);
   const openFormula = (): void => navigation.navigate('Formula');
   useAnnouncedAmount('Your smart balance is now', totalCents);
 
@@ -51,6 +53,7 @@ export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: Bala
           {gentleLine(ledger, picture, stale)}
         </Words>
       </View>
+      <SinceLastLook ledger={ledger} picture={picture} />
       {picture.waiting.length > 0 && (
         <Prompt
           icon="hourglass-outline"
@@ -59,7 +62,7 @@ export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: Bala
           onPress={() => navigation.navigate('Tabs', { screen: 'HomeTab', params: { screen: 'Bills' } })}
         />
       )}
-      {inDoubt && <BillQuestion entry={inDoubt} accounts={ledger.accounts} />}
+      <Questions />
       {!ledger.accounts.some(({ type }) => type === 'checking') && (
         <Prompt
           icon="link-outline"
@@ -67,7 +70,7 @@ export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: Bala
           onPress={() => navigation.navigate('LinkAccount')}
         />
       )}
-      {countsChecking(picture) && ledger.settings.subtractBills && !ledger.bills.length && (
+      {countsChecking(picture) && ledger.settings.subtractBills && !ledger.bills.length && !isStillFinding(ledger) && (
         <Prompt
           icon="add-circle-outline"
           text="Add your bills to see what’s left."
@@ -81,9 +84,7 @@ export function BalanceCard({ ledger, picture }: { ledger: Ledger; picture: Bala
       {footnotes(ledger, picture).map((note, index) => (
         <Note key={index} {...note} />
       ))}
-      {showAge && lastUpdatedAt && (
-        <Note icon="time-outline" tone="amber" text={`Last updated ${instantWords(lastUpdatedAt)}`} />
-      )}
+      {showAge && lastUpdatedAt && <LastUpdated at={lastUpdatedAt} counted={picture.counted} />}
     </Panel>
   );
 }
@@ -109,18 +110,6 @@ function Prompt({ icon, text, upshot, onPress }: PromptProps): ReactElement {
   );
 }
 
-function Note({ icon, text, tone = 'secondary' }: { icon: IconName; text: string; tone?: Tone }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.note}>
-      <Icon name={icon} size={16} tone={tone} />
-      <Words variant="caption" tone={tone} style={styles.grown}>
-        {text}
-      </Words>
-    </View>
-  );
-}
-
 const useStyles = themedStyles((palette) => ({
   card: { gap: SPACE.sm },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
@@ -136,6 +125,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER.sm,
     backgroundColor: palette.blueTint,
   },
-  note: { flexDirection: 'row', gap: SPACE.sm },
   grown: { flex: 1 },
 }));

@@ -1,31 +1,53 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type CashPath, daysAhead } from '../../../core/balance/daysAhead';
+import { type CashPath, type CashStep, daysAhead } from '../../../core/balance/daysAhead';
 import type { BalancePicture } from '../../../core/balance/smartBalance';
 import type { Day } from '../../../core/days';
 import { nearDay, shortDay } from '../../../core/dayWords';
-import { formatCents } from '../../../core/money';
+import { formatCents, formatMovement } from '../../../core/money';
 import { StepChart } from '../../components/charts/StepChart';
 import { Amount } from '../../components/common/Amount';
 import { Panel, Rule } from '../../components/common/Panel';
 import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
+import type { DatedLedger } from '../../hooks/balance/useLedger';
 import { useCramped } from '../../hooks/look/useCramped';
+import { isStillFinding, needsPayAmount, perDayWords } from './homeWords';
 
-export function DaysAheadCard({ picture, today }: { picture: BalancePicture; today: Day }): ReactElement | null {
-  const [asList, setAsList] = useState(false);
+function stepName({ kind, billNames }: CashStep): string {
+  if (kind === 'pay') return 'Your pay';
+  return `${kind === 'spread' ? 'Put by for ' : ''}${billNames.join(', ')}`;
+}
+
+const stepWords = (step: CashStep, today: Day): string =>
+  `${nearDay(step.day, today)}: ${stepName(step)}, ${formatMovement(step.changeCents)}. ${formatCents(step.leftCents)} left.`;
+
+function pathWords({ from, through, startCents, steps, lowest, endCents }: CashPath): string {
+  const ends = `From ${formatCents(startCents)} now to ${formatCents(endCents)} on ${shortDay(through)}.`;
+  const low = lowest && lowest.leftCents < endCents ? [`Lowest on ${shortDay(lowest.day)}.`] : [];
+  return [ends, ...low, ...steps.map((step) => stepWords(step, from))].join(' ');
+}
+
+interface DaysAheadProps {
+  ledger: DatedLedger;
+  picture: BalancePicture;
+}
+
+export function DaysAheadCard({ ledger, picture }: DaysAheadProps): ReactElement | null {
+  const { today } = ledger;
+  const [listed, setListed] = useState(false);
+  const [touched, setTouched] = useState<CashStep>();
   const cramped = useCramped();
-  const { balance, perDayCents, afterWaitingCents, windowEnd } = picture;
-  const path = daysAhead(picture, today);
+  const path = useMemo(() => daysAhead(picture, today), [picture, today]);
   const hasSteps = path.steps.length > 0;
-  if (!hasSteps && !perDayCents) return null;
+  if (!hasSteps && !perDayWords(ledger, picture)) return null;
 
-  const next = picture.subtracted.find(({ state }) => state === 'due');
+  const { balance } = picture;
+  const next = picture.ahead.bills.find(({ state, dueDate }) => state === 'due' && dueDate <= path.through);
   const taken = [balance.cardsCents && 'cards', balance.cushionCents && 'cushion'].filter(Boolean).join(' and ');
-  const span = windowEnd === today ? 'for today' : `a day through ${shortDay(windowEnd, today)}`;
-  const onceLeft = afterWaitingCents === balance.totalCents ? '' : ', after waiting bills';
-
+  const named = path.steps.find(({ day, kind }) => day === touched?.day && kind === touched.kind);
   return (
     <Panel role="region" aria-label="Days ahead" style={styles.card}>
       <View style={styles.ends}>
@@ -40,54 +62,56 @@ export function DaysAheadCard({ picture, today }: { picture: BalancePicture; tod
       </View>
       {hasSteps && (
         <>
-          <View style={styles.ends}>
-            <End cents={path.startCents} when={taken ? `today, after ${taken}` : 'today'} />
-            <End cents={path.endCents} when="after bills" />
-          </View>
-          {asList ? <StepList path={path} /> : <StepChart path={path} />}
+          <StepChart path={path} label={pathWords(path)} touched={named} onTouch={setTouched} />
+          <Words variant="caption" tone={named ? 'text' : 'secondary'} aria-live="polite">
+            {named ? stepWords(named, today) : `${formatCents(path.startCents)} today${taken && `, after ${taken}`}`}
+          </Words>
           <Rule />
         </>
       )}
       <View style={cramped ? styles.stacked : styles.row}>
-        <Words variant="small" tone="secondary" style={!cramped && styles.grown}>
-          {perDayCents > 0 ? (
-            <>
-              About <Amount variant="small" cents={perDayCents} /> {span}
-              {onceLeft}.
-            </>
-          ) : (
-            'One day at a time.'
-          )}
-        </Words>
-        {hasSteps && <TextLink inline label={asList ? 'Show chart' : 'Show list'} onPress={() => setAsList(!asList)} />}
+        <View style={!cramped && styles.grown}>
+          <PerDay ledger={ledger} picture={picture} />
+        </View>
+        {hasSteps && <TextLink inline label={listed ? 'Hide list' : 'List'} onPress={() => setListed(!listed)} />}
       </View>
+      {hasSteps && listed && <StepList path={path} />}
     </Panel>
   );
 }
 
-function End({ cents, when }: { cents: number; when: string }): ReactElement {
+function PerDay({ ledger, picture }: DaysAheadProps): ReactElement {
+  const navigation = useNavigation();
+  const words = perDayWords(ledger, picture);
+  if (needsPayAmount(ledger, picture) && !isStillFinding(ledger)) {
+    const addPay = (): void => navigation.navigate('Formula', { part: 'pay' });
+    return <TextLink label="Add your pay to see a daily amount" onPress={addPay} style={styles.start} />;
+  }
   return (
-    <Words variant="caption" tone="secondary" style={styles.shrinking}>
-      <Amount variant="caption" cents={cents} /> {when}
+    <Words variant="small" tone="secondary">
+      {words && <Amount variant="small" cents={picture.balance.perDayCents} />}
+      {words ? ` ${words}` : 'One day at a time.'}
     </Words>
   );
 }
 
 function StepList({ path }: { path: CashPath }): ReactElement {
+  const cramped = useCramped();
   return (
-    <View role="list" style={styles.card}>
-      {path.steps.map(({ day, billNames, billsCents, leftCents }) => (
-        <View key={day} role="listitem" accessible style={styles.row}>
-          <View style={styles.grown}>
-            <Words variant="label">{billNames.join(', ')}</Words>
+    <View role="list" style={styles.list}>
+      {path.steps.map((step, index) => (
+        <View key={index} role="listitem" accessible style={!cramped && styles.row}>
+          <View style={!cramped && styles.grown}>
+            <Words variant="label">{stepName(step)}</Words>
             <Words variant="caption" tone="secondary">
-              {nearDay(day, path.from)}
+              {nearDay(step.day, path.from)}
+              {step === path.lowest && ' · the lowest day'}
             </Words>
           </View>
-          <View style={styles.sums}>
-            <Amount movement variant="label" weight="medium" cents={-billsCents} />
+          <View style={!cramped && styles.sums}>
+            <Amount movement variant="label" weight="medium" cents={step.changeCents} />
             <Words variant="caption" tone="secondary">
-              {formatCents(leftCents)} left
+              {formatCents(step.leftCents)} left
             </Words>
           </View>
         </View>
@@ -98,6 +122,7 @@ function StepList({ path }: { path: CashPath }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
+  list: { gap: SPACE.sm, marginTop: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   ends: {
     flexDirection: 'row',
@@ -107,6 +132,7 @@ const styles = StyleSheet.create({
     columnGap: SPACE.md,
   },
   stacked: { alignItems: 'flex-start', gap: SPACE.md },
+  start: { justifyContent: 'flex-start' },
   grown: { flex: 1 },
   shrinking: { flexShrink: 1 },
   sums: { alignItems: 'flex-end' },

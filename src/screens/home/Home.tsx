@@ -15,6 +15,7 @@ import { useLedger } from '../../hooks/balance/useLedger';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useToday } from '../../hooks/data/useSnapshot';
 import { useClock } from '../../hooks/device/useClock';
+import { useAddFile } from '../../hooks/statements/useAddFile';
 import type { HomePageProps } from '../../navigation/types';
 import { InstitutionNotice } from '../accounts/InstitutionNotice';
 import { OwedToYou } from '../reminders/OwedToYou';
@@ -22,7 +23,6 @@ import { BalanceCard } from './BalanceCard';
 import { DaysAheadCard } from './DaysAheadCard';
 import { greetingAt } from './homeWords';
 import { NoNumber } from './NoNumber';
-import { NotificationOffer } from './NotificationOffer';
 import { Shortcuts } from './Shortcuts';
 import { ToReview } from './ToReview';
 
@@ -52,8 +52,7 @@ export function Home(): ReactElement {
           {ledger.institutions.map((institution) => (
             <InstitutionNotice key={institution.id} institution={institution} />
           ))}
-          {Platform.OS !== 'web' && <NotificationOffer />}
-          {known && <DaysAheadCard picture={picture} today={today} />}
+          {known && <DaysAheadCard ledger={ledger} picture={picture} />}
           <Shortcuts />
           <ToReview />
           <OwedToYou />
@@ -77,6 +76,7 @@ function RefreshButton({ onRefresh }: { onRefresh: () => Promise<void> }): React
 function NothingLinked({ hasBills }: { hasBills: boolean }): ReactElement {
   const { navigate } = useNavigation<HomePageProps<'Home'>['navigation']>();
   const online = useOnline();
+  const addFile = useAddFile();
   return (
     <EmptyView
       icon="wallet-outline"
@@ -84,6 +84,13 @@ function NothingLinked({ hasBills }: { hasBills: boolean }): ReactElement {
       message="One calm number: what’s left once your bills are covered."
     >
       <ActionButton icon="add" label="Link an account" disabled={!online} onPress={() => navigate('LinkAccount')} />
+      <ActionButton
+        variant="secondary"
+        icon="document-text-outline"
+        label="Use a file from your bank"
+        disabled={!online}
+        onPress={() => void addFile()}
+      />
       <ActionButton
         variant="quiet"
         label={hasBills ? 'See your bills' : 'Start with your bills'}

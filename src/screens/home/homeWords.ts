@@ -1,15 +1,19 @@
 // What Home says around the number.
 import type { Institution } from '../../../core/accounts/api';
-import type { BalancePicture, Ledger } from '../../../core/balance/smartBalance';
+import { withoutBalance } from '../../../core/accounts/counting';
+import { reliefFrom } from '../../../core/balance/outlook';
+import type { BalancePicture } from '../../../core/balance/smartBalance';
 import type { CalendarEntry } from '../../../core/bills/calendar';
 import { sumOfBills } from '../../../core/bills/setAside';
-import type { Day } from '../../../core/days';
+import { type Day, shiftDay } from '../../../core/days';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { countOf } from '../../../core/text';
 import type { IconName } from '../../constants/icons';
+import type { DatedLedger } from '../../hooks/balance/useLedger';
 
 const TIGHT_CENTS_A_DAY = 1000;
+const TIGHT = 'Things are tight. Looking is a good first step.';
 
 export function greetingAt(hour: number): string {
   if (hour < 5 || hour >= 17) return 'Good evening';
@@ -18,44 +22,90 @@ export function greetingAt(hour: number): string {
 
 export const countsChecking = ({ counted }: BalancePicture): boolean => counted.some(({ type }) => type === 'checking');
 
+export const isDownloading = ({ status, lastSyncAt, historyPending, retired, keptByHand }: Institution): boolean =>
+  status === 'active' && !retired && !keptByHand && (historyPending || !lastSyncAt);
+
+/** While there may be bills that the number does not hold, Home promises nothing. */
+export const isStillFinding = ({ offers, institutions }: DatedLedger): boolean =>
+  offers.bills.length > 0 || institutions.some(isDownloading);
+
+const countsEveryBill = ({ bills }: DatedLedger): boolean => bills.every((bill) => bill.includedInSmartBalance);
+
+function shortfallLine(ledger: DatedLedger, picture: BalancePicture, sure: boolean): string {
+  const { pay, left, ahead, balance, afterWaitingCents } = picture;
+  if (pay?.awaited === ledger.today) return 'Your pay is due today. It counts once it arrives.';
+  if (pay?.awaited) return `We haven’t seen your ${shortDay(pay.awaited)} pay yet. It counts once it arrives.`;
+  const heldCents = balance.cardsCents + balance.cushionCents;
+  const relief = sure && left && reliefFrom(-afterWaitingCents, { left, pay: ahead.pay, heldCents }, ledger.today);
+  if (!relief) return TIGHT;
+  const day = shortDay(relief.days.at(-1) ?? ledger.today);
+  if (!relief.lasts) return `Things are tight until your pay on ${day}.`;
+  return `Your pay ${relief.days.length > 1 ? 'through' : 'on'} ${day} covers this.`;
+}
+
+function coveredLine(picture: BalancePicture, today: Day): string {
+  const { balance, justPastWindow, windowEnd, left } = picture;
+  const shortIn = left?.findIndex((cents) => cents < 0) ?? -1;
+  const untilEnd = `Bills through ${shortDay(windowEnd)}`;
+  if (shortIn >= 0) return `${untilEnd} are covered. It gets tight around ${shortDay(shiftDay(today, shortIn))}.`;
+  const which = justPastWindow.length ? untilEnd : 'Your bills';
+  const tight = balance.perDayCents < TIGHT_CENTS_A_DAY;
+  return tight ? `${which} are covered, with little to spare.` : `${which} are covered. This is what’s left.`;
+}
+
 /** It says that bills are covered only when every bill is counted, none waits and every balance is known and fresh. */
-export function gentleLine({ settings, bills }: Ledger, picture: BalancePicture, stale: boolean): string {
-  const tight = picture.perDayCents < TIGHT_CENTS_A_DAY;
+export function gentleLine(ledger: DatedLedger, picture: BalancePicture, stale: boolean): string {
+  const { settings, bills, offers } = ledger;
+  const partial = withoutBalance(picture.counted).length > 0 || ledger.institutions.some(isDownloading);
   if (!countsChecking(picture)) return 'No checking account is counted, so this is only what you owe.';
-  if (picture.afterWaitingCents < 0) return 'Things are tight. Looking is a good first step.';
+  if (picture.afterWaitingCents < 0) return shortfallLine(ledger, picture, !stale && !partial && !offers.bills.length);
   if (stale) return 'This is from a while ago, so it may have moved.';
-  if (picture.counted.some(({ balanceKnown }) => !balanceKnown)) return 'This is what we can see so far.';
+  if (offers.bills.length) return 'This is what’s there before the bills we found.';
+  if (partial) return 'This is what we can see so far.';
   if (picture.waiting.length) {
     const which = picture.waiting.length === 1 ? 'one bill' : 'some bills';
+    const tight = picture.balance.perDayCents < TIGHT_CENTS_A_DAY;
     return tight ? `It’s a little tight, with ${which} still to leave.` : `There’s room, with ${which} still to leave.`;
   }
   if (!settings.subtractBills) return 'This is what’s there before bills.';
   if (!bills.length) return 'This is what’s there today, before any bills.';
-  if (bills.some((bill) => !bill.includedInSmartBalance)) return 'This is what’s left after the bills you count.';
-  const which = picture.justPastWindow.length ? `Bills through ${shortDay(picture.windowEnd)}` : 'Your bills';
-  return tight ? `${which} are covered, with little to spare.` : `${which} are covered. This is what’s left.`;
+  if (!countsEveryBill(ledger)) return 'This is what’s left after the bills you count.';
+  return coveredLine(picture, ledger.today);
 }
+
+/** What follows the per-day figure, or null when there is no figure that Home can stand by. */
+export function perDayWords(ledger: DatedLedger, picture: BalancePicture): string | null {
+  const { settings, bills, today } = ledger;
+  const { balance, left, windowEnd, justPastWindow, afterWaitingCents } = picture;
+  const unknown = isStillFinding(ledger) || withoutBalance(picture.counted).length > 0;
+  if (!balance.perDayCents || unknown || !bills.length || needsPayAmount(ledger, picture)) return null;
+  if (left) return `a day keeps ${countsEveryBill(ledger) ? 'every bill' : 'the bills you count'} covered.`;
+  const span = windowEnd === today ? 'for today' : `a day through ${shortDay(windowEnd, today)}`;
+  if (!settings.subtractBills) return `${span}, before bills.`;
+  if (justPastWindow.length) return `${span}, before later bills.`;
+  return afterWaitingCents === balance.totalCents ? `${span}.` : `${span}, after waiting bills.`;
+}
+
+/** Without it, spending all that is left by payday could leave a later bill short. */
+export const needsPayAmount = ({ settings }: DatedLedger, { left, justPastWindow }: BalancePicture): boolean =>
+  settings.billWindow === 'untilPayday' && !left && justPastWindow.length > 0;
 
 /** "Rent, $800.00," or "2 bills, $845.00,". */
 function billsWithSum(entries: readonly CalendarEntry[]): string {
-  const what = entries.length === 1 ? entries[0]?.bill.name : countOf(entries.length, 'bill');
-  return `${what}, ${formatCents(sumOfBills(entries))},`;
+  const [first] = entries;
+  const name = first?.paidCents ? `The rest of ${first.bill.name}` : first?.bill.name;
+  return `${entries.length === 1 ? name : countOf(entries.length, 'bill')}, ${formatCents(sumOfBills(entries))},`;
 }
 
-export function waitingWords({ waiting, balance, afterWaitingCents }: BalancePicture): [string, string] {
-  const [havent, them, theyre] = waiting.length === 1 ? ['hasn’t', 'it', 'It’s'] : ['haven’t', 'them', 'They’re'];
-  const setAside = afterWaitingCents === balance.totalCents;
+/** Bills that are not in the number come first, with what is left after them. */
+export function waitingWords({ waiting, subtracted, afterWaitingCents }: BalancePicture): [string, string] {
+  const notSetAside = waiting.filter((entry) => !subtracted.includes(entry));
+  const named = notSetAside.length ? notSetAside : waiting;
+  const [havent, them, theyre] = named.length === 1 ? ['hasn’t', 'it', 'It’s'] : ['haven’t', 'them', 'They’re'];
   return [
-    `${billsWithSum(waiting)} ${havent} left yet.`,
-    setAside ? `${theyre} already set aside.` : `${formatCents(afterWaitingCents)} after ${them}.`,
+    `${billsWithSum(named)} ${havent} left yet.`,
+    notSetAside.length ? `${formatCents(afterWaitingCents)} after ${them}.` : `${theyre} already set aside.`,
   ];
-}
-
-/** A bill that is still held back though it may have been paid. A payment far from its amount is left to Bills. */
-export function billInDoubt({ waiting, subtracted }: BalancePicture): CalendarEntry | undefined {
-  return [...waiting, ...subtracted].find(
-    ({ bill, question }) => question && Math.abs(bill.amountCents + question.amountCents) * 2 <= bill.amountCents,
-  );
 }
 
 interface Footnote {
@@ -63,22 +113,27 @@ interface Footnote {
   text: string;
 }
 
-export const isDownloading = ({ status, lastSyncAt, retired }: Institution): boolean =>
-  status === 'active' && !lastSyncAt && !retired;
-
-function justPastWords(entries: readonly CalendarEntry[], first: Day): string {
-  return `Not counted yet: ${billsWithSum(entries)} due ${entries.length > 1 ? 'from ' : ''}${shortDay(first)}.`;
+function justPastWords(
+  { justPastWindow: entries, balance, spreading, left }: BalancePicture,
+  byPayday: boolean,
+): string {
+  const due = `due ${entries.length > 1 ? 'from ' : ''}${shortDay(entries[0]?.dueDate ?? '')}.`;
+  const partlyHeld = balance.keptBackCents > 0 || spreading.length > 0;
+  const lead = byPayday && left ? 'After payday' : partlyHeld ? 'Coming next' : 'Not counted yet';
+  return `${lead}: ${billsWithSum(entries)} ${due}`;
 }
 
 /** What the number does not know or does not hold. */
-export function footnotes({ institutions }: Ledger, { justPastWindow, settling, counted }: BalancePicture): Footnote[] {
+export function footnotes({ institutions, settings }: DatedLedger, picture: BalancePicture): Footnote[] {
   const notes: Footnote[] = [];
   const note = (icon: IconName, text: string): unknown => notes.push({ icon, text });
-  if (justPastWindow[0]) note('calendar-outline', justPastWords(justPastWindow, justPastWindow[0].dueDate));
-  for (const { amountCents } of settling) {
+  if (picture.justPastWindow.length) {
+    note('calendar-outline', justPastWords(picture, settings.billWindow === 'untilPayday'));
+  }
+  for (const { amountCents } of picture.settling) {
     note('swap-horizontal-outline', `A ${formatCents(amountCents)} card payment may still be settling.`);
   }
-  for (const { name } of counted.filter(({ balanceKnown }) => !balanceKnown)) {
+  for (const { name } of withoutBalance(picture.counted)) {
     note('help-circle-outline', `We don’t have a balance for ${name} yet, so it isn’t in this number.`);
   }
   for (const { name } of institutions.filter(isDownloading)) {
