@@ -30,7 +30,7 @@ export function bankRoutes(app: FastifyInstance, context: Context): void {
   const providerAway = (error: unknown): never => {
     if (!(error instanceof BankTrouble)) throw error;
     logTrouble(log, 'a request', error);
-    throw unavailable('We can’t reach the bank service right now. Please try again in a little while.');
+    throw unavailable('The service that connects us to banks isn’t answering. It’s nothing you did.');
   };
 
   app.get('/banks', async ({ query }): Promise<Listing<BankChoice>> => {

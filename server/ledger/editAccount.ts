@@ -1,6 +1,7 @@
 import type { Account, AccountChange } from '../../core/accounts/api';
 import { isSpendingType, whyNotCountable } from '../../core/accounts/counting';
 import { singleLine } from '../../core/text';
+import { setCarriedDebt } from '../balance/carriedDebt';
 import { toFlag } from '../db/columns';
 import { isAnyOf } from '../db/portable';
 import type { AccountRow } from '../db/tables/ledger';
@@ -45,9 +46,9 @@ export async function changeAccount(change: MemberChange, id: string, wanted: Ac
     type_chosen: wanted.type ? 1 : stored.type_chosen,
     included: toFlag(includedInSmartBalance && isSpendingType(type)),
     alerts_muted: toFlag(alertsMuted),
-    carried_cents: carriedCents === undefined ? stored.carried_cents : carriedCents,
   });
   await saveAccount(tx, stored, balanceCents === undefined ? row : withTypedBalance(change, row, balanceCents));
+  if (carriedCents !== undefined) await setCarriedDebt(change, stored.id, carriedCents);
   await followLedger(change, { reshaped: type !== stored.type });
 
   const account = (await readHoldings(tx, member.id, installation)).accounts.find((each) => each.id === stored.id);

@@ -4,18 +4,27 @@ import { readTypedAmount, type TypedAmount } from '../../core/money';
 import { countOf, singleLine } from '../../core/text';
 import type { MemberChange } from '../members/changeMember';
 import { digest } from '../secrets/digest';
-import { findEntry, type PracticeLogin, readHolds, setExpired, writeEntry } from './logins';
+import {
+  findEntry,
+  loseConnections,
+  type PracticeLogin,
+  readHolds,
+  reissueAccount,
+  setExpired,
+  writeEntry,
+} from './logins';
 
 const MOST_HOLDS = 50;
 const MOST_CHANGES = 10_000;
+const NEW_DIGITS_STEP = 1_357;
 const FULL = 'This practice bank is full. Remove it and link it again.';
 
 /** What a form sent. Every field is text, and empty when it is missing. */
 export type Typed = Record<'action' | 'once' | 'account' | 'name' | 'amount' | 'hold', string>;
 export type Problems = Partial<Record<'account' | 'name' | 'amount', string>>;
 
-/** `entryId` is the entry to report on afterwards. */
-type Acted = { entryId?: string } | { problems: Problems };
+/** Names the entry, or the account, to report on afterwards. */
+type Acted = { entryId?: string; accountKey?: string } | { problems: Problems };
 
 export async function act(change: MemberChange, login: PracticeLogin, typed: Typed): Promise<Acted> {
   switch (typed.action) {
@@ -28,6 +37,13 @@ export async function act(change: MemberChange, login: PracticeLogin, typed: Typ
     case 'post':
     case 'release':
       return settleHold(change, login, typed);
+    case 'rename':
+      return renameAccount(change, login, typed);
+    case 'replaceCard':
+      return replaceCard(change, login, typed);
+    case 'lose':
+      await loseConnections(change.tx, login.id);
+      break;
     case 'expire':
       await setExpired(change.tx, login.id, true);
   }
@@ -43,9 +59,31 @@ function readAmount(text: string): TypedAmount {
 }
 
 function nameProblem(name: string, action: string): string | undefined {
-  if (!name) return action === 'receive' ? 'Say who it’s from.' : 'Give the merchant a name.';
+  if (!name)
+    return action === 'receive'
+      ? 'Say who it’s from.'
+      : `Give the ${action === 'rename' ? 'account' : 'merchant'} a name.`;
   const { nameLength } = LIMITS_OF_USE;
   return [...name].length > nameLength ? `Keep this to ${countOf(nameLength, 'character')}.` : undefined;
+}
+
+async function renameAccount({ tx }: MemberChange, login: PracticeLogin, typed: Typed): Promise<Acted> {
+  const account = login.bank.accounts.find(({ key }) => key === typed.account);
+  const name = singleLine(typed.name);
+  const problems = { account: account ? undefined : 'Choose an account.', name: nameProblem(name, typed.action) };
+  if (!account || problems.name) return { problems };
+  if (name !== account.name) await reissueAccount(tx, login, { ...account, name });
+  return { accountKey: account.key };
+}
+
+/** The form names the digits that it replaces, so a second press finds them gone. */
+async function replaceCard({ tx }: MemberChange, login: PracticeLogin, typed: Typed): Promise<Acted> {
+  const card = login.bank.accounts.find(({ type }) => type === 'creditCard');
+  if (card?.mask === typed.name) {
+    const mask = String((Number(card.mask) + NEW_DIGITS_STEP) % 10_000).padStart(4, '0');
+    await reissueAccount(tx, login, { ...card, mask }, { afresh: true });
+  }
+  return { accountKey: card?.key };
 }
 
 async function moveMoney({ tx, today }: MemberChange, login: PracticeLogin, typed: Typed): Promise<Acted> {

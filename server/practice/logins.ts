@@ -1,5 +1,5 @@
 // A member's login at one practice bank, and the money in it.
-import { toFlag } from '../db/columns';
+import { type Flag, toFlag } from '../db/columns';
 import { newId } from '../db/ids';
 import { insertMany } from '../db/portable';
 import type { Db, Row } from '../db/tables';
@@ -9,7 +9,11 @@ import { type PracticeAccount, type PracticeBank, practiceBank } from './catalog
 import { practiceHistory } from './history';
 
 export interface PracticeLogin extends Row<'practice_logins'> {
+  /** With its accounts as they are now named. */
   bank: PracticeBank;
+  reissued: Row<'practice_accounts'>[];
+  /** The connection through which it was reached no longer works. */
+  lost: Flag;
 }
 
 export interface Funds extends PracticeAccount {
@@ -23,10 +27,38 @@ export async function loginBehind(db: Db, connectionId: string | null): Promise<
     .selectFrom('practice_connections')
     .innerJoin('practice_logins', 'practice_logins.id', 'practice_connections.login_id')
     .selectAll('practice_logins')
+    .select('lost')
     .where('practice_connections.id', '=', connectionId)
     .executeTakeFirst();
   const bank = practiceBank(login?.bank_id);
-  return login && bank && { ...login, bank };
+  if (!login || !bank) return undefined;
+  const reissued = await db.selectFrom('practice_accounts').selectAll().where('login_id', '=', login.id).execute();
+  const accounts = bank.accounts.map((account) => {
+    const { name, mask } = reissued.find(({ account_key }) => account_key === account.key) ?? account;
+    return { ...account, name, mask };
+  });
+  return { ...login, bank: { ...bank, accounts }, reissued };
+}
+
+/** As at a real bank, the account gets a new id. With `afresh`, what has posted so far is no longer given. */
+export async function reissueAccount(
+  tx: Db,
+  login: PracticeLogin,
+  { key, name, mask }: PracticeAccount,
+  { afresh = false } = {},
+): Promise<void> {
+  const last = login.reissued.find(({ account_key }) => account_key === key);
+  const since_version = afresh ? login.version : (last?.since_version ?? 0);
+  const columns = { name, mask, issue: (last?.issue ?? 0) + 1, since_version };
+  await tx
+    .insertInto('practice_accounts')
+    .values({ login_id: login.id, account_key: key, ...columns })
+    .onConflict((conflict) => conflict.columns(['login_id', 'account_key']).doUpdateSet(columns))
+    .execute();
+}
+
+export async function loseConnections(tx: Db, loginId: string): Promise<void> {
+  await tx.updateTable('practice_connections').set({ lost: 1 }).where('login_id', '=', loginId).execute();
 }
 
 /** As at a real bank, signing in twice reaches the same money through two connections. Gives the new one's id. */

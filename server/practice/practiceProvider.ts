@@ -13,7 +13,7 @@ export function createPracticeProvider(basics: PracticeBasics): BankProvider {
 
   async function knownLogin(connectionId: string): Promise<PracticeLogin> {
     const login = await loginBehind(db, connectionId);
-    if (!login) throw new BankTrouble('gone', 'NO_SUCH_CONNECTION');
+    if (!login || login.lost) throw new BankTrouble('gone', 'NO_SUCH_CONNECTION');
     return login;
   }
 
@@ -62,8 +62,8 @@ export function createPracticeProvider(basics: PracticeBasics): BankProvider {
     },
 
     async listAccounts(accessToken) {
-      const funds = await readFunds(db, await signedIn(accessToken));
-      return funds.map((each) => accountOf(accessToken, each));
+      const login = await signedIn(accessToken);
+      return (await readFunds(db, login)).map((each) => accountOf(idsOf(accessToken, login, each.key), each));
     },
 
     async readChanges(accessToken, cursor) {
@@ -76,14 +76,17 @@ export function createPracticeProvider(basics: PracticeBasics): BankProvider {
         .orderBy('version')
         .execute();
       return {
-        changes: entries.map((entry) => changeOf(accessToken, entry)),
+        changes: entries
+          .filter((entry) => isStillGiven(login, entry))
+          .map((entry) => changeOf(idsOf(accessToken, login, entry.account_key), entry)),
         cursor: String(entries.at(-1)?.version ?? Number(cursor)),
         historyComplete: true,
       };
     },
 
     async revoke(accessToken) {
-      const { id } = await knownLogin(accessToken);
+      const id = (await loginBehind(db, accessToken))?.id;
+      if (!id) throw new BankTrouble('gone', 'NO_SUCH_CONNECTION');
       await db.transaction().execute(async (tx) => {
         await tx.deleteFrom('practice_connections').where('id', '=', accessToken).execute();
         const others = tx.selectFrom('practice_connections').select('id').where('login_id', '=', id);
@@ -96,19 +99,31 @@ export function createPracticeProvider(basics: PracticeBasics): BankProvider {
   };
 }
 
-function accountOf(connectionId: string, { key, name, mask, type, currentCents, heldCents }: Funds): BankAccount {
-  const debt = type === 'creditCard';
-  const availableCents = (debt ? CREDIT_LIMIT_CENTS - currentCents : currentCents) - heldCents;
-  return { id: `${connectionId}-${key}`, name, mask, type, debt, currency: 'USD', currentCents, availableCents };
+const reissueOf = ({ reissued }: PracticeLogin, accountKey: string) =>
+  reissued.find(({ account_key }) => account_key === accountKey);
+
+/** What the ids on one account start with. It changes with the connection, and when the account is reissued. */
+function idsOf(connectionId: string, login: PracticeLogin, accountKey: string): string {
+  const issue = reissueOf(login, accountKey)?.issue;
+  return issue ? `${connectionId}-${issue}` : connectionId;
 }
 
-function changeOf(connectionId: string, entry: PracticeEntryRow): BankChange {
-  const id = `${connectionId}-${entry.id}`;
+const isStillGiven = (login: PracticeLogin, entry: PracticeEntryRow): boolean =>
+  entry.status !== 'posted' || entry.version > (reissueOf(login, entry.account_key)?.since_version ?? 0);
+
+function accountOf(prefix: string, { key, name, mask, type, currentCents, heldCents }: Funds): BankAccount {
+  const debt = type === 'creditCard';
+  const availableCents = (debt ? CREDIT_LIMIT_CENTS - currentCents : currentCents) - heldCents;
+  return { id: `${prefix}-${key}`, name, mask, type, debt, currency: 'USD', currentCents, availableCents };
+}
+
+function changeOf(prefix: string, entry: PracticeEntryRow): BankChange {
+  const id = `${prefix}-${entry.id}`;
   if (entry.status === 'removed') return { removedId: id };
   return {
     id,
-    accountId: `${connectionId}-${entry.account_key}`,
-    pendingId: entry.hold_id && `${connectionId}-${entry.hold_id}`,
+    accountId: `${prefix}-${entry.account_key}`,
+    pendingId: entry.hold_id && `${prefix}-${entry.hold_id}`,
     amountCents: entry.amount_cents,
     merchant: entry.merchant,
     date: entry.date,

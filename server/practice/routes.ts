@@ -69,7 +69,10 @@ export async function practiceRoutes(
     return { login: await loginBehind(db, itemId), itemId };
   }
 
-  async function controlPageOf(login: PracticeLogin, news: Pick<ControlView, 'done' | 'refused'>): Promise<Markup> {
+  async function controlPageOf(
+    login: PracticeLogin,
+    news: Pick<ControlView, 'done' | 'reissued' | 'refused'>,
+  ): Promise<Markup> {
     return controlPage({ login, funds: await readFunds(db, login), holds: await readHolds(db, login.id), ...news });
   }
 
@@ -77,7 +80,8 @@ export async function practiceRoutes(
     const { login } = await controlled(request);
     if (!login) return show(reply, EXPIRED_PAGE, 404);
     const done = await findEntry(db, login.id, singleLine(textIn(request.query, 'done')));
-    return show(reply, await controlPageOf(login, { done }));
+    const reissued = login.bank.accounts.find(({ key }) => key === textIn(request.query, 'account'));
+    return show(reply, await controlPageOf(login, { done, reissued }));
   });
 
   app.post(CONTROL_PATH, PUBLIC, async (request, reply) => {
@@ -87,7 +91,12 @@ export async function practiceRoutes(
     const acted = await changeMember(context, login.member_id, (change) => act(change, login, typed));
     if ('problems' in acted) return show(reply, await controlPageOf(login, { refused: { typed, ...acted } }), 400);
     await announce({ kind: 'changed', itemId });
-    return showAfresh(reply, { token: textIn(request.query, 'token'), ...(acted.entryId && { done: acted.entryId }) });
+    const { entryId: done, accountKey: account } = acted;
+    return showAfresh(reply, {
+      token: textIn(request.query, 'token'),
+      ...(done && { done }),
+      ...(account && { account }),
+    });
   });
 }
 

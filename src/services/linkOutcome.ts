@@ -3,7 +3,7 @@ import { failedWith } from '../utils/requestFailure';
 import { getLink } from './api/banks';
 import type { Http } from './http';
 
-const ASK_EVERY_MS = 1000;
+const ASK_EVERY_MS = 2000;
 
 /** Asks until the visit to the bank's page has ended, through any loss of connection. Null once `signal` aborts. */
 export async function linkOutcome(http: Http, id: string, signal: AbortSignal): Promise<LinkProgress | null> {

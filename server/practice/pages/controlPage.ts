@@ -1,17 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { formatCents } from '../../../core/money';
 import type { PracticeEntryRow } from '../../db/tables/ledger';
-import type { Problems, Typed } from '../actions';
-import type { PracticeBank } from '../catalog';
+import type { Typed } from '../actions';
+import type { PracticeAccount, PracticeBank } from '../catalog';
 import type { Funds, PracticeLogin } from '../logins';
+import { accountField, type Shown, textField } from './fields';
 import { html, type Markup } from './markup';
 import { accountRow, disc, page } from './parts';
-
-/** A form as it is shown: with its suggestions or, after a refusal, with what was typed. */
-interface Shown {
-  typed: Partial<Typed>;
-  problems: Problems;
-}
+import { connectionNotice, upsetForms } from './upsets';
 
 export interface ControlView {
   login: PracticeLogin;
@@ -19,10 +15,11 @@ export interface ControlView {
   holds: PracticeEntryRow[];
   /** What the last form did. */
   done?: PracticeEntryRow;
+  reissued?: PracticeAccount;
   refused?: Shown;
 }
 
-export function controlPage({ login, funds, holds, done, refused }: ControlView): Markup {
+export function controlPage({ login, funds, holds, done, reissued, refused }: ControlView): Markup {
   const { bank } = login;
   const shown = (actions: string[], suggested: Partial<Typed>): Shown =>
     refused && actions.includes(refused.typed.action ?? '') && (refused.typed.hold ?? '') === (suggested.hold ?? '')
@@ -33,12 +30,13 @@ export function controlPage({ login, funds, holds, done, refused }: ControlView)
   const owing = funds.find(({ type, currentCents }) => bank.cardPaidFrom && type === 'creditCard' && currentCents > 0);
   const paying = owing && payCardForm(owing, shown(['payCard'], { amount: formatCents(owing.currentCents) }));
   const holdForms = holds.map((hold) => holdForm(bank, hold, shown(['post'], { hold: hold.id })));
+  const outcome = done ? report(bank, done) : reissued && `This account is now ${reissued.name} ··${reissued.mask}.`;
 
   return page(
     bank.name,
     html`
-      ${login.expired === 1 && html`<p class="panel notice" role="status">The login has expired, so the app hears nothing new. Go back to the app and reconnect.</p>`}
-      ${done && html`<p class="panel row" role="status">${disc('done', 'good')}<span class="words">${report(bank, done)}</span></p>`}
+      ${connectionNotice(login)}
+      ${outcome && html`<p class="panel row" role="status">${disc('done', 'good')}<span class="words">${outcome}</span></p>`}
       <section class="panel" aria-label="Balances">
         <ul>
           ${funds.map(balanceRow)}
@@ -68,21 +66,11 @@ export function controlPage({ login, funds, holds, done, refused }: ControlView)
           <button name="action" value="receive">Receive</button>
         </form>
       </section>
-      ${paying} ${login.expired === 0 && EXPIRE_FORM}
+      ${paying} ${upsetForms(login, shown(['rename'], { name: 'Bills Account' }))}
       <p class="soft centred">Go back to the app whenever you like. Each change reaches it right away.</p>
     `,
   );
 }
-
-const EXPIRE_FORM = html`<section class="panel">
-  <form method="post" aria-labelledby="expire">
-    <div>
-      <h2 id="expire">Login</h2>
-      <p class="soft">Real banks ask you to sign in again now and then. See how the app handles it.</p>
-    </div>
-    <button class="quiet" name="action" value="expire">Expire the login</button>
-  </form>
-</section>`;
 
 const accountName = ({ accounts }: PracticeBank, { account_key }: PracticeEntryRow): string =>
   accounts.find(({ key }) => key === account_key)?.name ?? '';
@@ -110,51 +98,9 @@ function balanceRow(funds: Funds): Markup {
   );
 }
 
-/** The first field at fault takes the focus, which also scrolls to it. */
-function field(
-  form: string,
-  name: keyof Problems,
-  label: string,
-  { problems }: Shown,
-  control: (attributes: Markup) => Markup,
-): Markup {
-  const id = `${form}-${name}`;
-  const problem = problems[name];
-  const atFault = problem && html`aria-invalid="true" aria-describedby="${id}-problem" autofocus`;
-  return html`<div class="field ${name === 'name' && 'wide'}">
-    <label for="${id}">${label}</label>
-    ${control(html`id="${id}" name="${name}" ${atFault}`)}
-    ${problem && html`<p class="problem" id="${id}-problem" role="alert">${problem}</p>`}
-  </div>`;
-}
-
-function textField(form: string, name: 'name' | 'amount', label: string, shown: Shown): Markup {
-  const keypad = name === 'amount' ? 'decimal' : 'text';
-  return field(
-    form,
-    name,
-    label,
-    shown,
-    (attributes) =>
-      html`<input type="text" ${attributes} value="${shown.typed[name]}" inputmode="${keypad}" autocomplete="off" />`,
-  );
-}
-
 function movementFields(form: string, bank: PracticeBank, nameLabel: string, shown: Shown): Markup {
-  const options = bank.accounts.map(
-    ({ key, name }) => html`<option value="${key}" ${key === shown.typed.account && 'selected'}>${name}</option>`,
-  );
   return html`<input type="hidden" name="once" value="${randomUUID()}" />
-    ${field(
-      form,
-      'account',
-      'Account',
-      shown,
-      (attributes) =>
-        html`<select ${attributes}>
-          ${options}
-        </select>`,
-    )}
+    ${accountField(form, bank, shown)}
     <div class="pair">${textField(form, 'name', nameLabel, shown)} ${textField(form, 'amount', 'Amount', shown)}</div>`;
 }
 

@@ -1,9 +1,8 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import type { Account, AccountType } from '../../../core/accounts/api';
 import { isSpendingType } from '../../../core/accounts/counting';
-import { patchAccount } from '../../services/api/accounts';
 import { failureMessage } from '../../utils/requestFailure';
-import { useServerAction } from '../data/useServerAction';
+import { useAccountChange } from './useAccountActions';
 
 const RETYPING = ['retyping'];
 
@@ -17,7 +16,7 @@ interface AccountTypeControl {
 }
 
 export function useAccountType(account: Account): AccountTypeControl {
-  const send = useServerAction(patchAccount);
+  const send = useAccountChange();
   const { mutate, variables, isPending, error } = useMutation({
     mutationKey: RETYPING,
     scope: { id: account.id },

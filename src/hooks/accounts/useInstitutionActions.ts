@@ -27,10 +27,11 @@ export function useInstitutionActions(): InstitutionActions {
   return {
     update: () => sendRefresh().catch(showFailure),
     updateAndSay: () => sendRefresh().then(() => showToast({ message: 'This is the latest we have.' }), showFailure),
-    async remove({ id, name }) {
+    async remove(institution) {
+      const { id, name } = institution;
       const { snapshot } = snapshots.view.get();
       if (!snapshot) return;
-      const message = removalWords(id, snapshot);
+      const message = removalWords(institution, snapshot);
       if (!(await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', destructive: true }))) return;
       await sendRemoval(id).then(() => showToast({ message: `${name} was removed.` }), showFailure);
     },

@@ -4,7 +4,7 @@ import { Amount } from '../../components/common/Amount';
 import { ListRow } from '../../components/common/ListRow';
 import { Words } from '../../components/common/Words';
 import { ACCOUNT_ICONS } from '../../constants/icons';
-import { balanceWords, typeAndMask } from '../../utils/accountWords';
+import { balanceAgeWords, balanceWords, typeAndMask } from '../../utils/accountWords';
 
 interface AccountRowProps {
   account: Account;
@@ -14,12 +14,13 @@ interface AccountRowProps {
 
 export function AccountRow({ account, institution, onPress }: AccountRowProps): ReactElement {
   const { cents, caption } = balanceWords(account, institution);
+  const age = balanceAgeWords(account, institution);
   return (
     <ListRow
       icon={ACCOUNT_ICONS[account.type]}
       iconTone={account.closed || institution.retired ? 'secondary' : 'blue'}
       title={account.name}
-      subtitle={typeAndMask(account)}
+      subtitle={`${typeAndMask(account)}${age ? `\n${age}` : ''}`}
       onPress={onPress}
       trailing={
         <>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countOf } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
@@ -12,6 +11,8 @@ import { useInstitutionActions } from '../../hooks/accounts/useInstitutionAction
 import { useOnline } from '../../hooks/data/useOnline';
 import { useSnapshotView } from '../../hooks/data/useSnapshot';
 import type { AccountsPageProps } from '../../navigation/types';
+import { holdingsWords } from '../../utils/accountWords';
+import { FirstDoubt } from './DoubtBox';
 import { InstitutionSection } from './InstitutionSection';
 
 export function Accounts({ navigation }: AccountsPageProps): ReactElement {
@@ -30,6 +31,13 @@ export function Accounts({ navigation }: AccountsPageProps): ReactElement {
         onPress={() => navigation.navigate('LinkAccount')}
       />
       <ActionButton
+        variant="secondary"
+        icon="document-text-outline"
+        label="Add from a file, or by hand"
+        disabled={!online}
+        onPress={() => navigation.navigate('ImportStatement')}
+      />
+      <ActionButton
         variant="quiet"
         label="Can’t find my bank"
         onPress={() => navigation.navigate('NewThread', { category: 'missingInstitution' })}
@@ -41,9 +49,7 @@ export function Accounts({ navigation }: AccountsPageProps): ReactElement {
   return (
     <TabPage
       title="Accounts"
-      subtitle={
-        linked ? `${countOf(accounts.length, 'account')} at ${countOf(institutions.length, 'bank')}` : undefined
-      }
+      subtitle={snapshot && linked ? holdingsWords(snapshot) : undefined}
       banner={<ConnectionBanner />}
       onRefresh={update}
     >
@@ -57,11 +63,13 @@ export function Accounts({ navigation }: AccountsPageProps): ReactElement {
           {actions}
         </EmptyView>
       )}
+      <FirstDoubt />
       {institutions.map((institution) => (
         <InstitutionSection
           key={institution.id}
           institution={institution}
           accounts={accounts.filter(({ institutionId }) => institutionId === institution.id)}
+          shared={accounts.filter(({ id }) => institution.sharedAccountIds.includes(id))}
         />
       ))}
       {linked && actions}
@@ -69,4 +77,4 @@ export function Accounts({ navigation }: AccountsPageProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: SPACE.xs, marginTop: SPACE.md } });
+const styles = StyleSheet.create({ actions: { gap: SPACE.sm, marginTop: SPACE.md } });

@@ -86,6 +86,11 @@ export function BankSearch({ typed, onType, onChoose }: BankSearchProps): ReactE
           navigation.navigate('NewThread', { category: 'missingInstitution', institutionName: typed.trim() })
         }
       />
+      <ActionButton
+        variant="quiet"
+        label="Use a statement file instead"
+        onPress={() => navigation.navigate('ImportStatement')}
+      />
     </>
   );
 }

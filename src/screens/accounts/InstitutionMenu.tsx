@@ -18,7 +18,7 @@ export function InstitutionMenu({
   const navigation = useNavigation();
   const online = useOnline();
   const { updateAndSay, remove } = useInstitutionActions();
-  const { id, name, retired } = institution;
+  const { id, name, retired, practice } = institution;
   const closeThen = (action: () => unknown) => ({
     disabled: !online,
     onPress() {
@@ -31,7 +31,13 @@ export function InstitutionMenu({
     <Sheet title={name} onClose={onClose}>
       <RowGroup>
         {!retired && (
-          <LinkRow icon="refresh-outline" label="Check for updates" chevron={false} {...closeThen(updateAndSay)} />
+          <LinkRow
+            icon="refresh-outline"
+            label="Check for updates"
+            hint={practice ? undefined : 'Banks are read one to four times a day'}
+            chevron={false}
+            {...closeThen(updateAndSay)}
+          />
         )}
         {!retired && (
           <LinkRow

@@ -25,7 +25,7 @@ const NOTICES: Record<InstitutionProblem, { icon: IconName; title: string; messa
   },
   newAccounts: {
     icon: 'add-circle-outline',
-    title: 'Your bank has a new account',
+    title: 'has a new account',
     message: 'Sign in again to choose whether to share it.',
     remedy: 'Reconnect',
   },
@@ -58,7 +58,7 @@ export function InstitutionNotice({ institution }: { institution: Institution })
   const { icon, title, message, remedy } = NOTICES[problem];
   const remedies: Record<Remedy, () => void> = {
     Reconnect: () => navigation.navigate('LinkAccount', { institutionId: id }),
-    'Link it again': () => navigation.navigate('LinkAccount'),
+    'Link it again': () => navigation.navigate('LinkAccount', { institutionId: id }),
     'Ask us for help': () => navigation.navigate('NewThread', { category: 'problem', institutionName: name }),
   };
   return (

@@ -1,31 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Account, Institution } from '../../../core/accounts/api';
 import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
-import { OfflineHint } from '../../components/common/OfflineHint';
 import { Panel } from '../../components/common/Panel';
 import { LinkRow } from '../../components/common/SettingRows';
 import { Words } from '../../components/common/Words';
-import { Sheet } from '../../components/modals/Sheet';
 import { SPACE } from '../../constants/tokens';
 import { useInstitutionActions } from '../../hooks/accounts/useInstitutionActions';
 import { useOpenPracticeBank } from '../../hooks/accounts/usePracticeBank';
 import { useOnline } from '../../hooks/data/useOnline';
+import { namesOf } from '../../utils/accountWords';
 import { ageWords, isOverADayOld } from '../../utils/instantWords';
+import { AccountMenu } from './AccountMenu';
 import { AccountRow } from './AccountRow';
-import { AccountTypeChoice } from './AccountTypeChoice';
 import { InstitutionMenu } from './InstitutionMenu';
 import { InstitutionNotice } from './InstitutionNotice';
 
 interface InstitutionSectionProps {
   institution: Institution;
   accounts: Account[];
+  /** Joint accounts that another login feeds. */
+  shared: Account[];
 }
 
-export function InstitutionSection({ institution, accounts }: InstitutionSectionProps): ReactElement {
-  const { id, name, practice, retired } = institution;
+export function InstitutionSection({ institution, accounts, shared }: InstitutionSectionProps): ReactElement {
+  const { id, name, practice, retired, keptByHand } = institution;
+  const navigation = useNavigation();
   const online = useOnline();
   const { remove } = useInstitutionActions();
   const openPracticeBank = useOpenPracticeBank(id);
@@ -40,9 +43,11 @@ export function InstitutionSection({ institution, accounts }: InstitutionSection
           <Words level={2} variant="section">
             {name}
           </Words>
-          <SyncStatus institution={institution} />
+          {!keptByHand && <SyncStatus institution={institution} />}
         </View>
-        <IconButton icon="ellipsis-horizontal" size={20} label={`Manage ${name}`} onPress={() => setMenuOpen(true)} />
+        {!keptByHand && (
+          <IconButton icon="ellipsis-horizontal" size={20} label={`Manage ${name}`} onPress={() => setMenuOpen(true)} />
+        )}
       </View>
       <InstitutionNotice institution={institution} />
       {retired && (
@@ -53,10 +58,25 @@ export function InstitutionSection({ institution, accounts }: InstitutionSection
         />
       )}
       {accounts.map((account) => (
-        <Panel flush key={account.id}>
-          <AccountRow account={account} institution={institution} onPress={() => setChosenId(account.id)} />
+        <Panel flush key={account.id} style={styles.account}>
+          <View style={styles.wording}>
+            <AccountRow account={account} institution={institution} onPress={() => setChosenId(account.id)} />
+          </View>
+          <View style={styles.manage}>
+            <IconButton
+              icon="ellipsis-vertical"
+              size={18}
+              label={`Manage ${account.name}`}
+              onPress={() => setChosenId(account.id)}
+            />
+          </View>
         </Panel>
       ))}
+      {shared.length > 0 && (
+        <Words variant="small" tone="secondary">
+          {`This login also has ${namesOf(shared)}, shown once under your other login.`}
+        </Words>
+      )}
       {practice && !retired && (
         <Panel flush>
           <LinkRow
@@ -69,13 +89,7 @@ export function InstitutionSection({ institution, accounts }: InstitutionSection
         </Panel>
       )}
       {menuOpen && <InstitutionMenu institution={institution} onClose={() => setMenuOpen(false)} />}
-      {chosen && (
-        <Sheet title={chosen.name} onClose={() => setChosenId(null)}>
-          <Words variant="label">What type of account is this?</Words>
-          <AccountTypeChoice account={chosen} institution={institution} />
-          <OfflineHint doing="Changing a type" />
-        </Sheet>
-      )}
+      {chosen && <AccountMenu account={chosen} institution={institution} onClose={() => setChosenId(null)} />}
     </View>
   );
 }
@@ -100,5 +114,7 @@ const styles = StyleSheet.create({
   section: { gap: SPACE.sm, paddingTop: SPACE.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wording: { flex: 1 },
+  account: { flexDirection: 'row', alignItems: 'center' },
+  manage: { marginLeft: -SPACE.md },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginTop: 2 },
 });

@@ -13,6 +13,9 @@ import { BankSearch } from './BankSearch';
 import { HostedPage } from './HostedPage';
 import { NewAccounts } from './NewAccounts';
 
+const hasNews = (linked: { accountIds: string[]; closedIds: string[] }): boolean =>
+  linked.accountIds.length + linked.closedIds.length > 0;
+
 /** Links a bank or, given one of the member's institutions, signs in to it again. */
 export function LinkAccount({ navigation, route }: RootPageProps<'LinkAccount'>): ReactElement {
   const institutionId = route.params?.institutionId;
@@ -33,9 +36,9 @@ export function LinkAccount({ navigation, route }: RootPageProps<'LinkAccount'>)
     if (step.name === 'cancelled') {
       showToast({ icon: 'information-circle-outline', message: 'Nothing was changed. Come back to it any time.' });
       if (institutionId) navigation.goBack();
-    } else if (step.name === 'linked' && step.accountIds.length === 0) {
+    } else if (step.name === 'linked' && !hasNews(step)) {
       showToast({
-        message: institutionId ? 'You’re connected again.' : 'Those accounts were already here. They’re up to date.',
+        message: institutionId ? 'You’re connected again.' : 'Those accounts were already here. Nothing was doubled.',
       });
       navigation.goBack();
     }
@@ -48,10 +51,17 @@ export function LinkAccount({ navigation, route }: RootPageProps<'LinkAccount'>)
 
   if (step.name === 'visiting') {
     return (
-      <HostedPage title={institutionName ?? title} url={step.url} onLeave={institutionId ? undefined : chooseAgain} />
+      <HostedPage
+        title={institutionName ?? title}
+        url={step.url}
+        needsBrowser={step.needsBrowser}
+        onLeave={institutionId ? undefined : chooseAgain}
+      />
     );
   }
-  if (step.name === 'linked' && step.accountIds.length > 0) return <NewAccounts accountIds={step.accountIds} />;
+  if (step.name === 'linked' && hasNews(step)) {
+    return <NewAccounts accountIds={step.accountIds} closedIds={step.closedIds} />;
+  }
 
   const searching = !institutionId && (step.name === 'choosing' || step.name === 'cancelled');
   return (
@@ -63,7 +73,7 @@ export function LinkAccount({ navigation, route }: RootPageProps<'LinkAccount'>)
           message={
             step.name === 'failed'
               ? step.message
-              : `${institutionName ?? 'Your bank'} isn’t answering right now. It’s nothing you did.`
+              : (step.reason ?? `${institutionName ?? 'Your bank'} isn’t answering right now. It’s nothing you did.`)
           }
         >
           <ActionButton

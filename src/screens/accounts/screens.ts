@@ -1,3 +1,4 @@
 export { Accounts } from './Accounts';
 export { LinkAccount } from './LinkAccount';
+export { ConfirmAccounts } from './NewAccounts';
 export { PracticeBank } from './PracticeBank';
