@@ -3,11 +3,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type Options, stringify } from 'csv-stringify/sync';
 import type { Transaction, TransactionPage } from '../../core/inbox/api';
 import type { Db } from '../db/tables';
-import { transactionLister } from './listing';
+import { listTransactions } from './listing';
 
-const ROWS_AT_A_TIME = 1000;
-const listLongPage = transactionLister(ROWS_AT_A_TIME);
-const HEADINGS = ['Date', 'Merchant', 'Amount', 'Account', 'Status', 'Reviewed', 'Note'];
+const HEADINGS = ['Date', 'Merchant', 'Amount', 'Account', 'Status', 'Reviewed', 'Note', 'Bank', 'Last digits', 'Bank text'];
 
 const FOR_SPREADSHEETS: Options = {
   record_delimiter: 'windows',
@@ -25,23 +23,24 @@ const statusOf = ({ released, pending }: Transaction): string =>
   released ? 'Released' : pending ? 'Pending' : 'Posted';
 
 async function* csvPages(db: Db, memberId: string): AsyncGenerator<string> {
-  const accounts = await db.selectFrom('accounts').select(['id', 'name']).where('member_id', '=', memberId).execute();
-  const nameOf = new Map(accounts.map(({ id, name }) => [id, name]));
+  const accounts = await db
+    .selectFrom('accounts')
+    .leftJoin('institutions', 'institutions.id', 'accounts.institution_id')
+    .select(['accounts.id', 'accounts.name', 'accounts.mask', 'institutions.name as bank'])
+    .where('accounts.member_id', '=', memberId)
+    .execute();
+  const accountsById = new Map(accounts.map((account) => [account.id, account]));
   const recordOf = (item: Transaction) => {
-    const { date, merchant, amountCents, accountId, state, note } = item;
-    return [
-      date,
-      merchant,
-      amountCents,
-      nameOf.get(accountId),
-      statusOf(item),
-      state === 'reviewed' ? 'Yes' : 'No',
-      note,
-    ];
+    const { date, merchant, amountCents, accountId, state, note, bankText } = item;
+    const account = accountsById.get(accountId);
+    const reviewed = state === 'reviewed' ? 'Yes' : 'No';
+    // With its dots, so that a spreadsheet keeps a leading zero.
+    const digits = account?.mask && `••${account.mask}`;
+    return [date, merchant, amountCents, account?.name, statusOf(item), reviewed, note, account?.bank, digits, bankText];
   };
   yield stringify([HEADINGS], { ...FOR_SPREADSHEETS, bom: true });
   for (let cursor: string | null = ''; cursor !== null; await nextTurn()) {
-    const page: TransactionPage = await listLongPage(db, memberId, { cursor });
+    const page: TransactionPage = await listTransactions(db, memberId, { cursor, size: 'long' });
     yield stringify(page.items.map(recordOf), FOR_SPREADSHEETS);
     cursor = page.nextCursor;
   }

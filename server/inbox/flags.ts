@@ -1,3 +1,138 @@
-import type { LedgerFollower } from '../members/following';
+// Marks the new items that are worth a look, and unmarks one whose reason has gone.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Updateable } from 'kysely';
+import { shiftDay } from '../../core/days';
+import { groupBy } from '../../core/groupBy';
+import type { LookReason, Transaction } from '../../core/inbox/api';
+import { DOUBLE, doublesAreAHabit, isPurchase, LARGE, looksTheSame, outgrewItsHold, sameMerchant, standsOut } from '../../core/inbox/flags';
+import { newestFirst, spanAround } from '../../core/inbox/order';
+import { readsAsFee, readsAsReturned } from '../../core/movements/kinds';
+import { payeeOf } from '../../core/movements/payee';
+import { foldText } from '../../core/text';
+import { readBillPayments } from '../bills/reading';
+import { isAnyOf } from '../db/portable';
+import type { Tables } from '../db/tables';
+import type { MemberChange } from '../members/changeMember';
+import type { LedgerFollower, LedgerNews } from '../members/following';
+import { readTransactions, transactionOf } from '../transactions/transactionRows';
+import { listTransactions } from './listing';
+import { readPurchases, readPurchasesLike } from './purchases';
+import { readOpenLooks } from './snapshotPart';
 
-export const flagFollower: LedgerFollower = { async follow() {} };
+/** The newest this many stand for all of a member's purchases. */
+const PURCHASES_COMPARED = 1000;
+const CHARGES_A_TURN = 100;
+
+/** Judges one batch, and reads only what its charges need. */
+class Judge {
+  private bills: Awaited<ReturnType<typeof readBillPayments>> = new Map();
+  private nearby = new Map<string, Transaction[]>();
+  private purchases?: Transaction[];
+  private readonly judged: ReadonlySet<string>;
+
+  constructor(
+    private readonly change: MemberChange,
+    private readonly batch: Transaction[],
+  ) {
+    this.judged = new Set(batch.map(({ id }) => id));
+  }
+
+  async prepare(): Promise<void> {
+    const { tx, member } = this.change;
+    this.bills = await readBillPayments(tx, member.id, [...this.judged]);
+    const sizeable = this.batch.filter(({ amountCents }) => -amountCents >= DOUBLE.leastCents);
+    if (!sizeable.length) return;
+    const amounts = [...new Set(sizeable.map(({ amountCents }) => amountCents))];
+    const equals = await readPurchases(tx, { memberId: member.id, ...spanAround(sizeable, DOUBLE.days), amounts });
+    this.nearby = groupBy(equals, ({ amountCents }) => String(amountCents));
+  }
+
+  async reasonFor(item: Transaction): Promise<LookReason | null> {
+    const bill = this.bills.get(item.id);
+    if (item.transferId || item.released) return null;
+    if (item.amountCents > 0) return bill?.returned || readsAsReturned(item) ? 'returned' : null;
+    if (bill?.price && bill.price.toCents > bill.price.fromCents) return 'priceRise';
+    if (readsAsFee(item)) return 'fee';
+    if (-item.amountCents < DOUBLE.leastCents || !isPurchase(item)) return null;
+    if (await this.isDouble(item)) return 'duplicate';
+    return !bill && (await this.isLargeAndNew(item)) ? 'largeNew' : null;
+  }
+
+  /** The second is the later one, or the one that came when the other was already here. */
+  private async isDouble(charge: Transaction): Promise<boolean> {
+    const first = this.nearby
+      .get(String(charge.amountCents))
+      ?.find((other) => this.cameBefore(other, charge) && looksTheSame(charge, other));
+    return first !== undefined && !(await this.isExpected(charge, first));
+  }
+
+  private cameBefore(other: Transaction, charge: Transaction): boolean {
+    if (newestFirst(charge, other) < 0) return true;
+    return other.arrival < charge.arrival && other.flag !== 'duplicate' && !this.judged.has(other.id);
+  }
+
+  /** Each pays a bill of its own, or the member often pays here twice. */
+  private async isExpected(charge: Transaction, first: Transaction): Promise<boolean> {
+    const { tx, member } = this.change;
+    if (this.bills.has(charge.id) && (await readBillPayments(tx, member.id, [first.id])).size) return true;
+    const span = { from: shiftDay(charge.date, -DOUBLE.habitDays), through: charge.date };
+    const there = await readPurchasesLike(tx, charge, { memberId: member.id, ...span });
+    return doublesAreAHabit(charge, there.filter((other) => newestFirst(charge, other) < 0));
+  }
+
+  private async isLargeAndNew(charge: Transaction): Promise<boolean> {
+    const { tx, member } = this.change;
+    if (-charge.amountCents < LARGE.leastCents || payeeOf(charge) === null) return false;
+    if (this.purchases && !standsOut(charge, this.purchases)) return false;
+    const upToIt = { memberId: member.id, through: charge.date };
+    const isEarlier = (other: Transaction): boolean => newestFirst(charge, other) < 0;
+    // Nearly always the merchant is known by the very same name, which a row or two shows.
+    const namesakes = await readPurchases(tx, { ...upToIt, text: foldText(charge.merchant), most: 3 });
+    if (namesakes.some((other) => isEarlier(other) && sameMerchant(charge, other))) return false;
+    this.purchases ??= await readPurchases(tx, { memberId: member.id, most: PURCHASES_COMPARED });
+    return standsOut(charge, this.purchases) && !(await readPurchasesLike(tx, charge, upToIt)).some(isEarlier);
+  }
+}
+
+async function judge(change: MemberChange, batch: Transaction[]): Promise<void> {
+  if (!batch.length) return;
+  const judging = new Judge(change, batch);
+  await judging.prepare();
+  const reasons = new Map<Transaction, LookReason | null>();
+  for (const [index, item] of batch.entries()) {
+    if (index % CHARGES_A_TURN === CHARGES_A_TURN - 1) await nextTurn();
+    const reason = await judging.reasonFor(item);
+    if (reason !== item.flag) reasons.set(item, reason);
+  }
+  for (const items of groupBy(reasons.keys(), (item) => String(reasons.get(item))).values()) {
+    await update(change, items, { flag: reasons.get(items[0]!) });
+  }
+}
+
+async function update({ tx }: MemberChange, items: Transaction[], columns: Updateable<Tables['transactions']>): Promise<void> {
+  if (!items.length) return;
+  await tx.updateTable('transactions').set(columns).where(isAnyOf(tx, 'id', items.map(({ id }) => id))).execute();
+}
+
+/** What is new or changed, and what was marked before if this news could take its reason away. */
+async function readConcerned({ tx, member }: MemberChange, news: LedgerNews): Promise<Transaction[]> {
+  const { added, changed, reshaped, upgraded } = news;
+  if (upgraded) return (await listTransactions(tx, member.id, { state: 'toReview', size: 'long' })).items;
+  const fresh = added.filter(({ state }) => state === 'toReview');
+  const ids = [...fresh, ...changed.map(({ after }) => after)].map(({ id }) => id);
+  const concerned = ids.length ? await readTransactions(tx, ids) : [];
+  if (!reshaped && !changed.length && fresh.length === added.length) return concerned;
+  const named = new Set(ids);
+  const marked = (await readOpenLooks(tx, { memberId: member.id })).map(transactionOf);
+  return [...concerned, ...marked.filter(({ id, flag }) => !named.has(id) && (flag === 'duplicate' || flag === 'largeNew'))];
+}
+
+export const flagFollower: LedgerFollower = {
+  async follow(change, news) {
+    const concerned = await readConcerned(change, news);
+    const wasHeld = new Set(news.changed.filter(({ before }) => before.pending).map(({ after }) => after.id));
+    const grown = new Set(concerned.filter((item) => wasHeld.has(item.id) && !item.transferId && outgrewItsHold(item)));
+    await update(change, [...grown], { flag: 'grew', state: 'toReview', review_batch: null });
+    await judge(change, concerned.filter((item) => item.state === 'toReview' && item.flag !== 'grew' && !grown.has(item)));
+  },
+};

@@ -1,67 +1,43 @@
 import { sql } from 'kysely';
 import { type Day, isDay } from '../../core/days';
-import type { ReviewState, Transaction, TransactionPage } from '../../core/inbox/api';
+import type { FoundTotals, Transaction, TransactionPage } from '../../core/inbox/api';
+import { INBOX_LIMITS } from '../../core/inbox/limits';
 import { newestFirst } from '../../core/inbox/order';
+import type { ListFilter, PageRequest } from '../../core/inbox/schemas';
 import { PAGE_SIZE } from '../../core/limits';
-import { foldText } from '../../core/text';
-import { equalsUnindexed, holdsText } from '../db/portable';
-import { type OfMember, prepared } from '../db/prepared';
+import { sumCents } from '../../core/money';
 import type { Db } from '../db/tables';
 import { invalid } from '../http/refusals';
 import { TRANSACTION_COLUMNS, transactionOf } from '../transactions/transactionRows';
+import { preparedSearch, rowsWanted, type Wanted, wantedBy } from './filtering';
 
-interface ListFilter {
-  state?: ReviewState;
-  q?: string;
-  cursor?: string;
-}
-
-interface PageWanted extends OfMember {
-  state?: ReviewState;
+interface PageWanted extends Wanted {
   /** With `arrival`, the row that the page comes after. */
   date?: Day;
   arrival?: number;
-  inMerchant?: string;
-  inNote?: string;
+  long?: true;
 }
 
-function pageQuery(db: Db, { memberId, state, date, arrival, inMerchant, inNote }: PageWanted) {
-  let query = db
-    .selectFrom('transactions')
-    .select(TRANSACTION_COLUMNS)
-    .where('member_id', '=', memberId)
-    .orderBy('date', 'desc')
-    .orderBy('arrival', 'desc');
-  if (date && arrival !== undefined) {
-    query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'arrival'), '<', tuple(date, arrival)));
-  }
-  if (inMerchant) query = query.where(holdsText(db, 'merchant_folded', inMerchant));
-  if (inNote) query = query.where('note_folded', 'is not', null).where(holdsText(db, 'note_folded', inNote));
-  if (!state) return query;
-  return inMerchant || inNote ? query.where(equalsUnindexed('state', state)) : query.where('state', '=', state);
-}
+const sizeOf = ({ long }: PageWanted): number => (long ? INBOX_LIMITS.longPage : PAGE_SIZE);
+
+const readPage = preparedSearch((db, wanted: PageWanted) => {
+  const { date, arrival } = wanted;
+  const [first, second] = rowsWanted(db, wanted).map((rows) => {
+    const page = rows.select(TRANSACTION_COLUMNS).orderBy('date', 'desc').orderBy('arrival', 'desc').limit(sql.lit(sizeOf(wanted) + 1));
+    if (!date || arrival === undefined) return page;
+    return page.where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'arrival'), '<', tuple(date, arrival)));
+  });
+  if (!second) return first!;
+  return db.selectFrom(first!.as('first')).selectAll().unionAll(db.selectFrom(second.as('second')).selectAll());
+});
 
 /** Pages go by position in the order, not by number, so arrivals and reviews never shift them. */
-export function transactionLister(
-  pageSize: number,
-): (db: Db, memberId: string, filter: ListFilter) => Promise<TransactionPage> {
-  const readRows = prepared((db, wanted: PageWanted) => pageQuery(db, wanted).limit(sql.lit(pageSize + 1)));
-  return async (db, memberId, { state, q = '', cursor }) => {
-    const wanted = { memberId, state, ...(cursor && readCursor(cursor)) };
-    const text = foldText(q).trim();
-    if (!text) return pageOf((await readRows(db, wanted)).map(transactionOf), pageSize);
-
-    // Apart, each half reads only an index until it has a hit. Joined by `or`, they would read every row.
-    const halves = await Promise.all([
-      readRows(db, { ...wanted, inMerchant: text }),
-      readRows(db, { ...wanted, inNote: text }),
-    ]);
-    const hits = new Map(halves.flat().map((row) => [row.id, transactionOf(row)]));
-    return pageOf([...hits.values()].sort(newestFirst), pageSize);
-  };
+export async function listTransactions(db: Db, memberId: string, request: PageRequest): Promise<TransactionPage> {
+  const { cursor, size } = request;
+  const wanted: PageWanted = { ...wantedBy(memberId, request), ...(cursor && readCursor(cursor)), ...(size && { long: true }) };
+  const found = (await readPage(db, wanted)).map(transactionOf);
+  return pageOf(wanted.text0 ? found.sort(newestFirst) : found, sizeOf(wanted));
 }
-
-export const listTransactions = transactionLister(PAGE_SIZE);
 
 function pageOf(found: Transaction[], pageSize: number): TransactionPage {
   const last = found.length > pageSize ? found[pageSize - 1] : undefined;
@@ -72,4 +48,27 @@ function readCursor(cursor: string): { date: Day; arrival: number } {
   const [, date = '', arrival] = /^(.{10})_(\d{1,15})$/.exec(cursor) ?? [];
   if (!isDay(date)) throw invalid({ cursor: 'That place in the list isn’t one we can read. Start from the top.' });
   return { date, arrival: Number(arrival) };
+}
+
+const readTotals = preparedSearch((db, wanted: Wanted) => {
+  const [first, second] = rowsWanted(db, wanted).map((rows) =>
+    rows.select([
+      sql<number>`case when released_from is null then amount_cents else 0 end`.as('cents'),
+      sql<string | null>`case when amount_cents > 0 then transfer_id when transfer_id is not null then id end`.as('transfer'),
+    ]),
+  );
+  const sumOf = (test: string) => sql<number>`cast(coalesce(sum(case when ${sql.raw(test)} then cents end), 0) as bigint)`;
+  // One group for each transfer, under its outflow's id, and one for everything else.
+  return db
+    .selectFrom((second ? first!.unionAll(second) : first!).as('found'))
+    .select(['transfer', sql<number>`count(*)`.as('count'), sumOf('cents > 0').as('inCents'), sumOf('cents < 0').as('outCents')])
+    .groupBy('transfer');
+});
+
+export async function totalTransactions(db: Db, memberId: string, filter: ListFilter): Promise<FoundTotals> {
+  const groups = await readTotals(db, wantedBy(memberId, filter));
+  const transfers = groups.filter(({ transfer }) => transfer);
+  const { count = 0, inCents = 0, outCents = 0 } = groups.find(({ transfer }) => !transfer) ?? {};
+  const movedCents = sumCents(transfers, (sides) => sides.inCents || -sides.outCents);
+  return { count: count + transfers.length, inCents, outCents, movedCents };
 }

@@ -1,12 +1,15 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { ReviewState, Transaction } from '../../core/inbox/api';
+import { editedNote } from '../../core/inbox/notes';
+import type { TransactionChange } from '../../core/inbox/schemas';
+import { LIMITS_OF_USE } from '../../core/limits';
 import { foldText } from '../../core/text';
 import { equalsUnindexed, isAnyOf } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
-import type { Row } from '../db/tables';
-import { notFound } from '../http/refusals';
+import type { Db, Row } from '../db/tables';
+import { conflict, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
-import { TRANSACTION_COLUMNS, transactionOf } from '../transactions/transactionRows';
+import { findTransaction, TRANSACTION_COLUMNS, transactionOf } from '../transactions/transactionRows';
 
 interface Marking {
   state: RawBuilder<ReviewState>;
@@ -37,34 +40,51 @@ const editTransaction = prepared((db, { id, memberId, state, ...note }: Edit) =>
     .returning(TRANSACTION_COLUMNS),
 );
 
-export async function changeTransaction(
-  { tx, member }: MemberChange,
-  id: string,
-  { state, note }: { state?: ReviewState; note?: string | null },
-): Promise<Transaction> {
-  const kept = note?.trim() ? note : null;
-  const noted = note !== undefined && { note: kept, note_folded: kept && foldText(kept) };
-  const [row] = await editTransaction(tx, { id, memberId: member.id, state, ...noted });
+interface Marks extends OfMember {
+  ids: string[];
+  state: ReviewState;
+}
+
+const marks = (db: Db, { memberId, state }: Marks) =>
+  db.updateTable('transactions').set(marking(state)).where(equalsUnindexed('member_id', memberId));
+
+const markByIds = prepared((db, wanted: Marks) => marks(db, wanted).where(isAnyOf(db, 'id', wanted.ids)));
+const markOtherSides = prepared((db, wanted: Marks) =>
+  marks(db, wanted).where('transfer_id', 'is not', null).where(isAnyOf(db, 'transfer_id', wanted.ids)),
+);
+
+async function noteAfter({ tx, member }: MemberChange, id: string, typed: string | null, replaces?: string[]): Promise<string | null> {
+  const current = replaces && (await findTransaction(tx, member.id, id))?.note;
+  const note = editedNote(current ?? null, typed, replaces);
+  if (!note || note.length <= LIMITS_OF_USE.noteLength) return note;
+  throw conflict('noteTooLong', 'This note was also changed on another device, and the two are too long to keep together.');
+}
+
+export async function changeTransaction(change: MemberChange, id: string, edit: TransactionChange): Promise<Transaction> {
+  const { tx, member } = change;
+  const { state } = edit;
+  const note = edit.note === undefined ? undefined : await noteAfter(change, id, edit.note, edit.replaces);
+  const [row] = await editTransaction(tx, { id, memberId: member.id, state, note, note_folded: note && foldText(note) });
   if (!row) throw notFound('transaction');
+  if (state && row.transfer_id) await markOtherSides(tx, { memberId: member.id, ids: [id], state });
   return transactionOf(row);
 }
 
 export async function reviewSeveral({ tx, member }: MemberChange, ids: string[], state: ReviewState): Promise<void> {
-  await tx
-    .updateTable('transactions')
-    .set(marking(state))
-    .where(isAnyOf(tx, 'id', ids))
-    .where(equalsUnindexed('member_id', member.id))
-    .execute();
+  await markByIds(tx, { memberId: member.id, ids, state });
+  await markOtherSides(tx, { memberId: member.id, ids, state });
 }
 
+/** Leaves what is worth a look. A transfer goes with its first side. */
 export async function reviewAll({ tx, member }: MemberChange, batchId: string, throughArrival: number): Promise<void> {
+  const firstSideSeen = sql<boolean>`(select arrival from transactions as other where other.id = transactions.transfer_id) <= ${throughArrival}`;
   await tx
     .updateTable('transactions')
     .set({ state: 'reviewed', review_batch: batchId })
     .where('member_id', '=', member.id)
     .where('state', '=', 'toReview')
-    .where('arrival', '<=', throughArrival)
+    .where('flag', 'is', null)
+    .where((eb) => eb.or([eb('arrival', '<=', throughArrival), firstSideSeen]))
     .execute();
 }
 

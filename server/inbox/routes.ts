@@ -1,35 +1,48 @@
 import type { FastifyInstance } from 'fastify';
-import { object, string } from 'yup';
-import { chosenIdSchema, searchText } from '../../core/fields';
-import type { Transaction, TransactionDetails, TransactionPage } from '../../core/inbox/api';
-import { reviewAllSchema, reviewSchema, transactionChangeSchema } from '../../core/inbox/schemas';
-import { billPaidBy } from '../bills/matching';
+import type { Listing } from '../../core/api';
+import { chosenIdSchema } from '../../core/fields';
+import type { FoundTotals, Transaction, TransactionDetails, TransactionPage, WeekSummary } from '../../core/inbox/api';
+import { listFilterSchema, pageRequestSchema, reviewAllSchema, reviewSchema, transactionChangeSchema } from '../../core/inbox/schemas';
 import type { Context } from '../context';
 import { givenValues, type WithParams } from '../http/params';
-import { notFound } from '../http/refusals';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
 import { readMember } from '../members/readMember';
-import { findTransaction } from '../transactions/transactionRows';
 import { transactionsCsv } from './csvExport';
-import { listTransactions } from './listing';
+import { listVisits, readDetails } from './details';
+import { listTransactions, totalTransactions } from './listing';
 import { changeTransaction, reviewAll, reviewSeveral, undoReviewAll } from './reviewing';
-
-const listSchema = transactionChangeSchema.pick(['state']).concat(object({ q: searchText, cursor: string() }));
+import { refuseTransfer } from './transfers';
+import { readWeek } from './week';
 
 export function transactionRoutes(app: FastifyInstance, context: Context): void {
   const { db, reader } = context;
 
   app.get('/transactions', async ({ member, query }): Promise<TransactionPage> => {
-    return listTransactions(reader.free(), member.id, validate(listSchema, givenValues(query)));
+    return listTransactions(reader.free(), member.id, validate(pageRequestSchema, givenValues(query)));
   });
 
+  app.get('/transactions/totals', async ({ member, query }): Promise<FoundTotals> => {
+    return totalTransactions(reader.free(), member.id, validate(listFilterSchema, givenValues(query)));
+  });
+
+  app.get('/transactions/week', async ({ member }): Promise<WeekSummary> => readMember(context, member.id, readWeek));
+
   app.get<WithParams>('/transactions/:id', async ({ member, params }): Promise<TransactionDetails> => {
-    return readMember(context, member.id, async (view) => {
-      const transaction = await findTransaction(view.tx, member.id, params.id);
-      if (!transaction) throw notFound('transaction');
-      return { ...transaction, paidBill: await billPaidBy(view, transaction) };
-    });
+    return readMember(context, member.id, (view) => readDetails(view, params.id));
+  });
+
+  app.get<WithParams>('/transactions/:id/visits', async ({ member, params }): Promise<Listing<Transaction>> => {
+    return { items: await listVisits(reader.free(), member.id, params.id) };
+  });
+
+  app.route<WithParams<'id' | 'otherId'>>({
+    method: ['PUT', 'DELETE'],
+    url: '/transactions/:id/not-transfers/:otherId',
+    async handler({ member, params: { id, otherId }, method }, reply) {
+      await changeMember(context, member.id, (change) => refuseTransfer(change, [id, otherId], method === 'PUT'));
+      return reply.code(204).send();
+    },
   });
 
   app.patch<WithParams>('/transactions/:id', async ({ member, params, body }): Promise<Transaction> => {

@@ -1,6 +1,6 @@
 // Keeps the two sides of each transfer tied to each other, and in one review state.
 import { sql } from 'kysely';
-import { type Day, earlierDay, laterDay, shiftDay } from '../../core/days';
+import { spanAround } from '../../core/inbox/order';
 import {
   couldBeASide,
   type OwnAccounts,
@@ -17,11 +17,7 @@ import { notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
 import { type ChangeInView, followLedger, type LedgerFollower } from '../members/following';
 import { MOVEMENT_COLUMNS, movementOf, TRANSACTION_COLUMNS, transactionOf } from '../transactions/transactionRows';
-
-interface Span {
-  from: Day;
-  through: Day;
-}
+import type { Span } from './purchases';
 
 const ALL_TIME: Span = { from: '0000-01-01', through: '9999-12-31' };
 const UNTIED = { transfer_id: null, transfer_account_id: null };
@@ -113,17 +109,9 @@ async function readPairsOf(tx: Db, ids: string[]): Promise<SideRow[]> {
   return others.length ? [...others, ...(await readTiedTo(tx, { ids: others.map(({ id }) => id) }))] : [];
 }
 
-function spanAround(movements: readonly Movement[]): Span {
-  const dates = movements.map(({ date }) => date);
-  return {
-    from: shiftDay(dates.reduce(earlierDay), -TRANSFER_DAYS),
-    through: shiftDay(dates.reduce(laterDay), TRANSFER_DAYS),
-  };
-}
-
 /** Looks among all that is single or, given `moved`, only near those. Inflows are few, so they lead the search. */
 async function tieSingles({ tx, member }: MemberChange, accounts: OwnAccounts, moved?: Movement[]): Promise<void> {
-  const span = { memberId: member.id, ...(moved ? spanAround(moved) : ALL_TIME) };
+  const span = { memberId: member.id, ...(moved ? spanAround(moved, TRANSFER_DAYS) : ALL_TIME) };
   const rows = await readSingleInflows(tx, span);
   const sizes = moved && rows.length ? new Set(moved.map(({ amountCents }) => Math.abs(amountCents))) : undefined;
   const inflows = rows
