@@ -57,7 +57,7 @@ async function noteAfter({ tx, member }: MemberChange, id: string, typed: string
   const current = replaces && (await findTransaction(tx, member.id, id))?.note;
   const note = editedNote(current ?? null, typed, replaces);
   if (!note || note.length <= LIMITS_OF_USE.noteLength) return note;
-  throw conflict('noteTooLong', 'This note was also changed on another device, and the two are too long to keep together.');
+  throw conflict('This note was also changed on another device, and the two are too long to keep together.');
 }
 
 export async function changeTransaction(change: MemberChange, id: string, edit: TransactionChange): Promise<Transaction> {

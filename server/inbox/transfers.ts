@@ -80,6 +80,12 @@ async function untie(tx: Db, ids: readonly string[]): Promise<void> {
       .execute();
 }
 
+/** A side is reviewed if the other already was. */
+async function shareReview(tx: Db, side: Side, { row: { state, review_batch } }: Side): Promise<void> {
+  if (state !== 'reviewed' || side.row.state === 'reviewed') return;
+  await tx.updateTable('transactions').set({ state, review_batch }).where('id', '=', side.id).execute();
+}
+
 function ownAccounts({ institutions, liveAccounts }: ChangeInView): OwnAccounts {
   const bankNames = new Map<string | null, string>(institutions.map(({ id, name }) => [id, name]));
   return new Map(
@@ -87,20 +93,23 @@ function ownAccounts({ institutions, liveAccounts }: ChangeInView): OwnAccounts 
   );
 }
 
+function stillOneTransfer(side: Side, other: Side, accounts: OwnAccounts): boolean {
+  const tiedTo = ({ row }: Side, to: Side): boolean =>
+    !row.released_from && row.transfer_id === to.id && row.transfer_account_id === to.accountId;
+  const fit = transferFit(side, other, accounts) || transferFit(other, side, accounts);
+  return fit > 0 && tiedTo(side, other) && tiedTo(other, side);
+}
+
 /** Unties those of these pairs that are a transfer no longer, and gives their sides. */
 async function untieBroken(tx: Db, rows: SideRow[], accounts: OwnAccounts): Promise<Side[]> {
   const byId = new Map(rows.map((row) => [row.id, sideOf(row)]));
-  const broken = [...byId.values()].filter((side) => {
+  const broken: Side[] = [];
+  for (const side of byId.values()) {
     const other = byId.get(side.row.transfer_id ?? '');
-    if (other?.row.transfer_id !== side.id || side.row.released_from || other.row.released_from) return true;
-    if (side.row.transfer_account_id !== other.accountId || other.row.transfer_account_id !== side.accountId)
-      return true;
-    return !transferFit(side, other, accounts) && !transferFit(other, side, accounts);
-  });
-  await untie(
-    tx,
-    broken.map(({ id }) => id),
-  );
+    if (other && stillOneTransfer(side, other, accounts)) await shareReview(tx, side, other);
+    else broken.push(side);
+  }
+  await untie(tx, broken.map(({ id }) => id));
   return broken;
 }
 
@@ -125,10 +134,8 @@ async function tieSingles({ tx, member }: MemberChange, accounts: OwnAccounts, m
   for (const { outflow, inflow } of pairTransfers([...outflows, ...inflows], accounts)) {
     await tie(tx, { id: outflow.id, otherId: inflow.id, otherAccountId: inflow.accountId });
     await tie(tx, { id: inflow.id, otherId: outflow.id, otherAccountId: outflow.accountId });
-    if (outflow.row.state === inflow.row.state) continue;
-    const [seen, unseen] = outflow.row.state === 'reviewed' ? [outflow, inflow] : [inflow, outflow];
-    const mark = { state: seen.row.state, review_batch: seen.row.review_batch };
-    await tx.updateTable('transactions').set(mark).where('id', '=', unseen.id).execute();
+    await shareReview(tx, outflow, inflow);
+    await shareReview(tx, inflow, outflow);
   }
 }
 

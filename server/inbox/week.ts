@@ -6,12 +6,13 @@ import type { MemberView } from '../members/readMember';
 import { TRANSACTION_COLUMNS, transactionOf } from '../transactions/transactionRows';
 
 export async function readWeek({ tx, member, today, liveAccounts }: MemberView): Promise<WeekSummary> {
-  // With no last day, since a bank can date tonight's purchase tomorrow.
   const rows = await tx
     .selectFrom('transactions')
     .select(TRANSACTION_COLUMNS)
     .where('member_id', '=', member.id)
     .where('date', '>', shiftDay(today, -WEEK_DAYS))
+    // A bank can date tonight's purchase tomorrow.
+    .where('date', '<=', shiftDay(today, 1))
     .execute();
   const billPayments = await readBillPayments(tx, member.id, rows.map(({ id }) => id));
   const accountTypes = new Map(liveAccounts.map(({ id, type }) => [id, type]));

@@ -8,6 +8,11 @@ const LIGHT = {
   blue: '#2563EB',
   green: '#15803D',
   amber: '#B45309',
+  /** These four tell kinds of spending apart. */
+  teal: '#0F766E',
+  sky: '#0E7490',
+  violet: '#7C3AED',
+  pink: '#A21CAF',
   /** Only for the button that deletes. */
   danger: '#DC2626',
   /** Text and icons on a blue, green or danger ground. */
@@ -40,6 +45,10 @@ const DARK: Palette = {
   blue: '#60A5FA',
   green: '#4ADE80',
   amber: '#FBBF24',
+  teal: '#2DD4BF',
+  sky: '#22D3EE',
+  violet: '#B9A3FC',
+  pink: '#E879F9',
   danger: '#F87171',
   onFill: '#0F172A',
   band: '#1E3A8A',
@@ -58,7 +67,7 @@ export const PALETTES = { light: LIGHT, dark: DARK };
 /** The colours that text and icons may take. */
 export type Tone = keyof Pick<
   Palette,
-  'text' | 'secondary' | 'blue' | 'green' | 'amber' | 'danger' | 'onFill' | 'onBand' | 'toastLink' | 'toastCheck'
+  'text' | 'secondary' | 'blue' | 'green' | 'amber' | 'teal' | 'sky' | 'violet' | 'pink' | 'danger' | 'onFill' | 'onBand' | 'toastLink' | 'toastCheck'
 >;
 
 /** A palette colour at 12%, for the ground behind a glyph of that colour. */

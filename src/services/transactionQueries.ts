@@ -1,10 +1,14 @@
 // Transactions beyond the snapshot. Each reply is tagged, so that the member's later changes can be laid over it.
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
-import type { ReviewState, Transaction, TransactionDetails, TransactionPage } from '../../core/inbox/api';
+import type { Day } from '../../core/days';
+import type { FoundTotals, ReviewState, Transaction, TransactionDetails, TransactionPage, WeekSummary } from '../../core/inbox/api';
+import { INBOX_LIMITS } from '../../core/inbox/limits';
+import type { ListFilter } from '../../core/inbox/schemas';
 import type { Change, Fetched } from '../types/changes';
-import { getTransaction, getTransactionPage } from './api/transactions';
+import { getTotals, getTransaction, getTransactionPage, getVisits, getWeek } from './api/transactions';
 import { changesSince, type QueueState } from './changes/changeQueue';
 import { overlayList } from './changes/overlayTransactions';
+import { remindersIn } from './changes/reminderEdits';
 import { type MemberScope, TRANSACTIONS_KEY } from './memberScope';
 
 const LISTS_KEY = [...TRANSACTIONS_KEY, 'list'];
@@ -19,11 +23,16 @@ async function tagged<Body>({ queue }: MemberScope, request: () => Promise<Body>
   return { body: await request(), acceptedBefore };
 }
 
-export function pagesQuery(scope: MemberScope, state: ReviewState, q: string): PagesQuery {
+/** The transactions that a filter lets through, or the month's visits to one transaction's merchant. */
+export type ListSource = ListFilter & { visitsOf?: string };
+
+export function pagesQuery(scope: MemberScope, source: ListSource): PagesQuery {
+  const { visitsOf, ...filter } = source;
+  const request = (cursor: string): Promise<TransactionPage> =>
+    visitsOf ? getVisits(scope.http, visitsOf) : getTransactionPage(scope.http, { ...filter, cursor: cursor || undefined });
   return {
-    queryKey: [...LISTS_KEY, state, q],
-    queryFn: ({ pageParam }) =>
-      tagged(scope, () => getTransactionPage(scope.http, { state, q: q || undefined, cursor: pageParam || undefined })),
+    queryKey: [...LISTS_KEY, source],
+    queryFn: ({ pageParam }) => tagged(scope, () => request(pageParam)),
     initialPageParam: '',
     getNextPageParam: ({ body }) => body.nextCursor,
     staleTime: LIST_FRESH_MS,
@@ -37,30 +46,46 @@ export function detailsQuery(scope: MemberScope, id: string): UseQueryOptions<Fe
   };
 }
 
-/** With no pages yet, it holds what the member has moved into that state on this device. */
-export function rowsOf(data: Pages | undefined, state: ReviewState, queue: QueueState): Transaction[] {
-  const pages = data?.pages ?? [];
+export function totalsQuery({ http }: MemberScope, filter: ListFilter): UseQueryOptions<FoundTotals> {
+  return { queryKey: [...TRANSACTIONS_KEY, 'totals', filter], queryFn: () => getTotals(http, filter) };
+}
+
+export function weekQuery({ http }: MemberScope, today: Day): UseQueryOptions<WeekSummary> {
+  return { queryKey: [...TRANSACTIONS_KEY, 'week', today], queryFn: () => getWeek(http) };
+}
+
+/** With no pages yet, the list of one state holds what the member has moved into it on this device. */
+export function rowsOf(pages: Fetched<TransactionPage>[], state: ReviewState | undefined, queue: QueueState): Transaction[] {
   const loaded = { items: pages.flatMap(({ body }) => body.items), nextCursor: pages.at(-1)?.body.nextCursor ?? null };
   // Pages are asked for in order, so the first has the oldest tag.
   return overlayList(loaded, state, changesSince(queue, pages[0]?.acceptedBefore ?? 0));
 }
 
-/** The newest copy in any loaded list or, failing that, the one that a change of the member's carries. */
-export function findLoaded({ queries }: MemberScope, queue: QueueState, id: string): Fetched<Transaction> | undefined {
-  const isIt = (transaction: Transaction): boolean => transaction.id === id;
-  const lists = queries.getQueryCache().findAll({ queryKey: LISTS_KEY });
-  for (const { state } of lists.sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)) {
-    for (const { body, acceptedBefore } of (state.data as Pages | undefined)?.pages ?? []) {
-      const listed = body.items.find(isIt);
-      if (listed) return { body: listed, acceptedBefore };
-    }
+/** All that a filter lets through, up to as many as can be selected. */
+export async function fetchAllOf(scope: MemberScope, filter: ListFilter): Promise<{ rows: Transaction[]; all: boolean }> {
+  const pages: Fetched<TransactionPage>[] = [];
+  let cursor: string | null | undefined;
+  while (cursor !== null && pages.length * INBOX_LIMITS.longPage < INBOX_LIMITS.selected) {
+    const request = { ...filter, cursor, size: 'long' as const };
+    const page = await tagged(scope, () => getTransactionPage(scope.http, request));
+    pages.push(page);
+    cursor = page.body.nextCursor;
   }
-  const carried = changesSince(queue, 0).flatMap(carriedBy).reverse().find(isIt);
-  return carried && { body: carried, acceptedBefore: 0 };
+  return { rows: rowsOf(pages, filter.state, scope.queue.state.get()), all: cursor === null };
+}
+
+/** The newest copy of each transaction in any loaded list or, failing that, the one that a change of the member's carries. */
+export function loadedTransactions({ queries }: MemberScope, queue: QueueState): Map<string, Transaction> {
+  const changes = changesSince(queue, 0);
+  const carried = overlayList({ items: changes.flatMap(carriedBy), nextCursor: null }, undefined, changes);
+  const lists = queries.getQueryCache().findAll({ queryKey: LISTS_KEY });
+  const listed = lists
+    .sort((one, other) => one.state.dataUpdatedAt - other.state.dataUpdatedAt)
+    .flatMap(({ state }) => rowsOf((state.data as Pages | undefined)?.pages ?? [], undefined, queue));
+  return new Map([...carried, ...listed].map((transaction) => [transaction.id, transaction]));
 }
 
 function carriedBy(change: Change): Transaction[] {
   if ('transactions' in change) return change.transactions;
-  if ('batch' in change) return change.batch.head;
-  return 'reminder' in change ? [change.reminder.transaction] : [];
+  return 'batch' in change ? change.batch.head : remindersIn(change).map(({ transaction }) => transaction);
 }

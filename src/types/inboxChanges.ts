@@ -18,4 +18,6 @@ export interface NoteChange {
   transactionId: string;
   merchant: string;
   note: string | null;
+  /** The texts that the member had seen, so that what another device wrote meanwhile is kept. */
+  replaces?: string[];
 }

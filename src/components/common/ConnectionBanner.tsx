@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { countOf } from '../../../core/text';
+import { COLUMN, SPACE } from '../../constants/tokens';
 import { useDismissRefusal, useQueueState } from '../../hooks/data/useChanges';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useSnapshotLag } from '../../hooks/data/useSnapshot';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { ageWords } from '../../utils/instantWords';
 import { refusalWords } from '../../utils/refusalWords';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Notice } from './Notice';
+import { Words } from './Words';
 
 /** For a page's `banner`: says when what is on screen is not what the server has, and when a change was refused. */
 export function ConnectionBanner(): ReactElement {
@@ -28,9 +34,35 @@ export function ConnectionBanner(): ReactElement {
       {online && lagging && fetchedAt && (
         <Notice strip icon="time-outline" title="Still trying to update" message={lines('as soon as we can')} />
       )}
-      {refusal && (
-        <Notice strip {...refusalWords(refusal)} action={{ label: 'Dismiss', onPress: () => dismiss(refusal.key) }} />
-      )}
+      {refusal && <RefusalNotice {...refusalWords(refusal)} onDismiss={() => dismiss(refusal.key)} />}
     </>
   );
 }
+
+/** What the member typed can be long, so it scrolls in a few lines, and can be copied. */
+function RefusalNotice({ title, message, onDismiss }: { title: string; message: string; onDismiss: () => unknown }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="status" style={styles.ground}>
+      <View style={[COLUMN, styles.refusal]}>
+        <Icon name="information-circle-outline" tone="amber" />
+        <ScrollView tabIndex={0} style={styles.wording}>
+          <Words variant="small" weight="semibold">
+            {title}
+          </Words>
+          <Words selectable variant="small">
+            {message}
+          </Words>
+        </ScrollView>
+        <IconButton icon="close" size={20} label="Dismiss" onPress={onDismiss} style={styles.dismiss} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  ground: { backgroundColor: palette.amberTint },
+  refusal: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md, paddingLeft: SPACE.lg, paddingVertical: SPACE.md },
+  wording: { flex: 1, maxHeight: 110 },
+  dismiss: { marginTop: -SPACE.md },
+}));

@@ -1,76 +1,43 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import {
-  memo,
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import type { Day } from '../../../core/days';
 import { longDay, nearDay } from '../../../core/dayWords';
 import type { Transaction } from '../../../core/inbox/api';
+import type { ListedTransaction } from '../../../core/inbox/order';
 import { SPACE } from '../../constants/tokens';
 import { useToday } from '../../hooks/data/useSnapshot';
 import { SectionHeading } from '../common/SectionHeading';
-import { InboxRow, type RowAction } from './InboxRow';
+import { InboxRow, type InboxRowProps, type RowAction } from './InboxRow';
+import { type ListEntry, underHeadings, WORTH_A_LOOK } from './listEntries';
 import { useSwipeHold } from './useSwipeHold';
 
-interface InboxListProps {
-  rows: Transaction[];
-  /** Null unless the member is selecting. */
-  selectedIds: ReadonlySet<string> | null;
-  currentId: string | null;
-  header: ReactElement | null;
+interface RowsProps extends Pick<InboxRowProps, 'showState' | 'signed' | 'onAction'> {
+  rows: ListedTransaction[];
+  /** How many of the first rows are the group that is worth a look. */
+  lookCount?: number;
+  /** Given while the member is selecting. */
+  selected?: ReadonlyMap<string, unknown> | null;
+  currentId?: string | null;
+  header?: ReactElement | null;
   footer: ReactElement | null;
   /** In place of the list when it has no rows. */
   empty: ReactElement;
-  onAction: (action: RowAction, transaction: Transaction) => void;
-  onSwiped: () => void;
   onEndReached: () => void;
   onRefresh: () => Promise<void>;
 }
 
-type Entry = Day | Transaction;
-
-const keyOf = (entry: Entry): string => (typeof entry === 'string' ? entry : entry.id);
-const kindOf = (entry: Entry): string => (typeof entry === 'string' ? 'day' : 'row');
+const keyOf = ({ key }: ListEntry): string => key;
+const kindOf = (entry: ListEntry): string => ('row' in entry ? 'row' : 'heading');
 /** Left on, a new first row would land out of sight. */
 const NO_ANCHOR = { disabled: true };
 
-function underDays(rows: Transaction[]): Entry[] {
-  const entries: Entry[] = [];
-  rows.forEach((row, index) => {
-    if (row.date !== rows[index - 1]?.date) entries.push(row.date);
-    entries.push(row);
-  });
-  return entries;
-}
-
-/** Spares the list the redraw that changes the count. `useDeferredValue` would too, but FlashList cannot be interrupted. */
-const Frozen = memo(
-  function Frozen({ children }: { when: boolean; children: ReactElement }) {
-    return children;
-  },
-  (_before, next) => next.when,
-);
-
 /** Swipeable rows under day headings. */
-export function InboxList(props: InboxListProps): ReactElement {
-  const { rows, selectedIds, currentId, header, footer, empty, onSwiped, onEndReached, onRefresh } = props;
-  const today = useToday();
-  const list = useRef<FlashListRef<Entry>>(null);
-  const [refreshing, setRefreshing] = useState(false);
-  const { shown, still, isHeld, onGrab, onRelease } = useSwipeHold(rows, {
+export function InboxList({ onSwiped, ...props }: RowsProps & { onSwiped?: () => void }): ReactElement {
+  const { still, isHeld, onGrab, onRelease } = useSwipeHold(props.rows, {
     onSwipe: (transaction, side) => props.onAction(side === 'right' ? 'move' : 'remind', transaction),
     onSwiped,
   });
-  const entries = useMemo(() => underDays(shown), [shown]);
 
   // Rows get one function for life, so that a change to one row redraws no other.
   const latestAction = useRef(props.onAction);
@@ -85,8 +52,18 @@ export function InboxList(props: InboxListProps): ReactElement {
     [isHeld],
   );
 
+  return <RowsUnlessStill {...props} {...{ still, onAction, onGrab, onRelease }} />;
+}
+
+function Rows(props: RowsProps & Pick<InboxRowProps, 'onGrab' | 'onRelease'> & { still: boolean }): ReactElement {
+  const { rows, lookCount = 0, selected, currentId, showState, signed, onAction, onGrab, onRelease } = props;
+  const today = useToday();
+  const list = useRef<FlashListRef<ListEntry>>(null);
+  const [refreshing, setRefreshing] = useState(false);
+  const entries = useMemo(() => underHeadings(rows, lookCount), [rows, lookCount]);
+
   const bringIntoView = useEffectEvent((id: string) => {
-    const index = entries.findIndex((entry) => keyOf(entry) === id);
+    const index = entries.findIndex(({ key }) => key === id);
     const inView = list.current?.computeVisibleIndices();
     if (index < 0 || !inView || (index > inView.startIndex && index < inView.endIndex - 1)) return;
     void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
@@ -95,57 +72,66 @@ export function InboxList(props: InboxListProps): ReactElement {
     if (currentId) bringIntoView(currentId);
   }, [currentId]);
 
-  const renderItem = useCallback<ListRenderItem<Entry>>(
+  const renderItem = useCallback<ListRenderItem<ListEntry>>(
     ({ item }) =>
-      typeof item === 'string' ? (
-        <View style={styles.day}>
-          <SectionHeading quiet title={nearDay(item, today, longDay)} />
-        </View>
-      ) : (
+      'row' in item ? (
         <InboxRow
-          transaction={item}
-          selected={selectedIds?.has(item.id)}
-          current={item.id === currentId}
-          {...{ onAction, onGrab, onRelease }}
+          transaction={item.row}
+          place={item.place}
+          selected={selected?.has(item.key)}
+          current={item.key === currentId}
+          {...{ showState, signed, onAction, onGrab, onRelease }}
         />
+      ) : (
+        <Heading title={item.heading === WORTH_A_LOOK ? 'Worth a look' : nearDay(item.heading, today, longDay)} />
       ),
-    [today, selectedIds, currentId, onAction, onGrab, onRelease],
+    [today, selected, currentId, showState, signed, onAction, onGrab, onRelease],
   );
 
   function refresh(): void {
     setRefreshing(true);
-    void onRefresh().finally(() => setRefreshing(false));
+    void props.onRefresh().finally(() => setRefreshing(false));
   }
 
-  if (!entries.length) return empty;
+  if (!entries.length) return props.empty;
   return (
     <GestureHandlerRootView style={styles.filled}>
-      <Frozen when={still}>
-        <FlashList
-          ref={list}
-          testID="transactions"
-          data={entries}
-          renderItem={renderItem}
-          keyExtractor={keyOf}
-          getItemType={kindOf}
-          maintainVisibleContentPosition={NO_ANCHOR}
-          ListHeaderComponent={header}
-          ListFooterComponent={footer}
-          onEndReached={onEndReached}
-          onEndReachedThreshold={3}
-          refreshing={refreshing}
-          onRefresh={refresh}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        />
-      </Frozen>
+      <FlashList
+        ref={list}
+        testID="transactions"
+        data={entries}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        ListHeaderComponent={props.header}
+        ListFooterComponent={props.footer}
+        onEndReached={props.onEndReached}
+        onEndReachedThreshold={3}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        contentContainerStyle={styles.content}
+      />
     </GestureHandlerRootView>
   );
 }
 
+/** Spares the list the redraw that changes the count. `useDeferredValue` would too, but FlashList cannot be interrupted. */
+const RowsUnlessStill = memo(Rows, (_before, next) => next.still);
+
+const Heading = memo(function Heading({ title }: { title: string }) {
+  return (
+    <View style={styles.heading}>
+      <SectionHeading quiet title={title} />
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
   filled: { flex: 1 },
-  day: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  heading: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
   // The last row can scroll clear of a toast.
   content: { paddingBottom: SPACE.xxxl + SPACE.lg },
 });

@@ -1,14 +1,20 @@
 import { memo, type ReactElement, useEffect } from 'react';
 import type { Transaction } from '../../../core/inbox/api';
+import type { ListedTransaction } from '../../../core/inbox/order';
 import { focusById, focusCameByKeyboard } from '../../utils/keyboard';
+import { openReason } from '../../utils/transactionLook';
+import { NextStep, type Step } from './NextStep';
 import { type SwipeFace, SwipeRow, type SwipeRowProps } from './SwipeRow';
-import { TransactionRow } from './TransactionRow';
+import { PLACE_CORNERS, type RowPlace, TransactionRow } from './TransactionRow';
 
 /** `move` reviews a transaction, or moves a reviewed one back. `point` makes it the one that keys act on. */
-export type RowAction = 'open' | 'move' | 'remind' | 'select' | 'point';
+export type RowAction = 'open' | 'move' | 'remind' | 'select' | 'point' | Step;
 
-interface InboxRowProps extends Pick<SwipeRowProps, 'onGrab' | 'onRelease'> {
-  transaction: Transaction;
+export interface InboxRowProps extends Pick<SwipeRowProps, 'onGrab' | 'onRelease'> {
+  transaction: ListedTransaction;
+  place: RowPlace;
+  showState?: boolean;
+  signed?: boolean;
   /** Undefined unless the member is selecting. */
   selected: boolean | undefined;
   current: boolean;
@@ -24,7 +30,8 @@ const MOVES = {
 export const focusRow = (id: string): void => focusById(`row-${id}`);
 
 export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactElement {
-  const { transaction, selected, current, onAction, ...swipe } = props;
+  const { onAction, onGrab, onRelease, ...row } = props;
+  const { transaction, place, selected, current } = row;
   const { id, state, released } = transaction;
   const selecting = selected !== undefined;
   const move = released ? null : MOVES[state];
@@ -40,11 +47,12 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactEleme
   ].filter(({ label }) => label);
 
   return (
-    <SwipeRow id={id} enabled={!selecting} right={move?.face ?? null} left={REMIND} {...swipe}>
+    <SwipeRow id={id} enabled={!selecting} right={move?.face ?? null} left={REMIND} corners={PLACE_CORNERS[place]} {...{ onGrab, onRelease }}>
       <TransactionRow
         showDate
         id={`row-${id}`}
-        {...{ transaction, selected, current }}
+        {...row}
+        nextStep={!selecting && openReason(transaction) && <NextStep transaction={transaction} onTake={(step) => onAction(step, transaction)} />}
         disabled={selecting && released}
         onPress={() => onAction(selecting ? 'select' : 'open', transaction)}
         onLongPress={() => onAction('select', transaction)}

@@ -1,11 +1,11 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { IconName } from '../../constants/icons';
-import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
+import { COLUMN, SPACE } from '../../constants/tokens';
 import { usePalette } from '../../hooks/look/usePalette';
 import { Icon } from '../common/Icon';
 import { Words } from '../common/Words';
@@ -33,6 +33,8 @@ export interface SwipeRowProps {
   /** What each swipe uncovers. A swipe right sends the row away, and with no `right` it stays put. */
   right: SwipeFace | null;
   left: SwipeFace;
+  /** The row's own, for what lies under it. */
+  corners: ViewStyle;
   onGrab: (id: string) => void;
   /** The row is at rest again once `putBack` is called. */
   onRelease: (id: string, side: Side | null, putBack: () => void) => void;
@@ -40,7 +42,7 @@ export interface SwipeRowProps {
 }
 
 export function SwipeRow(props: SwipeRowProps): ReactElement {
-  const { id, enabled, right, left, onGrab, onRelease, children } = props;
+  const { id, enabled, right, left, corners, onGrab, onRelease, children } = props;
   const offset = useSharedValue(0);
   const heading = useSharedValue<Side | null>(null);
   const [uncovered, setUncovered] = useState<{ id: string; side: Side } | null>(null);
@@ -92,17 +94,17 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} style={styles.track}>
-        {face && <Underlay {...face} atEnd={face === left} />}
+        {face && <Underlay {...face} style={[corners, face === left && styles.atEnd]} />}
         <Animated.View style={slid}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-function Underlay({ label, icon, ground, atEnd }: SwipeFace & { atEnd: boolean }): ReactElement {
+function Underlay({ label, icon, ground, style }: SwipeFace & { style: StyleProp<ViewStyle> }): ReactElement {
   const palette = usePalette();
   return (
-    <View aria-hidden style={[styles.underlay, atEnd && styles.atEnd, { backgroundColor: palette[ground] }]}>
+    <View aria-hidden style={[styles.underlay, style, { backgroundColor: palette[ground] }]}>
       <Icon name={icon} size={22} tone="onFill" />
       <Words variant="label" weight="semibold" tone="onFill">
         {label}
@@ -112,18 +114,17 @@ function Underlay({ label, icon, ground, atEnd }: SwipeFace & { atEnd: boolean }
 }
 
 const styles = StyleSheet.create({
-  track: { overflow: 'hidden', paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  track: { overflow: 'hidden', paddingHorizontal: SPACE.lg },
   underlay: {
     position: 'absolute',
     top: 0,
-    bottom: SPACE.sm,
+    bottom: 0,
     left: SPACE.lg,
     right: SPACE.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    borderRadius: CORNER.md,
   },
   atEnd: { flexDirection: 'row-reverse' },
 });

@@ -5,18 +5,17 @@ import { type Side, SLIDE_MS, type SwipeRowProps } from './SwipeRow';
 interface SwipeHandlers {
   onSwipe: (transaction: Transaction, side: Side) => void;
   /** Once the list has closed up after a swipe. */
-  onSwiped: () => void;
+  onSwiped?: () => void;
 }
 
 interface SwipeHold extends Pick<SwipeRowProps, 'onGrab' | 'onRelease'> {
-  shown: Transaction[];
   still: boolean;
   isHeld: () => boolean;
 }
 
 /** Keeps the list still from the start of a swipe until its row has slid away, so that nothing moves under the finger. */
 export function useSwipeHold(rows: Transaction[], handlers: SwipeHandlers): SwipeHold {
-  const [held, setHeld] = useState<Transaction[] | null>(null);
+  const [still, setStill] = useState(false);
   const putBacks = useRef<(() => void)[]>([]);
   const latest = useRef({ rows, ...handlers });
   const touched = useRef<Transaction | undefined>(undefined);
@@ -27,16 +26,15 @@ export function useSwipeHold(rows: Transaction[], handlers: SwipeHandlers): Swip
     latest.current = { rows, ...handlers };
   });
   useLayoutEffect(() => {
-    if (!held) for (const putBack of putBacks.current.splice(0)) putBack();
-  }, [held]);
+    if (!still) for (const putBack of putBacks.current.splice(0)) putBack();
+  }, [still]);
   useEffect(() => () => clearTimeout(timer.current), []);
 
   const onGrab = useCallback((id: string) => {
-    const { rows: now } = latest.current;
     clearTimeout(timer.current);
     holding.current = true;
-    touched.current = now.find((row) => row.id === id);
-    setHeld((before) => before ?? now);
+    touched.current = latest.current.rows.find((row) => row.id === id);
+    setStill(true);
   }, []);
 
   const onRelease = useCallback((id: string, side: Side | null, putBack: () => void) => {
@@ -46,11 +44,11 @@ export function useSwipeHold(rows: Transaction[], handlers: SwipeHandlers): Swip
     clearTimeout(timer.current);
     timer.current = setTimeout(() => {
       holding.current = false;
-      setHeld(null);
-      if (side) onSwiped();
+      setStill(false);
+      if (side) onSwiped?.();
     }, SLIDE_MS);
   }, []);
 
   const isHeld = useCallback(() => holding.current, []);
-  return { shown: held ?? rows, still: held !== null, isHeld, onGrab, onRelease };
+  return { still, isHeld, onGrab, onRelease };
 }

@@ -10,12 +10,14 @@ import { useShowToast } from '../feedback/useShowToast';
 interface Reviewing {
   /** Resolves to whether it was stored. `onUndone` runs if the member takes it back. */
   mark: (transactions: Transaction[], state: ReviewState, onUndone?: () => void) => Promise<boolean>;
-  /** `inbox` is the one whose count the member is looking at. */
+  /** `inbox` is the one whose count the member is looking at. What is worth a look stays. */
   reviewAll: (inbox: InboxHead) => Promise<boolean>;
   undo: () => void;
 }
 
 export const otherState = (state: ReviewState): ReviewState => (state === 'toReview' ? 'reviewed' : 'toReview');
+
+const titleOf = ({ merchant, transferId }: Transaction): string => (transferId ? 'Transfer' : merchant);
 
 /** Reviews and moves back, each with an Undo toast. It all works offline. */
 export function useReviewing(): Reviewing {
@@ -47,15 +49,16 @@ export function useReviewing(): Reviewing {
 
     return {
       mark(chosen, state, onUndone) {
-        const transactions = chosen.filter(({ released }) => !released);
+        const transactions = chosen.filter((each) => !each.released && each.state !== state);
         const what =
-          transactions.length === 1 ? transactions[0]?.merchant : countOf(transactions.length, 'transaction');
+          transactions.length === 1 ? titleOf(transactions[0]!) : countOf(transactions.length, 'transaction');
         const changes = inLots(transactions).map((lot) => ({ kind: 'review' as const, transactions: lot, state }));
         return act(`${what} ${state === 'reviewed' ? 'reviewed' : 'moved back'}`, changes, onUndone);
       },
-      reviewAll({ items, lastArrival, toReviewCount }) {
-        const batch = { id: newId(), throughArrival: lastArrival, count: toReviewCount, head: items };
-        return act(`${countOf(toReviewCount, 'transaction')} reviewed`, [{ kind: 'reviewAll', batch }]);
+      reviewAll({ items, lastArrival, toReviewCount, worthALookCount }) {
+        const count = toReviewCount - worthALookCount;
+        const batch = { id: newId(), throughArrival: lastArrival, count, head: items.filter(({ flag }) => !flag) };
+        return act(`${countOf(count, 'transaction')} reviewed`, [{ kind: 'reviewAll', batch }]);
       },
       undo,
     };

@@ -3,15 +3,17 @@ import { useMemo } from 'react';
 import type { Transaction, TransactionDetails } from '../../../core/inbox/api';
 import { changesSince } from '../../services/changes/changeQueue';
 import { overlayTransaction } from '../../services/changes/overlayTransactions';
-import type { LiveSnapshot } from '../../services/snapshotStore';
-import { detailsQuery, findLoaded } from '../../services/transactionQueries';
+import { detailsQuery, loadedTransactions } from '../../services/transactionQueries';
+import { billsBehind } from '../../utils/transactionBills';
 import { failedWith } from '../../utils/requestFailure';
 import { useQueueState } from '../data/useChanges';
 import { useSnapshotView } from '../data/useSnapshot';
 import { useMemberScope } from '../members/useSession';
 
+export type Details = Omit<TransactionDetails, keyof Transaction>;
+
 type TransactionLookup =
-  | { status: 'found'; transaction: Transaction; paidBill: TransactionDetails['paidBill'] }
+  | { status: 'found'; transaction: Transaction; details: Details }
   | { status: 'loading' | 'gone' | 'failed'; retry: () => Promise<unknown> };
 
 /** One transaction: at once from whatever the device holds, and then from the server. */
@@ -21,22 +23,26 @@ export function useTransaction(id: string): TransactionLookup {
   const { snapshot } = useSnapshotView();
   const { data, error, refetch } = useQuery(detailsQuery(scope, id));
 
-  const transaction = useMemo(() => {
-    const inSnapshot =
-      snapshot?.inbox.items.find((item) => item.id === id) ??
-      snapshot?.reminders.find(({ transactionId }) => transactionId === id)?.transaction;
-    if (inSnapshot) return inSnapshot;
-    const fetched = data ?? findLoaded(scope, queue, id);
-    return fetched && overlayTransaction(fetched.body, changesSince(queue, fetched.acceptedBefore));
+  const found = useMemo(() => {
+    const inHead = snapshot ? [...snapshot.inbox.worthALook, ...snapshot.inbox.items] : [];
+    const newest = (wanted: string, fetched?: Transaction | null): Transaction | undefined =>
+      inHead.find((item) => item.id === wanted) ??
+      (data && fetched?.id === wanted ? overlayTransaction(fetched, changesSince(queue, data.acceptedBefore)) : undefined) ??
+      loadedTransactions(scope, queue).get(wanted) ??
+      snapshot?.reminders.find(({ transactionId }) => transactionId === wanted)?.transaction;
+
+    const [fetched, fetchedDetails] = data ? parted(data.body) : [];
+    const transaction = newest(id, fetched);
+    if (!transaction) return undefined;
+    const otherSide = (transaction.transferId && newest(transaction.transferId, fetchedDetails?.otherSide)) || null;
+    const details = fetchedDetails ?? { ...billsBehind(transaction, snapshot), visits: null };
+    return { status: 'found' as const, transaction, details: { ...details, otherSide } };
   }, [scope, snapshot, data, queue, id]);
 
   if (failedWith(error, 400, 404)) return { status: 'gone', retry: refetch };
-  if (!transaction) return { status: error ? 'failed' : 'loading', retry: refetch };
-  return { status: 'found', transaction, paidBill: data ? data.body.paidBill : billPaidIn(snapshot, id) };
+  return found ?? { status: error ? 'failed' : 'loading', retry: refetch };
 }
 
-function billPaidIn(snapshot: LiveSnapshot | null, transactionId: string): TransactionDetails['paidBill'] {
-  const occurrence = snapshot?.occurrences.find(({ paidBy }) => paidBy?.id === transactionId);
-  const bill = snapshot?.bills.find(({ id }) => id === occurrence?.billId);
-  return occurrence && bill ? { id: bill.id, name: bill.name, dueDate: occurrence.dueDate } : null;
+function parted({ paidBill, returnedBill, otherSide, visits, ...transaction }: TransactionDetails): [Transaction, Details] {
+  return [transaction, { paidBill, returnedBill, otherSide, visits }];
 }

@@ -16,6 +16,6 @@ export async function sendInboxChange(http: Http, change: Exclude<Change, Remind
     case 'undoReviewAll':
       return deleteReviewBatch(http, change.batch.id);
     case 'note':
-      return patchNote(http, change.transactionId, change.note);
+      return patchNote(http, change.transactionId, change);
   }
 }

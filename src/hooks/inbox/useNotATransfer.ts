@@ -1,0 +1,16 @@
+import { deleteNotTransfer, putNotTransfer } from '../../services/api/transactions';
+import { useServerAction } from '../data/useServerAction';
+import { useFailureToast } from '../feedback/useFailureToast';
+import { useShowToast } from '../feedback/useShowToast';
+
+/** Parts the two sides of a transfer, with an Undo toast. It needs the server. */
+export function useNotATransfer(): (id: string, otherId: string) => Promise<void> {
+  const part = useServerAction(putNotTransfer);
+  const rejoin = useServerAction(deleteNotTransfer);
+  const showToast = useShowToast();
+  const showFailure = useFailureToast();
+  return (id, otherId) => {
+    const action = { label: 'Undo', onPress: () => rejoin(id, otherId).catch(showFailure) };
+    return part(id, otherId).then(() => showToast({ message: 'They’re two transactions now', action }), showFailure);
+  };
+}
