@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, type ReactElement, useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { longDay, nearDay } from '../../../core/dayWords';
@@ -7,12 +7,13 @@ import type { Transaction } from '../../../core/inbox/api';
 import type { ListedTransaction } from '../../../core/inbox/order';
 import { SPACE } from '../../constants/tokens';
 import { useToday } from '../../hooks/data/useSnapshot';
+import { useLatest } from '../../hooks/inbox/useLatest';
 import { SectionHeading } from '../common/SectionHeading';
 import { InboxRow, type InboxRowProps, type RowAction } from './InboxRow';
 import { type ListEntry, underHeadings, WORTH_A_LOOK } from './listEntries';
 import { useSwipeHold } from './useSwipeHold';
 
-interface RowsProps extends Pick<InboxRowProps, 'showState' | 'signed' | 'onAction'> {
+interface RowsProps extends Pick<InboxRowProps, 'showState' | 'signed' | 'selectable' | 'onAction'> {
   rows: ListedTransaction[];
   /** How many of the first rows are the group that is worth a look. */
   lookCount?: number;
@@ -39,24 +40,16 @@ export function InboxList({ onSwiped, ...props }: RowsProps & { onSwiped?: () =>
     onSwiped,
   });
 
-  // Rows get one function for life, so that a change to one row redraws no other.
-  const latestAction = useRef(props.onAction);
-  useLayoutEffect(() => {
-    latestAction.current = props.onAction;
+  // A swipe with a mouse ends in a click.
+  const onAction = useLatest((action: RowAction, transaction: Transaction) => {
+    if (!isHeld()) props.onAction(action, transaction);
   });
-  const onAction = useCallback(
-    (action: RowAction, transaction: Transaction) => {
-      // A swipe with a mouse ends in a click.
-      if (!isHeld()) latestAction.current(action, transaction);
-    },
-    [isHeld],
-  );
 
   return <RowsUnlessStill {...props} {...{ still, onAction, onGrab, onRelease }} />;
 }
 
 function Rows(props: RowsProps & Pick<InboxRowProps, 'onGrab' | 'onRelease'> & { still: boolean }): ReactElement {
-  const { rows, lookCount = 0, selected, currentId, showState, signed, onAction, onGrab, onRelease } = props;
+  const { rows, lookCount = 0, selected, currentId, showState, signed, selectable, onAction, onGrab, onRelease } = props;
   const today = useToday();
   const list = useRef<FlashListRef<ListEntry>>(null);
   const [refreshing, setRefreshing] = useState(false);
@@ -80,12 +73,12 @@ function Rows(props: RowsProps & Pick<InboxRowProps, 'onGrab' | 'onRelease'> & {
           place={item.place}
           selected={selected?.has(item.key)}
           current={item.key === currentId}
-          {...{ showState, signed, onAction, onGrab, onRelease }}
+          {...{ showState, signed, selectable, onAction, onGrab, onRelease }}
         />
       ) : (
         <Heading title={item.heading === WORTH_A_LOOK ? 'Worth a look' : nearDay(item.heading, today, longDay)} />
       ),
-    [today, selected, currentId, showState, signed, onAction, onGrab, onRelease],
+    [today, selected, currentId, showState, signed, selectable, onAction, onGrab, onRelease],
   );
 
   function refresh(): void {

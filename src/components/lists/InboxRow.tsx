@@ -15,6 +15,8 @@ export interface InboxRowProps extends Pick<SwipeRowProps, 'onGrab' | 'onRelease
   place: RowPlace;
   showState?: boolean;
   signed?: boolean;
+  /** False in a list that has no selecting. */
+  selectable?: boolean;
   /** Undefined unless the member is selecting. */
   selected: boolean | undefined;
   current: boolean;
@@ -30,7 +32,7 @@ const MOVES = {
 export const focusRow = (id: string): void => focusById(`row-${id}`);
 
 export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactElement {
-  const { onAction, onGrab, onRelease, ...row } = props;
+  const { selectable = true, onAction, onGrab, onRelease, ...row } = props;
   const { transaction, place, selected, current } = row;
   const { id, state, released } = transaction;
   const selecting = selected !== undefined;
@@ -43,7 +45,7 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactEleme
   const spokenActions = [
     { name: 'move', label: move?.spoken },
     { name: 'remind', label: 'Remind me to get reimbursed' },
-    { name: 'select', label: move ? 'Select' : undefined },
+    { name: 'select', label: move && selectable ? 'Select' : undefined },
   ].filter(({ label }) => label);
 
   return (
@@ -55,7 +57,7 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactEleme
         nextStep={!selecting && openReason(transaction) && <NextStep transaction={transaction} onTake={(step) => onAction(step, transaction)} />}
         disabled={selecting && released}
         onPress={() => onAction(selecting ? 'select' : 'open', transaction)}
-        onLongPress={() => onAction('select', transaction)}
+        onLongPress={selectable ? () => onAction('select', transaction) : undefined}
         onFocus={() => !current && focusCameByKeyboard() && onAction('point', transaction)}
         accessibilityActions={selecting ? undefined : spokenActions}
         onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName as RowAction, transaction)}

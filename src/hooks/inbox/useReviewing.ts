@@ -7,7 +7,7 @@ import { newId } from '../../utils/newId';
 import { useMakeChange } from '../data/useChanges';
 import { useShowToast } from '../feedback/useShowToast';
 
-interface Reviewing {
+export interface Reviewing {
   /** Resolves to whether it was stored. `onUndone` runs if the member takes it back. */
   mark: (transactions: Transaction[], state: ReviewState, onUndone?: () => void) => Promise<boolean>;
   /** `inbox` is the one whose count the member is looking at. What is worth a look stays. */

@@ -1,16 +1,16 @@
-import { type ComponentProps, memo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../components/common/Chips';
+import { TextLink } from '../../components/common/TextLink';
 import { SPACE } from '../../constants/tokens';
 import { LARGEST_TAB_SCALE } from '../../constants/typography';
-import { useLowWindow } from '../../hooks/look/useCramped';
 import type { InboxFilter } from '../../navigation/types';
-import { SearchBar } from './SearchBar';
 
-interface ControlsProps extends ComponentProps<typeof SearchBar> {
+interface ControlsProps {
   filter: InboxFilter;
   onShow: (filter: InboxFilter) => void;
-  searchable: boolean;
+  /** Starts selecting rows. */
+  onSelect?: () => void;
 }
 
 const FILTERS: { value: InboxFilter; label: string }[] = [
@@ -19,18 +19,17 @@ const FILTERS: { value: InboxFilter; label: string }[] = [
   { value: 'reminders', label: 'Reminders' },
 ];
 
-/** The filters and the search field. A review does not redraw them. */
-export const Controls = memo(function Controls({ filter, onShow, searchable, ...search }: ControlsProps) {
-  const low = useLowWindow();
+/** The filters and "Select", on one line. A review does not redraw them. */
+export const Controls = memo(function Controls({ filter, onShow, onSelect }: ControlsProps) {
   return (
-    <View style={[styles.controls, low && styles.inLine]}>
+    <View style={styles.controls}>
       <ChipGroup label="Show" options={FILTERS} value={filter} onChange={onShow} largestScale={LARGEST_TAB_SCALE} />
-      {searchable && <SearchBar {...search} />}
+      {onSelect && <TextLink label="Select" onPress={onSelect} style={styles.select} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
-  inLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingTop: SPACE.sm },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  select: { marginLeft: 'auto' },
 });

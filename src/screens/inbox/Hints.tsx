@@ -1,27 +1,38 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ReviewState } from '../../../core/inbox/api';
-import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { Words } from '../../components/common/Words';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/look/usePalette';
 import { hasKeyboard } from '../../utils/keyboard';
+import { ReminderQuestion } from '../reminders/ReminderQuestion';
 
-export function SwipeHint({ onDismiss }: { onDismiss: () => void }): ReactElement {
+interface ToReviewHeaderProps {
+  /** Whether a question about a repayment may be asked here. */
+  asks: boolean;
+  /** Given while the tip on swiping shows. */
+  onHideHint?: () => void;
+}
+
+export function ToReviewHeader({ asks, onHideHint }: ToReviewHeaderProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.swipe}>
-      <Icon name="swap-horizontal" tone="blue" />
-      <Words variant="small" style={styles.wording}>
-        Swipe right to review, or left to be reminded to get paid back.
-      </Words>
-      <IconButton icon="close" size={18} label="Hide this tip" onPress={onDismiss} />
-    </View>
+    <>
+      {asks && <ReminderQuestion style={styles.question} />}
+      {onHideHint && (
+        <View style={styles.swipe}>
+          <Words variant="caption" style={styles.wording}>
+            Swipe right to review, left to get paid back.
+          </Words>
+          <IconButton icon="close" size={16} label="Hide this tip" onPress={onHideHint} style={styles.hide} />
+        </View>
+      )}
+    </>
   );
 }
 
-export function KeysHint({ state }: { state: ReviewState }): ReactElement | null {
+export const KeysHint = memo(function KeysHint({ state }: { state: ReviewState }) {
   const styles = useStyles();
   if (!hasKeyboard()) return null;
   const keys = {
@@ -44,7 +55,7 @@ export function KeysHint({ state }: { state: ReviewState }): ReactElement | null
       ))}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   swipe: {
@@ -52,12 +63,12 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     marginHorizontal: SPACE.lg,
     marginTop: SPACE.xs,
-    marginBottom: SPACE.sm,
-    paddingLeft: SPACE.lg,
-    paddingVertical: SPACE.sm,
-    borderRadius: CORNER.md,
+    paddingLeft: SPACE.md,
+    borderRadius: CORNER.sm,
     backgroundColor: palette.blueTint,
   },
-  wording: { flex: 1, marginLeft: SPACE.md },
+  question: { marginHorizontal: SPACE.lg, marginTop: SPACE.xs },
+  wording: { flex: 1, paddingVertical: SPACE.xs },
+  hide: { marginVertical: -6 },
   keys: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.lg, padding: SPACE.sm },
 }));

@@ -1,44 +1,56 @@
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import type { ReviewState, Transaction } from '../../../core/inbox/api';
 import { groupDigits } from '../../../core/text';
-import { ActionButton } from '../../components/common/ActionButton';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { TabPage } from '../../components/common/TabPage';
 import { InboxList } from '../../components/lists/InboxList';
 import type { RowAction } from '../../components/lists/InboxRow';
 import { useSnapshot } from '../../hooks/data/useSnapshot';
+import { useBackButton } from '../../hooks/device/useBackButton';
 import { useKeys } from '../../hooks/device/useKeys';
 import { useFirstUseHint } from '../../hooks/feedback/useFirstUseHint';
+import { useFoundList } from '../../hooks/inbox/useFoundList';
 import { otherState, useReviewing } from '../../hooks/inbox/useReviewing';
+import { useLatest } from '../../hooks/inbox/useLatest';
 import { useTransactionList } from '../../hooks/inbox/useTransactionList';
 import { useLowWindow } from '../../hooks/look/useCramped';
 import type { InboxFilter, InboxPageProps } from '../../navigation/types';
 import { announce } from '../../utils/announce';
-import { ReminderSheet } from '../reminders/ReminderSheet';
 import { RemindersList } from '../reminders/RemindersList';
+import { BandActions, reviewAllLabel } from './BandActions';
 import { Controls } from './Controls';
-import { KeysHint, SwipeHint } from './Hints';
+import { KeysHint, ToReviewHeader } from './Hints';
 import { ListEndNote, NoRows } from './ListStates';
+import { SearchBar } from './SearchBar';
 import { SelectionBar } from './SelectionBar';
+import { useRowActions } from './useRowActions';
 import { useRowKeys } from './useRowKeys';
 import { useSelection } from './useSelection';
 
+const BANNER = <ConnectionBanner />;
 const countWords = (count: number): string => (count ? `${groupDigits(count)} to review` : 'Nothing to review');
 
 export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
   const filter = route.params?.filter ?? 'toReview';
-  const listed = filter !== 'reminders';
-  const state: ReviewState = listed ? filter : 'toReview';
+  const state: ReviewState = filter === 'reviewed' ? filter : 'toReview';
   const inbox = useSnapshot((snapshot) => snapshot.inbox);
-  const [search, setSearch] = useState('');
-  const [reminding, setReminding] = useState<Transaction | null>(null);
+  // Null while the field is closed.
+  const [search, setSearch] = useState<string | null>(null);
   const [currentId, point] = useState<string | null>(null);
-  const { rows, end, loadMore, refresh } = useTransactionList(state, search);
-  const { mark, reviewAll, undo } = useReviewing();
-  const selection = useSelection(rows, filter);
+  const q = search?.trim() ?? '';
+  const listed = q !== '' || filter !== 'reminders';
+  const clearing = q === '' && filter === 'toReview';
+
+  const inState = useTransactionList(state);
+  const found = useFoundList(q);
+  const listing = q ? found : inState;
+  const { rows, end, refresh } = listing;
+  const reviewing = useReviewing();
+  const rowActions = useRowActions(reviewing, clearing);
+  const selection = useSelection(listing, q ? { q } : { state }, filter);
   const swipeHint = useFirstUseHint('swipe');
   const low = useLowWindow();
-  const searching = search.trim() !== '';
+  const selecting = selection.byId !== null;
   const count = inbox && countWords(inbox.toReviewCount);
 
   const announced = useRef(count);
@@ -48,69 +60,65 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
   }, [count, navigation]);
 
   function act(action: RowAction, transaction: Transaction): void {
-    const { id } = transaction;
-    if (action === 'open') navigation.navigate('TransactionDetail', { id, walk: state === 'toReview' && !searching });
-    else if (action === 'move') void mark([transaction], otherState(transaction.state));
-    else if (action === 'remind') setReminding(transaction);
-    else if (action === 'select') selection.toggle(transaction);
-    else if (action === 'point') point(id);
+    if (action === 'select') selection.toggle(transaction);
+    else if (action === 'point') point(transaction.id);
+    else rowActions.act(action, transaction);
   }
 
+  // A search can select in both states, and then those to review are the ones that move.
+  const from = selection.chosen.find((row) => row.state === 'toReview')?.state ?? selection.chosen[0]?.state ?? state;
   async function moveSelected(): Promise<void> {
-    if (await mark(selection.chosen, otherState(state))) selection.stop();
+    if (await reviewing.mark(selection.chosen, otherState(from))) selection.stop();
   }
 
-  useRowKeys({ rows: listed ? rows : [], currentId, point, act, moveSelected: selection.ids && moveSelected });
-  useKeys({ z: undo, escape: selection.ids ? selection.stop : undefined });
-
-  function bandAction(): ReactElement | null {
-    if (selection.ids) return <ActionButton variant="band" label="Cancel" onPress={selection.stop} />;
-    // Beside search results, "all" could be read two ways.
-    if (filter !== 'toReview' || searching || !inbox?.toReviewCount) return null;
-    return <ActionButton variant="band" icon="checkmark-done" label="Review all" onPress={() => reviewAll(inbox)} />;
-  }
-
+  const openSearch = useCallback(() => setSearch(''), []);
+  const closeSearch = search === null ? undefined : () => setSearch(null);
   const show = useCallback((next: InboxFilter) => navigation.setParams({ filter: next }), [navigation]);
-  const listState = { state, end, searching, onRetry: refresh };
+  const onBandPress = useLatest(() => (selecting ? selection.stop() : inbox && reviewing.reviewAll(inbox)));
+  useRowKeys({ rows: listed ? rows : [], currentId, point, act, moveSelected: selecting ? moveSelected : null });
+  useKeys({ z: reviewing.undo, escape: selecting ? selection.stop : closeSearch, '/': closeSearch ? undefined : openSearch });
+  useBackButton(selecting ? undefined : closeSearch);
+
+  // Beside search results, "all" could be read two ways.
+  const bandLabel = selecting ? 'Cancel' : clearing && inbox ? reviewAllLabel(inbox) : undefined;
+  const onSelect = listed && rows.length > 0 && !selecting ? selection.start : undefined;
+  const listState = { end, searching: q !== '', onRetry: refresh };
 
   return (
     <TabPage
       title="Inbox"
-      subtitle={selection.ids ? `${groupDigits(selection.chosen.length)} selected` : count}
-      action={bandAction()}
-      banner={<ConnectionBanner />}
+      subtitle={selecting ? `${groupDigits(selection.chosen.length)} selected` : count}
+      action={<BandActions onSearch={closeSearch ? undefined : openSearch} label={bandLabel} onPress={onBandPress} />}
+      banner={BANNER}
       scroll={false}
-      footer={selection.ids && <SelectionBar state={state} selection={selection} onMove={moveSelected} />}
+      footer={selecting && <SelectionBar from={from} selection={selection} onMove={moveSelected} />}
     >
-      <Controls
-        filter={filter}
-        onShow={show}
-        searchable={listed && (rows.length > 0 || search !== '')}
-        text={search}
-        onChange={setSearch}
-        onSelect={selection.ids ? undefined : selection.start}
-      />
+      {search === null ? (
+        <Controls filter={filter} onShow={show} onSelect={onSelect} />
+      ) : (
+        <SearchBar text={search} onChange={setSearch} totals={found.totals} onClose={closeSearch} onSelect={onSelect} />
+      )}
       {listed ? (
         <InboxList
-          key={`${state} ${search.trim()}`}
+          key={q ? `found ${q}` : state}
           rows={rows}
-          selectedIds={selection.ids}
+          lookCount={q ? 0 : inState.lookCount}
+          showState={q !== ''}
+          selected={selection.byId}
           currentId={currentId}
-          header={
-            swipeHint.shown && state === 'toReview' && !searching ? <SwipeHint onDismiss={swipeHint.dismiss} /> : null
-          }
+          header={clearing ? <ToReviewHeader asks={!selecting} onHideHint={swipeHint.shown ? swipeHint.dismiss : undefined} /> : null}
           footer={<ListEndNote {...listState} />}
-          empty={<NoRows {...listState} onClearSearch={() => setSearch('')} onShow={show} />}
+          empty={<NoRows {...listState} state={state} />}
           onAction={act}
           onSwiped={swipeHint.dismiss}
-          onEndReached={loadMore}
+          onEndReached={listing.loadMore}
           onRefresh={refresh}
         />
       ) : (
         <RemindersList />
       )}
       {listed && rows.length > 0 && !low && <KeysHint state={state} />}
-      {reminding && <ReminderSheet transaction={reminding} onClose={() => setReminding(null)} />}
+      {rowActions.sheet}
     </TabPage>
   );
 }

@@ -8,22 +8,20 @@ import { EmptyView, FailedView, LoadingView } from '../../components/common/Page
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
 import { useSnapshot } from '../../hooks/data/useSnapshot';
-import { otherState } from '../../hooks/inbox/useReviewing';
-import type { ListEnd } from '../../hooks/inbox/useTransactionList';
+import type { ListEnd } from '../../hooks/inbox/usePages';
+import { CaughtUp } from './CaughtUp';
 
 interface ListState {
-  state: ReviewState;
   end: ListEnd;
   searching: boolean;
   onRetry: () => Promise<void>;
 }
 
 interface NoRowsProps extends ListState {
-  onClearSearch: () => void;
-  onShow: (state: ReviewState) => void;
+  /** Left out for a list that holds both states. */
+  state?: ReviewState;
 }
 
-const PLACES: Record<ReviewState, string> = { toReview: 'To review', reviewed: 'Reviewed' };
 const LOCAL_SEARCH = 'While you’re offline, search covers only what’s on this device.';
 const WHEN_ONLINE = 'when you’re back online.';
 
@@ -50,23 +48,17 @@ export function NoRows(props: NoRowsProps): ReactElement {
   );
 }
 
-function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShow }: NoRowsProps): ReactElement {
+function WhyNoRows({ state, end, searching, onRetry }: NoRowsProps): ReactElement {
   const navigation = useNavigation();
   const waiting = useSnapshot(({ inbox }) => inbox.toReviewCount);
-  const nothingLinked = useSnapshot(({ institutions }) => institutions.length === 0);
+  const nothingLinked = useSnapshot(({ accounts }) => accounts.length === 0);
 
   if (end === 'loading') return <LoadingView />;
   if (end === 'failed') return <FailedView message="Nothing is lost. Try again in a moment." onRetry={onRetry} />;
-  if (searching) {
-    const other = otherState(state);
-    const message = end === 'offline' ? LOCAL_SEARCH : `No merchant or note under ${PLACES[state]} has those words.`;
-    return (
-      <EmptyView icon="search" title="No matches." message={message}>
-        <ActionButton variant="secondary" label={`Look under ${PLACES[other]}`} onPress={() => onShow(other)} />
-        <ActionButton variant="quiet" label="Stop searching" onPress={onClearSearch} />
-      </EmptyView>
-    );
+  if (searching && end === 'offline') {
+    return <EmptyView icon="cloud-offline-outline" title="Nothing on this device has that." message={`Search will look through the rest ${WHEN_ONLINE}`} />;
   }
+  if (searching) return <EmptyView icon="search" title="No matches." message="Try fewer words, or an amount like 12.50." />;
   if (end === 'offline') {
     const more = state === 'toReview' && waiting;
     return (
@@ -77,6 +69,7 @@ function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShow }: No
       />
     );
   }
+  if (!state) return <EmptyView icon="file-tray" title="Nothing here yet." message="New activity will show up here." />;
   if (state === 'reviewed') {
     return <EmptyView icon="file-tray" title="Nothing reviewed yet." message="What you review is kept here." />;
   }
@@ -85,7 +78,7 @@ function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShow }: No
       <EmptyView
         icon="checkmark"
         title="All caught up."
-        message="Once you link an account, new activity will show up here."
+        message="Once you add an account, new activity will show up here."
       >
         <ActionButton
           variant="quiet"
@@ -95,15 +88,7 @@ function WhyNoRows({ state, end, searching, onRetry, onClearSearch, onShow }: No
       </EmptyView>
     );
   }
-  return (
-    <EmptyView
-      icon="checkmark"
-      title="All caught up."
-      message={'Nothing needs you right now.\nNew activity will show up here.'}
-    >
-      <ActionButton variant="quiet" label="See what you reviewed" onPress={() => onShow('reviewed')} />
-    </EmptyView>
-  );
+  return <CaughtUp />;
 }
 
 const styles = StyleSheet.create({

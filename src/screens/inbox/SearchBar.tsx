@@ -1,67 +1,81 @@
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
+import type { FoundTotals } from '../../../core/inbox/api';
 import { LIMITS_OF_USE } from '../../../core/limits';
+import { formatCents } from '../../../core/money';
+import { groupDigits } from '../../../core/text';
 import { IconButton } from '../../components/common/IconButton';
 import { TextLink } from '../../components/common/TextLink';
+import { Words } from '../../components/common/Words';
 import { TextField } from '../../components/forms/TextField';
-import { SPACE } from '../../constants/tokens';
+import { SPACE, TOUCH_TARGET } from '../../constants/tokens';
 import { useKeys } from '../../hooks/device/useKeys';
-import { useLowWindow } from '../../hooks/look/useCramped';
-import { useRoom } from '../../hooks/look/useRoom';
+import { useCramped } from '../../hooks/look/useCramped';
 
 interface SearchBarProps {
   text: string;
   onChange: (text: string) => void;
+  totals: FoundTotals | undefined;
+  /** Given where the field opens on request, and so takes the focus. */
+  onClose?: () => void;
   /** Starts selecting rows. */
   onSelect?: () => void;
 }
 
-const LABEL = 'Search merchants and notes';
-const LEAST_WIDTH_FOR_LABEL = 375;
+function totalWords({ count, inCents, outCents, movedCents }: FoundTotals): string {
+  const sums = Object.entries({ out: -outCents, in: inCents, moved: movedCents }).filter(([, cents]) => cents);
+  return [`${groupDigits(count)} found`, ...sums.map(([way, cents]) => `${formatCents(cents)}\u00a0${way}`)].join(' · ');
+}
 
-export function SearchBar({ text, onChange, onSelect }: SearchBarProps): ReactElement {
+export function SearchBar({ text, onChange, totals, onClose, onSelect }: SearchBarProps): ReactElement {
   const field = useRef<TextInput>(null);
-  const { width, textScale } = useRoom();
-  const low = useLowWindow();
+  const cramped = useCramped();
   useKeys({ '/': () => field.current?.focus() });
+  const leave = (): void => (text || !onClose ? field.current?.blur() : onClose());
 
   return (
-    <View style={[styles.bar, low && styles.besideFilters]}>
-      <View style={styles.field}>
-        <TextField
-          ref={field}
-          hideLabel
-          label={LABEL}
-          placeholder={low || width / textScale < LEAST_WIDTH_FOR_LABEL ? 'Search' : LABEL}
-          icon="search-outline"
-          value={text}
-          onChangeText={onChange}
-          onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && field.current?.blur()}
-          maxLength={LIMITS_OF_USE.searchLength}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          suffix={
-            text ? (
-              <IconButton
-                icon="close-circle"
-                label="Clear search"
-                size={20}
-                onPress={() => onChange('')}
-                style={styles.clear}
-              />
-            ) : null
-          }
-        />
+    <View style={styles.bar}>
+      <View style={styles.line}>
+        <View style={styles.grown}>
+          <TextField
+            ref={field}
+            hideLabel
+            autoFocus={onClose !== undefined}
+            label="Search by name, note or amount"
+            placeholder={cramped ? 'Search' : 'Name, note or amount'}
+            icon="search-outline"
+            value={text}
+            onChangeText={onChange}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && leave()}
+            maxLength={LIMITS_OF_USE.searchLength}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            suffix={
+              text ? (
+                <IconButton icon="close-circle" label="Clear search" size={20} onPress={() => onChange('')} style={styles.clear} />
+              ) : null
+            }
+          />
+        </View>
+        {onClose && <TextLink label="Done" onPress={onClose} />}
       </View>
-      {onSelect && <TextLink label="Select" onPress={onSelect} />}
+      {text.trim() !== '' && (
+        <View style={[styles.line, styles.totals]}>
+          <Words role="status" variant="label" style={styles.grown}>
+            {totals?.count ? totalWords(totals) : ''}
+          </Words>
+          {onSelect && <TextLink label="Select" onPress={onSelect} />}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  besideFilters: { flexGrow: 1, flexBasis: 240 },
-  field: { flex: 1 },
+  bar: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  totals: { minHeight: TOUCH_TARGET, marginBottom: -SPACE.xs },
+  grown: { flex: 1 },
   clear: { marginRight: -SPACE.md },
 });

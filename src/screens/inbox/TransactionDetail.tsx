@@ -7,6 +7,7 @@ import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import type { IconButtonProps } from '../../components/common/IconButton';
 import { EmptyView, FailedView, LoadingView } from '../../components/common/PageStates';
 import { StackPage } from '../../components/common/StackPage';
+import type { Step } from '../../components/lists/NextStep';
 import { useKeys } from '../../hooks/device/useKeys';
 import { otherState, useReviewing } from '../../hooks/inbox/useReviewing';
 import { useTransaction } from '../../hooks/inbox/useTransaction';
@@ -14,23 +15,24 @@ import { useLowWindow } from '../../hooks/look/useCramped';
 import { useReminderOn } from '../../hooks/reminders/useReminders';
 import type { RootPageProps } from '../../navigation/types';
 import { announce } from '../../utils/announce';
-import { isDoubleTap } from '../../utils/doubleTap';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { TransactionReminder } from '../reminders/TransactionReminder';
+import { LookCard } from './LookCard';
 import { MakeBillRow } from './MakeBillRow';
-import { NoteField } from './NoteField';
+import { Notes } from './Notes';
+import { NotATransferRow, VisitsRow } from './RelatedRows';
 import { TransactionFacts } from './TransactionFacts';
 import { TransactionSummary } from './TransactionSummary';
-import { useWalk } from './useWalk';
+import { usePlaceInInbox } from './usePlaceInInbox';
 
 export function TransactionDetail({ navigation, route }: RootPageProps<'TransactionDetail'>): ReactElement {
-  const { id, walk: walking = false } = route.params;
+  const { id, oneByOne = false } = route.params;
   const lookup = useTransaction(id);
   const transaction = lookup.status === 'found' ? lookup.transaction : undefined;
-  const walk = useWalk(id, walking);
+  const place = usePlaceInInbox(id, oneByOne);
   const reminded = useReminderOn(id) !== undefined;
   const { mark, undo } = useReviewing();
-  const [reminding, setReminding] = useState<Transaction | null>(null);
+  const [reminding, setReminding] = useState<{ transaction: Transaction; refund?: boolean } | null>(null);
   const low = useLowWindow();
   const page = useRef<ScrollView>(null);
 
@@ -45,24 +47,24 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
   }
 
   async function move(): Promise<void> {
-    if (!transaction || isDoubleTap('review')) return;
-    const next = walk?.below ?? walk?.above;
+    if (!transaction) return;
+    const next = place?.below ?? place?.above;
     const stored = await mark([transaction], otherState(transaction.state), () => show(transaction));
     if (!stored || transaction.state === 'reviewed') return;
     if (next) show(next);
     else if (navigation.isFocused()) navigation.goBack();
   }
 
-  const up = (): void => show(walk?.above);
-  const down = (): void => show(walk?.below);
-  const remind = (): void => setReminding(transaction ?? null);
+  const up = (): void => show(place?.above);
+  const down = (): void => show(place?.below);
+  const remind = (): void => setReminding(transaction ? { transaction } : null);
   useKeys({ j: down, k: up, e: move, r: remind, z: undo, escape: navigation.goBack });
 
   const arrows: IconButtonProps[] = [
-    { icon: 'chevron-up', label: 'Previous transaction', disabled: !walk?.above, onPress: up },
-    { icon: 'chevron-down', label: 'Next transaction', disabled: !walk?.below, onPress: down },
+    { icon: 'chevron-up', label: 'Previous transaction', disabled: !place?.above, onPress: up },
+    { icon: 'chevron-down', label: 'Next transaction', disabled: !place?.below, onPress: down },
   ];
-  const frame = { title: walk?.place ?? 'Transaction', actions: walk ? arrows : [], banner: <ConnectionBanner /> };
+  const frame = { title: place?.words ?? 'Transaction', actions: place ? arrows : [], banner: <ConnectionBanner /> };
 
   if (lookup.status !== 'found') {
     return (
@@ -82,7 +84,16 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
     );
   }
 
-  const { transaction: shown, paidBill } = lookup;
+  const { transaction: shown, details } = lookup;
+  const { otherSide, paidBill, returnedBill } = details;
+  const sides = otherSide ? [shown, otherSide] : [shown];
+  function take(step: Step): void {
+    const bill = paidBill ?? returnedBill;
+    if (step === 'move') void move();
+    else if (step === 'refund') setReminding({ transaction: shown, refund: true });
+    else if (bill) navigation.navigate('BillPage', { billId: bill.id });
+  }
+
   const toReview = shown.state === 'toReview';
   const remindInPage = low && !shown.released;
   const reminderButton = (
@@ -112,12 +123,17 @@ export function TransactionDetail({ navigation, route }: RootPageProps<'Transact
         </>
       }
     >
+      <LookCard transaction={shown} details={details} onTake={take} />
       {remindInPage && reminderButton}
-      <TransactionReminder key={`reminder ${id}`} transaction={shown} />
-      <TransactionFacts transaction={shown} paidBill={paidBill} />
-      <NoteField key={`note ${id}`} transaction={shown} />
-      <MakeBillRow transaction={shown} paidBillId={paidBill?.id} />
-      {reminding && <ReminderSheet transaction={reminding} onClose={() => setReminding(null)} />}
+      {sides.map((side) => (
+        <TransactionReminder key={side.id} transaction={side} />
+      ))}
+      <VisitsRow transaction={shown} details={details} />
+      <TransactionFacts transaction={shown} details={details} />
+      <Notes key={`notes ${id}`} transaction={shown} otherSide={otherSide} />
+      {shown.transferId && <NotATransferRow id={id} transferId={shown.transferId} />}
+      <MakeBillRow transaction={sides.find(({ amountCents }) => amountCents < 0) ?? shown} paidBillId={paidBill?.id} />
+      {reminding && <ReminderSheet {...reminding} onClose={() => setReminding(null)} />}
     </StackPage>
   );
 }

@@ -1,49 +1,93 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { AccountsPart } from '../../../core/accounts/api';
+import type { Day } from '../../../core/days';
 import { longDay, shortDay } from '../../../core/dayWords';
-import type { Transaction, TransactionDetails } from '../../../core/inbox/api';
+import type { Transaction } from '../../../core/inbox/api';
+import { SPENDING_KIND_NAMES, spendingKindOf } from '../../../core/inbox/spendingKinds';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
-import { useSnapshot, useToday } from '../../hooks/data/useSnapshot';
+import { useLedger } from '../../hooks/balance/useLedger';
+import { useToday } from '../../hooks/data/useSnapshot';
+import type { Details } from '../../hooks/inbox/useTransaction';
 import { unpostedWord } from '../../utils/transactionLook';
 
-interface TransactionFactsProps {
-  transaction: Transaction;
-  paidBill: TransactionDetails['paidBill'];
+/** By label. One with no value is left out. */
+type Facts = Record<string, string | false | null | undefined>;
+
+function whereabouts({ accountId }: Transaction, held: AccountsPart | null): { account?: string; bank?: string } {
+  const account = held?.accounts.find(({ id }) => id === accountId);
+  const bank = held?.institutions.find(({ id }) => id === account?.institutionId)?.name;
+  return { account: account?.mask ? `${account.name} ••${account.mask}` : account?.name, bank };
 }
 
-export function TransactionFacts({ transaction, paidBill }: TransactionFactsProps): ReactElement {
-  const today = useToday();
-  const account = useSnapshot(({ accounts }) => accounts.find(({ id }) => id === transaction.accountId));
-  const bank = useSnapshot(({ institutions }) => institutions.find(({ id }) => id === account?.institutionId)?.name);
+function statusOf(transaction: Transaction): string {
   const status = unpostedWord(transaction) ?? 'Posted';
-  const reviewed = transaction.state === 'reviewed' && !transaction.released;
+  return transaction.state === 'reviewed' && !transaction.released ? `${status} · Reviewed` : status;
+}
+
+function factsOf(transaction: Transaction, { paidBill, returnedBill }: Details, held: AccountsPart | null, today: Day): Facts {
+  const { account, bank } = whereabouts(transaction, held);
+  const kind = transaction.amountCents < 0 && spendingKindOf(transaction);
+  const due = (bill: Details['returnedBill']): string | null => bill && `${bill.name}, due ${shortDay(bill.dueDate, today)}`;
+  return {
+    Date: longDay(transaction.date),
+    Account: account,
+    Bank: bank,
+    Status: statusOf(transaction),
+    Kind: kind && SPENDING_KIND_NAMES[kind],
+    'Bill paid': due(paidBill),
+    'Came back for': due(returnedBill),
+    'Bank’s text': transaction.bankText,
+  };
+}
+
+function sideFacts(side: Transaction, held: AccountsPart | null): Facts {
+  return {
+    [side.amountCents < 0 ? 'From' : 'To']: whereabouts(side, held).account,
+    Date: longDay(side.date),
+    Status: statusOf(side),
+    'Bank’s text': side.bankText ?? side.merchant,
+  };
+}
+
+/** A transfer has a card for each side. */
+export function TransactionFacts({ transaction, details }: { transaction: Transaction; details: Details }): ReactElement {
+  const today = useToday();
+  const held = useLedger();
+  const { otherSide } = details;
+  if (!otherSide) return <FactCard facts={factsOf(transaction, details, held, today)} />;
+  const [outflow, inflow] = transaction.amountCents < 0 ? [transaction, otherSide] : [otherSide, transaction];
+  return (
+    <>
+      <FactCard facts={sideFacts(outflow, held)} />
+      <FactCard facts={sideFacts(inflow, held)} />
+    </>
+  );
+}
+
+function FactCard({ facts }: { facts: Facts }): ReactElement {
   return (
     <RowGroup inset={SPACE.lg}>
-      <Fact label="Date" value={longDay(transaction.date)} />
-      {account && <Fact label="Account" value={account.mask ? `${account.name} ••${account.mask}` : account.name} />}
-      {bank ? <Fact label="Bank" value={bank} /> : null}
-      <Fact label="Status" value={reviewed ? `${status} · Reviewed` : status} />
-      {paidBill && <Fact label="Bill paid" value={`${paidBill.name}, due ${shortDay(paidBill.dueDate, today)}`} />}
+      {Object.entries(facts).map(
+        ([label, value]) =>
+          value && (
+            <View key={label} accessible style={styles.fact}>
+              <Words variant="small" tone="secondary">
+                {label}
+              </Words>
+              <Words selectable variant="label" align="right" style={styles.value}>
+                {value}
+              </Words>
+            </View>
+          ),
+      )}
     </RowGroup>
   );
 }
 
-function Fact({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View accessible style={styles.fact}>
-      <Words variant="small" tone="secondary">
-        {label}
-      </Words>
-      <Words variant="label" align="right" style={styles.value}>
-        {value}
-      </Words>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: 14 },
+  fact: { flexDirection: 'row', gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   value: { flex: 1 },
 });

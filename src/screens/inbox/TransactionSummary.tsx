@@ -9,7 +9,7 @@ import { Words } from '../../components/common/Words';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { useSnapshot } from '../../hooks/data/useSnapshot';
 import { themedStyles } from '../../hooks/look/usePalette';
-import { movementIcon } from '../../utils/transactionLook';
+import { namesOf, transactionIcon } from '../../utils/transactionLook';
 
 function remarkOn({ released, earlier, pending }: Transaction): string | null {
   if (released) return 'Your bank released this, so no money moved';
@@ -21,24 +21,26 @@ function remarkOn({ released, earlier, pending }: Transaction): string | null {
 
 export function TransactionSummary({ transaction }: { transaction: Transaction }): ReactElement {
   const styles = useStyles();
-  const accountType = useSnapshot(({ accounts }) => accounts.find(({ id }) => id === transaction.accountId)?.type);
-  const remark = remarkOn(transaction);
+  const { accountId, amountCents, transferId, released } = transaction;
+  const accounts = useSnapshot((snapshot) => snapshot.accounts);
+  const { title, place } = namesOf(transaction, accounts);
+  const remark = transferId ? place : remarkOn(transaction);
   return (
     <Panel raised style={styles.card}>
-      <IconDisc size={56} {...movementIcon(transaction, accountType ?? 'other')} />
+      <IconDisc size={56} {...transactionIcon(transaction, accounts?.find(({ id }) => id === accountId)?.type)} />
       <Words level={2} variant="section" align="center" style={styles.merchant}>
-        {transaction.merchant}
+        {title}
       </Words>
       <Amount
-        movement
+        movement={!transferId}
         variant="balance"
         weight="bold"
-        cents={transaction.amountCents}
-        {...(transaction.released && { tone: 'secondary' })}
+        cents={transferId ? Math.abs(amountCents) : amountCents}
+        {...(released && { tone: 'secondary' })}
       />
       {remark && (
         <View style={styles.remark}>
-          <Icon name="information-circle-outline" size={16} tone="blue" />
+          {!transferId && <Icon name="information-circle-outline" size={16} tone="blue" />}
           <Words variant="small" style={styles.remarkWords}>
             {remark}
           </Words>

@@ -1,2 +1,3 @@
+export { AccountActivity, Visits } from './Activity';
 export { Inbox } from './Inbox';
 export { TransactionDetail } from './TransactionDetail';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Transaction } from '../../../core/inbox/api';
 import { LIMITS_OF_USE } from '../../../core/limits';
@@ -7,27 +7,40 @@ import { SectionHeading } from '../../components/common/SectionHeading';
 import { Words } from '../../components/common/Words';
 import { TextField } from '../../components/forms/TextField';
 import { SPACE } from '../../constants/tokens';
-import { useOnline } from '../../hooks/data/useOnline';
 import { useSelfSavingNote } from '../../hooks/inbox/useSelfSavingNote';
 
 const { noteLength } = LIMITS_OF_USE;
 const NEARLY_FULL = 0.9 * noteLength;
 
-export function NoteField({ transaction }: { transaction: Transaction }): ReactElement {
-  const online = useOnline();
+/** A transfer shows its other side's note too, if that has one. Key it by the transaction's id. */
+export function Notes({ transaction, otherSide }: { transaction: Transaction; otherSide: Transaction | null }): ReactElement {
+  // Once shown it stays, also while it is emptied and typed again.
+  const [otherNoted, setOtherNoted] = useState(false);
+  if (otherSide?.note && !otherNoted) setOtherNoted(true);
+  return (
+    <>
+      {otherSide && otherNoted && (
+        <NoteField key={otherSide.id} transaction={otherSide} title={`Note on the money ${otherSide.amountCents < 0 ? 'out' : 'in'}`} />
+      )}
+      <NoteField transaction={transaction} title="Note" />
+    </>
+  );
+}
+
+function NoteField({ transaction, title }: { transaction: Transaction; title: string }): ReactElement {
   const { text, progress, type, save } = useSelfSavingNote(transaction);
   const status = {
-    untouched: text ? 'Saved' : '',
     typing: 'Saving…',
-    saved: online ? 'Saved' : 'Saved on this device',
-    failed: 'Not saved yet',
+    onDevice: 'Saved on this device',
+    saved: text ? 'Saved' : '',
+    failed: 'Not saved',
   }[progress];
 
   return (
     <View style={styles.section}>
       <SectionHeading
         quiet
-        title="Note"
+        title={title}
         trailing={
           <Words variant="caption" tone={progress === 'failed' ? 'amber' : 'secondary'}>
             {status}
@@ -37,7 +50,7 @@ export function NoteField({ transaction }: { transaction: Transaction }): ReactE
       <TextField
         multiline
         hideLabel
-        label="Note"
+        label={title}
         placeholder="Anything you’d like to remember"
         value={text}
         onChangeText={type}
