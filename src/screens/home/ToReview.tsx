@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { InboxHead } from '../../../core/inbox/api';
+import { inReviewOrder } from '../../../core/inbox/order';
 import { groupDigits } from '../../../core/text';
 import { ListRow } from '../../components/common/ListRow';
 import { Panel } from '../../components/common/Panel';
 import { SectionHeading } from '../../components/common/SectionHeading';
-import { TransactionRow } from '../../components/lists/TransactionRow';
+import { placeAmong, TransactionRow } from '../../components/lists/TransactionRow';
 import { SPACE } from '../../constants/tokens';
 import { useSnapshot } from '../../hooks/data/useSnapshot';
 import type { HomePageProps } from '../../navigation/types';
@@ -21,7 +22,8 @@ export function ToReview(): ReactElement | null {
 
 const Newest = memo(function Newest({ inbox }: { inbox: InboxHead }) {
   const { navigate } = useNavigation<HomePageProps<'Home'>['navigation']>();
-  const { items, toReviewCount } = inbox;
+  const { toReviewCount } = inbox;
+  const rows = inReviewOrder(inbox).slice(0, SHOWN);
   const seeAll = {
     label: toReviewCount > 1 ? `See all ${groupDigits(toReviewCount)}` : 'See all',
     onPress: () => navigate('InboxTab', { screen: 'Inbox', params: { filter: 'toReview' } }),
@@ -30,14 +32,19 @@ const Newest = memo(function Newest({ inbox }: { inbox: InboxHead }) {
   return (
     <View style={styles.section}>
       <SectionHeading title="To review" link={toReviewCount ? seeAll : undefined} />
-      {items.slice(0, SHOWN).map((transaction) => (
-        <TransactionRow
-          key={transaction.id}
-          showDate
-          transaction={transaction}
-          onPress={() => navigate('TransactionDetail', { id: transaction.id, walk: true })}
-        />
-      ))}
+      {rows.length > 0 && (
+        <View>
+          {rows.map((transaction, index) => (
+            <TransactionRow
+              key={transaction.id}
+              showDate
+              place={placeAmong(index, rows.length)}
+              transaction={transaction}
+              onPress={() => navigate('TransactionDetail', { id: transaction.id, oneByOne: true })}
+            />
+          ))}
+        </View>
+      )}
       {!toReviewCount && (
         <Panel flush>
           <ListRow

@@ -119,6 +119,19 @@ test('a 500 signs nobody out, and a 401 does but keeps the queue for that member
   await serverHasReviewed(me, 'Shop 2');
 });
 
+test('a note that is being typed when the sign-in ends is sent after the next one', async () => {
+  const { server, me } = await memberWithShops(1);
+  await openInbox(me);
+  await findRow('Shop 1');
+  const allow = server.faults.refuse('GET /transactions/', 401, { code: 'unauthorized', message: 'Sign in again.' });
+  fireEvent.press(await findRow('Shop 1'));
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Half a thou');
+  await screen.findByLabelText('Password');
+  allow();
+  await signInAs(me.email);
+  await waitFor(async () => expect(await onServer(me, '')).toMatchObject([{ note: 'Half a thou' }]));
+});
+
 test('after signing out with requests in flight, the next member sees and sends nothing of the first', async () => {
   const { server, me } = await memberWithShops(3);
   const { me: next } = await server.linkedMember({ history: (bank) => bank.add('card', -1_00, 'Own Shop') });

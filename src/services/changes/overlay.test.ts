@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import type { InboxHead, Transaction } from '../../../core/inbox/api';
+import { oneRowEach } from '../../../core/inbox/order';
 import { aMovement, aTransaction } from '../../../core/inbox/testing/builders';
 import { aReminder } from '../../../core/reminders/testing/builders';
 import { SEEDED } from '../../../core/testing/seeded';
@@ -9,41 +10,53 @@ import { overlayReminders } from './overlayReminders';
 import { overlayInbox, overlayList } from './overlayTransactions';
 
 const HEAD_SIZE = 4;
-const ledger = (count: number) =>
-  Array.from({ length: count }, (_, index) => aTransaction({ id: `t${count - index}`, arrival: count - index }));
 const toReview = (all: Transaction[]) => all.filter(({ state }) => state === 'toReview');
 const ids = (items: Transaction[]) => items.map(({ id }) => id);
 
+/** Newest first. With `mixed`, it holds two transfers and two that are worth a look. */
+function ledger(count: number, mixed = false) {
+  const otherSide = { 1: 2, 2: 1, 4: 9, 9: 4 };
+  return Array.from({ length: count }, (_, index) => {
+    const arrival = count - index;
+    const transferId = mixed && otherSide[arrival] <= count ? `t${otherSide[arrival]}` : null;
+    return aTransaction({ id: `t${arrival}`, arrival, transferId, flag: mixed && [3, 8].includes(arrival) ? 'fee' : null });
+  });
+}
+
 function headOf(all: Transaction[]): InboxHead {
   const open = toReview(all);
+  const worthALook = open.filter(({ flag }) => flag);
   return {
     items: open.slice(0, HEAD_SIZE),
     nextCursor: open.length > HEAD_SIZE ? 'more' : null,
-    toReviewCount: open.length,
+    toReviewCount: oneRowEach(open).length,
+    worthALook,
+    worthALookCount: worthALook.length,
     lastArrival: all.length,
   };
 }
 
 /** Plays moves as a member could make them, and keeps what the server would hold after each. */
-function play(count: number, moves: (number | 'all' | 'allThenUndo')[]) {
-  const states = [ledger(count)];
+function play(count: number, moves: (number | 'all' | 'allThenUndo')[], mixed = false) {
+  const states = [ledger(count, mixed)];
   const changes: Change[] = [];
   const step = (change: Change, next: Transaction[]) => void (changes.push(change), states.push(next));
   for (const move of moves) {
     const all = states.at(-1)!;
+    const { items, toReviewCount, worthALookCount } = headOf(all);
     if (typeof move === 'number') {
       const seen = all[move % count];
       const state = seen.state === 'toReview' ? 'reviewed' : 'toReview';
       step(
         { kind: 'review', transactions: [seen], state },
-        all.map((item) => (item === seen ? { ...item, state } : item)),
+        all.map((item) => (item === seen || item.transferId === seen.id ? { ...item, state } : item)),
       );
-    } else if (toReview(all).length) {
-      const { items, toReviewCount } = headOf(all);
-      const batch: ReviewBatch = { id: `b${changes.length}`, throughArrival: count, count: toReviewCount, head: items };
+    } else if (toReviewCount > worthALookCount) {
+      const head = items.filter(({ flag }) => !flag);
+      const batch: ReviewBatch = { id: `b${changes.length}`, throughArrival: count, count: toReviewCount - worthALookCount, head };
       step(
         { kind: 'reviewAll', batch },
-        all.map((item) => ({ ...item, state: 'reviewed' })),
+        all.map((item) => (item.flag ? item : { ...item, state: 'reviewed' })),
       );
       if (move === 'allThenUndo') step({ kind: 'undoReviewAll', batch }, all);
     }
@@ -51,21 +64,22 @@ function play(count: number, moves: (number | 'all' | 'allThenUndo')[]) {
   return { states, changes };
 }
 
-test('whichever earlier reply the changes are laid over, the count is the one that the server will reach', () => {
+test('whichever earlier reply the changes are laid over, the counts are those that the server will reach', () => {
   const moves = fc.array(
     fc.oneof({ weight: 6, arbitrary: fc.nat(11) }, fc.constantFrom('all' as const, 'allThenUndo' as const)),
     { maxLength: 12 },
   );
   fc.assert(
-    fc.property(fc.integer({ min: 1, max: 12 }), moves, fc.nat(), (count, played, pick) => {
-      const { states, changes } = play(count, played);
+    fc.property(fc.integer({ min: 1, max: 12 }), moves, fc.nat(), fc.boolean(), (count, played, pick, mixed) => {
+      const { states, changes } = play(count, played, mixed);
       const sent = pick % states.length;
       const shown = overlayInbox(headOf(states[sent]), changes.slice(sent));
-      const open = toReview(states.at(-1)!);
-      expect(shown.toReviewCount).toBe(open.length);
-      expect(ids(open)).toEqual(expect.arrayContaining(ids(shown.items)));
+      const reached = headOf(states.at(-1)!);
+      expect([shown.toReviewCount, shown.worthALookCount]).toEqual([reached.toReviewCount, reached.worthALookCount]);
+      expect(ids(shown.worthALook)).toEqual(ids(reached.worthALook));
+      expect(ids(toReview(states.at(-1)!))).toEqual(expect.arrayContaining(ids(shown.items)));
     }),
-    { ...SEEDED, numRuns: 2000 },
+    { ...SEEDED, numRuns: 3000 },
   );
 });
 

@@ -66,7 +66,10 @@ export async function review(...merchants: string[]) {
 
 export const pullToRefresh = () => act(async () => void fireEvent(screen.getByTestId('transactions'), 'refresh'));
 
-export const search = (text: string) => fireEvent.changeText(screen.getByLabelText('Search merchants and notes'), text);
+export async function search(text: string) {
+  if (screen.queryByLabelText('Search')) await press('Search');
+  fireEvent.changeText(screen.getByLabelText(/^Search by/), text);
+}
 
 export async function onServer(me: TestMember, query: string): Promise<Transaction[]> {
   return (await me.call('GET', `/transactions?${query}`)).items;
