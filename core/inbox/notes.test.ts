@@ -24,7 +24,8 @@ test('sending an edit twice changes nothing, and no unseen line is lost', () => 
     fc.property(text, text, text, (seen, theirs, mine) => {
       const once = editedNote(theirs, mine, [seen]);
       assert.equal(editedNote(once, mine, [seen]), once);
-      for (const line of theirs.split('\n')) assert.ok(seen.split('\n').includes(line) || (once ?? '').includes(line.trim()));
+      for (const line of theirs.split('\n'))
+        assert.ok(seen.split('\n').includes(line) || (once ?? '').includes(line.trim()));
     }),
     SEEDED,
   );

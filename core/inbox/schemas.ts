@@ -9,14 +9,22 @@ export const transactionChangeSchema = object({
   state: choiceOf(REVIEW_STATES),
   note: textUpTo(LIMITS_OF_USE.noteLength).nullable(),
   /** The texts of the note that the writer had seen. With it, what another device wrote meanwhile is kept. */
-  replaces: array(textUpTo(LIMITS_OF_USE.noteLength).defined()).typeError('This should be a list of texts.').max(INBOX_LIMITS.textsReplaced, 'That names too many earlier texts.'),
+  replaces: array(textUpTo(LIMITS_OF_USE.noteLength).defined())
+    .typeError('This should be a list of texts.')
+    .max(INBOX_LIMITS.textsReplaced, 'That names too many earlier texts.'),
 });
 export type TransactionChange = InferType<typeof transactionChangeSchema>;
 
-export const listFilterSchema = object({ state: choiceOf(REVIEW_STATES), q: searchText, accountId: textUpTo(LIMITS_OF_USE.searchLength) });
+export const listFilterSchema = object({
+  state: choiceOf(REVIEW_STATES),
+  q: searchText,
+  accountId: textUpTo(LIMITS_OF_USE.searchLength),
+});
 export type ListFilter = InferType<typeof listFilterSchema>;
 
-export const pageRequestSchema = listFilterSchema.concat(object({ cursor: string(), size: choiceOf(['long'] as const) }));
+export const pageRequestSchema = listFilterSchema.concat(
+  object({ cursor: string(), size: choiceOf(['long'] as const) }),
+);
 export type PageRequest = InferType<typeof pageRequestSchema>;
 
 export const reviewSchema = object({

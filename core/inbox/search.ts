@@ -9,11 +9,19 @@ export interface SearchPiece {
 }
 
 export function searchPieces(search: string): SearchPiece[] {
-  const texts = foldText(search).replace(/\p{Cf}/gu, '').replace(/\$\s+(?=\d)/g, '$').split(/\s+/);
-  return [...new Set(texts)].filter(Boolean).map((text) => ({ text, cents: readTypedAmount(text.replace(/^[-−–+]/, '')).cents }));
+  const texts = foldText(search)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\$\s+(?=\d)/g, '$')
+    .split(/\s+/);
+  return [...new Set(texts)]
+    .filter(Boolean)
+    .map((text) => ({ text, cents: readTypedAmount(text.replace(/^[-−–+]/, '')).cents }));
 }
 
-export function fitsSearch({ merchant, bankText, note, amountCents }: Transaction, pieces: readonly SearchPiece[]): boolean {
+export function fitsSearch(
+  { merchant, bankText, note, amountCents }: Transaction,
+  pieces: readonly SearchPiece[],
+): boolean {
   const searched = foldText([merchant, bankText, note].join('\n'));
   return pieces.every(({ text, cents }) => searched.includes(text) || cents === Math.abs(amountCents));
 }

@@ -5,8 +5,13 @@ import type { Transaction } from './api';
 import { aTransaction } from './testing/builders';
 import { weekSummary } from './week';
 
-const TYPES = new Map<string, AccountType>([['checking', 'checking'], ['card', 'creditCard'], ['fund', 'investment']]);
-const one = (merchant: string, amountCents: number, more: Partial<Transaction> = {}) => aTransaction({ id: merchant, merchant, amountCents, ...more });
+const TYPES = new Map<string, AccountType>([
+  ['checking', 'checking'],
+  ['card', 'creditCard'],
+  ['fund', 'investment'],
+]);
+const one = (merchant: string, amountCents: number, more: Partial<Transaction> = {}) =>
+  aTransaction({ id: merchant, merchant, amountCents, ...more });
 
 test('transfers and card payments are not spending, also when their other side is not here', () => {
   const week = [
@@ -26,11 +31,18 @@ test('transfers and card payments are not spending, also when their other side i
     one('Harbor Inn', -200_00, { released: true }),
     one('Long View Fund', -500_00, { accountId: 'fund' }),
   ];
-  assert.deepEqual(weekSummary(week, TYPES, (id) => id === 'rent'), {
-    inCents: 1020_00,
-    billsCents: -800_00,
-    otherCents: -221_00,
-    movedCents: -175_00,
-    largest: [{ kind: 'groceries', cents: 70_00 }, { kind: 'gettingAround', cents: 50_00 }, { kind: 'eatingOut', cents: 6_00 }],
-  });
+  assert.deepEqual(
+    weekSummary(week, TYPES, (id) => id === 'rent'),
+    {
+      inCents: 1020_00,
+      billsCents: -800_00,
+      otherCents: -221_00,
+      movedCents: -175_00,
+      largest: [
+        { kind: 'groceries', cents: 70_00 },
+        { kind: 'gettingAround', cents: 50_00 },
+        { kind: 'eatingOut', cents: 6_00 },
+      ],
+    },
+  );
 });

@@ -12,9 +12,12 @@ const ACCOUNTS: OwnAccounts = new Map([
   ['savings', { name: 'Rainy Day', mask: '0917', type: 'savings', bankName: 'Alder Savings' }],
 ]);
 const day = (offset: number) => shiftDay('2027-03-10', offset);
-const out = (merchant: string, more: Partial<Movement> = {}) => aMovement({ id: merchant, merchant, amountCents: -60_00, ...more });
-const into = (accountId: string, merchant: string, more: Partial<Movement> = {}) => out(merchant, { accountId, amountCents: 60_00, ...more });
-const pairs = (...sides: Movement[]) => pairTransfers(sides, ACCOUNTS).map(({ outflow, inflow }) => `${outflow.id} > ${inflow.id}`);
+const out = (merchant: string, more: Partial<Movement> = {}) =>
+  aMovement({ id: merchant, merchant, amountCents: -60_00, ...more });
+const into = (accountId: string, merchant: string, more: Partial<Movement> = {}) =>
+  out(merchant, { accountId, amountCents: 60_00, ...more });
+const pairs = (...sides: Movement[]) =>
+  pairTransfers(sides, ACCOUNTS).map(({ outflow, inflow }) => `${outflow.id} > ${inflow.id}`);
 
 test('two sides that read as a transfer or a card payment are one', () => {
   const transfers = [
@@ -25,7 +28,10 @@ test('two sides that read as a transfer or a card payment are one', () => {
     [out('PINE BANK EPAY'), into('card', 'PAYMENT - THANK YOU')],
     [out('Online Transfer'), into('card', 'Payment Received')],
   ];
-  assert.deepEqual(transfers.filter((sides) => pairs(...sides).length !== 1), []);
+  assert.deepEqual(
+    transfers.filter((sides) => pairs(...sides).length !== 1),
+    [],
+  );
 });
 
 test('equal amounts alone, a friend, a refund, one account or six days are not', () => {
@@ -43,11 +49,18 @@ test('equal amounts alone, a friend, a refund, one account or six days are not',
     [out('Online Transfer'), into('savings', 'Transfer in', { date: day(6) })],
     [out('Online Transfer'), into('savings', 'Transfer in', { amountCents: 60_01 })],
   ];
-  assert.deepEqual(others.flatMap((sides) => pairs(...sides)), []);
+  assert.deepEqual(
+    others.flatMap((sides) => pairs(...sides)),
+    [],
+  );
 });
 
 test('each side pairs once: with the one that names it, and then with the nearest', () => {
-  const named = pairs(out('Online Transfer'), out('Transfer to Rainy Day', { date: day(-2) }), into('savings', 'Transfer in'));
+  const named = pairs(
+    out('Online Transfer'),
+    out('Transfer to Rainy Day', { date: day(-2) }),
+    into('savings', 'Transfer in'),
+  );
   assert.deepEqual(named, ['Transfer to Rainy Day > Transfer in']);
   const sides = [0, 3].flatMap((at) => [
     out('Online Transfer', { id: `out ${at}`, date: day(at) }),

@@ -5,7 +5,18 @@ import type { Transaction, TransactionPage } from '../../core/inbox/api';
 import type { Db } from '../db/tables';
 import { listTransactions } from './listing';
 
-const HEADINGS = ['Date', 'Merchant', 'Amount', 'Account', 'Status', 'Reviewed', 'Note', 'Bank', 'Last digits', 'Bank text'];
+const HEADINGS = [
+  'Date',
+  'Merchant',
+  'Amount',
+  'Account',
+  'Status',
+  'Reviewed',
+  'Note',
+  'Bank',
+  'Last digits',
+  'Bank text',
+];
 
 const FOR_SPREADSHEETS: Options = {
   record_delimiter: 'windows',
@@ -36,7 +47,18 @@ async function* csvPages(db: Db, memberId: string): AsyncGenerator<string> {
     const reviewed = state === 'reviewed' ? 'Yes' : 'No';
     // With its dots, so that a spreadsheet keeps a leading zero.
     const digits = account?.mask && `••${account.mask}`;
-    return [date, merchant, amountCents, account?.name, statusOf(item), reviewed, note, account?.bank, digits, bankText];
+    return [
+      date,
+      merchant,
+      amountCents,
+      account?.name,
+      statusOf(item),
+      reviewed,
+      note,
+      account?.bank,
+      digits,
+      bankText,
+    ];
   };
   yield stringify([HEADINGS], { ...FOR_SPREADSHEETS, bom: true });
   for (let cursor: string | null = ''; cursor !== null; await nextTurn()) {

@@ -25,7 +25,9 @@ export async function readDetails({ tx, member }: MemberView, id: string): Promi
     paidBill: bill && !payment?.returned ? { ...bill, earlierPriceCents: payment?.price?.fromCents } : null,
     returnedBill: payment?.returned ? bill : null,
     otherSide: (transferId && (await findTransaction(tx, member.id, transferId))) || null,
-    visits: visits.length ? { count: visits.length, totalCents: sumCents(visits, ({ amountCents }) => -amountCents) } : null,
+    visits: visits.length
+      ? { count: visits.length, totalCents: sumCents(visits, ({ amountCents }) => -amountCents) }
+      : null,
   };
 }
 

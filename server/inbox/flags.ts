@@ -4,7 +4,16 @@ import type { Updateable } from 'kysely';
 import { shiftDay } from '../../core/days';
 import { groupBy } from '../../core/groupBy';
 import type { LookReason, Transaction } from '../../core/inbox/api';
-import { DOUBLE, doublesAreAHabit, isPurchase, LARGE, looksTheSame, outgrewItsHold, sameMerchant, standsOut } from '../../core/inbox/flags';
+import {
+  DOUBLE,
+  doublesAreAHabit,
+  isPurchase,
+  LARGE,
+  looksTheSame,
+  outgrewItsHold,
+  sameMerchant,
+  standsOut,
+} from '../../core/inbox/flags';
 import { newestFirst, spanAround } from '../../core/inbox/order';
 import { readsAsFee, readsAsReturned } from '../../core/movements/kinds';
 import { payeeOf } from '../../core/movements/payee';
@@ -77,7 +86,10 @@ class Judge {
     if (this.bills.has(charge.id) && (await readBillPayments(tx, member.id, [first.id])).size) return true;
     const span = { from: shiftDay(charge.date, -DOUBLE.habitDays), through: charge.date };
     const there = await readPurchasesLike(tx, charge, { memberId: member.id, ...span });
-    return doublesAreAHabit(charge, there.filter((other) => newestFirst(charge, other) < 0));
+    return doublesAreAHabit(
+      charge,
+      there.filter((other) => newestFirst(charge, other) < 0),
+    );
   }
 
   private async isLargeAndNew(charge: Transaction): Promise<boolean> {
@@ -109,9 +121,23 @@ async function judge(change: MemberChange, batch: Transaction[]): Promise<void> 
   }
 }
 
-async function update({ tx }: MemberChange, items: Transaction[], columns: Updateable<Tables['transactions']>): Promise<void> {
+async function update(
+  { tx }: MemberChange,
+  items: Transaction[],
+  columns: Updateable<Tables['transactions']>,
+): Promise<void> {
   if (!items.length) return;
-  await tx.updateTable('transactions').set(columns).where(isAnyOf(tx, 'id', items.map(({ id }) => id))).execute();
+  await tx
+    .updateTable('transactions')
+    .set(columns)
+    .where(
+      isAnyOf(
+        tx,
+        'id',
+        items.map(({ id }) => id),
+      ),
+    )
+    .execute();
 }
 
 /** What is new or changed, and what was marked before if this news could take its reason away. */
@@ -124,7 +150,10 @@ async function readConcerned({ tx, member }: MemberChange, news: LedgerNews): Pr
   if (!reshaped && !changed.length && fresh.length === added.length) return concerned;
   const named = new Set(ids);
   const marked = (await readOpenLooks(tx, { memberId: member.id })).map(transactionOf);
-  return [...concerned, ...marked.filter(({ id, flag }) => !named.has(id) && (flag === 'duplicate' || flag === 'largeNew'))];
+  return [
+    ...concerned,
+    ...marked.filter(({ id, flag }) => !named.has(id) && (flag === 'duplicate' || flag === 'largeNew')),
+  ];
 }
 
 export const flagFollower: LedgerFollower = {
@@ -133,6 +162,9 @@ export const flagFollower: LedgerFollower = {
     const wasHeld = new Set(news.changed.filter(({ before }) => before.pending).map(({ after }) => after.id));
     const grown = new Set(concerned.filter((item) => wasHeld.has(item.id) && !item.transferId && outgrewItsHold(item)));
     await update(change, [...grown], { flag: 'grew', state: 'toReview', review_batch: null });
-    await judge(change, concerned.filter((item) => item.state === 'toReview' && item.flag !== 'grew' && !grown.has(item)));
+    await judge(
+      change,
+      concerned.filter((item) => item.state === 'toReview' && item.flag !== 'grew' && !grown.has(item)),
+    );
   },
 };

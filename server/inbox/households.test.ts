@@ -34,7 +34,11 @@ async function liveAYear(t: TestContext, seed: number) {
     await receive(before, today, 'toReview');
     const card = await me.call<WeekSummary>('GET', '/transactions/week');
     const lines = [card.inCents, card.billsCents, card.otherCents, card.movedCents];
-    assert.equal(sumCents(lines, (cents) => cents), worthOn(today) - worthOn(before), `the week to ${today}`);
+    assert.equal(
+      sumCents(lines, (cents) => cents),
+      worthOn(today) - worthOn(before),
+      `the week to ${today}`,
+    );
   }
   const accepted = new Set(items.flatMap(({ payments }) => payments.map(({ id }) => truthOf.get(id)?.billId)));
   const year = (await listAll(me, { size: 'long' })).filter(({ date }) => date > LINK_DAY);
@@ -53,7 +57,10 @@ for (let seed = 1; seed <= SEEDS; seed++) {
     const flagged = year.filter(({ flag }) => flag);
     t.diagnostic(`${planted.length} planted, ${flagged.length} of ${year.length} flagged`);
     assert.ok(planted.length > 0);
-    assert.deepEqual(planted.filter((each) => each.flag !== reasonFor(each)), []);
+    assert.deepEqual(
+      planted.filter((each) => each.flag !== reasonFor(each)),
+      [],
+    );
     assert.ok(flagged.length * 25 <= year.length);
   });
 }

@@ -56,8 +56,12 @@ test('search takes words in any order, from the name, the bank’s text and the 
   await bank.release(held);
   await me.call('PATCH', `/transactions/${books}`, { note: 'Gift for Mum' });
   const found = async (q: string, more = {}) => ids(await listAll(me, { q, ...more })).reverse();
-  for (const q of ['mum portland BIRCH', '$1,612.00', '−$1,612', '$ 1612', 'gift\u00a01612', '\u200emum']) assert.deepEqual(await found(q), [books], q);
-  assert.deepEqual([await found('1612'), await found('9,50'), await found('9'), await found('birch sam')], [[books, bakery], [refund, bakery], [], []]);
+  for (const q of ['mum portland BIRCH', '$1,612.00', '−$1,612', '$ 1612', 'gift\u00a01612', '\u200emum'])
+    assert.deepEqual(await found(q), [books], q);
+  assert.deepEqual(
+    [await found('1612'), await found('9,50'), await found('9'), await found('birch sam')],
+    [[books, bakery], [refund, bakery], [], []],
+  );
   assert.deepEqual(await found('b i r c h o k s 9.5 bo oo ok'), [refund]);
   assert.deepEqual(await found('', { accountId: bank.card }), [refund]);
 
@@ -88,7 +92,10 @@ test('a note written on two devices keeps both texts, and two that are too long 
   await me.call('PATCH', path, { note: 'Sam paid', replaces: [''] });
   for (let n = 0; n < 2; n++) await me.call('PATCH', path, { note: 'Jo owes', replaces: [''] });
   await me.refused(409, 'PATCH', path, { note: 'x'.repeat(2000), replaces: [''] });
-  assert.deepEqual((await listAll(me, { q: 'sam jo' })).map(({ note }) => note), ['Sam paid\nJo owes']);
+  assert.deepEqual(
+    (await listAll(me, { q: 'sam jo' })).map(({ note }) => note),
+    ['Sam paid\nJo owes'],
+  );
 });
 
 test('review all spares later arrivals, and its undo spares what was marked by itself', async (t) => {

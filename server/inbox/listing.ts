@@ -23,18 +23,29 @@ const sizeOf = ({ long }: PageWanted): number => (long ? INBOX_LIMITS.longPage :
 const readPage = preparedSearch((db, wanted: PageWanted) => {
   const { date, arrival } = wanted;
   const [first, second] = rowsWanted(db, wanted).map((rows) => {
-    const page = rows.select(TRANSACTION_COLUMNS).orderBy('date', 'desc').orderBy('arrival', 'desc').limit(sql.lit(sizeOf(wanted) + 1));
+    const page = rows
+      .select(TRANSACTION_COLUMNS)
+      .orderBy('date', 'desc')
+      .orderBy('arrival', 'desc')
+      .limit(sql.lit(sizeOf(wanted) + 1));
     if (!date || arrival === undefined) return page;
     return page.where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'arrival'), '<', tuple(date, arrival)));
   });
   if (!second) return first!;
-  return db.selectFrom(first!.as('first')).selectAll().unionAll(db.selectFrom(second.as('second')).selectAll());
+  return db
+    .selectFrom(first!.as('first'))
+    .selectAll()
+    .unionAll(db.selectFrom(second.as('second')).selectAll());
 });
 
 /** Pages go by position in the order, not by number, so arrivals and reviews never shift them. */
 export async function listTransactions(db: Db, memberId: string, request: PageRequest): Promise<TransactionPage> {
   const { cursor, size } = request;
-  const wanted: PageWanted = { ...wantedBy(memberId, request), ...(cursor && readCursor(cursor)), ...(size && { long: true }) };
+  const wanted: PageWanted = {
+    ...wantedBy(memberId, request),
+    ...(cursor && readCursor(cursor)),
+    ...(size && { long: true }),
+  };
   const found = (await readPage(db, wanted)).map(transactionOf);
   return pageOf(wanted.text0 ? found.sort(newestFirst) : found, sizeOf(wanted));
 }
@@ -54,14 +65,22 @@ const readTotals = preparedSearch((db, wanted: Wanted) => {
   const [first, second] = rowsWanted(db, wanted).map((rows) =>
     rows.select([
       sql<number>`case when released_from is null then amount_cents else 0 end`.as('cents'),
-      sql<string | null>`case when amount_cents > 0 then transfer_id when transfer_id is not null then id end`.as('transfer'),
+      sql<string | null>`case when amount_cents > 0 then transfer_id when transfer_id is not null then id end`.as(
+        'transfer',
+      ),
     ]),
   );
-  const sumOf = (test: string) => sql<number>`cast(coalesce(sum(case when ${sql.raw(test)} then cents end), 0) as bigint)`;
+  const sumOf = (test: string) =>
+    sql<number>`cast(coalesce(sum(case when ${sql.raw(test)} then cents end), 0) as bigint)`;
   // One group for each transfer, under its outflow's id, and one for everything else.
   return db
     .selectFrom((second ? first!.unionAll(second) : first!).as('found'))
-    .select(['transfer', sql<number>`count(*)`.as('count'), sumOf('cents > 0').as('inCents'), sumOf('cents < 0').as('outCents')])
+    .select([
+      'transfer',
+      sql<number>`count(*)`.as('count'),
+      sumOf('cents > 0').as('inCents'),
+      sumOf('cents < 0').as('outCents'),
+    ])
     .groupBy('transfer');
 });
 

@@ -50,21 +50,38 @@ const marks = (db: Db, { memberId, state }: Marks) =>
 
 const markByIds = prepared((db, wanted: Marks) => marks(db, wanted).where(isAnyOf(db, 'id', wanted.ids)));
 const markOtherSides = prepared((db, wanted: Marks) =>
-  marks(db, wanted).where('transfer_id', 'is not', null).where(isAnyOf(db, 'transfer_id', wanted.ids)),
+  marks(db, wanted)
+    .where('transfer_id', 'is not', null)
+    .where(isAnyOf(db, 'transfer_id', wanted.ids)),
 );
 
-async function noteAfter({ tx, member }: MemberChange, id: string, typed: string | null, replaces?: string[]): Promise<string | null> {
+async function noteAfter(
+  { tx, member }: MemberChange,
+  id: string,
+  typed: string | null,
+  replaces?: string[],
+): Promise<string | null> {
   const current = replaces && (await findTransaction(tx, member.id, id))?.note;
   const note = editedNote(current ?? null, typed, replaces);
   if (!note || note.length <= LIMITS_OF_USE.noteLength) return note;
   throw conflict('This note was also changed on another device, and the two are too long to keep together.');
 }
 
-export async function changeTransaction(change: MemberChange, id: string, edit: TransactionChange): Promise<Transaction> {
+export async function changeTransaction(
+  change: MemberChange,
+  id: string,
+  edit: TransactionChange,
+): Promise<Transaction> {
   const { tx, member } = change;
   const { state } = edit;
   const note = edit.note === undefined ? undefined : await noteAfter(change, id, edit.note, edit.replaces);
-  const [row] = await editTransaction(tx, { id, memberId: member.id, state, note, note_folded: note && foldText(note) });
+  const [row] = await editTransaction(tx, {
+    id,
+    memberId: member.id,
+    state,
+    note,
+    note_folded: note && foldText(note),
+  });
   if (!row) throw notFound('transaction');
   if (state && row.transfer_id) await markOtherSides(tx, { memberId: member.id, ids: [id], state });
   return transactionOf(row);

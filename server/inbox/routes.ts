@@ -2,7 +2,13 @@ import type { FastifyInstance } from 'fastify';
 import type { Listing } from '../../core/api';
 import { chosenIdSchema } from '../../core/fields';
 import type { FoundTotals, Transaction, TransactionDetails, TransactionPage, WeekSummary } from '../../core/inbox/api';
-import { listFilterSchema, pageRequestSchema, reviewAllSchema, reviewSchema, transactionChangeSchema } from '../../core/inbox/schemas';
+import {
+  listFilterSchema,
+  pageRequestSchema,
+  reviewAllSchema,
+  reviewSchema,
+  transactionChangeSchema,
+} from '../../core/inbox/schemas';
 import type { Context } from '../context';
 import { givenValues, type WithParams } from '../http/params';
 import { validate } from '../http/validate';

@@ -8,7 +8,11 @@ import { TRANSACTION_COLUMNS, transactionOf } from '../transactions/transactionR
 import { listTransactions } from './listing';
 
 const toReviewWith = (db: Db, column: 'flag' | 'transfer_id', { memberId }: OfMember) =>
-  db.selectFrom('transactions').where('member_id', '=', memberId).where('state', '=', 'toReview').where(column, 'is not', null);
+  db
+    .selectFrom('transactions')
+    .where('member_id', '=', memberId)
+    .where('state', '=', 'toReview')
+    .where(column, 'is not', null);
 
 export const readOpenLooks = prepared((db, member: OfMember) =>
   toReviewWith(db, 'flag', member)

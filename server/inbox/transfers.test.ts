@@ -16,14 +16,25 @@ async function cardPaid(t: TestContext) {
 test('a transfer counts once, and either side reviews or moves back both', async (t) => {
   const { me, bank, leaves, arrives, each } = await cardPaid(t);
   const [out, into] = [await leaves(), await arrives()];
-  assert.deepEqual([await each('transferId'), await each('transferAccountId')], [[into, out], [bank.card, bank.checking]]);
+  assert.deepEqual(
+    [await each('transferId'), await each('transferAccountId')],
+    [
+      [into, out],
+      [bank.card, bank.checking],
+    ],
+  );
   assert.equal(await toReview(me), 1);
   await me.call('PATCH', `/transactions/${into}`, { state: 'reviewed', note: 'March' });
   assert.deepEqual([await each('state'), await toReview(me)], [['reviewed', 'reviewed'], 0]);
   await me.call('POST', '/transactions/review', { ids: [out], state: 'toReview' });
   assert.deepEqual([await each('state'), await toReview(me)], [['toReview', 'toReview'], 1]);
   assert.equal((await me.call('GET', `/transactions/${out}`)).otherSide.note, 'March');
-  assert.deepEqual(await me.call('GET', '/transactions/totals?q=payment'), { count: 1, inCents: 0, outCents: 0, movedCents: 250_00 });
+  assert.deepEqual(await me.call('GET', '/transactions/totals?q=payment'), {
+    count: 1,
+    inCents: 0,
+    outCents: 0,
+    movedCents: 250_00,
+  });
 });
 
 test('it is reviewed if its first side already was, and an undo of "Review all" brings both back', async (t) => {

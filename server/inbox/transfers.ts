@@ -109,7 +109,10 @@ async function untieBroken(tx: Db, rows: SideRow[], accounts: OwnAccounts): Prom
     if (other && stillOneTransfer(side, other, accounts)) await shareReview(tx, side, other);
     else broken.push(side);
   }
-  await untie(tx, broken.map(({ id }) => id));
+  await untie(
+    tx,
+    broken.map(({ id }) => id),
+  );
   return broken;
 }
 

@@ -14,7 +14,11 @@ export async function readWeek({ tx, member, today, liveAccounts }: MemberView):
     // A bank can date tonight's purchase tomorrow.
     .where('date', '<=', shiftDay(today, 1))
     .execute();
-  const billPayments = await readBillPayments(tx, member.id, rows.map(({ id }) => id));
+  const billPayments = await readBillPayments(
+    tx,
+    member.id,
+    rows.map(({ id }) => id),
+  );
   const accountTypes = new Map(liveAccounts.map(({ id, type }) => [id, type]));
   return weekSummary(rows.map(transactionOf), accountTypes, (id) => billPayments.has(id));
 }

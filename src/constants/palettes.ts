@@ -67,7 +67,20 @@ export const PALETTES = { light: LIGHT, dark: DARK };
 /** The colours that text and icons may take. */
 export type Tone = keyof Pick<
   Palette,
-  'text' | 'secondary' | 'blue' | 'green' | 'amber' | 'teal' | 'sky' | 'violet' | 'pink' | 'danger' | 'onFill' | 'onBand' | 'toastLink' | 'toastCheck'
+  | 'text'
+  | 'secondary'
+  | 'blue'
+  | 'green'
+  | 'amber'
+  | 'teal'
+  | 'sky'
+  | 'violet'
+  | 'pink'
+  | 'danger'
+  | 'onFill'
+  | 'onBand'
+  | 'toastLink'
+  | 'toastCheck'
 >;
 
 /** A palette colour at 12%, for the ground behind a glyph of that colour. */

@@ -1,7 +1,14 @@
 // Transactions beyond the snapshot. Each reply is tagged, so that the member's later changes can be laid over it.
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
 import type { Day } from '../../core/days';
-import type { FoundTotals, ReviewState, Transaction, TransactionDetails, TransactionPage, WeekSummary } from '../../core/inbox/api';
+import type {
+  FoundTotals,
+  ReviewState,
+  Transaction,
+  TransactionDetails,
+  TransactionPage,
+  WeekSummary,
+} from '../../core/inbox/api';
 import { INBOX_LIMITS } from '../../core/inbox/limits';
 import type { ListFilter } from '../../core/inbox/schemas';
 import type { Change, Fetched } from '../types/changes';
@@ -29,7 +36,9 @@ export type ListSource = ListFilter & { visitsOf?: string };
 export function pagesQuery(scope: MemberScope, source: ListSource): PagesQuery {
   const { visitsOf, ...filter } = source;
   const request = (cursor: string): Promise<TransactionPage> =>
-    visitsOf ? getVisits(scope.http, visitsOf) : getTransactionPage(scope.http, { ...filter, cursor: cursor || undefined });
+    visitsOf
+      ? getVisits(scope.http, visitsOf)
+      : getTransactionPage(scope.http, { ...filter, cursor: cursor || undefined });
   return {
     queryKey: [...LISTS_KEY, source],
     queryFn: ({ pageParam }) => tagged(scope, () => request(pageParam)),
@@ -55,14 +64,21 @@ export function weekQuery({ http }: MemberScope, today: Day): UseQueryOptions<We
 }
 
 /** With no pages yet, the list of one state holds what the member has moved into it on this device. */
-export function rowsOf(pages: Fetched<TransactionPage>[], state: ReviewState | undefined, queue: QueueState): Transaction[] {
+export function rowsOf(
+  pages: Fetched<TransactionPage>[],
+  state: ReviewState | undefined,
+  queue: QueueState,
+): Transaction[] {
   const loaded = { items: pages.flatMap(({ body }) => body.items), nextCursor: pages.at(-1)?.body.nextCursor ?? null };
   // Pages are asked for in order, so the first has the oldest tag.
   return overlayList(loaded, state, changesSince(queue, pages[0]?.acceptedBefore ?? 0));
 }
 
 /** All that a filter lets through, up to as many as can be selected. */
-export async function fetchAllOf(scope: MemberScope, filter: ListFilter): Promise<{ rows: Transaction[]; all: boolean }> {
+export async function fetchAllOf(
+  scope: MemberScope,
+  filter: ListFilter,
+): Promise<{ rows: Transaction[]; all: boolean }> {
   const pages: Fetched<TransactionPage>[] = [];
   let cursor: string | null | undefined;
   while (cursor !== null && pages.length * INBOX_LIMITS.longPage < INBOX_LIMITS.selected) {
@@ -87,5 +103,7 @@ export function loadedTransactions({ queries }: MemberScope, queue: QueueState):
 
 function carriedBy(change: Change): Transaction[] {
   if ('transactions' in change) return change.transactions;
-  return 'batch' in change ? change.batch.head : remindersIn(change).map(({ transaction }) => transaction);
+  return 'batch' in change
+    ? change.batch.head
+    : remindersIn(change).flatMap(({ transaction, noteLeftOut }) => (noteLeftOut ? [] : transaction));
 }

@@ -4,7 +4,9 @@ import type { Transaction, TransactionDetails } from '../../core/inbox/api';
 type Bills = Pick<TransactionDetails, 'paidBill' | 'returnedBill'>;
 
 export const occurrencePaidBy = (id: string, { occurrences }: BillsPart): Occurrence | undefined =>
-  occurrences.find(({ paidBy, earlierPayments }) => paidBy?.id === id || earlierPayments?.some((part) => part.id === id));
+  occurrences.find(
+    ({ paidBy, earlierPayments }) => paidBy?.id === id || earlierPayments?.some((part) => part.id === id),
+  );
 
 /** The bill that a transaction paid or brought back, as far as the snapshot tells. */
 export function billsBehind({ id, flag, accountId, amountCents }: Transaction, book: BillsPart | null): Bills {

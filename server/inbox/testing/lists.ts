@@ -3,7 +3,7 @@ import type { TestMember } from '../../testing/client';
 
 export async function listAll(me: TestMember, query: Record<string, string> = {}) {
   const all: Transaction[] = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await me.call('GET', `/transactions?${new URLSearchParams({ ...query, cursor })}`);
     all.push(...page.items);
     cursor = page.nextCursor;

@@ -40,7 +40,15 @@ export function ConnectionBanner(): ReactElement {
 }
 
 /** What the member typed can be long, so it scrolls in a few lines, and can be copied. */
-function RefusalNotice({ title, message, onDismiss }: { title: string; message: string; onDismiss: () => unknown }): ReactElement {
+function RefusalNotice({
+  title,
+  message,
+  onDismiss,
+}: {
+  title: string;
+  message: string;
+  onDismiss: () => unknown;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View role="status" style={styles.ground}>
@@ -62,7 +70,13 @@ function RefusalNotice({ title, message, onDismiss }: { title: string; message: 
 
 const useStyles = themedStyles((palette) => ({
   ground: { backgroundColor: palette.amberTint },
-  refusal: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md, paddingLeft: SPACE.lg, paddingVertical: SPACE.md },
+  refusal: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.md,
+    paddingLeft: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
   wording: { flex: 1, maxHeight: 110 },
   dismiss: { marginTop: -SPACE.md },
 }));

@@ -49,7 +49,18 @@ export function InboxList({ onSwiped, ...props }: RowsProps & { onSwiped?: () =>
 }
 
 function Rows(props: RowsProps & Pick<InboxRowProps, 'onGrab' | 'onRelease'> & { still: boolean }): ReactElement {
-  const { rows, lookCount = 0, selected, currentId, showState, signed, selectable, onAction, onGrab, onRelease } = props;
+  const {
+    rows,
+    lookCount = 0,
+    selected,
+    currentId,
+    showState,
+    signed,
+    selectable,
+    onAction,
+    onGrab,
+    onRelease,
+  } = props;
   const today = useToday();
   const list = useRef<FlashListRef<ListEntry>>(null);
   const [refreshing, setRefreshing] = useState(false);

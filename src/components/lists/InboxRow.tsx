@@ -49,12 +49,24 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactEleme
   ].filter(({ label }) => label);
 
   return (
-    <SwipeRow id={id} enabled={!selecting} right={move?.face ?? null} left={REMIND} corners={PLACE_CORNERS[place]} {...{ onGrab, onRelease }}>
+    <SwipeRow
+      id={id}
+      enabled={!selecting}
+      right={move?.face ?? null}
+      left={REMIND}
+      corners={PLACE_CORNERS[place]}
+      {...{ onGrab, onRelease }}
+    >
       <TransactionRow
         showDate
         id={`row-${id}`}
         {...row}
-        nextStep={!selecting && openReason(transaction) && <NextStep transaction={transaction} onTake={(step) => onAction(step, transaction)} />}
+        nextStep={
+          !selecting &&
+          openReason(transaction) && (
+            <NextStep transaction={transaction} onTake={(step) => onAction(step, transaction)} />
+          )
+        }
         disabled={selecting && released}
         onPress={() => onAction(selecting ? 'select' : 'open', transaction)}
         onLongPress={selectable ? () => onAction('select', transaction) : undefined}

@@ -20,7 +20,9 @@ interface NextStepProps {
 export function NextStep({ transaction, onTake }: NextStepProps): ReactElement {
   const { id, flag, merchant } = transaction;
   const reminded = useReminderOn(id) !== undefined;
-  const aboutABill = useSnapshot((snapshot) => (flag === 'priceRise' || flag === 'returned') && billIdBehind(transaction, snapshot));
+  const aboutABill = useSnapshot(
+    (snapshot) => (flag === 'priceRise' || flag === 'returned') && billIdBehind(transaction, snapshot),
+  );
   const step = aboutABill ? 'bill' : flag === 'duplicate' && !reminded ? 'refund' : 'move';
   return (
     <Tappable aria-label={`${STEP_LABELS[step]}: ${merchant}`} onPress={() => onTake(step)} style={styles.step}>

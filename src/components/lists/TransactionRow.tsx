@@ -65,11 +65,22 @@ export function TransactionRow(props: TransactionRowProps): ReactElement {
   const reason = openReason(transaction);
 
   const names = namesOf(transaction, accounts);
-  const tags = [unpostedWord(transaction), paidABill && 'Bill', showState && transaction.state === 'toReview' && 'To\u00a0review'];
+  const tags = [
+    unpostedWord(transaction),
+    paidABill && 'Bill',
+    showState && transaction.state === 'toReview' && 'To\u00a0review',
+  ];
   const source = [names.place, showDate && shortDay(date, today).replace(' ', '\u00a0'), ...tags];
   const spokenAmount = neutral ? formatCents(Math.abs(amountCents)) : speakMovement(amountCents);
   const spokenMarks = [reason && REASON_WORDS[reason], noted && NOTE.label, reminded && REMINDER.label];
-  const spoken = [names.title, spokenAmount, names.place.replace(' → ', ' to '), nearDay(date, today), ...tags, ...spokenMarks];
+  const spoken = [
+    names.title,
+    spokenAmount,
+    names.place.replace(' → ', ' to '),
+    nearDay(date, today),
+    ...tags,
+    ...spokenMarks,
+  ];
   const icon = choosing
     ? TICKS[selected ? 'on' : 'off']
     : transactionIcon(transaction, accounts?.find((account) => account.id === accountId)?.type);
@@ -105,7 +116,11 @@ export function TransactionRow(props: TransactionRowProps): ReactElement {
             {reminded && <Mark {...REMINDER} />}
           </View>
           {reason && (
-            <Words variant="caption" tone="amber" style={[styles.reason, nextStep && !cramped ? styles.besideStep : null]}>
+            <Words
+              variant="caption"
+              tone="amber"
+              style={[styles.reason, nextStep && !cramped ? styles.besideStep : null]}
+            >
               {REASON_WORDS[reason]}
             </Words>
           )}

@@ -5,8 +5,7 @@ import { placeAmong, type RowPlace } from './TransactionRow';
 export const WORTH_A_LOOK = 'worthALook';
 
 export type ListEntry =
-  | { key: string; heading: Day | typeof WORTH_A_LOOK }
-  | { key: string; row: ListedTransaction; place: RowPlace };
+  { key: string; heading: Day | typeof WORTH_A_LOOK } | { key: string; row: ListedTransaction; place: RowPlace };
 
 /** The first `lookCount` rows under "Worth a look", and the rest under their days. */
 export function underHeadings(rows: ListedTransaction[], lookCount: number): ListEntry[] {
@@ -16,7 +15,9 @@ export function underHeadings(rows: ListedTransaction[], lookCount: number): Lis
     const heading = headingOf(start)!;
     while (headingOf(end) === heading) end += 1;
     entries.push({ key: heading, heading });
-    rows.slice(start, end).forEach((row, index) => entries.push({ key: row.id, row, place: placeAmong(index, end - start) }));
+    rows
+      .slice(start, end)
+      .forEach((row, index) => entries.push({ key: row.id, row, place: placeAmong(index, end - start) }));
   }
   return entries;
 }

@@ -25,8 +25,14 @@ export function usePages(source: ListSource, enabled: boolean): TransactionListi
   const queue = useQueueState();
   const online = useOnline();
   const { state } = source;
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useInfiniteQuery({ ...pagesQuery(scope, source), enabled });
-  const rows = useMemo(() => (enabled ? rowsOf(data?.pages ?? [], state, queue) : NO_ROWS), [enabled, data, state, queue]);
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useInfiniteQuery({
+    ...pagesQuery(scope, source),
+    enabled,
+  });
+  const rows = useMemo(
+    () => (enabled ? rowsOf(data?.pages ?? [], state, queue) : NO_ROWS),
+    [enabled, data, state, queue],
+  );
 
   // A number of rows and not of pages, so that the list fills up again as it is reviewed.
   const list = JSON.stringify(source);

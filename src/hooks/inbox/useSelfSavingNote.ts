@@ -19,12 +19,16 @@ interface SelfSavingNote {
 }
 
 const noteOn = (id: string, entries: readonly { change: Change }[]): NoteChange | undefined =>
-  entries.map(({ change }) => change).find((change): change is NoteChange => change.kind === 'note' && change.transactionId === id);
+  entries
+    .map(({ change }) => change)
+    .find((change): change is NoteChange => change.kind === 'note' && change.transactionId === id);
 
 /** A note that is still waiting gives way to the next, and may or may not have reached the server. */
 function takingOver(change: NoteChange, waiting: NoteChange | undefined): NoteChange {
   const [first, ...later] = new Set([...(waiting?.replaces ?? []), ...(change.replaces ?? [])]);
-  return first === undefined ? change : { ...change, replaces: [first, ...later.slice(1 - INBOX_LIMITS.textsReplaced)] };
+  return first === undefined
+    ? change
+    : { ...change, replaces: [first, ...later.slice(1 - INBOX_LIMITS.textsReplaced)] };
 }
 
 /**

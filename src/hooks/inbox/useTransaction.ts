@@ -25,11 +25,14 @@ export function useTransaction(id: string): TransactionLookup {
 
   const found = useMemo(() => {
     const inHead = snapshot ? [...snapshot.inbox.worthALook, ...snapshot.inbox.items] : [];
+    const reminders = snapshot ? [...snapshot.reminders, ...snapshot.doneReminders] : [];
     const newest = (wanted: string, fetched?: Transaction | null): Transaction | undefined =>
       inHead.find((item) => item.id === wanted) ??
-      (data && fetched?.id === wanted ? overlayTransaction(fetched, changesSince(queue, data.acceptedBefore)) : undefined) ??
+      (data && fetched?.id === wanted
+        ? overlayTransaction(fetched, changesSince(queue, data.acceptedBefore))
+        : undefined) ??
       loadedTransactions(scope, queue).get(wanted) ??
-      snapshot?.reminders.find(({ transactionId }) => transactionId === wanted)?.transaction;
+      reminders.find(({ transactionId, noteLeftOut }) => transactionId === wanted && !noteLeftOut)?.transaction;
 
     const [fetched, fetchedDetails] = data ? parted(data.body) : [];
     const transaction = newest(id, fetched);
@@ -43,6 +46,12 @@ export function useTransaction(id: string): TransactionLookup {
   return found ?? { status: error ? 'failed' : 'loading', retry: refetch };
 }
 
-function parted({ paidBill, returnedBill, otherSide, visits, ...transaction }: TransactionDetails): [Transaction, Details] {
+function parted({
+  paidBill,
+  returnedBill,
+  otherSide,
+  visits,
+  ...transaction
+}: TransactionDetails): [Transaction, Details] {
   return [transaction, { paidBill, returnedBill, otherSide, visits }];
 }

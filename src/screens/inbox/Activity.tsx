@@ -25,7 +25,11 @@ interface ActivityListProps {
   signed?: boolean;
 }
 
-function ActivityList({ listing: { rows, end, loadMore, refresh }, searching = false, signed }: ActivityListProps): ReactElement {
+function ActivityList({
+  listing: { rows, end, loadMore, refresh },
+  searching = false,
+  signed,
+}: ActivityListProps): ReactElement {
   const reviewing = useReviewing();
   const { act, sheet } = useRowActions(reviewing);
   const listState = { end, searching, onRetry: refresh };
@@ -66,7 +70,11 @@ export function Visits({ route }: RootPageProps<'Visits'>): ReactElement {
   const listing = usePages({ visitsOf: route.params.id }, true);
   const found = lookup.status === 'found' ? lookup : undefined;
   return (
-    <StackPage title={found ? payeeName(found.transaction.merchant) : 'Visits'} banner={<ConnectionBanner />} scroll={false}>
+    <StackPage
+      title={found ? payeeName(found.transaction.merchant) : 'Visits'}
+      banner={<ConnectionBanner />}
+      scroll={false}
+    >
       <View style={styles.total}>
         <Words variant="label">{found && visitWords(found.transaction, found.details, today)}</Words>
       </View>

@@ -25,7 +25,15 @@ export function reviewAllLabel({ toReviewCount, worthALookCount }: InboxHead): s
 export const BandActions = memo(function BandActions({ onSearch, label, onPress }: BandActionsProps) {
   return (
     <View style={styles.actions}>
-      {onSearch && <IconButton icon="search-outline" label="Search" tone="onBand" onPress={onSearch} style={!label && styles.atEdge} />}
+      {onSearch && (
+        <IconButton
+          icon="search-outline"
+          label="Search"
+          tone="onBand"
+          onPress={onSearch}
+          style={!label && styles.atEdge}
+        />
+      )}
       {label && <ActionButton variant="band" label={label} onPress={onPress} style={styles.button} />}
     </View>
   );

@@ -30,6 +30,12 @@ export const Controls = memo(function Controls({ filter, onShow, onSelect }: Con
 });
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+  },
   select: { marginLeft: 'auto' },
 });

@@ -76,7 +76,11 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
   const show = useCallback((next: InboxFilter) => navigation.setParams({ filter: next }), [navigation]);
   const onBandPress = useLatest(() => (selecting ? selection.stop() : inbox && reviewing.reviewAll(inbox)));
   useRowKeys({ rows: listed ? rows : [], currentId, point, act, moveSelected: selecting ? moveSelected : null });
-  useKeys({ z: reviewing.undo, escape: selecting ? selection.stop : closeSearch, '/': closeSearch ? undefined : openSearch });
+  useKeys({
+    z: reviewing.undo,
+    escape: selecting ? selection.stop : closeSearch,
+    '/': closeSearch ? undefined : openSearch,
+  });
   useBackButton(selecting ? undefined : closeSearch);
 
   // Beside search results, "all" could be read two ways.
@@ -106,7 +110,11 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
           showState={q !== ''}
           selected={selection.byId}
           currentId={currentId}
-          header={clearing ? <ToReviewHeader asks={!selecting} onHideHint={swipeHint.shown ? swipeHint.dismiss : undefined} /> : null}
+          header={
+            clearing ? (
+              <ToReviewHeader asks={!selecting} onHideHint={swipeHint.shown ? swipeHint.dismiss : undefined} />
+            ) : null
+          }
           footer={<ListEndNote {...listState} />}
           empty={<NoRows {...listState} state={state} />}
           onAction={act}

@@ -56,9 +56,16 @@ function WhyNoRows({ state, end, searching, onRetry }: NoRowsProps): ReactElemen
   if (end === 'loading') return <LoadingView />;
   if (end === 'failed') return <FailedView message="Nothing is lost. Try again in a moment." onRetry={onRetry} />;
   if (searching && end === 'offline') {
-    return <EmptyView icon="cloud-offline-outline" title="Nothing on this device has that." message={`Search will look through the rest ${WHEN_ONLINE}`} />;
+    return (
+      <EmptyView
+        icon="cloud-offline-outline"
+        title="Nothing on this device has that."
+        message={`Search will look through the rest ${WHEN_ONLINE}`}
+      />
+    );
   }
-  if (searching) return <EmptyView icon="search" title="No matches." message="Try fewer words, or an amount like 12.50." />;
+  if (searching)
+    return <EmptyView icon="search" title="No matches." message="Try fewer words, or an amount like 12.50." />;
   if (end === 'offline') {
     const more = state === 'toReview' && waiting;
     return (

@@ -36,7 +36,14 @@ export function LookCard({ transaction, details, onTake }: LookCardProps): React
       <Words variant="small">{lookAdvice(transaction, details)}</Words>
       <View style={styles.steps}>
         {steps.map((step) => (
-          <ActionButton key={step} compact variant="secondary" label={STEP_LABELS[step]} onPress={() => onTake(step)} style={styles.step} />
+          <ActionButton
+            key={step}
+            compact
+            variant="secondary"
+            label={STEP_LABELS[step]}
+            onPress={() => onTake(step)}
+            style={styles.step}
+          />
         ))}
       </View>
     </View>

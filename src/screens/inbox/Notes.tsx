@@ -13,14 +13,24 @@ const { noteLength } = LIMITS_OF_USE;
 const NEARLY_FULL = 0.9 * noteLength;
 
 /** A transfer shows its other side's note too, if that has one. Key it by the transaction's id. */
-export function Notes({ transaction, otherSide }: { transaction: Transaction; otherSide: Transaction | null }): ReactElement {
+export function Notes({
+  transaction,
+  otherSide,
+}: {
+  transaction: Transaction;
+  otherSide: Transaction | null;
+}): ReactElement {
   // Once shown it stays, also while it is emptied and typed again.
   const [otherNoted, setOtherNoted] = useState(false);
   if (otherSide?.note && !otherNoted) setOtherNoted(true);
   return (
     <>
       {otherSide && otherNoted && (
-        <NoteField key={otherSide.id} transaction={otherSide} title={`Note on the money ${otherSide.amountCents < 0 ? 'out' : 'in'}`} />
+        <NoteField
+          key={otherSide.id}
+          transaction={otherSide}
+          title={`Note on the money ${otherSide.amountCents < 0 ? 'out' : 'in'}`}
+        />
       )}
       <NoteField transaction={transaction} title="Note" />
     </>

@@ -9,13 +9,23 @@ import type { Details } from '../../hooks/inbox/useTransaction';
 import { visitWords } from './transactionWords';
 
 /** Leads to the month's other visits, when there are any. */
-export function VisitsRow({ transaction, details }: { transaction: Transaction; details: Details }): ReactElement | null {
+export function VisitsRow({
+  transaction,
+  details,
+}: {
+  transaction: Transaction;
+  details: Details;
+}): ReactElement | null {
   const navigation = useNavigation();
   const words = visitWords(transaction, details, useToday());
   if (!words || (details.visits?.count ?? 0) < 2) return null;
   return (
     <RowGroup>
-      <LinkRow icon="storefront-outline" label={words} onPress={() => navigation.navigate('Visits', { id: transaction.id })} />
+      <LinkRow
+        icon="storefront-outline"
+        label={words}
+        onPress={() => navigation.navigate('Visits', { id: transaction.id })}
+      />
     </RowGroup>
   );
 }
@@ -24,7 +34,12 @@ export function NotATransferRow({ id, transferId }: { id: string; transferId: st
   const part = useNotATransfer();
   return (
     <RowGroup>
-      <LinkRow icon="git-branch-outline" label="This isn’t a transfer" hint="Show them as two transactions" onPress={() => void part(id, transferId)} />
+      <LinkRow
+        icon="git-branch-outline"
+        label="This isn’t a transfer"
+        hint="Show them as two transactions"
+        onPress={() => void part(id, transferId)}
+      />
     </RowGroup>
   );
 }

@@ -24,7 +24,9 @@ interface SearchBarProps {
 
 function totalWords({ count, inCents, outCents, movedCents }: FoundTotals): string {
   const sums = Object.entries({ out: -outCents, in: inCents, moved: movedCents }).filter(([, cents]) => cents);
-  return [`${groupDigits(count)} found`, ...sums.map(([way, cents]) => `${formatCents(cents)}\u00a0${way}`)].join(' · ');
+  return [`${groupDigits(count)} found`, ...sums.map(([way, cents]) => `${formatCents(cents)}\u00a0${way}`)].join(
+    ' · ',
+  );
 }
 
 export function SearchBar({ text, onChange, totals, onClose, onSelect }: SearchBarProps): ReactElement {
@@ -53,7 +55,13 @@ export function SearchBar({ text, onChange, totals, onClose, onSelect }: SearchB
             enterKeyHint="search"
             suffix={
               text ? (
-                <IconButton icon="close-circle" label="Clear search" size={20} onPress={() => onChange('')} style={styles.clear} />
+                <IconButton
+                  icon="close-circle"
+                  label="Clear search"
+                  size={20}
+                  onPress={() => onChange('')}
+                  style={styles.clear}
+                />
               ) : null
             }
           />

@@ -22,8 +22,21 @@ export function SelectionBar({ from, selection, onMove }: SelectionBarProps): Re
   const charges = chosen.filter(({ amountCents, transferId }) => amountCents < 0 && !transferId);
   return (
     <View style={styles.bar}>
-      <ActionButton compact variant="secondary" label={everyRow ? 'Select none' : 'Select all'} onPress={everyRow ? start : chooseEveryRow} style={styles.button} />
-      <ActionButton compact variant="secondary" label="Remind me" disabled={!charges.length} onPress={() => setReminding(true)} style={styles.button} />
+      <ActionButton
+        compact
+        variant="secondary"
+        label={everyRow ? 'Select none' : 'Select all'}
+        onPress={everyRow ? start : chooseEveryRow}
+        style={styles.button}
+      />
+      <ActionButton
+        compact
+        variant="secondary"
+        label="Remind me"
+        disabled={!charges.length}
+        onPress={() => setReminding(true)}
+        style={styles.button}
+      />
       <ActionButton
         label={from === 'toReview' ? `Mark ${count}reviewed` : `Move ${count}back`}
         disabled={!moving}

@@ -27,10 +27,16 @@ function statusOf(transaction: Transaction): string {
   return transaction.state === 'reviewed' && !transaction.released ? `${status} · Reviewed` : status;
 }
 
-function factsOf(transaction: Transaction, { paidBill, returnedBill }: Details, held: AccountsPart | null, today: Day): Facts {
+function factsOf(
+  transaction: Transaction,
+  { paidBill, returnedBill }: Details,
+  held: AccountsPart | null,
+  today: Day,
+): Facts {
   const { account, bank } = whereabouts(transaction, held);
   const kind = transaction.amountCents < 0 && spendingKindOf(transaction);
-  const due = (bill: Details['returnedBill']): string | null => bill && `${bill.name}, due ${shortDay(bill.dueDate, today)}`;
+  const due = (bill: Details['returnedBill']): string | null =>
+    bill && `${bill.name}, due ${shortDay(bill.dueDate, today)}`;
   return {
     Date: longDay(transaction.date),
     Account: account,
@@ -53,7 +59,13 @@ function sideFacts(side: Transaction, held: AccountsPart | null): Facts {
 }
 
 /** A transfer has a card for each side. */
-export function TransactionFacts({ transaction, details }: { transaction: Transaction; details: Details }): ReactElement {
+export function TransactionFacts({
+  transaction,
+  details,
+}: {
+  transaction: Transaction;
+  details: Details;
+}): ReactElement {
   const today = useToday();
   const held = useLedger();
   const { otherSide } = details;

@@ -29,7 +29,17 @@ export function WeekCard({ week }: { week: WeekSummary }): ReactElement {
   );
 }
 
-function Line({ icon, label, cents, quiet }: { icon: IconName; label: string; cents: number; quiet?: boolean }): ReactElement {
+function Line({
+  icon,
+  label,
+  cents,
+  quiet,
+}: {
+  icon: IconName;
+  label: string;
+  cents: number;
+  quiet?: boolean;
+}): ReactElement {
   return (
     <View accessible style={styles.line}>
       <Icon name={icon} size={16} />

@@ -72,7 +72,9 @@ test('a page leads to the month’s visits, an account to its activity, and an e
 
 test('a reviewed charge that posts with a tip, or is released, is current in Reviewed and on its page', async () => {
   const { server, me, pine } = await memberWithShops(0);
-  const [dinner, hotel] = ['Lantern Noodles', 'Harbor Inn'].map((name) => pine.add('card', -50_00, name, { pending: true }));
+  const [dinner, hotel] = ['Lantern Noodles', 'Harbor Inn'].map((name) =>
+    pine.add('card', -50_00, name, { pending: true }),
+  );
   await server.sync(pine);
   await openInbox(me);
   await press('Review all');

@@ -26,9 +26,13 @@ export function lookAdvice({ flag, amountCents, earlier }: Transaction, { paidBi
     case 'duplicate':
       return `There’s another ${amount} charge from this place. If you paid only once, you can ask them for a refund.`;
     case 'priceRise':
-      return paidBill?.earlierPriceCents ? `${paidBill.name} was ${formatCents(paidBill.earlierPriceCents)}, and this time it was ${amount}.` : `This time it was ${amount}.`;
+      return paidBill?.earlierPriceCents
+        ? `${paidBill.name} was ${formatCents(paidBill.earlierPriceCents)}, and this time it was ${amount}.`
+        : `This time it was ${amount}.`;
     case 'returned':
-      return returnedBill ? `It no longer counts as paying ${returnedBill.name}.` : 'Whatever it was for may still need paying.';
+      return returnedBill
+        ? `It no longer counts as paying ${returnedBill.name}.`
+        : 'Whatever it was for may still need paying.';
     case 'grew':
       return `It was held at ${formatCents(Math.abs(earlier?.amountCents ?? 0))} and posted at ${amount}. That’s common with fuel, hotels and tips.`;
     default:

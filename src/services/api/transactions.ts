@@ -1,5 +1,12 @@
 import type { Listing } from '../../../core/api';
-import type { FoundTotals, ReviewState, Transaction, TransactionDetails, TransactionPage, WeekSummary } from '../../../core/inbox/api';
+import type {
+  FoundTotals,
+  ReviewState,
+  Transaction,
+  TransactionDetails,
+  TransactionPage,
+  WeekSummary,
+} from '../../../core/inbox/api';
 import type { ListFilter, PageRequest, TransactionChange } from '../../../core/inbox/schemas';
 import type { Http } from '../http';
 

@@ -113,7 +113,11 @@ function listed(replay: Replay, page: TransactionPage, state: ReviewState): Tran
  * `page` is everything loaded of a list. Rows join and leave the list of one state, and stay in any other.
  * Those that no change touched keep their identity.
  */
-export function overlayList(page: TransactionPage, state: ReviewState | undefined, changes: readonly Change[]): Transaction[] {
+export function overlayList(
+  page: TransactionPage,
+  state: ReviewState | undefined,
+  changes: readonly Change[],
+): Transaction[] {
   if (!changes.length) return page.items;
   const replay = new Replay(page.items).run(changes);
   return state ? listed(replay, page, state) : page.items.map((item) => replay.known.get(item.id) ?? item);
@@ -123,9 +127,22 @@ export function overlayInbox(inbox: InboxHead, changes: readonly Change[]): Inbo
   if (!changes.length) return inbox;
   // One that the head would hold if it were to review is reviewed already, or gone.
   const unlisted = (seen: Transaction): Transaction => (reaches(inbox, seen) ? { ...seen, state: 'reviewed' } : seen);
-  const replay = new Replay([...inbox.worthALook, ...inbox.items], inbox.toReviewCount, inbox.worthALookCount, unlisted).run(changes);
+  const replay = new Replay(
+    [...inbox.worthALook, ...inbox.items],
+    inbox.toReviewCount,
+    inbox.worthALookCount,
+    unlisted,
+  ).run(changes);
   const items = listed(replay, inbox, 'toReview');
-  const worthALook = listed(replay, { items: [], nextCursor: null }, 'toReview').filter(({ flag }) => flag).slice(0, INBOX_LIMITS.looksShown);
+  const worthALook = listed(replay, { items: [], nextCursor: null }, 'toReview')
+    .filter(({ flag }) => flag)
+    .slice(0, INBOX_LIMITS.looksShown);
   const toReviewCount = Math.max(replay.toReviewCount, oneRowEach(items).length);
-  return { ...inbox, items, worthALook, toReviewCount, worthALookCount: Math.max(replay.worthALookCount, worthALook.length) };
+  return {
+    ...inbox,
+    items,
+    worthALook,
+    toReviewCount,
+    worthALookCount: Math.max(replay.worthALookCount, worthALook.length),
+  };
 }
