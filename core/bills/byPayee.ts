@@ -82,7 +82,8 @@ export function byStrength(one: Claim, other: Claim): number {
 }
 
 function basisOf({ terms, lessons }: Followed, outflow: Outflow): 'name' | 'payee' | null {
-  const toPayee = outflow.spendable && goesTo(outflow, lessons.payee?.key ?? null);
+  const toItsCard = terms.paysCardId !== null && outflow.row.toAccountId === terms.paysCardId;
+  const toPayee = outflow.spendable && (toItsCard || goesTo(outflow, lessons.payee?.key ?? null));
   const onAccount = terms.accountId ? outflow.row.accountId === terms.accountId : outflow.spendable;
   const fits = (toPayee || onAccount) && isWithinOnePercent(outflow.cents, lessons.amountCents);
   if (fits && isInNameOf(terms, outflow.row)) return 'name';

@@ -1,7 +1,7 @@
 // Which transaction pays which occurrence. What is tied stays tied, and the rest is judged as of its own date.
 import type { Day } from '../days';
 import type { Movement } from '../movements/api';
-import { readsAsReturned } from '../movements/kinds';
+import { readsAsCardPayment, readsAsReturned } from '../movements/kinds';
 import { namesPayee, payeeKey } from '../movements/payee';
 import type { Bill } from './api';
 import { tieByAmount, tieTwoInARow } from './byAmount';
@@ -67,7 +67,9 @@ export function mayConcern(bill: Bill, movement: Movement): boolean {
     isWithinOnePercent(Math.abs(movement.amountCents), bill.amountCents) ||
     isToPayeeOf(bill, movement) ||
     isInNameOf(bill, movement) ||
-    readsAsReturned(movement)
+    readsAsReturned(movement) ||
+    (movement.amountCents > 0 && movement.accountId === bill.paysCardId) ||
+    (bill.paysCardId !== null && readsAsCardPayment(movement))
   );
 }
 

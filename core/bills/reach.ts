@@ -4,7 +4,7 @@ import { payeeOf, sameKey } from '../movements/payee';
 import { MOST_DAYS_WAITING } from './calendar';
 import { followsAPayment, type Lessons, lessonsOf } from './lessons';
 import { type BillRecord, paidCentsOf, paymentsOn, paysInFull, type Tie } from './records';
-import { dateOfTurn, type Rhythm, rhythmDates, type Schedule, turnAt } from './schedule';
+import { dateBefore, dateOfTurn, type Rhythm, rhythmDates, type Schedule, turnAt } from './schedule';
 
 const DAYS_EARLY = 7;
 const DAYS_LATE = 10;
@@ -72,7 +72,10 @@ export function remainderOf(bill: Followed, dueDate: Day): number {
 function isAwaited(bill: Followed, dueDate: Day): boolean {
   const { schedule, addedOn, waitsFrom } = bill.terms;
   if (dueDate >= waitsFrom && dueDate >= schedule.from) return true;
-  return dueDate < addedOn && waitsFrom <= addedOn && followsAPayment(bill, bill.lessons.payee, dueDate);
+  if (dueDate >= addedOn || waitsFrom > addedOn || !followsAPayment(bill, bill.lessons.payee, dueDate)) return false;
+  // Someone who always pays weeks ahead is not late, so before the bill began only a punctual payer can be.
+  const before = paymentsOn(bill.ties, dateBefore(schedule, dueDate) ?? '');
+  return dueDate >= schedule.from || before.some((tie) => daysApart(tie.dueDate, tie.payment.date) <= DAYS_ON_TIME);
 }
 
 /** The due dates around `day`. Those from before the bill began only take payments from before it was added. */

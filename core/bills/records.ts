@@ -9,6 +9,8 @@ import type { Bill, Payment } from './api';
 /** `arrival` rises with each transaction that reaches the member's ledger. */
 export interface Arrived extends Movement {
   arrival: number;
+  /** The member's own account that it went to. */
+  toAccountId?: string | null;
 }
 
 /** A point in a member's time: the day, and the last transaction that had arrived. */
@@ -67,12 +69,11 @@ export const copyOf = ({ terms, ties, marks }: BillRecord): BillRecord => ({
   marks: new Map(marks),
 });
 
-export function newTie(
-  { arrival, ...payment }: Arrived,
-  fields: Pick<Tie, 'dueDate' | 'basis' | 'dueCents'> & Partial<Tie>,
-): Tie {
+export const paymentOf = ({ arrival, toAccountId, ...payment }: Arrived): Payment => payment;
+
+export function newTie(row: Arrived, fields: Pick<Tie, 'dueDate' | 'basis' | 'dueCents'> & Partial<Tie>): Tie {
   const plain = { part: false, onlyOnce: false, answered: false, returnId: null, formerCents: null };
-  return { role: 'pays', payment, arrival, cents: -payment.amountCents, ...plain, ...fields };
+  return { role: 'pays', payment: paymentOf(row), arrival: row.arrival, cents: -row.amountCents, ...plain, ...fields };
 }
 
 export const byPaymentDate = (one: Tie, other: Tie): number =>

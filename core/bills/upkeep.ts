@@ -5,7 +5,7 @@ import { readsAsReturned } from '../movements/kinds';
 import { namesPayee, payeeOf, sameKey } from '../movements/payee';
 import { compareText } from '../text';
 import { daysApart } from './reach';
-import { type Arrived, type BillRecord, dropTies, paymentsOn, paysInFull, type Tie } from './records';
+import { type Arrived, type BillRecord, dropTies, paymentOf, paymentsOn, paysInFull, type Tie } from './records';
 
 const DAYS_TO_RETURN = 10;
 const DAYS_BETWEEN_COPIES = 5;
@@ -27,8 +27,7 @@ export function refreshTies(record: BillRecord, rows: TiedRows, accountIds: Read
       if (byMember) tie.role = 'released';
       return byMember || tie.role === 'rejected';
     }
-    const { arrival: _arrival, ...payment } = row;
-    tie.payment = payment;
+    tie.payment = paymentOf(row);
     if (row.amountCents === amountCents || tie.role === 'rejected') return true;
     tie.cents = Math.round((tie.cents * row.amountCents) / amountCents);
     return byMember && tie.cents > 0;
@@ -57,10 +56,9 @@ export function reattachTies(records: readonly BillRecord[], movements: readonly
     ),
   );
   for (const { ties, row } of pairs.sort((one, other) => one.distance - other.distance || 0)) {
-    const { arrival: _arrival, ...payment } = row;
     if (taken.has(row.id) || ties.some((tie) => tie.payment.id !== null)) continue;
     taken.add(row.id);
-    for (const tie of ties) tie.payment = payment;
+    for (const tie of ties) tie.payment = paymentOf(row);
   }
 }
 

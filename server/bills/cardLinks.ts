@@ -1,4 +1,4 @@
-import type { Movement } from '../../core/movements/api';
+import type { Arrived } from '../../core/bills/records';
 import { namesPayee } from '../../core/movements/payee';
 import { compareText } from '../../core/text';
 import type { MemberView } from '../members/readMember';
@@ -7,16 +7,11 @@ import { readCardPayees } from '../transactions/cardPayees';
 /** The member's card that the latest of these payments went to, where that is known. */
 export async function cardPaidBy(
   { tx, member, accounts }: MemberView,
-  payments: readonly Movement[],
+  payments: readonly Arrived[],
 ): Promise<string | null> {
   const [latest] = [...payments].sort((one, other) => compareText(other.date, one.date));
   if (!latest) return null;
-  const arrival = await tx
-    .selectFrom('transactions')
-    .select('transfer_account_id')
-    .where('id', '=', latest.id)
-    .executeTakeFirst();
   const byPayee = [...(await readCardPayees(tx, member.id))].find(([key]) => namesPayee(latest, key));
-  const cardId = arrival?.transfer_account_id ?? byPayee?.[1];
+  const cardId = latest.toAccountId ?? byPayee?.[1];
   return accounts.find(({ id, type }) => id === cardId && id !== latest.accountId && type === 'creditCard')?.id ?? null;
 }

@@ -46,7 +46,8 @@ async function ownTransaction({ tx, member }: MemberView, id: string): Promise<A
   const found = await findTransaction(tx, member.id, id);
   if (!found) throw notFound('transaction');
   const { accountId, amountCents, merchant, date, bankText, category, arrival, released } = found;
-  return { id, accountId, amountCents, merchant, date, bankText, category, arrival, released };
+  const toAccountId = found.transferAccountId;
+  return { id, accountId, amountCents, merchant, date, bankText, category, arrival, toAccountId, released };
 }
 
 /** One of the member's transactions that can pay a bill. */

@@ -6,7 +6,7 @@ import { dateOfTurn, isRarerThanMonthly, turnAt } from '../../core/bills/schedul
 import { type Day, shiftDay } from '../../core/days';
 import { isAnyOf } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
-import type { Db } from '../db/tables';
+import type { Db, Row } from '../db/tables';
 import type { MemberView } from '../members/readMember';
 import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
 
@@ -16,15 +16,14 @@ const DAYS_OF_YEARLY_CONTEXT = 380;
 const RARE_TURNS_BACK = [0, 1, 2];
 const DAYS_AROUND_A_RARE_DATE = 14;
 
-const rowsOf = (db: Db, memberId: string) =>
-  db
-    .selectFrom('transactions')
-    .select([...MOVEMENT_COLUMNS, 'arrival'])
-    .where('member_id', '=', memberId)
-    .where('released_from', 'is', null);
+const COLUMNS = [...MOVEMENT_COLUMNS, 'arrival', 'transfer_account_id'] as const;
 
-type StoredRow = Parameters<typeof movementOf>[0] & { arrival: number };
-const arrivedOf = (row: StoredRow): Arrived => Object.assign(movementOf(row), { arrival: row.arrival });
+const rowsOf = (db: Db, memberId: string) =>
+  db.selectFrom('transactions').select(COLUMNS).where('member_id', '=', memberId).where('released_from', 'is', null);
+
+type StoredRow = Pick<Row<'transactions'>, (typeof COLUMNS)[number]>;
+const arrivedOf = (row: StoredRow): Arrived =>
+  Object.assign(movementOf(row), { arrival: row.arrival, toAccountId: row.transfer_account_id });
 
 interface Span extends OfMember {
   from: Day;
@@ -45,7 +44,7 @@ const readSized = prepared((db, { least, most, ...span }: Span & { least: number
 /** The ones that are not released. */
 export async function readArrived({ tx, member }: MemberView, ids: readonly string[]): Promise<Arrived[]> {
   if (ids.length === 0) return [];
-  const rows = tx.selectFrom('transactions').select([...MOVEMENT_COLUMNS, 'arrival', 'member_id', 'released_from']);
+  const rows = tx.selectFrom('transactions').select([...COLUMNS, 'member_id', 'released_from']);
   const found = await rows.where(isAnyOf(tx, 'id', ids)).execute();
   return found.filter((row) => row.member_id === member.id && row.released_from === null).map(arrivedOf);
 }
