@@ -6,13 +6,15 @@ import { type Debt, debtsIn, owedCents, remindersOf } from './debts';
 import { partNamed, payerKey } from './names';
 import { chargedOn, oldestFirst } from './reminders';
 import { isCountedOn, typedTwins } from './repayments';
-import { isFromMerchantOf } from './sources';
+import { isFromMerchantOf, mayRepay } from './sources';
 
 const MOST_PER_SHARE = 10;
 /** Over all reminders, which bounds the snapshot. */
 const MOST_LISTED = 300;
 /** Among more than these, some two or three add up to anything. */
 const MOST_COMBINED = 60;
+/** Deposits times shares. With hundreds of shares open, only the newest deposits are looked at. */
+const MOST_COMPARED = 10_000;
 
 /** How well the amount fits. Any name counts for more than any fit. */
 const FIT = { none: 0, severalShares: 1, allOfPayer: 2, oneShare: 3, typed: 4 };
@@ -34,6 +36,7 @@ interface Candidate extends Debt {
 /** For each debt that is one of two or three that add up, the oldest such set. */
 function addingUp(debts: readonly Candidate[], cents: number): Candidate[][] {
   const parts = debts.filter(({ share }) => share.remainingCents < cents).slice(-MOST_COMBINED);
+  if (parts.length < 2) return [];
   const byCents = new Map<number, Candidate[]>();
   for (const part of parts) {
     byCents.set(part.share.remainingCents, [...(byCents.get(part.share.remainingCents) ?? []), part]);
@@ -94,15 +97,16 @@ function offersOf(deposit: Deposit, all: readonly Candidate[]): Offer[] {
   return [...offers, ...addingUp(fromPeople, cents).map((set) => offer(set, FIT.severalShares))];
 }
 
-/** The likeliest first. */
+/** The likeliest first. `deposits` are the newest first. */
 export function offersFor(reminders: readonly Reminder[], deposits: readonly Deposit[]): Offer[] {
-  const unclaimed = deposits.filter(({ unclaimedCents }) => unclaimedCents > 0);
+  const unclaimed = deposits.filter((deposit) => deposit.unclaimedCents > 0 && mayRepay(deposit));
   if (!unclaimed.length) return [];
   const debts = debtsIn(reminders.filter(({ state }) => state === 'open').sort(oldestFirst)).map((debt) => ({
     ...debt,
     payer: debt.reminder.refund ? '\0' : payerKey(debt.share.fromWhom),
   }));
   return unclaimed
+    .slice(0, Math.ceil(MOST_COMPARED / debts.length))
     .flatMap((deposit) => offersOf(deposit, debts))
     .sort(
       (one, other) =>

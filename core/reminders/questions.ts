@@ -1,5 +1,7 @@
+import { groupBy } from '../groupBy';
 import type { Deposit, Repayment } from './api';
 import { type Debt, debtKey, payerOf } from './debts';
+import { REMINDER_LIMITS } from './limits';
 import { payerKey } from './names';
 import type { Offer } from './offers';
 import { portionsOf } from './settling';
@@ -15,10 +17,10 @@ export interface Question {
   ruledOut: Debt[];
 }
 
-function questionFrom({ deposit, debts, typed }: Offer, offers: readonly Offer[]): Question {
+function questionFrom({ deposit, debts, typed }: Offer, ofDeposit: readonly Offer[]): Question {
   const payers = new Set(debts.map((debt) => payerKey(payerOf(debt))));
   const isTheirs = (debt: Debt): boolean => payerOf(debt) !== null && payers.has(payerKey(payerOf(debt)));
-  const alike = typed || payers.size > 1 ? [] : offers.filter((other) => other.deposit === deposit && !other.typed);
+  const alike = typed || payers.size > 1 ? [] : ofDeposit.filter((other) => !other.typed);
   return {
     key: [deposit.id, typed?.id, ...debts.map(debtKey)].join(),
     deposit,
@@ -30,12 +32,13 @@ function questionFrom({ deposit, debts, typed }: Offer, offers: readonly Offer[]
 
 /** For each deposit, its likeliest reading and any that tie with it. `offers` are the likeliest first. */
 export function questionsAmong(offers: readonly Offer[]): Question[] {
-  const asked = new Map<Deposit, { strength: number; debts: Set<Debt> }>();
-  return offers.flatMap((offer) => {
-    const { strength, debts } = asked.get(offer.deposit) ?? { strength: offer.strength, debts: new Set<Debt>() };
-    if (strength > offer.strength || offer.debts.some((debt) => debts.has(debt))) return [];
-    asked.set(offer.deposit, { strength, debts: new Set([...debts, ...offer.debts]) });
-    return questionFrom(offer, offers);
+  return [...groupBy(offers, ({ deposit }) => deposit.id).values()].flatMap((ofDeposit) => {
+    const asked = new Set<Debt>();
+    return ofDeposit.slice(0, REMINDER_LIMITS.peoplePerSplit).flatMap((offer) => {
+      if (offer.strength !== ofDeposit[0]?.strength || offer.debts.some((debt) => asked.has(debt))) return [];
+      for (const debt of offer.debts) asked.add(debt);
+      return questionFrom(offer, ofDeposit);
+    });
   });
 }
 

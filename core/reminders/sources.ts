@@ -16,7 +16,7 @@ import {
 } from '../movements/kinds';
 import { namesPayee, type PayeeKey, payeeOf } from '../movements/payee';
 import { type Worded, wordingOf } from '../movements/wording';
-import type { DepositSource } from './api';
+import type { Deposit, DepositSource } from './api';
 import { partNamed, payerKey } from './names';
 
 /** Two monthly paydays, so that the oldest deposit that is asked about can be seen in its rhythm. */
@@ -49,8 +49,11 @@ export function shopsAmong(outflows: readonly Worded[]): PayeeKey[] {
 export const isFromShopIn = (shops: readonly PayeeKey[], credit: Movement): boolean =>
   couldBeRefund(credit) && shops.some((shop) => namesPayee(credit, shop));
 
-export function isFromMerchantOf(charge: Movement, credit: Movement & { source?: DepositSource }): boolean {
-  if (credit.source === 'pay' || credit.source === 'transfer') return false;
+/** A person's repayment or a shop's refund. The rest are counted only when the member picks them. */
+export const mayRepay = ({ source }: Deposit): boolean => !source || source === 'refund';
+
+export function isFromMerchantOf(charge: Movement, credit: Deposit): boolean {
+  if (!mayRepay(credit)) return false;
   const shop = payeeOf(charge);
   return (
     payerKey(charge.merchant) === payerKey(credit.merchant) ||

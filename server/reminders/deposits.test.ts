@@ -48,7 +48,6 @@ test('a deposit tells what it repaid, also once the reminder is done', async (t)
   const repaidBy = async (deposit: string) =>
     (await member.call('GET', `/deposits/${idOf(deposit)}/reminders`)).items.map(({ id, state }) => [id, state]);
   await repay('first', 20_00, 'Zelle');
-  await repay('second', 10_00, 'Zelle');
   await member.call('PATCH', '/reminders/dinner', { state: 'done' });
 
   assert.deepEqual(await repaidBy('Zelle'), [['dinner', 'done']]);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Day } from '../../core/days';
+import { type Day, shiftDay } from '../../core/days';
 import type { Reminder } from '../../core/reminders/api';
 import { countedOnce, joined } from '../../core/reminders/merging';
 import { revised } from '../../core/reminders/reminders';
@@ -11,6 +11,7 @@ import { readDepositsToRecount, recountDeposits } from './recounting';
 import { saveReminders } from './saving';
 
 const DATES_PER_INSERT = 250;
+const RECENT_DAYS = 60;
 
 type Merging = ReadonlyMap<string, string>;
 
@@ -31,27 +32,52 @@ async function keepEarliestDates({ tx, member }: MemberChange, dates: ReadonlyMa
   }
 }
 
-async function moveEarliestDates(change: MemberChange, merging: Merging): Promise<void> {
-  const { tx } = change;
+/** A merger can be a whole history long, so the few rows that matter here are looked up in it. */
+async function goneAmong(
+  { tx, member }: MemberChange,
+  table: 'reminders' | 'repayments' | 'declines',
+  merging: Merging,
+): Promise<string[]> {
+  const rows = await tx
+    .selectFrom(table)
+    .select('transaction_id')
+    .distinct()
+    .where('member_id', '=', member.id)
+    .execute();
+  return rows.flatMap(({ transaction_id: id }) => (id && merging.has(id) ? id : []));
+}
+
+async function moveEarliestDates(change: MemberChange, merging: Merging, remindedIds: string[]): Promise<void> {
+  const { tx, member, today } = change;
+  const recent = await tx
+    .selectFrom('transactions')
+    .select('id')
+    .where('member_id', '=', member.id)
+    .where('date', '>=', shiftDay(today, -RECENT_DAYS))
+    .where('amount_cents', '<', 0)
+    .execute();
+  const pairs = [...remindedIds, ...recent.map(({ id }) => id)].flatMap((id): [string, string][] => {
+    const keptId = merging.get(id);
+    return keptId ? [[id, keptId]] : [];
+  });
   const rows = await tx
     .selectFrom('transactions')
     .leftJoin('earliest_dates', 'transaction_id', 'id')
     .select(['id', 'transactions.date', 'earliest_dates.date as earliest'])
-    .where(isAnyOf(tx, 'id', [...merging].flat()))
-    .where('amount_cents', '<', 0)
+    .where(isAnyOf(tx, 'id', pairs.flat()))
     .execute();
   const dateOf = new Map(rows.map(({ id, date, earliest }) => [id, earliest ?? date]));
   const earlier = new Map<string, Day>();
-  for (const [goneId, keptId] of merging) {
+  for (const [goneId, keptId] of pairs) {
     const [gone, kept] = [dateOf.get(goneId), earlier.get(keptId) ?? dateOf.get(keptId)];
     if (gone && kept && gone < kept) earlier.set(keptId, gone);
   }
   await keepEarliestDates(change, earlier);
 }
 
-async function moveReminders(change: MemberChange, merging: Merging): Promise<void> {
+async function moveReminders(change: MemberChange, merging: Merging, remindedIds: string[]): Promise<void> {
   const { tx, member } = change;
-  const moving = await readReminders(tx, member.id, { on: [...merging.keys()] });
+  const moving = await readReminders(tx, member.id, { on: remindedIds });
   for (const reminder of moving) {
     const keptId = merging.get(reminder.transactionId) ?? '';
     const [rival] = reminder.state === 'open' ? await readReminders(tx, member.id, { open: true, on: [keptId] }) : [];
@@ -67,18 +93,18 @@ async function moveReminders(change: MemberChange, merging: Merging): Promise<vo
 
 async function moveDeposits(change: MemberChange, merging: Merging): Promise<void> {
   const { tx, member } = change;
-  const goneIds = [...merging.keys()];
+  const declinedIds = await goneAmong(change, 'declines', merging);
   const declines = await tx
     .selectFrom('declines')
     .selectAll()
-    .where(isAnyOf(tx, 'transaction_id', goneIds))
+    .where(isAnyOf(tx, 'transaction_id', declinedIds))
     .execute();
   for (const row of declines) {
     const moved = tx.insertInto('declines').values({ ...row, transaction_id: merging.get(row.transaction_id) ?? '' });
     await moved.onConflict((known) => known.doNothing()).execute();
   }
 
-  const before = await readReminders(tx, member.id, { repaidBy: goneIds });
+  const before = await readReminders(tx, member.id, { repaidBy: await goneAmong(change, 'repayments', merging) });
   const retied = (reminder: Reminder): Reminder => {
     const repayments = reminder.repayments.map((paid) => ({
       ...paid,
@@ -93,9 +119,10 @@ async function moveDeposits(change: MemberChange, merging: Merging): Promise<voi
 export const reminderFollower: LedgerFollower = {
   async beforeMerger(change, { transactions }) {
     if (!transactions.size) return;
-    await moveEarliestDates(change, transactions);
+    const remindedIds = await goneAmong(change, 'reminders', transactions);
+    await moveEarliestDates(change, transactions, remindedIds);
     await moveDeposits(change, transactions);
-    await moveReminders(change, transactions);
+    await moveReminders(change, transactions, remindedIds);
   },
 
   async follow(change, { changed, reshaped, upgraded }) {

@@ -2,6 +2,7 @@ import type { Deposit, Reminder, RemindersPart } from '../../core/reminders/api'
 import { REMINDER_LIMITS } from '../../core/reminders/limits';
 import { withLikelyRepayments } from '../../core/reminders/offers';
 import { chargedOn, revised } from '../../core/reminders/reminders';
+import { mayRepay } from '../../core/reminders/sources';
 import type { MemberView } from '../members/readMember';
 import { readDepositsFor } from './deposits';
 import { readKnownPayers, readReminders } from './reading';
@@ -16,7 +17,7 @@ function depositsToList(deposits: readonly Deposit[], reminders: readonly Remind
   const listed = new Set([
     ...deposits.filter(({ id }) => asked.has(id)),
     ...deposits.filter(({ id }) => counted.has(id)),
-    ...deposits.filter(({ source = 'refund', unclaimedCents }) => source === 'refund' && unclaimedCents > 0),
+    ...deposits.filter((deposit) => mayRepay(deposit) && deposit.unclaimedCents > 0),
   ]);
   const kept = new Set([...listed].slice(0, REMINDER_LIMITS.depositsListed));
   return deposits.filter((deposit) => kept.has(deposit));
@@ -66,8 +67,7 @@ export async function readRemindersPart(view: MemberView): Promise<RemindersPart
 /** As a write answers with it. What it is offered depends on the member's other reminders. */
 export async function withOffers(view: MemberView, reminder: Reminder): Promise<Reminder> {
   const deposits = reminder.state === 'open' ? await readDepositsFor(view, [reminder]) : [];
-  if (!deposits.some(({ source = 'refund', date }) => source === 'refund' && date >= chargedOn(reminder)))
-    return reminder;
+  if (!deposits.some((deposit) => mayRepay(deposit) && deposit.date >= chargedOn(reminder))) return reminder;
   const open = await readReminders(view.tx, view.member.id, { open: true });
   return withLikelyRepayments(open, deposits).find(({ id }) => id === reminder.id) ?? reminder;
 }

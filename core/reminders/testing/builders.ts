@@ -1,5 +1,5 @@
 import { aMovement, aTransaction } from '../../inbox/testing/builders';
-import type { Deposit, Reminder } from '../api';
+import type { Deposit, Reminder, Repayment } from '../api';
 import { newReminder, revised } from '../reminders';
 import type { ReminderRequest } from '../schemas';
 
@@ -27,3 +27,14 @@ export const aDeposit = (merchant: string, amountCents: number, fields: Partial<
   unclaimedCents: amountCents,
   ...fields,
 });
+
+export const paid = (id: string, amountCents: number, fields: Partial<Repayment> = {}): Repayment => ({
+  id,
+  amountCents,
+  transactionId: null,
+  date: '2027-03-11',
+  ...fields,
+});
+
+export const remainders = ({ shares }: Reminder) =>
+  Object.fromEntries(shares.map(({ fromWhom, remainingCents }) => [fromWhom, remainingCents]));
