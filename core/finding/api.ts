@@ -15,6 +15,8 @@ export interface Suggestion {
   schedule: Schedule;
   accountId: string;
   category: MovementCategory | null;
+  /** The member's card that it pays. */
+  paysCardId: string | null;
   /** Newest first. */
   payments: Pick<Movement, 'id' | 'merchant' | 'date' | 'amountCents'>[];
 }
@@ -31,17 +33,27 @@ export interface Suggestions {
   pay: FoundPay | null;
 }
 
+export interface OfferedBill extends Omit<Suggestion, 'payments'> {
+  /** The latest few, newest first. */
+  payments: Pick<Movement, 'date' | 'amountCents'>[];
+}
+
 export interface Offers {
   /** Largest first. */
-  bills: Omit<Suggestion, 'payments'>[];
+  bills: OfferedBill[];
   /** One payment of each. */
   totalCents: number;
   /** Null once the member has set a pay amount, or has turned this one down. */
   pay: FoundPay | null;
+  /** A history has come in and is still being looked through. */
+  looking: boolean;
 }
 
 export interface FindingPart {
   offers: Offers;
 }
 
-export const NO_OFFERS: Offers = { bills: [], totalCents: 0, pay: null };
+export const NO_OFFERS: Offers = { bills: [], totalCents: 0, pay: null, looking: false };
+
+/** Stands for the found pay among the ids that are accepted or dismissed. */
+export const PAY_OFFER_ID = 'pay';

@@ -38,7 +38,19 @@ export const dayIn = (month: number, dayOfMonth: number): number =>
 
 /** 0 for Sunday. */
 export const weekdayOf = (day: number): number => (day + 4) % 7;
-export const isWeekend = (day: number): boolean => weekdayOf(day) % 6 === 0;
+const isWeekend = (day: number): boolean => weekdayOf(day) % 6 === 0;
+
+const DATED_HOLIDAYS = ['01-01', '06-19', '07-04', '11-11', '12-25'];
+/** The holidays that fall on a Monday, each by the week that holds it. */
+const HOLIDAY_WEEKS = ['01-15', '02-15', '05-25', '09-01', '10-08'];
+
+/** A weekend or a federal holiday. */
+export function areBanksClosed(day: number): boolean {
+  if (isWeekend(day)) return true;
+  const dateIn = (daysBack: number): string => new Date((day - daysBack) * DAY_MS).toISOString().slice(5, 10);
+  if (DATED_HOLIDAYS.includes(dateIn(0))) return true;
+  return weekdayOf(day) === 1 && HOLIDAY_WEEKS.some((start) => start <= dateIn(0) && start >= dateIn(6));
+}
 
 /** How many days `earlier` is from where `later` puts it, `turns` periods back. A weekend excuses most of a slip. */
 export function slipBetween(earlier: Mark, later: Mark, turns: number, { days, months }: Beat): number {

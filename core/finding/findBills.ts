@@ -1,19 +1,20 @@
+import { dateOfTurn, dueDayOf, monthlyOn, type Schedule } from '../bills/schedule';
 import { type Day, daysBetween } from '../days';
 import { groupBy } from '../groupBy';
-import { categoryOf, readsAsCardPayment, readsAsCash, readsAsInterest, readsAsReturned } from '../movements/kinds';
+import { categoryOf, readsAsCardPayment, readsAsReturned } from '../movements/kinds';
 import { namesPayee, type PayeeKey, payeeOf } from '../movements/payee';
 import type { Suggestion } from './api';
 import { BEATS } from './beats';
 import { dateOf, monthlyHalves, scheduleAfter } from './dueDates';
-import { isBill, isHabit, isVarying } from './judging';
+import { isBill, isHabit, isVarying, lastDayLive } from './judging';
 import { FINDING_LIMITS } from './limits';
 import { dayNumber, type Mark, partiesOf, type Party, type PastMovement } from './parties';
-import { isTwiceMonthly, lastDayLive, poolOf, type Run, runsIn } from './runs';
+import { poolOf, type Run, runsIn } from './runs';
 
 const RETURN_DAYS = 10;
 const MOST_BILLS_A_PAYEE = 12;
 
-export interface FoundBill extends Omit<Suggestion, 'id'> {
+export interface FoundBill extends Omit<Suggestion, 'id' | 'paysCardId'> {
   payee: PayeeKey | null;
   /** The member's own account on which its payments arrive. */
   intoAccountId: string | null;
@@ -30,9 +31,9 @@ export interface History {
   knownThrough?: ReadonlyMap<string, Day>;
 }
 
-/** The outflows that stayed out, without cash and interest. */
+/** The outflows that stayed out. */
 function paymentsIn(movements: readonly PastMovement[]): PastMovement[] {
-  const outflows = movements.filter((each) => each.amountCents < 0 && !readsAsCash(each) && !readsAsInterest(each));
+  const outflows = movements.filter((each) => each.amountCents < 0);
   const byAmount = groupBy(outflows, ({ accountId, amountCents }) => `${accountId} ${-amountCents}`);
   const cameBack = new Set<PastMovement>();
   for (const credit of movements) {
@@ -56,6 +57,7 @@ function billsOf(party: Party, lastDay: number): Run[] {
   while (left.length > 1 && bills.length < MOST_BILLS_A_PAYEE) {
     const habits = new Set<Mark>();
     const bill = runsIn(poolOf(left, lastDay), BEATS).find((run) => {
+      if (lastDay > lastDayLive(run)) return false;
       // Every fourth week of a habit would pass for a monthly bill.
       if (run.marks.filter((mark) => habits.has(mark)).length * 2 > run.marks.length) return false;
       if (!isHabit(run)) return isBill(run, party, left.length - run.marks.length);
@@ -63,7 +65,7 @@ function billsOf(party: Party, lastDay: number): Run[] {
       return false;
     });
     if (!bill) break;
-    bills.push(...(isTwiceMonthly(bill) && bill.marks.length > 3 ? monthlyHalves(bill) : [bill]));
+    bills.push(...(monthlyHalves(bill, 'later') ?? [bill]));
     const taken = new Set(bill.marks);
     left = left.filter((mark) => !taken.has(mark));
   }
@@ -77,7 +79,14 @@ function amountOf({ marks }: Run, varies: boolean): number {
   return latest < before * 0.9 ? before : latest;
 }
 
-function describe(run: Run, { payee }: Party, daysUnseen: number): FoundBill {
+/** A due date that is long past was skipped. */
+function scheduleOf(run: Run, lastDay: number): Schedule {
+  const schedule = scheduleAfter(run, 'later');
+  const skipped = run.beat.months > 0 && lastDay - dayNumber(schedule.from) > run.beat.grace + 4;
+  return skipped ? { ...monthlyOn(dueDayOf(schedule), dateOfTurn(schedule, 1)), every: schedule.every } : schedule;
+}
+
+function describe(run: Run, { payee }: Party, lastDay: number, today: number): FoundBill {
   const payments = run.marks.slice(0, FINDING_LIMITS.payments).map(({ movement }) => movement);
   const latest = payments[0]!;
   const varies = isVarying(run);
@@ -87,12 +96,12 @@ function describe(run: Run, { payee }: Party, daysUnseen: number): FoundBill {
     payee,
     amountCents: amountOf(run, varies),
     varies,
-    schedule: scheduleAfter(run, 'later'),
+    schedule: scheduleOf(run, lastDay),
     accountId: latest.accountId,
     category: categoryOf(latest),
     intoAccountId: arrivals.length * 2 >= Math.min(payments.length, 4) ? (arrivals[0] ?? null) : null,
     paysACard: readsAsCardPayment(latest),
-    lapsesOn: dateOf(lastDayLive(run) + daysUnseen),
+    lapsesOn: dateOf(lastDayLive(run) + today - lastDay),
     payments: payments.map(({ id, merchant, date, amountCents }) => ({ id, merchant, date, amountCents })),
   };
 }
@@ -103,7 +112,7 @@ export function findBills(history: History): FoundBill[] {
   return partiesOf(paymentsIn(history.movements))
     .flatMap((party) => {
       const lastDay = lastDayKnown(party, history);
-      return billsOf(party, lastDay).map((run) => describe(run, party, today - lastDay));
+      return billsOf(party, lastDay).map((run) => describe(run, party, lastDay, today));
     })
     .sort((one, other) => other.amountCents - one.amountCents);
 }

@@ -1,9 +1,17 @@
 // Whether a run is a bill or a habit, by what is known of the payee besides dates and amounts.
 import type { MovementCategory } from '../movements/api';
-import { categoryOf, isEverydaySpending, readsAsCardPayment } from '../movements/kinds';
+import {
+  categoryOf,
+  isEverydaySpending,
+  readsAsCardPayment,
+  readsAsCash,
+  readsAsFee,
+  readsAsInterest,
+} from '../movements/kinds';
 import { wordingOf } from '../movements/wording';
+import { MONTHLY } from './beats';
 import type { Mark, Party } from './parties';
-import { apart, type Run } from './runs';
+import { apart, lastDayDue, type Run } from './runs';
 
 const ENOUGH = 3.4;
 const LARGE_CENTS = 150_00;
@@ -50,7 +58,8 @@ export function isHabit(run: Run): boolean {
   if (sort !== 'unknown' || run.marks[0]!.cents < SMALLEST_WEEKLY_CENTS) return true;
   const changes = changesIn(run, 12);
   const missedTurns = run.turns[changes.length]! - changes.length;
-  if (missedTurns * 4 > changes.length || run.strays * 2 > run.marks.length) return repeatsIn(run) < changes.length || missedTurns * 2 > changes.length;
+  if (missedTurns * 4 > changes.length || run.strays * 2 > run.marks.length)
+    return repeatsIn(run) < changes.length || missedTurns * 2 > changes.length;
   return repeatsIn(run) * 3 < changes.length * 2 && (changes.length < 4 || Math.max(...changes) > 0.12);
 }
 
@@ -72,6 +81,19 @@ function standsOut(run: Run, sort: Sort): boolean {
 
 const isListPrice = ({ cents }: Mark): boolean => [0, 49, 50, 95, 99].includes(cents % 100);
 
+/** Two payments on the same day, the second a little dearer. */
+function isPriceRise({ marks: [latest, before, older], slips }: Run): boolean {
+  return !older && slips[1]! <= 1 && latest!.cents > before!.cents && apart(latest!.cents, before!.cents) <= 0.25;
+}
+
+/** With no further payment by this day, it has stopped. A month off is allowed to one that is seldom given up. */
+export function lastDayLive(run: Run): number {
+  const { beat, marks, turns, strays } = run;
+  if (beat !== MONTHLY || marks.length < 3 || strays > 0) return lastDayDue(run);
+  if (turns[turns.length - 1]! >= marks.length) return lastDayDue(run) + 30;
+  return sortOf(run) === 'billed' ? lastDayDue(run) + 18 : lastDayDue(run);
+}
+
 /** `others` counts the party's movements, at any time, that belong to no bill found so far nor to this run. */
 export function isBill(run: Run, { payee }: Party, others: number): boolean {
   const sort = sortOf(run);
@@ -79,16 +101,29 @@ export function isBill(run: Run, { payee }: Party, others: number): boolean {
   const setPrice = hasSetPrice(run);
   const repeats = repeatsIn(run);
   const large = marks[0]!.cents >= LARGE_CENTS;
+  const { movement } = marks[0]!;
+  // A bank's monthly fee is a bill. Its other fees, its interest and cash only happen again.
+  if (
+    readsAsCash(movement) ||
+    readsAsInterest(movement) ||
+    (readsAsFee(movement) && !/month|maint|annual|service/i.test(movement.merchant))
+  )
+    return false;
   if (!standsOut(run, sort) || (sort === 'consumed' && !setPrice)) return false;
-  if (payee === null && (!setPrice || repeats < Math.min(marks.length - 1, 3) - Number(large && marks.length > 2))) return false;
+  if (payee === null && (!setPrice || repeats < Math.min(marks.length - 1, 3) - Number(large && marks.length > 2)))
+    return false;
 
   let evidence = run.evidence + LEANING[sort];
   if (sort === 'shop' && !setPrice) evidence -= 3;
   if (large && repeats > 0) evidence += 1.5;
   if (repeats === 0 && marks.every(isListPrice) && !isVarying({ marks: marks.slice(1) })) evidence += 1.2;
+  if (repeats === 0 && isPriceRise(run)) evidence += 1.2;
   // A small bill is collected by a machine, on time. A haircut is only roughly monthly.
   if (sort !== 'billed' && !large) evidence -= slips.filter((slip) => slip >= 3).length * 0.9;
   // The more there is to choose from, the likelier it is that some of it lines up by chance.
-  evidence += others === 0 ? (sort === 'billed' ? 1.5 : 0.7) : -Math.log(1 + others) - run.equalStrays * 0.7;
+  evidence +=
+    others === 0
+      ? (sort === 'billed' ? 1.5 : 0.7) + (marks.length > 2 ? 0.9 : 0)
+      : -Math.log(1 + others) - run.equalStrays * 0.7;
   return evidence >= ENOUGH;
 }

@@ -6,9 +6,11 @@ export const FINDING_LIMITS = {
   /** Steady outflows that are kept for a member, bills included. */
   found: 300,
   /** Shown at once. The rest follow as these are answered. */
-  offers: 50,
+  offers: 40,
   /** Kept with each, newest first. */
   payments: 12,
+  /** Of those, how many the snapshot carries. */
+  paymentsShown: 6,
   /** The oldest dismissal is forgotten for a newer one. */
   dismissed: 500,
 };

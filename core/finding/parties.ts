@@ -2,7 +2,7 @@
 import { dayOfMonth, daysBetween, monthNumber } from '../days';
 import { groupBy } from '../groupBy';
 import type { Movement } from '../movements/api';
-import { readsAsPersonToPerson, readsAsTransfer } from '../movements/kinds';
+import { readsAsCash, readsAsPersonToPerson, readsAsTransfer } from '../movements/kinds';
 import { type PayeeKey, payeeOf, sameKey } from '../movements/payee';
 
 /** Among names that start alike, a spelling is tried against this many of the most used. */
@@ -42,6 +42,7 @@ function markOf(movement: PastMovement): Mark {
 /** Nameless movements of one sort share a key that no payee can have. */
 function namelessKey(movement: PastMovement): string {
   if (movement.transferAccountId) return `#${movement.transferAccountId}`;
+  if (readsAsCash(movement)) return '#cash';
   if (readsAsPersonToPerson(movement)) return '#app';
   return readsAsTransfer({ ...movement, category: undefined }) ? '#transfer' : '#other';
 }

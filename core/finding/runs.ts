@@ -152,7 +152,7 @@ function runEndingIn(pool: Pool, beat: Beat, newest: Mark): Run | null {
   if (countWithin(equalsOf(pool, newest), newest.day - beat.days * 0.8, newest.day + beat.days * 0.8) > 5) return null;
   const steps: Step[] = [{ mark: newest, turn: 0, slip: 0 }];
   let best: Run | null = null;
-  for (let step = nextStep(pool, beat, steps); step; ) {
+  for (let step = nextStep(pool, beat, steps); step;) {
     steps.push(step);
     step = nextStep(pool, beat, steps);
     // Weighing costs as much as the run is long, so a long one is weighed only now and then.
@@ -174,29 +174,21 @@ function couldStandOut(pool: Pool, beat: Beat, newest: Mark): boolean {
   return near.some((mark) => apart(mark.cents, newest.cents) <= 0.5 && equalsOf(pool, mark).length > 1);
 }
 
-/** With no further payment by this day, it has stopped. A monthly one that has skipped a month before may again. */
-export function lastDayLive({ beat, marks, turns, strays }: Run): number {
-  const skips = beat === MONTHLY && marks.length > 3 && strays === 0 && turns[turns.length - 1]! >= marks.length;
-  return Math.floor(marks[0]!.day + beat.days * (skips ? 2 : 1) + beat.grace);
-}
-
-/** Every run that is still going on, the strongest first. They can overlap. */
+/** Every run that may still be going on, the strongest first. They can overlap. */
 export function runsIn(pool: Pool, beats: readonly Beat[]): Run[] {
   const runs: Run[] = [];
   for (const beat of beats) {
-    const [start, end] = spanOf(pool.marks, pool.lastDay - beat.days * (beat === MONTHLY ? 2 : 1) - beat.grace, Infinity);
+    const turns = beat === MONTHLY ? 2 : 1;
+    const [start, end] = spanOf(pool.marks, pool.lastDay - beat.days * turns - beat.grace, Infinity);
     const crowded = end - start > (beat.months > 1 ? 3 : MOST_TO_CHOOSE_FROM);
     for (const newest of pool.marks.slice(start, end)) {
       if (crowded && !couldStandOut(pool, beat, newest)) continue;
       const run = runEndingIn(pool, beat, newest);
-      if (run && pool.lastDay <= lastDayLive(run)) runs.push(run);
+      if (run) runs.push(run);
     }
   }
   return runs.sort((one, other) => other.evidence - one.evidence);
 }
 
-/** A run that gains on the fortnight is paid twice a month. */
-export function isTwiceMonthly({ beat, marks, turns }: Run): boolean {
-  const count = Math.min(marks.length, 13) - 1;
-  return beat.every === 'twoWeeks' && count >= 2 && marks[0]!.day - marks[count]!.day - 14 * turns[count]! >= Math.max(3, count * 0.7);
-}
+/** With no further movement by this day, it is overdue beyond any slip. */
+export const lastDayDue = ({ beat, marks }: Run): number => Math.floor(marks[0]!.day + beat.days + beat.grace);

@@ -27,6 +27,7 @@ test('one payee is known through references, dates, case and truncation', () => 
 test('names that only start alike are different payees', () => {
   const pairs = [
     ['Cedar Rent', 'Cedar Cafe'],
+    ['Ridge Cab', 'Ridge Cable'],
     ['Maple Card Payment', 'Maple Street Grocers'],
     ['Maple Street Dental', 'Maple Street Grocers'],
     ['Zelle to Sam', 'Zelle to Samantha'],

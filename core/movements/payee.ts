@@ -7,8 +7,8 @@ export type PayeeKey = string;
 type Worded = Pick<Movement, 'merchant' | 'bankText'>;
 
 const MOST_WORDS = 3;
-/** A name that stops inside a word must be this long to stand for a longer one. */
-const SHORTEST_CUT = 7;
+/** A name that stops inside a word stands for a longer one only with this many letters, or this many of that word. */
+const SHORTEST_CUT = { name: 11, word: 4, withWord: 7 };
 
 const wordSet = (words: string): ReadonlySet<string> => new Set(words.split(/\s+/));
 
@@ -105,13 +105,16 @@ function opens(start: string[], whole: string[]): boolean {
   for (const word of whole) {
     opening += word;
     if (opening.length < letters.length) continue;
-    return opening === letters || (letters.length >= SHORTEST_CUT && opening.startsWith(letters));
+    const lettersOfWord = letters.length - (opening.length - word.length);
+    const shortest = lettersOfWord >= SHORTEST_CUT.word ? SHORTEST_CUT.withWord : SHORTEST_CUT.name;
+    return opening === letters || (letters.length >= shortest && opening.startsWith(letters));
   }
   return false;
 }
 
 const cutAlike = (word: string, other = ''): boolean =>
-  word === other || (Math.min(word.length, other.length) >= 3 && (word.startsWith(other) || other.startsWith(word)));
+  word === other ||
+  (Math.min(word.length, other.length) >= SHORTEST_CUT.word && (word.startsWith(other) || other.startsWith(word)));
 
 export function sameKey(one: PayeeKey | null, other: PayeeKey | null): boolean {
   if (one === null || other === null || one[0] !== other[0]) return false;

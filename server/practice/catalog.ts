@@ -17,6 +17,8 @@ export interface Habit {
   cents: number | [number, number];
   /** Days of the month, or a gap in days and how many days before the link day it last happened. */
   on: number[] | { every: number; last: number };
+  /** It began at most `from` days before the link day, and ended at least `to` days before it. */
+  daysAgo?: { from?: number; to?: number };
   /** The account on which the same money arrives. */
   into?: string;
 }
@@ -52,12 +54,16 @@ export const PRACTICE_BANKS: PracticeBank[] = [
     habits: [
       { account: 'checking', merchant: 'Alder Payroll', cents: 1_320_00, on: { every: 14, last: 5 } },
       { account: 'checking', merchant: 'Cedar Rent', cents: -1_150_00, on: [1] },
-      { account: 'checking', merchant: 'Glow Electric', cents: [-84_00, -97_00], on: [14] },
+      { account: 'checking', merchant: 'Glow Electric', cents: [-68_00, -124_00], on: [14] },
+      { account: 'checking', merchant: 'Little Acorns', cents: -65_00, on: { every: 7, last: 3 } },
+      { account: 'checking', merchant: 'Fir Insurance', cents: -486_00, on: { every: 182, last: 156 } },
       { account: 'checking', merchant: 'Wren Mobile', cents: -45_00, on: [20] },
       { account: 'checking', merchant: 'Larch Student Loan', cents: -210_00, on: [26] },
       { account: 'checking', merchant: 'Transfer to Rainy Day', cents: -200_00, on: [16], into: 'savings' },
       { account: 'checking', merchant: 'Fernway Market', cents: [-58_00, -112_00], on: { every: 8, last: 2 } },
-      { account: 'card', merchant: 'Moonlit Movies', cents: -12_99, on: [9] },
+      { account: 'card', merchant: 'Moonlit Movies', cents: -10_99, on: [9], daysAgo: { to: 71 } },
+      { account: 'card', merchant: 'Moonlit Movies', cents: -12_99, on: [9], daysAgo: { from: 70 } },
+      { account: 'card', merchant: 'Fern Gym', cents: -29_00, on: [3], daysAgo: { from: 500, to: 140 } },
       { account: 'card', merchant: 'Songbird Music', cents: -10_99, on: [23] },
       { account: 'card', merchant: 'Juniper Cafe', cents: [-4_25, -9_80], on: { every: 8, last: 0 } },
       { account: 'card', merchant: 'Lantern Noodles', cents: [-24_00, -62_00], on: { every: 11, last: 1 } },

@@ -3,7 +3,7 @@ import { type Day, dayOfMonth, shiftDay } from '../../core/days';
 import { sumCents } from '../../core/money';
 import type { Habit, PracticeBank } from './catalog';
 
-const HISTORY_DAYS = 90;
+const HISTORY_DAYS = 730;
 const STATEMENT_DAY = 3;
 const CARD_PAYMENT_DAY = 18;
 
@@ -15,7 +15,7 @@ interface PastEntry {
   cardPayment?: boolean;
 }
 
-/** Three months up to the link day, oldest first. The same bank and day always give the same history. */
+/** Two years up to the link day, oldest first. The same bank and day always give the same history. */
 export function practiceHistory(bank: PracticeBank, linkDay: Day): PastEntry[] {
   const entries: PastEntry[] = [];
   const card = bank.accounts.find(({ type }) => type === 'creditCard');
@@ -45,7 +45,8 @@ export function practiceHistory(bank: PracticeBank, linkDay: Day): PastEntry[] {
   return entries;
 }
 
-function happens({ on }: Habit, date: Day, daysAgo: number): boolean {
+function happens({ on, daysAgo: { from = HISTORY_DAYS, to = 0 } = {} }: Habit, date: Day, daysAgo: number): boolean {
+  if (daysAgo > from || daysAgo < to) return false;
   return Array.isArray(on) ? on.includes(dayOfMonth(date)) : daysAgo % on.every === on.last;
 }
 

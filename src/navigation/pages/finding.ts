@@ -1,5 +1,10 @@
 import type { Pages } from './page';
 
-export type FindingRoutes = object;
+export type FindingRoutes = {
+  /** After a link or an import it leaves by itself if nothing is found. */
+  FoundBills: { afterHistory?: boolean } | undefined;
+};
 
-export const FINDING_PAGES: Pages<FindingRoutes> = {};
+export const FINDING_PAGES: Pages<FindingRoutes> = {
+  FoundBills: { title: 'Found bills', address: 'found', rises: true },
+};

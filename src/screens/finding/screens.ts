@@ -1,1 +1,1 @@
-export {};
+export { FoundBills } from './FoundBills';

@@ -8,6 +8,7 @@ import { Icon, IconDisc } from '../../components/common/Icon';
 import { Panel } from '../../components/common/Panel';
 import { SampleAlert } from '../../components/common/SampleAlert';
 import { TabPage } from '../../components/common/TabPage';
+import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
@@ -16,6 +17,7 @@ import { useOnline } from '../../hooks/data/useOnline';
 import { useSnapshot } from '../../hooks/data/useSnapshot';
 import { themedStyles } from '../../hooks/look/usePalette';
 import { useSessionKeeper } from '../../hooks/members/useSession';
+import { useAddFile } from '../../hooks/statements/useAddFile';
 import type { RootPageProps } from '../../navigation/types';
 
 export function Onboarding({ navigation }: RootPageProps<'Onboarding'>): ReactElement | null {
@@ -23,6 +25,7 @@ export function Onboarding({ navigation }: RootPageProps<'Onboarding'>): ReactEl
   const keeper = useSessionKeeper();
   const online = useOnline();
   const { permission, ask } = useAlertPermission();
+  const addFile = useAddFile();
   const focused = useIsFocused();
   const linked = useSnapshot(({ institutions }) => institutions.length > 0);
 
@@ -62,10 +65,19 @@ export function Onboarding({ navigation }: RootPageProps<'Onboarding'>): ReactEl
         </>
       }
     >
-      <Panel>
+      <Panel style={styles.step}>
         <StepWords icon="wallet-outline" title="See what’s left">
-          Link a bank or card to see what you have once bills are covered. We can only look, and never move your money.
+          Link a bank or card, and we’ll find your bills and show what’s left after them. We can only look, and never
+          move your money.
         </StepWords>
+        <TextLink
+          chevron
+          inline
+          label="Or add a file from your bank"
+          disabled={!online}
+          onPress={() => void addFile()}
+          style={styles.link}
+        />
       </Panel>
     </TabPage>
   );
@@ -116,6 +128,7 @@ const useStyles = themedStyles((palette) => ({
   words: { gap: SPACE.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   rest: { flex: 1 },
+  link: { alignSelf: 'flex-start' },
   answer: { minHeight: 52 },
   sample: { borderRadius: CORNER.md, backgroundColor: palette.blueTint },
 }));
