@@ -6,11 +6,12 @@ import type { FindingPart } from './finding/api';
 import type { InboxPart } from './inbox/api';
 import type { Member, Settings } from './members/api';
 import type { RemindersPart } from './reminders/api';
+import type { StatementsPart } from './statements/api';
 import type { SupportPart } from './support/api';
 
 /** Everything that the app needs to work offline. Each area declares its own part. */
 export interface Snapshot
-  extends AccountsPart, BillsPart, BalancePart, FindingPart, InboxPart, RemindersPart, SupportPart {
+  extends AccountsPart, BillsPart, BalancePart, FindingPart, InboxPart, RemindersPart, StatementsPart, SupportPart {
   today: Day;
   member: Member;
   settings: Settings;

@@ -6,9 +6,11 @@ import { flagFollower } from './inbox/flags';
 import { transferFollower } from './inbox/transfers';
 import type { LedgerFollower } from './members/following';
 import { reminderFollower } from './reminders/follower';
+import { statementFollower } from './statements/follower';
 
 /** Each can read what those before it have stored. */
 export const FOLLOWERS: LedgerFollower[] = [
+  statementFollower,
   transferFollower,
   billFollower,
   balanceFollower,

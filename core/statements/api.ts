@@ -40,6 +40,8 @@ export interface ImportOutcome {
   outCents: number;
   /** The account's afterwards, as an Account gives it. */
   balance: { cents: number; date: Day } | null;
+  /** Why the member is then asked for the balance, if they are. */
+  wantedBalance: WantedBalance['reason'] | null;
   newest: FileRow[];
   account: Destination;
   /** Anything that the member should know before saving. */
@@ -66,10 +68,13 @@ export interface ImportProgress {
   share: number | null;
 }
 
-/** `none`: no file had a balance. `sameDay`: a row came for the day of a typed balance, which may or may not hold it. */
 export interface WantedBalance {
   accountId: string;
-  reason: 'none' | 'sameDay';
+  /**
+   * `none`: no file had one. `sameDay`: a row came for the day of a typed balance, which may or may not hold it.
+   * `gap`: no file covers some of the days since the balance.
+   */
+  reason: 'none' | 'sameDay' | 'gap';
 }
 
 export interface StatementsPart {

@@ -1,5 +1,6 @@
 import { type InferType, object, string } from 'yup';
 import { ACCOUNT_TYPES } from '../accounts/api';
+import { accountName, signedCents } from '../accounts/schemas';
 import { choiceOf, id, textUpTo } from '../fields';
 import { LIMITS_OF_USE } from '../limits';
 import { STATEMENT_LIMITS } from './limits';
@@ -9,6 +10,14 @@ const column = string()
   .typeError(NOT_A_COLUMN)
   .matches(/^[1-9]\d{0,2}$/, NOT_A_COLUMN);
 const yesOrNo = choiceOf(['true', 'false']);
+
+export const keptAccountSchema = object({
+  id,
+  name: accountName,
+  type: choiceOf(ACCOUNT_TYPES).required('Choose a type.'),
+  balanceCents: signedCents,
+});
+export type KeptAccountFields = InferType<typeof keptAccountSchema>;
 
 export const answersSchema = object({
   /** The sign that money out has. */

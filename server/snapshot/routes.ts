@@ -11,6 +11,7 @@ import { memberOf, settingsOf } from '../members/memberRows';
 import { type MemberView, readMember } from '../members/readMember';
 import { readRemindersPart } from '../reminders/snapshotPart';
 import { digest } from '../secrets/digest';
+import { readStatementsPart } from '../statements/snapshotPart';
 import { readSupportPart } from '../support/reading';
 
 const MOST_BYTES_KEPT = 16 * 1024 * 1024;
@@ -25,6 +26,7 @@ async function snapshotOf(view: MemberView): Promise<Snapshot> {
     settings: settingsOf(member),
     smartBalance: smartBalanceOf(ledger, today)?.balance ?? null,
     ...(await readFindingPart(view, ledger)),
+    ...(await readStatementsPart(view)),
     ...(await readInboxPart(view)),
     ...(await readRemindersPart(view)),
     ...(await readSupportPart(view)),

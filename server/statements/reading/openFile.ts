@@ -1,0 +1,26 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { openCsv } from '../csv/openCsv';
+import { openOfx } from '../ofx/openOfx';
+import { noRows, wrongKind } from './problems';
+import type { OpenFile } from './statement';
+
+/** Told by how a file starts, since its name can be anything. */
+const OTHER_KINDS: [RegExp, string][] = [
+  [/^\s*%PDF/, 'This is a PDF, which is made for reading, not for adding up.'],
+  [/^PK\x03\x04|^\ufffd{1,2}\x11\ufffd?.{0,3}\x1a/s, 'This is a spreadsheet or a zip file.'],
+  [/^\s*!(?:Type|Account|Option)/i, 'This is a QIF file.'],
+  [/^\s*(?:<|[{[]\s*["{])/, 'This is a web page or another program’s file.'],
+  [/\0/, 'This isn’t a text file.'],
+];
+const OFX_START = /OFXHEADER|<OFX[\s>]/i;
+const START_LENGTH = 4096;
+
+export function openFile(bytes: Uint8Array): Promise<OpenFile> {
+  const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
+  const start = text.slice(0, START_LENGTH);
+  if (!text.trim()) throw noRows();
+  if (OFX_START.test(start) && /^\s*(?:<|[\w-]+:)/.test(start)) return openOfx(text);
+  const [, what] = OTHER_KINDS.find(([shape]) => shape.test(start)) ?? [];
+  if (what) throw wrongKind(what);
+  return openCsv(text);
+}

@@ -1,0 +1,62 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { boolean, type InferType, object } from 'yup';
+import { centsOrZero, typedAmount } from '../../../core/fields';
+import { readTypedAmount } from '../../../core/money';
+import { keptAccountSchema } from '../../../core/statements/schemas';
+import { patchBalance, postKeptAccount } from '../../services/api/statements';
+import { newId } from '../../utils/newId';
+import { useServerAction } from '../data/useServerAction';
+import { type Submission, useSubmit } from '../forms/useSubmit';
+
+/** A typed amount has no minus sign, so a switch says that an account is overdrawn or a card overpaid. */
+const balanceSchema = object({
+  balance: typedAmount(centsOrZero.required('Enter the balance that your bank shows today.')),
+  belowZero: boolean().defined(),
+});
+export type BalanceValues = InferType<typeof balanceSchema>;
+
+const namingSchema = keptAccountSchema.pick(['name', 'type']);
+export type NamingValues = InferType<typeof namingSchema>;
+
+const newAccountSchema = namingSchema.concat(balanceSchema);
+type NewAccountValues = InferType<typeof newAccountSchema>;
+
+const NO_BALANCE: BalanceValues = { balance: '', belowZero: false };
+
+function centsOf({ balance, belowZero }: BalanceValues): number {
+  const { cents = 0 } = readTypedAmount(balance);
+  return belowZero ? 0 - cents : cents;
+}
+
+export function useBalanceForm(
+  accountId: string,
+  onSaved: () => void,
+): Submission & { form: UseFormReturn<BalanceValues> } {
+  const setBalance = useServerAction(patchBalance);
+  const form = useForm({ defaultValues: NO_BALANCE, resolver: yupResolver(balanceSchema) });
+  const submission = useSubmit(form, async (values) => {
+    await setBalance(accountId, centsOf(values));
+    form.reset();
+    onSaved();
+  });
+  return { form, ...submission };
+}
+
+export const useNamingForm = (defaultValues: NamingValues): UseFormReturn<NamingValues> =>
+  useForm({ defaultValues, resolver: yupResolver(namingSchema) });
+
+export function useNewAccountForm(onSaved: () => void): Submission & { form: UseFormReturn<NewAccountValues> } {
+  const add = useServerAction(postKeptAccount);
+  const [id] = useState(newId);
+  const form = useForm<NewAccountValues>({
+    defaultValues: { name: '', type: 'checking', ...NO_BALANCE },
+    resolver: yupResolver(newAccountSchema),
+  });
+  const submission = useSubmit(form, async (values) => {
+    await add({ id, name: values.name, type: values.type, balanceCents: centsOf(values) });
+    onSaved();
+  });
+  return { form, ...submission };
+}
