@@ -9,9 +9,13 @@ import type { RemindersPart } from './reminders/api';
 import type { StatementsPart } from './statements/api';
 import type { SupportPart } from './support/api';
 
+/** Raised when an app that knows only the last format would work out a wrong number from the new one. */
+export const SNAPSHOT_FORMAT = 2;
+
 /** Everything that the app needs to work offline. Each area declares its own part. */
 export interface Snapshot
   extends AccountsPart, BillsPart, BalancePart, FindingPart, InboxPart, RemindersPart, StatementsPart, SupportPart {
+  format: number;
   today: Day;
   member: Member;
   settings: Settings;

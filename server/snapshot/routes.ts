@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { smartBalanceOf } from '../../core/balance/smartBalance';
-import type { Snapshot } from '../../core/snapshot';
+import { type Snapshot, SNAPSHOT_FORMAT } from '../../core/snapshot';
 import { readLedger } from '../balance/readLedger';
 import type { Context } from '../context';
 import { readFindingPart } from '../finding/snapshotPart';
@@ -20,6 +20,7 @@ async function snapshotOf(view: MemberView): Promise<Snapshot> {
   const { member, today } = view;
   const ledger = await readLedger(view);
   return {
+    format: SNAPSHOT_FORMAT,
     today,
     member: memberOf(member),
     ...ledger,

@@ -46,6 +46,7 @@ export function createFaults() {
     refuse,
     fail: (route: string, status = 500) =>
       refuse(route, status, { code: 'internal', message: 'Something went wrong on our side.' }),
+    answerWith: (route: string, json: object) => turnOn(before, route, async (_request, reply) => reply.send(json)),
     /** As a Wi-Fi network's sign-in page does. */
     answerWithPage: (route: string) =>
       turnOn(before, route, async (_request, reply) => reply.type('text/html').send('<h1>Welcome aboard</h1>')),

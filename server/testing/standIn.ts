@@ -1,5 +1,5 @@
 import { newInviteCode } from '../auth/invites';
-import { signUp } from './client';
+import { clientOf, signUp } from './client';
 import { createFaults } from './faults';
 import type { ScriptedAccounts, ScriptedBank } from './scriptedBank';
 import { startScriptedServer } from './scriptedServer';
@@ -28,6 +28,7 @@ async function withFaultsAndClock<Server extends { url: string; stop(): Promise<
     faults,
     moveClock,
     now: () => Date.now(),
+    memberWith: (token: string) => clientOf(server, token),
     newMember: (email?: string) => signUp(server, { timeZone: TEST_ZONE, ...(email && { email }) }),
     async stop() {
       faults.clear();

@@ -34,7 +34,8 @@ function createQueries(): QueryClient {
       queries: {
         networkMode: 'always',
         refetchOnReconnect: true,
-        retry: (failures, error) => failures < 2 && onlineManager.isOnline() && !failedWith(error, 400, 401, 403, 404),
+        retry: (failures, error) =>
+          failures < 2 && onlineManager.isOnline() && !failedWith(error, 400, 401, 403, 404, 426),
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

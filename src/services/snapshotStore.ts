@@ -3,7 +3,7 @@ import { type QueryClient, type QueryKey, QueryObserver, replaceEqualDeep } from
 import type { Instant } from '../../core/api';
 import { daysBetween, isDay, shiftDay } from '../../core/days';
 import type { RemindersPart } from '../../core/reminders/api';
-import type { Snapshot } from '../../core/snapshot';
+import { type Snapshot, SNAPSHOT_FORMAT } from '../../core/snapshot';
 import type { Change, Fetched } from '../types/changes';
 import { deviceDay } from '../utils/deviceClock';
 import { createStore, type Readable } from '../utils/store';
@@ -13,11 +13,12 @@ import { overlayRemindersPart } from './changes/overlayReminders';
 import { overlayInbox } from './changes/overlayTransactions';
 import type { StoredEntries } from './deviceStorage';
 import type { Http } from './http';
+import { inCurrentFormat } from './upgrades/snapshot';
 
 export const SNAPSHOT_KEY: QueryKey = ['snapshot'];
 const ENTRY = 'snapshot';
 const SLOW_MS = 3000;
-/** Balances and muted accounts change with no alert to say so. An unchanged snapshot costs only its headers. */
+/** In case word of a change is missed. An unchanged snapshot costs only its headers. */
 const REFRESH_MS = 60_000;
 const REFRESH_AFTER_FAILURE_MS = 5000;
 const DAY_CHECK_MS = 10_000;
@@ -74,7 +75,10 @@ export class SnapshotStore {
     const { queries, storage, queue, signal } = this.sources;
     const stored = await storage.read<StoredSnapshot>(ENTRY);
     if (signal.aborted) return;
-    if (isWhole(stored)) queries.setQueryData(SNAPSHOT_KEY, { body: stored, acceptedBefore: 0 }, { updatedAt: 0 });
+    if (isReadable(stored)) {
+      const body = { ...stored, snapshot: inCurrentFormat(stored.snapshot) };
+      queries.setQueryData(SNAPSHOT_KEY, { body, acceptedBefore: 0 }, { updatedAt: 0 });
+    }
 
     let saved = this.fetched();
     const stopObserving = this.observer.subscribe(({ data }) => {
@@ -172,9 +176,17 @@ const ledgerOf = ({
   ...ledger
 }: LiveSnapshot): LiveLedger => ledger;
 
-function isWhole(stored: StoredSnapshot | null): stored is StoredSnapshot {
+function isReadable(stored: StoredSnapshot | null): stored is StoredSnapshot {
   if (!stored?.snapshot || typeof stored.fetchedAt !== 'number') return false;
-  const { today, member, settings, inbox, ...rest } = stored.snapshot;
-  const lists = [inbox?.items, rest.institutions, rest.accounts, rest.bills, rest.occurrences, rest.reminders];
-  return isDay(today) && Boolean(member && settings) && lists.every(Array.isArray);
+  const { format = 1, today, member, settings, inbox, ...rest } = stored.snapshot;
+  const lists = [
+    inbox?.items,
+    rest.institutions,
+    rest.accounts,
+    rest.bills,
+    rest.occurrences,
+    rest.settlingPayments,
+    rest.reminders,
+  ];
+  return format <= SNAPSHOT_FORMAT && isDay(today) && Boolean(member && settings) && lists.every(Array.isArray);
 }

@@ -3,6 +3,11 @@ import type { Refusal } from '../../core/api';
 const UNREACHABLE = 'We couldn’t reach the server. Check your connection and try again.';
 const OUR_FAULT = 'Something went wrong on our side. Please try again in a moment.';
 
+export const APP_TOO_OLD: Refusal = {
+  code: 'appTooOld',
+  message: 'This app needs an update before it can show today’s number.',
+};
+
 /** Its message is always fit to show, and it holds nothing of the request. */
 export class RequestFailure extends Error {
   /** Null when no reply came. */

@@ -17,7 +17,7 @@ import { Words } from './Words';
 export function ConnectionBanner(): ReactElement {
   const online = useOnline();
   const { waiting, refused } = useQueueState();
-  const { fetchedAt, lagging } = useSnapshotLag();
+  const { fetchedAt, lagging, tooOld } = useSnapshotLag();
   const dismiss = useDismissRefusal();
   const [refusal] = refused;
 
@@ -32,7 +32,12 @@ export function ConnectionBanner(): ReactElement {
         <Notice strip icon="cloud-offline-outline" title="You’re offline" message={lines('when you’re back online')} />
       )}
       {online && lagging && fetchedAt && (
-        <Notice strip icon="time-outline" title="Still trying to update" message={lines('as soon as we can')} />
+        <Notice
+          strip
+          icon="time-outline"
+          title={tooOld ? 'This app needs an update' : 'Still trying to update'}
+          message={lines('as soon as we can')}
+        />
       )}
       {refusal && <RefusalNotice {...refusalWords(refusal)} onDismiss={() => dismiss(refusal.key)} />}
     </>

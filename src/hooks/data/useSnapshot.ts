@@ -3,6 +3,7 @@ import type { Instant } from '../../../core/api';
 import type { Day } from '../../../core/days';
 import type { LiveSnapshot, SnapshotView } from '../../services/snapshotStore';
 import { deviceDay } from '../../utils/deviceClock';
+import { failedWith } from '../../utils/requestFailure';
 import { useMemberScope } from '../members/useSession';
 
 /** The whole snapshot with its age and any failure. It redraws on every change. */
@@ -23,7 +24,7 @@ export function useSnapshot<Part>(pick: (snapshot: LiveSnapshot) => Part): Part 
 export const useToday = (): Day => useSnapshot(({ today }) => today) ?? deviceDay(new Date());
 
 /** How old the snapshot is, and whether the server is being slow or failing to give a newer one. */
-export function useSnapshotLag(): { fetchedAt: Instant | null; lagging: boolean } {
+export function useSnapshotLag(): { fetchedAt: Instant | null; lagging: boolean; tooOld: boolean } {
   const { fetchedAt, slow, failure } = useSnapshotView();
-  return { fetchedAt, lagging: slow || failure !== null };
+  return { fetchedAt, lagging: slow || failure !== null, tooOld: failedWith(failure, 426) };
 }

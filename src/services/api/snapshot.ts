@@ -1,5 +1,6 @@
 import type { Snapshot } from '../../../core/snapshot';
 import type { Http } from '../http';
+import { inCurrentFormat } from '../upgrades/snapshot';
 
 export interface TaggedSnapshot {
   snapshot: Snapshot;
@@ -13,5 +14,5 @@ export async function getSnapshot(http: Http, known?: TaggedSnapshot): Promise<T
     validateStatus: (code) => code === 200 || code === 304,
   });
   if (status === 304 && known) return known;
-  return { snapshot: data, etag: (headers.etag as string | undefined) ?? null };
+  return { snapshot: inCurrentFormat(data), etag: (headers.etag as string | undefined) ?? null };
 }
