@@ -41,6 +41,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-background-task',
+    // Without the scene life cycle, an app built with Xcode 27 stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@react-native-community/datetimepicker',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BAND.light }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -7,21 +7,20 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ToastBar, type ToastMessage } from '../components/modals/ToastBar';
-import { COLUMN, SPACE } from '../constants/tokens';
+import { ToastStage } from '../components/modals/ToastStage';
 import { announce } from '../utils/announce';
 
 interface Toaster {
   showToast: (toast: ToastMessage) => void;
   /** How much of the screen's foot the page in view needs kept clear. */
   setClearance: (height: number) => void;
-  /** Says that something lies over the toasts, until the returned function is called. */
-  cover: () => () => void;
+  /** Keeps toasts off one part of the page, until the returned function is called. */
+  keepClear: (part: View) => () => void;
 }
 
-export const ToasterContext = createContext<Toaster>({ showToast() {}, setClearance() {}, cover: () => () => {} });
-export const ToastsCoveredContext = createContext(false);
+export const ToasterContext = createContext<Toaster>({ showToast() {}, setClearance() {}, keepClear: () => () => {} });
 
 interface ToasterProps {
   /** Toasts that the member did not cause. They sit above the one that answers a tap, and never take its place. */
@@ -32,7 +31,7 @@ interface ToasterProps {
 export function ToasterProvider({ news, children }: ToasterProps): ReactElement {
   const [toast, setToast] = useState<ToastMessage | null>(null);
   const [clearance, setClearance] = useState(0);
-  const [covers, setCovers] = useState(0);
+  const [keptClear, setKeptClear] = useState<View | null>(null);
   const dismiss = useCallback(() => setToast(null), []);
   const toaster = useMemo<Toaster>(
     () => ({
@@ -42,9 +41,9 @@ export function ToasterProvider({ news, children }: ToasterProps): ReactElement 
         announce(next.message);
       },
       setClearance,
-      cover() {
-        setCovers((count) => count + 1);
-        return () => setCovers((count) => count - 1);
+      keepClear(part) {
+        setKeptClear(part);
+        return () => setKeptClear((kept) => (kept === part ? null : kept));
       },
     }),
     [],
@@ -53,16 +52,14 @@ export function ToasterProvider({ news, children }: ToasterProps): ReactElement 
   return (
     <ToasterContext value={toaster}>
       {children}
-      <View style={[COLUMN, styles.stage, { bottom: clearance + SPACE.sm }]}>
-        <ToastsCoveredContext value={covers > 0}>{news}</ToastsCoveredContext>
+      <ToastStage clearance={clearance} keptClear={keptClear}>
+        {news}
         {toast && (
           <View role="region" aria-label="Latest message">
             <ToastBar toast={toast} onDismiss={dismiss} />
           </View>
         )}
-      </View>
+      </ToastStage>
     </ToasterContext>
   );
 }
-
-const styles = StyleSheet.create({ stage: { position: 'absolute', gap: SPACE.sm, paddingHorizontal: SPACE.sm } });

@@ -6,3 +6,6 @@ export async function handOverCsv(name: string, content: ArrayBuffer): Promise<v
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
 }
+
+/** A browser keeps no copy. */
+export function discardExports(): void {}

@@ -54,3 +54,7 @@ jest.mock('expo-notifications', () => jest.requireActual('./systemNotifications'
 jest.mock('expo-task-manager', () => jest.requireActual('./backgroundTasks'));
 jest.mock('expo-background-task', () => jest.requireActual('./backgroundTasks'));
 beforeEach(() => jest.requireActual('./systemNotifications').notificationCentre.reset());
+
+jest.mock('expo-localization', () => jest.requireActual('./phoneSystem'));
+jest.mock('expo-device', () => ({ ...jest.requireActual('expo-device'), ...jest.requireActual('./phoneSystem') }));
+beforeEach(() => jest.requireActual('./phoneSystem').phoneSystem.reset());

@@ -1,5 +1,6 @@
 // Stands in for expo-notifications, after its source for each platform. `notificationCentre` is the system's side.
 import { AppState, Platform } from 'react-native';
+import { phoneSystem } from './phoneSystem';
 
 export const AndroidImportance = { LOW: 4, DEFAULT: 5, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
@@ -33,6 +34,13 @@ export const notificationCentre = {
       centre.pending.delete(request.identifier);
       await deliver(request);
     }
+  },
+  /** Android empties its list, and drops each alarm whose time has gone by. iOS keeps its schedule. */
+  async restart() {
+    phoneSystem.awakeMs = 30_000;
+    if (!android) return centre.ringDue();
+    centre.shown.clear();
+    for (const [id, { trigger }] of centre.pending) if (trigger.date < Date.now()) centre.pending.delete(id);
   },
   /** Returns the way to report the same tap again, as Android does when the app is reopened from its recent list. */
   tap(id: string) {

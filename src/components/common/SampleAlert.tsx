@@ -9,6 +9,7 @@ import { Words } from './Words';
 /** An alert as the system would draw it. */
 export function SampleAlert({ hideAlertDetails = false }: { hideAlertDetails?: boolean }): ReactElement {
   const cramped = useCramped();
+  const { body, detail } = sampleAlert({ hideAlertDetails });
   return (
     <View style={styles.alert}>
       {!cramped && <AppMark size={40} />}
@@ -22,17 +23,22 @@ export function SampleAlert({ hideAlertDetails = false }: { hideAlertDetails?: b
           </Words>
         </View>
         <Words variant="small" style={!cramped && styles.body}>
-          {sampleAlert({ hideAlertDetails }).body}
+          {body}
         </Words>
+        {detail && (
+          <Words variant="small" tone="secondary">
+            {detail}
+          </Words>
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Two lines high either way, so the switches under it stay put when the wording changes.
+  // Three lines high either way, so the switches under it stay put when the wording changes.
   alert: {
-    minHeight: 88,
+    minHeight: 108,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,

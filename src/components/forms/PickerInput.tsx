@@ -1,9 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import { dayFromParts } from '../../../core/days';
 import { clockWords, longDay } from '../../../core/dayWords';
 import { usePalette } from '../../hooks/look/usePalette';
+import { deviceDay, deviceInstant, deviceTime } from '../../utils/deviceClock';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { Words } from '../common/Words';
@@ -16,15 +16,15 @@ const MODES = {
     prompt: 'Choose a date',
     display: 'inline',
     spell: longDay,
-    toInstant: (day: string) => new Date(`${day}T12:00:00`),
-    fromInstant: (at: Date) => dayFromParts(at.getFullYear(), at.getMonth() + 1, at.getDate()),
+    toInstant: (day: string) => deviceInstant(day, '12:00'),
+    fromInstant: deviceDay,
   },
   time: {
     prompt: 'Choose a time',
     display: 'spinner',
     spell: clockWords,
-    toInstant: (time: string) => new Date(`2000-01-01T${time}:00`),
-    fromInstant: (at: Date) => at.toTimeString().slice(0, 5),
+    toInstant: (time: string) => deviceInstant('2026-01-15', time),
+    fromInstant: deviceTime,
   },
 } as const;
 
@@ -45,6 +45,18 @@ export function PickerInput({
   const { prompt, display, spell, toInstant, fromInstant } = MODES[mode];
   const shown = value ? spell(value) : prompt;
 
+  // Android's dialog goes back to `value` whenever it is given a new handler, so these never change.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => void (latestOnChange.current = onChange), [onChange]);
+  const close = useCallback(() => setOpen(false), []);
+  const choose = useCallback(
+    (_event: unknown, at: Date) => {
+      if (Platform.OS === 'android') setOpen(false);
+      latestOnChange.current(fromInstant(at));
+    },
+    [fromInstant],
+  );
+
   function toggle(): void {
     Keyboard.dismiss();
     setOpen(!open);
@@ -64,14 +76,11 @@ export function PickerInput({
           mode={mode}
           display={Platform.OS === 'ios' ? display : 'default'}
           value={value ? toInstant(value) : openedAt}
-          minimumDate={min ? new Date(`${min}T00:00:00`) : undefined}
+          minimumDate={min ? deviceInstant(min, '00:00') : undefined}
           accentColor={palette.blue}
           themeVariant={palette.scheme}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, at) => {
-            if (Platform.OS === 'android') setOpen(false);
-            onChange(fromInstant(at));
-          }}
+          onDismiss={close}
+          onValueChange={choose}
         />
       )}
     </>

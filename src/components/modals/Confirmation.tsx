@@ -5,6 +5,7 @@ import { CORNER, SPACE } from '../../constants/tokens';
 import { ActionButton } from '../common/ActionButton';
 import { Panel } from '../common/Panel';
 import { Words } from '../common/Words';
+import { AlertToastsOnTop } from './AlertToasts';
 import { Scrim } from './Scrim';
 
 export interface ConfirmationRequest {
@@ -50,6 +51,7 @@ export function Confirmation({
           />
         </View>
       </Panel>
+      <AlertToastsOnTop />
     </View>
   );
 

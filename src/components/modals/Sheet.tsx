@@ -3,12 +3,12 @@ import { type ReactElement, type ReactNode, useContext, useEffect } from 'react'
 import { Animated, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, CORNER, SPACE } from '../../constants/tokens';
-import { ToasterContext } from '../../contexts/ToasterContext';
 import { useGlide } from '../../hooks/look/useGlide';
 import { themedStyles } from '../../hooks/look/usePalette';
 import { IconButton } from '../common/IconButton';
 import { Words } from '../common/Words';
 import { FormScroll } from '../forms/FormScroll';
+import { AlertToastsOnTop } from './AlertToasts';
 import { Scrim } from './Scrim';
 
 interface SheetProps {
@@ -25,8 +25,6 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useGlide(0, SPACE.xxxl);
-  const { cover } = useContext(ToasterContext);
-  useEffect(cover, [cover]);
   // A browser's Back button or a tapped notification changes the screen under it.
   const navigation = useContext(NavigationContext);
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
@@ -48,6 +46,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
+        <AlertToastsOnTop />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Animated } from 'react-native';
+import { Animated, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { useGlide } from '../../hooks/look/useGlide';
@@ -13,6 +13,8 @@ import { Words } from '../common/Words';
 
 export interface ToastMessage {
   message: string;
+  /** A quieter second line. */
+  detail?: string | null;
   /** In place of the green check, for anything that is not a success. */
   icon?: IconName;
   action?: Offer;
@@ -27,16 +29,18 @@ interface ToastBarProps {
 
 const READING_MS = 4000;
 const DECIDING_MS = 7000;
+const SECOND_LINE_MS = 2000;
 
 export function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
   const styles = useStyles();
   const opacity = useGlide(1, 0);
   const [held, setHeld] = useState(false);
-  const { message, icon, action, onPress } = toast;
+  const { message, detail, icon, action, onPress } = toast;
 
   useEffect(() => {
     if (held) return;
-    const timer = setTimeout(onDismiss, toast.action || toast.onPress ? DECIDING_MS : READING_MS);
+    const firstLineMs = toast.action || toast.onPress ? DECIDING_MS : READING_MS;
+    const timer = setTimeout(onDismiss, firstLineMs + (toast.detail ? SECOND_LINE_MS : 0));
     return () => clearTimeout(timer);
   }, [toast, held, onDismiss]);
 
@@ -51,11 +55,18 @@ export function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
 
   return (
     <Animated.View style={[styles.bar, { opacity }]}>
-      <Tappable aria-label={message} {...control(onPress)} style={styles.message}>
+      <Tappable aria-label={detail ? `${message}. ${detail}` : message} {...control(onPress)} style={styles.message}>
         <Icon name={icon ?? 'checkmark-circle'} tone={icon ? 'toastLink' : 'toastCheck'} />
-        <Words variant="label" tone="onBand" style={styles.words}>
-          {message}
-        </Words>
+        <View style={styles.words}>
+          <Words variant="label" tone="onBand">
+            {message}
+          </Words>
+          {detail ? (
+            <Words variant="small" tone="onBand" style={styles.detail}>
+              {detail}
+            </Words>
+          ) : null}
+        </View>
       </Tappable>
       {action && <TextLink label={action.label} tone="toastLink" {...control(action.onPress)} style={styles.action} />}
       {onPress && !action && <IconButton icon="close" label="Dismiss" size={20} tone="onBand" {...control()} />}
@@ -80,6 +91,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 14,
   },
   // A browser would otherwise keep an unbroken name on one line.
-  words: { flex: 1, minWidth: 0 },
+  words: { flex: 1, minWidth: 0, gap: 2 },
+  detail: { opacity: 0.8 },
   action: { paddingHorizontal: SPACE.lg },
 }));

@@ -1,22 +1,37 @@
-import { use, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { use, useEffect, useSyncExternalStore } from 'react';
 import type { PushReceiver } from '../../../core/alerts/pushChannel';
-import { ToastsCoveredContext } from '../../contexts/ToasterContext';
+import { MemberScopeContext } from '../../contexts/MemberProvider';
 import { openAlertTarget } from '../../navigation/openAlertTarget';
-import { AlertPresenter } from '../../services/alerts/alertPresenter';
+import { presenterOf } from '../../services/alerts/alertPresenter';
 import { inFront } from '../../services/alerts/inFront';
 import { listenForAlerts } from '../../services/alerts/listen';
+import type { ToastStack } from '../../services/alerts/toastStack';
 import type { Alert } from '../../types/alerts';
+import { createStore } from '../../utils/store';
 import { useMemberScope } from '../members/useSession';
 
-/** The alerts to show as toasts. They wait while the member could not see them. */
-export function useIncomingAlerts(receiver?: PushReceiver): { alerts: Alert[]; dismiss: (id: string) => void } {
-  const scope = useMemberScope();
-  const presenter = useMemo(() => new AlertPresenter(scope), [scope]);
-  useEffect(() => listenForAlerts(presenter, receiver, openAlertTarget), [presenter, receiver]);
+const SIGNED_OUT: Omit<ToastStack, 'add'> = { alerts: createStore([]), dismiss() {} };
 
-  const { alerts, dismiss } = presenter.toasts;
+/** The sheets and dialogs that are open, from the bottom up. */
+const layers = createStore<readonly string[]>([]);
+
+export function useListeningForAlerts(receiver?: PushReceiver): void {
+  const scope = useMemberScope();
+  useEffect(() => listenForAlerts(presenterOf(scope), receiver, openAlertTarget), [scope, receiver]);
+}
+
+/** The alerts to show as toasts in this layer, where null is the page. They go to the top one, while it is in sight. */
+export function useIncomingAlerts(layer: string | null): { alerts: Alert[]; dismiss: (id: string) => void } {
+  const scope = use(MemberScopeContext);
+  useEffect(() => {
+    if (!layer) return;
+    layers.set([...layers.get(), layer]);
+    return () => layers.set(layers.get().filter((other) => other !== layer));
+  }, [layer]);
+
+  const { alerts, dismiss } = scope ? presenterOf(scope).toasts : SIGNED_OUT;
   const waiting = useSyncExternalStore(alerts.subscribe, alerts.get);
   const visible = useSyncExternalStore(inFront.subscribe, inFront.get);
-  const covered = use(ToastsCoveredContext);
-  return { alerts: visible && !covered ? waiting : [], dismiss };
+  const onTop = useSyncExternalStore(layers.subscribe, () => (layers.get().at(-1) ?? null) === layer);
+  return { alerts: visible && onTop ? waiting : [], dismiss };
 }

@@ -13,7 +13,8 @@ import { ACCOUNT_ICONS } from '../../constants/icons';
 import { useAlertPreferences } from '../../hooks/alerts/useAlertPreferences';
 import { useOnline } from '../../hooks/data/useOnline';
 import type { SettingsPageProps } from '../../navigation/types';
-import { MinimumAmountRow } from './MinimumAmountRow';
+import { AmountRow } from './AmountRow';
+import { LowBalanceRow } from './LowBalanceRow';
 import { PermissionHint } from './PermissionHint';
 import { QuietHoursRow } from './QuietHoursRow';
 
@@ -70,10 +71,28 @@ export function AlertPreferences({ navigation }: SettingsPageProps<'AlertPrefere
           value={settings.notifyIn}
           onChange={(notifyIn) => change({ notifyIn })}
         />
-        <MinimumAmountRow
+        <AmountRow
+          icon="funnel-outline"
+          label="Minimum amount"
+          hint="Smaller ones stay quiet"
           disabled={disabled}
           cents={settings.notifyMinAmountCents}
           onChange={(notifyMinAmountCents) => change({ notifyMinAmountCents })}
+        />
+      </RowGroup>
+      <RowGroup title="Give me a heads-up">
+        <SwitchRow
+          icon="calendar-outline"
+          label="Before a bill"
+          hint="Three days ahead, if checking won’t cover it"
+          disabled={disabled}
+          value={settings.notifyShortfall}
+          onChange={(notifyShortfall) => change({ notifyShortfall })}
+        />
+        <LowBalanceRow
+          disabled={disabled}
+          cents={settings.lowBalanceCents}
+          onChange={(lowBalanceCents) => change({ lowBalanceCents })}
         />
       </RowGroup>
       {accounts.length > 0 && (

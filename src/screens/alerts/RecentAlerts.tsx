@@ -9,7 +9,7 @@ import { LinkRow, SettingRow } from '../../components/common/SettingRows';
 import { StackPage } from '../../components/common/StackPage';
 import type { IconName } from '../../constants/icons';
 import { useRecentAlerts } from '../../hooks/alerts/useRecentAlerts';
-import { useToday } from '../../hooks/data/useSnapshot';
+import { useSnapshotView, useToday } from '../../hooks/data/useSnapshot';
 import { openAlertTarget } from '../../navigation/openAlertTarget';
 import { alertOf } from '../../utils/alertWords';
 import { deviceDay, deviceTime } from '../../utils/deviceClock';
@@ -50,12 +50,15 @@ export function RecentAlerts(): ReactElement {
 }
 
 function AlertRow({ message }: { message: PushMessage }): ReactElement {
-  const { body, target } = alertOf(message);
+  // Until the setting is known, nothing is given away.
+  const hideAlertDetails = useSnapshotView().snapshot?.settings.hideAlertDetails ?? true;
+  const { body, detail, target } = alertOf(message, { hideAlertDetails });
+  const time = clockWords(deviceTime(new Date(message.createdAt)));
   const row = {
     icon: ICONS[message.kind],
     tone: message.kind === 'moneyIn' ? 'green' : 'blue',
     label: body,
-    hint: clockWords(deviceTime(new Date(message.createdAt))),
+    hint: detail ? `${detail}\n${time}` : time,
   } as const;
   return target ? <LinkRow {...row} onPress={() => openAlertTarget(target)} /> : <SettingRow {...row} />;
 }

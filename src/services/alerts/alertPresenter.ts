@@ -1,24 +1,33 @@
 import type { PushMessage } from '../../../core/alerts/api';
 import { isQuietAt } from '../../../core/alerts/movements';
-import { alertsFor } from '../../utils/alertWords';
+import type { Reminder } from '../../../core/reminders/api';
+import { type AlertSetting, alertsFor, messageIdOf, ringWords } from '../../utils/alertWords';
 import { deviceTime } from '../../utils/deviceClock';
 import { changesSince } from '../changes/changeQueue';
 import { cachedEntries } from '../deviceStorage';
 import { type MemberScope, tryToRefresh } from '../memberScope';
 import type { LiveSnapshot } from '../snapshotStore';
-import { type AlertRecord, noteShown, withRecord } from './alertRecord';
+import { type AlertRecord, noteRung, noteShown, withRecord } from './alertRecord';
 import { inFront, untilInFront } from './inFront';
 import { inTurn } from './inTurn';
 import { notifier } from './notifier';
 import type { AlertTap } from './notifier.types';
 import { isAllowed } from './permission';
-import { calledOffIds, planRings, unsentDates } from './ringPlan';
+import { calledOffIds, dueAtOnce, planRings, unsentDates } from './ringPlan';
 import { followPlan, noteRingsSince, rangAlready } from './ringSchedule';
 import { createToastStack } from './toastStack';
 
+const presenters = new WeakMap<MemberScope, AlertPresenter>();
+
+export function presenterOf(scope: MemberScope): AlertPresenter {
+  const presenter = presenters.get(scope) ?? new AlertPresenter(scope);
+  presenters.set(scope, presenter);
+  return presenter;
+}
+
 /** Decides, for one sign-in, whether and where each message is shown. Everything that it shows, it shows once. */
 export class AlertPresenter {
-  readonly toasts = createToastStack(() => this.hidesDetails);
+  readonly toasts = createToastStack(() => this.setting);
   private badge: number | null = null;
   /** On a full disk neither the record nor the cursor is saved, and the same messages come again. */
   private lastBatch: string[] = [];
@@ -29,8 +38,8 @@ export class AlertPresenter {
   async receive(messages: PushMessage[], missed = false): Promise<void> {
     // A test is there to prove the system's notifications.
     const overApp = notifier.showsInFront && (missed || messages.some(({ kind }) => kind === 'test'));
-    // Out of sight, nothing else fetches what another device has chosen, such as quiet hours.
-    if (!inFront.get()) await tryToRefresh(this.scope);
+    // A notification follows the latest quiet hours, and a reminder gives what is owed by now.
+    if (!inFront.get() || messages.some(({ kind }) => kind === 'reminder')) await tryToRefresh(this.scope);
     if (!inFront.get() && notifier.giveWayMs) await new Promise((resolve) => setTimeout(resolve, notifier.giveWayMs));
     if ((overApp || !inFront.get()) && (await this.notify(messages).catch(() => false))) return;
     await untilInFront(this.scope.signal);
@@ -42,7 +51,7 @@ export class AlertPresenter {
     if (!(await isAllowed())) return false;
     await this.showOnce(messages, async (fresh) => {
       const quiet = isQuietAt(deviceTime(new Date()), this.snapshot?.settings.quietHours ?? null);
-      for (const alert of alertsFor(fresh, this.hidesDetails)) {
+      for (const alert of alertsFor(fresh, this.setting)) {
         await notifier.show({ ...alert, quiet, memberId: this.scope.member.id });
       }
     });
@@ -58,10 +67,11 @@ export class AlertPresenter {
       const { snapshot } = this;
       if (!snapshot) return;
 
+      const unsent = unsentDates(this.scope.queue.state.get().waiting.map(({ change }) => change));
+      // A date that passed while it waited was sent as today.
+      for (const ring of record.rung) if (!unsent.has(ring.transactionId)) ring.through ??= snapshot.today;
+      if (inFront.get()) this.ringAtOnce(record, dueAtOnce(snapshot.reminders, record, unsent, Date.now()));
       if (scheduler) {
-        const unsent = unsentDates(this.scope.queue.state.get().waiting.map(({ change }) => change));
-        // A date that passed while it waited was sent as today.
-        for (const ring of record.rung) if (!unsent.has(ring.transactionId)) ring.through ??= snapshot.today;
         const plan = allowed ? planRings(snapshot, record, unsent, Date.now()) : [];
         await followPlan(scheduler, record, plan, this.scope.member.id);
       }
@@ -85,8 +95,19 @@ export class AlertPresenter {
     return this.scope.snapshots.view.get().snapshot;
   }
 
-  private get hidesDetails(): boolean {
-    return this.snapshot?.settings.hideAlertDetails ?? false;
+  private get setting(): AlertSetting {
+    const { settings, reminders = [] } = this.snapshot ?? {};
+    return { hideAlertDetails: settings?.hideAlertDetails ?? false, reminders };
+  }
+
+  private ringAtOnce(record: AlertRecord, reminders: Reminder[]): void {
+    for (const reminder of reminders) {
+      const ring = { ...reminder, id: messageIdOf(reminder), unsent: true };
+      const words = { body: ringWords([reminder], this.setting), detail: null };
+      const about = { transactionId: ring.transactionId, billId: null };
+      this.toasts.add([{ id: ring.id, kind: 'reminder', ...words, ...about, createdAt: new Date().toISOString() }]);
+      noteRung(record, ring);
+    }
   }
 
   private showOnce(messages: PushMessage[], show: (fresh: PushMessage[]) => Promise<void>): Promise<void> {
@@ -103,15 +124,13 @@ export class AlertPresenter {
     });
   }
 
-  /** Those that the phone has rung itself, or that the member has closed or moved ahead of the server. */
+  /** Those that the device has rung itself, or that the member has closed or moved ahead of the server. */
   private async needlessReminders(record: AlertRecord, messages: PushMessage[]): Promise<Set<PushMessage>> {
     const reminders = messages.filter(({ kind }) => kind === 'reminder');
     const calledOff = calledOffIds(changesSince(this.scope.queue.state.get(), 0), this.snapshot?.reminders ?? []);
     const needless = new Set(reminders.filter(({ id }) => calledOff.has(id)));
     const { scheduler } = notifier;
-    if (!scheduler || !reminders.length) return needless;
-
-    await noteRingsSince(scheduler, record, await isAllowed());
+    if (scheduler && reminders.length) await noteRingsSince(scheduler, record, await isAllowed());
     for (const message of reminders) if (await rangAlready(scheduler, record, message)) needless.add(message);
     return needless;
   }

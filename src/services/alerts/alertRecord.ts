@@ -9,6 +9,8 @@ const KEPT_RINGS = 100;
 /** A reminder that the phone itself will ring. */
 export interface PlannedRing {
   id: string;
+  /** The notification that rings it, where that is the one of another reminder from the same payer. */
+  rungWith?: string;
   transactionId: string;
   dueDate: Day;
   at: number;
@@ -31,9 +33,13 @@ export interface AlertRecord {
   planned: PlannedRing[];
   rung: PastRing[];
   lastTap: string | null;
+  /** How long the phone had been awake at the last look at its schedule. */
+  awakeMs: number | null;
 }
 
-export const blankRecord = (): AlertRecord => ({ shownIds: [], planned: [], rung: [], lastTap: null });
+export const notificationOf = ({ id, rungWith = id }: PlannedRing): string => rungWith;
+
+export const blankRecord = (): AlertRecord => ({ shownIds: [], planned: [], rung: [], lastTap: null, awakeMs: null });
 
 /** Saves what `work` did to the record, also when it fails part of the way. Call it in turn. */
 export async function withRecord<Result>(
@@ -54,7 +60,10 @@ export function noteShown(record: AlertRecord, ids: readonly string[]): void {
   if (ids.length) record.shownIds = [...record.shownIds.slice(-KEPT_IDS), ...ids];
 }
 
-export function noteRung(record: AlertRecord, { id, transactionId, dueDate, unsent }: PlannedRing): void {
+export function noteRung(
+  record: AlertRecord,
+  { id, transactionId, dueDate, unsent }: Pick<PlannedRing, 'id' | 'transactionId' | 'dueDate' | 'unsent'>,
+): void {
   noteShown(record, [id]);
   record.rung = [...record.rung.slice(-KEPT_RINGS), { transactionId, dueDate, through: unsent ? null : dueDate }];
 }

@@ -1,8 +1,10 @@
+import { getUptimeAsync } from 'expo-device';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { APP_NAME } from '../../constants/tokens';
 import type { AlertPermission } from '../../types/alerts';
+import { bothLines } from '../../utils/alertWords';
 import { deviceEntries } from '../deviceStorage';
 import { inFront } from './inFront';
 import type { AlertTap, Notifier, Scheduler, SystemAlert } from './notifier.types';
@@ -34,13 +36,14 @@ async function createChannels(): Promise<void> {
   });
 }
 
-async function post({ id, body, target, memberId, quiet }: SystemAlert, at?: number): Promise<void> {
+async function post(alert: SystemAlert, at?: number): Promise<void> {
+  const { id, target, memberId, quiet } = alert;
   await createChannels();
   const channelId = quiet ? CHANNELS.quiet : CHANNELS.aloud;
   const atOnce = Platform.OS === 'android' ? { channelId } : null;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title: APP_NAME, body, sound: !quiet, data: { memberId, target, quiet } },
+    content: { title: APP_NAME, body: bothLines(alert), sound: !quiet, data: { memberId, target, quiet } },
     trigger: at ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId } : atOnce,
   });
 }
@@ -58,6 +61,8 @@ const scheduler: Scheduler = {
     await Notifications.cancelScheduledNotificationAsync(id);
     return !(await shownIds()).includes(id) && !lastRungInFront.includes(id);
   },
+  shownIds,
+  awakeMs: async () => (Platform.OS === 'android' ? getUptimeAsync() : null),
 };
 
 async function permission(): Promise<AlertPermission> {

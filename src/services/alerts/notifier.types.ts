@@ -18,6 +18,10 @@ export interface Scheduler {
   pendingIds(): Promise<string[]>;
   /** Cancels a pending one. False if it rang first. */
   withdraw(id: string): Promise<boolean>;
+  /** Those in the system's list now. */
+  shownIds(): Promise<string[]>;
+  /** How long the phone has been awake since it started. Null where a ring outlasts the phone being off. */
+  awakeMs(): Promise<number | null>;
 }
 
 /** The system's notifications. */

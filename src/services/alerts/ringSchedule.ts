@@ -1,27 +1,56 @@
 // Keeps the system's schedule and the record of it in step, so that the phone's ring and the server's are one.
 import type { PushMessage } from '../../../core/alerts/api';
+import { groupBy } from '../../../core/groupBy';
 import { dueDateInMessageId } from '../../../core/reminders/ringing';
+import type { AlertTarget } from '../../types/alerts';
 import { deviceDay } from '../../utils/deviceClock';
 import type { StoredEntries } from '../deviceStorage';
-import { type AlertRecord, noteRung, noteShown, type PlannedRing, repeats, withRecord } from './alertRecord';
+import {
+  type AlertRecord,
+  noteRung,
+  noteShown,
+  notificationOf,
+  type PlannedRing,
+  repeats,
+  withRecord,
+} from './alertRecord';
 import { notifier } from './notifier';
 import type { Scheduler } from './notifier.types';
 import { isAllowed } from './permission';
 
 /** A system's timer can be a little ahead of its clock. */
 const EARLY_MS = 60_000;
+/** So that the record is not written again at every look. */
+const AWAKE_STEP_MS = 60_000;
 
 /**
- * Notes what has rung since the last look. Without permission, a ring reaches nobody and does not count.
- * One that Android dropped, because the phone was off, looks the same as one that rang and was swiped away.
+ * When the phone started, if it has since the last look. Uptime leaves out deep sleep, so by itself it would put the
+ * start too late: only a fall proves one.
+ */
+async function restartSinceLastLook(scheduler: Scheduler, record: AlertRecord): Promise<number | null> {
+  const awakeMs = await scheduler.awakeMs();
+  if (awakeMs === null) return null;
+  const restarted = awakeMs < (record.awakeMs ?? 0);
+  record.awakeMs = awakeMs - (awakeMs % AWAKE_STEP_MS);
+  return restarted ? Date.now() - awakeMs : null;
+}
+
+/**
+ * Notes what has rung since the last look. A ring does not count if permission kept it from the member, or if Android
+ * dropped it because the phone was off. The server's message then shows in its place.
  */
 export async function noteRingsSince(scheduler: Scheduler, record: AlertRecord, allowed: boolean): Promise<void> {
   const pending = await scheduler.pendingIds();
-  const gone = record.planned.filter(({ id }) => !pending.includes(id));
-  for (const ring of gone) if (allowed && ring.at <= Date.now() + EARLY_MS) noteRung(record, ring);
+  const startedAt = await restartSinceLastLook(scheduler, record);
+  const inList = startedAt ? await scheduler.shownIds() : [];
+  const dropped = (ring: PlannedRing): boolean => ring.at < (startedAt ?? 0) && !inList.includes(notificationOf(ring));
+
+  const gone = record.planned.filter((ring) => !pending.includes(notificationOf(ring)));
+  for (const ring of gone) if (allowed && ring.at <= Date.now() + EARLY_MS && !dropped(ring)) noteRung(record, ring);
   record.planned = record.planned.filter((ring) => !gone.includes(ring));
   // The app can be closed between scheduling one and saving the record.
-  for (const id of pending) if (!record.planned.some((ring) => ring.id === id)) await scheduler.withdraw(id);
+  for (const id of pending)
+    if (!record.planned.some((ring) => notificationOf(ring) === id)) await scheduler.withdraw(id);
 }
 
 /** What the phone has rung and the server may yet send. It holds ids and dates, and no amount or name. */
@@ -32,13 +61,17 @@ export function ringsAheadOfServer(storage: StoredEntries): Promise<AlertRecord[
   });
 }
 
-/** False if it rang before it could be stopped. */
-async function withdraw(scheduler: Scheduler, record: AlertRecord, ring: PlannedRing): Promise<boolean> {
-  const stopped = await scheduler.withdraw(ring.id);
-  record.planned = record.planned.filter((other) => other !== ring);
-  if (!stopped) noteRung(record, ring);
+/** Cancels a notification, with every reminder that it rings. False if it rang before it could be stopped. */
+async function withdraw(scheduler: Scheduler, record: AlertRecord, id: string): Promise<boolean> {
+  const stopped = await scheduler.withdraw(id);
+  const rings = record.planned.filter((ring) => notificationOf(ring) === id);
+  record.planned = record.planned.filter((ring) => !rings.includes(ring));
+  if (!stopped) for (const ring of rings) noteRung(record, ring);
   return stopped;
 }
+
+const contentOf = (rings: readonly PlannedRing[] = []): string =>
+  JSON.stringify(rings.map(({ id, at, body, quiet }) => [id, at, body, quiet]));
 
 export async function followPlan(
   scheduler: Scheduler,
@@ -46,29 +79,36 @@ export async function followPlan(
   plan: readonly PlannedRing[],
   memberId: string,
 ): Promise<void> {
-  for (const ring of record.planned) {
-    const wanted = plan.find(({ id }) => id === ring.id);
-    if (wanted?.at === ring.at && wanted.body === ring.body && wanted.quiet === ring.quiet) ring.unsent = wanted.unsent;
-    else await withdraw(scheduler, record, ring);
+  const wanted = groupBy(plan, notificationOf);
+  for (const [id, rings] of groupBy(record.planned, notificationOf)) {
+    if (contentOf(rings) !== contentOf(wanted.get(id))) await withdraw(scheduler, record, id);
   }
+  record.planned = record.planned.map((ring) => plan.find(({ id }) => id === ring.id) ?? ring);
+
   const settled = new Set([...record.shownIds, ...record.planned.map(({ id }) => id)]);
-  for (const ring of plan) {
-    const { id, body, quiet, transactionId, at } = ring;
-    if (settled.has(id) || at <= Date.now()) continue;
-    await scheduler.schedule({ id, body, quiet, memberId, target: { transactionId } }, at);
-    record.planned.push(ring);
+  for (const [id, rings] of wanted) {
+    const [first] = rings;
+    if (!first || first.at <= Date.now() || rings.some((ring) => settled.has(ring.id))) continue;
+    const { body, quiet, transactionId, at } = first;
+    const target: AlertTarget = rings.length > 1 ? { list: 'reminders' } : { transactionId };
+    await scheduler.schedule({ id, body, detail: null, quiet, memberId, target }, at);
+    record.planned.push(...rings);
   }
 }
 
 /**
- * Whether the phone has rung the reminder that this message is about. If it is still to ring, it is cancelled.
+ * Whether the device has rung the reminder that this message is about. If it is still to ring, it is cancelled.
  * They are matched by transaction and date, since the server may know the reminder under another id.
  */
-export async function rangAlready(scheduler: Scheduler, record: AlertRecord, message: PushMessage): Promise<boolean> {
+export async function rangAlready(
+  scheduler: Scheduler | null,
+  record: AlertRecord,
+  message: PushMessage,
+): Promise<boolean> {
   const { transactionId } = message;
   const dueDate = dueDateInMessageId(message.id);
   const planned = record.planned.find((ring) => ring.transactionId === transactionId && ring.dueDate <= dueDate);
-  const stopped = planned && (await withdraw(scheduler, record, planned));
+  const stopped = scheduler && planned && (await withdraw(scheduler, record, notificationOf(planned)));
   if (stopped && planned.id !== message.id) noteShown(record, [planned.id]);
 
   const others = record.rung.filter((ring) => !repeats(ring, transactionId, dueDate));

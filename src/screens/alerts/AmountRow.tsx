@@ -9,17 +9,21 @@ import { SettingRow } from '../../components/common/SettingRows';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormError } from '../../components/forms/FormError';
 import { FormField } from '../../components/forms/FormField';
+import type { IconName } from '../../constants/icons';
 
 const resolver = yupResolver(object({ amount: typedAmount(centsOrZero) }));
 
-interface MinimumAmountRowProps {
+interface AmountRowProps {
+  icon: IconName;
+  label: string;
+  hint?: string;
   cents: number;
   disabled: boolean;
   onChange: (cents: number) => void;
 }
 
 /** It saves when the field or the screen is left, so a half-typed amount never holds back an alert. */
-export function MinimumAmountRow({ cents, disabled, onChange }: MinimumAmountRowProps): ReactElement {
+export function AmountRow({ cents, disabled, onChange, ...wording }: AmountRowProps): ReactElement {
   const navigation = useNavigation();
   const { control, handleSubmit, formState } = useForm({
     resolver,
@@ -38,9 +42,7 @@ export function MinimumAmountRow({ cents, disabled, onChange }: MinimumAmountRow
   const problem = formState.errors.amount?.message;
   return (
     <SettingRow
-      icon="funnel-outline"
-      label="Minimum amount"
-      hint="Smaller ones stay quiet"
+      {...wording}
       disabled={disabled}
       trailing={
         <FormField
@@ -48,7 +50,7 @@ export function MinimumAmountRow({ cents, disabled, onChange }: MinimumAmountRow
           as={AmountField}
           control={control}
           name="amount"
-          label="Minimum amount"
+          label={wording.label}
           returnKeyType="done"
           readOnly={disabled}
           onBlur={() => void save()}
