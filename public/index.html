@@ -8,6 +8,9 @@
     />
     <meta name="theme-color" content="#2563EB" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#1E3A8A" media="(prefers-color-scheme: dark)" />
+    <meta name="apple-mobile-web-app-title" content="Mindful" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple.png" />
     <title>Mindful Budgeting</title>
     <style>
       html,

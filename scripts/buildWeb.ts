@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { exportApp } from './exportApp';
+import { writeServiceWorker } from './writeServiceWorker';
 
 const SOURCES = ['App.tsx', 'index.ts', 'app.config.ts', 'package-lock.json', 'assets', 'core', 'public', 'src'];
 const BUILD = 'dist/web';
@@ -44,6 +45,7 @@ async function buildWeb(): Promise<void> {
     process.exit(1);
   }
 
+  await writeServiceWorker(DRAFT);
   console.log('Compressing it.');
   await Promise.all(
     everythingIn(DRAFT)

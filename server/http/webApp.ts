@@ -3,8 +3,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { PUBLIC_UNMETERED } from './access';
 import type { WithParams } from './params';
-
-const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
+import { HASHED_NAME } from './webBuild';
 
 /** Serves the web build, if there is one. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
@@ -14,6 +13,9 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     serve: false,
     preCompressed: true,
     cacheControl: false,
+    // These go by a file's size and time, which two packaged releases can share.
+    etag: false,
+    lastModified: false,
     dotfiles: 'ignore',
   });
 

@@ -1,0 +1,2 @@
+/** A phone's app is installed already. */
+export function keepOnDevice(): void {}
