@@ -10,7 +10,7 @@ export const DISCREET_WORDS: Record<PushMessage['kind'], string> = {
   moneyOut: 'Money left one of your accounts.',
   moneyIn: 'Money arrived in one of your accounts.',
   reminder: 'A gentle reminder is waiting for you.',
-  headsUp: 'A heads-up is waiting for you.',
+  headsUp: 'There’s a heads-up for you in the app.',
   test: 'Money left one of your accounts.',
 };
 

@@ -1,4 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { morningLookJob } from './morningLook';
 
-export async function addAlerts(_app: FastifyInstance, _context: Context): Promise<void> {}
+export async function addAlerts(_app: FastifyInstance, context: Context): Promise<void> {
+  context.jobs.add(morningLookJob(context));
+}

@@ -1,16 +1,77 @@
+import { type Meaning, meaningWords, type NumberMove } from '../../core/alerts/meaning';
 import { movementAlert } from '../../core/alerts/movements';
-import type { LedgerFollower } from '../members/following';
-import { settingsOf } from '../members/memberRows';
-import { enqueueMessages } from '../push/outbox';
+import { ledgerWithin } from '../balance/readLedger';
+import { readBillPayments } from '../bills/reading';
+import { isAnyOf } from '../db/portable';
+import { alertSettingsOf } from '../members/alertSettings';
+import type { ChangeInView, LedgerEntry, LedgerFollower } from '../members/following';
+import { enqueueMessages, type MessageDraft } from '../push/outbox';
+import { readTransactions } from '../transactions/transactionRows';
+import { LOOK_LEASE_MS } from './morningLook';
+import { nextMorningLook, watchNumber } from './watching';
 
 export const alertFollower: LedgerFollower = {
   async follow(change, { alerting }) {
-    const settings = settingsOf(change.member);
-    const nameOf = new Map(change.accounts.map(({ id, name }) => [id, name]));
-    const drafts = alerting.map((entry) => ({
-      ...movementAlert(entry, nameOf.get(entry.accountId) ?? '', settings),
-      transactionId: entry.id,
-    }));
-    await enqueueMessages(change, drafts);
+    const ledger = await ledgerWithin(change);
+    // A look that is due, or under way, sets the next one itself.
+    const lookAt = change.member.morning_look_at;
+    const imminent = lookAt !== null && lookAt <= Date.now() + LOOK_LEASE_MS;
+    const { move, headsUps } = await watchNumber(change, ledger, imminent ? lookAt : nextMorningLook(change, ledger));
+    await enqueueMessages(change, [...(await movementMessages(change, alerting, move)), ...headsUps]);
+  },
+
+  async beforeMerger({ tx, member }, { transactions }) {
+    if (!transactions.size) return;
+    const messages = await tx
+      .selectFrom('outbox')
+      .select(['position', 'transaction_id'])
+      .where('member_id', '=', member.id)
+      .where(isAnyOf(tx, 'transaction_id', [...transactions.keys()]))
+      .execute();
+    for (const { position, transaction_id } of messages) {
+      const moved = tx.updateTable('outbox').set({ transaction_id: transactions.get(transaction_id ?? '') });
+      await moved.where('member_id', '=', member.id).where('position', '=', position).execute();
+    }
+  },
+
+  async beforeErasure({ tx, member }, { accountIds, transactionIds }) {
+    await tx
+      .deleteFrom('outbox')
+      .where('member_id', '=', member.id)
+      .where(({ exists, or, selectFrom }) =>
+        or([
+          isAnyOf(tx, 'transaction_id', transactionIds),
+          exists(
+            selectFrom('transactions')
+              .select('transactions.id')
+              .whereRef('transactions.id', '=', 'outbox.transaction_id')
+              .where(isAnyOf(tx, 'transactions.account_id', accountIds)),
+          ),
+        ]),
+      )
+      .execute();
   },
 };
+
+async function movementMessages(
+  change: ChangeInView,
+  entries: LedgerEntry[],
+  move: NumberMove,
+): Promise<MessageDraft[]> {
+  if (!entries.length) return [];
+  const settings = alertSettingsOf(change.member);
+  const nameOf = new Map(change.accounts.map(({ id, name }) => [id, name]));
+  const meanings = settings.hideAlertDetails ? null : await readMeanings(change, entries);
+  return entries.map((entry) => ({
+    ...movementAlert(entry, nameOf.get(entry.accountId) ?? '', settings),
+    detail: meanings && meaningWords(meanings.get(entry.id) ?? {}, move),
+    transactionId: entry.id,
+  }));
+}
+
+async function readMeanings({ tx, member }: ChangeInView, entries: LedgerEntry[]): Promise<Map<string, Meaning>> {
+  const ids = entries.map(({ id }) => id);
+  const bills = await readBillPayments(tx, member.id, ids);
+  const transactions = await readTransactions(tx, ids);
+  return new Map(transactions.map(({ id, flag, transferId }) => [id, { bill: bills.get(id), flag, transferId }]));
+}

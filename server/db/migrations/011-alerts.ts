@@ -10,11 +10,13 @@ alter table members add column notify_shortfall smallint not null default 1;
 
 alter table members add column low_balance_cents bigint;
 
-alter table members add column below_line smallint;
+alter table members add column last_number_cents bigint;
 
-alter table members add column shortfall_look_at bigint;
+alter table members add column told_low smallint not null default 0;
 
-create index members_by_shortfall_look on members (shortfall_look_at) where shortfall_look_at is not null;
+alter table members add column morning_look_at bigint;
+
+create index members_by_morning_look on members (morning_look_at) where morning_look_at is not null;
 
 create table shortfall_warnings (
   member_id text not null references members on delete cascade,

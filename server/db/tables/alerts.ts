@@ -1,4 +1,6 @@
+import type { Generated } from 'kysely';
 import type { PushMessage } from '../../../core/alerts/api';
+import type { Day } from '../../../core/days';
 import type { Flag, Millis } from '../columns';
 
 interface OutboxTable {
@@ -25,8 +27,22 @@ export interface AlertColumns {
   hide_alert_details: Flag;
   quiet_start: string | null;
   quiet_end: string | null;
+  /** The smart balance at the last change or morning look, which tells a fall from a number that was low already. */
+  last_number_cents: number | null;
+  /** A heads-up has said that the number is below the line, and it has not been above since. */
+  told_low: Generated<Flag>;
+  /** The next 9:00, while there is anything to give a heads-up about. */
+  morning_look_at: Millis | null;
+}
+
+/** The occurrences that have had their heads-up. */
+interface ShortfallWarningsTable {
+  member_id: string;
+  bill_id: string;
+  due_date: Day;
 }
 
 export interface AlertTables {
   outbox: OutboxTable;
+  shortfall_warnings: ShortfallWarningsTable;
 }
