@@ -6,7 +6,9 @@ import { moveAppTo } from './appState';
 import { closeApp, openApp, startServer, tap } from './phone';
 import { notificationCentre } from './systemNotifications';
 
-/** The words of the alerts that are on screen as toasts. */
+const firstLine = (words: string) => words.split('\n')[0]!;
+
+/** The first lines of the alerts that are on screen as toasts. */
 export function alertToasts(): string[] {
   const stack = screen.queryByLabelText('New alerts');
   const labels = stack
@@ -14,13 +16,13 @@ export function alertToasts(): string[] {
         .getAllByRole('button')
         .map(({ props }) => props.accessibilityLabel)
     : [];
-  return labels.filter((label) => label !== 'Dismiss');
+  return labels.filter((label) => label !== 'Dismiss').map(firstLine);
 }
 
 export const seeToasts = (...words: string[]) => waitFor(() => expect(alertToasts()).toEqual(words));
 
-/** The words of every system notification so far. */
-export const rungWords = () => notificationCentre.rung.map(({ body }) => body);
+/** The first line of every system notification so far. */
+export const rungWords = () => notificationCentre.rung.map(({ body }) => firstLine(body));
 
 export const storedCursor = (me: TestMember) => cachedEntries(me.id).read<string>('messageCursor');
 

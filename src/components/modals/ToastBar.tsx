@@ -55,7 +55,7 @@ export function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
 
   return (
     <Animated.View style={[styles.bar, { opacity }]}>
-      <Tappable aria-label={detail ? `${message}. ${detail}` : message} {...control(onPress)} style={styles.message}>
+      <Tappable aria-label={detail ? `${message}\n${detail}` : message} {...control(onPress)} style={styles.message}>
         <Icon name={icon ?? 'checkmark-circle'} tone={icon ? 'toastLink' : 'toastCheck'} />
         <View style={styles.words}>
           <Words variant="label" tone="onBand">

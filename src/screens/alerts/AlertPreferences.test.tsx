@@ -80,11 +80,30 @@ test('the minimum keeps what cannot be read, and saves on leaving the field or t
   await saved({ notifyMinAmountCents: 0 });
 });
 
-test('recent alerts start empty, gain each new one, and open its transaction', async () => {
-  const { spend } = await openPreferences();
+test('recent alerts start empty, gain each new one, follow “Hide details”, and open their transaction', async () => {
+  const { me, spend } = await openPreferences();
   await tap('Recent alerts');
   await screen.findByText('All quiet.');
   await spend('Corner Grocer');
-  await tap(/Corner Grocer, 10:0\d AM$/);
+  await tap('Dismiss');
+  await screen.findByRole('button', { name: /Corner Grocer, Your smart balance is now \$899\.00\. 10:0\d AM$/ });
+
+  await me.call('PUT', '/settings', { hideAlertDetails: true });
+  const hidden = await screen.findByRole('button', { name: /^Money left one of your accounts\., 10:0\d AM$/ });
+  fireEvent.press(hidden);
   await screen.findByRole('button', { name: 'Mark reviewed' });
+});
+
+test('the two heads-ups are set here, and the line remembers its amount while it is off', async () => {
+  const { saved } = await openPreferences();
+  await flip('Before a bill');
+  await flip('Below a line');
+  await saved({ notifyShortfall: false, lowBalanceCents: 100_00 });
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Your line'), '250'));
+  await act(async () => fireEvent(screen.getByLabelText('Your line'), 'blur'));
+  await saved({ lowBalanceCents: 250_00 });
+  await flip('Below a line');
+  await saved({ lowBalanceCents: null });
+  await flip('Below a line');
+  await saved({ lowBalanceCents: 250_00 });
 });

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { createLocalChannel } from '../../../core/alerts/pushChannel';
+import { Confirmation } from '../../components/modals/Confirmation';
+import { Sheet } from '../../components/modals/Sheet';
 import { navigationRef } from '../../navigation/navigationRef';
 import {
   alertToasts,
@@ -53,7 +55,7 @@ describe('in the open app', () => {
   test('three are each seen beside an Undo, a fourth makes a summary, and the badge follows', async () => {
     const { spend } = await openListening();
     await spend('Corner Grocer');
-    await tap(GROCER);
+    await tap(`${GROCER} Your smart balance is now $899.00.`);
     await tap('Mark reviewed');
     await screen.findByRole('button', { name: 'Undo' });
 
@@ -65,6 +67,24 @@ describe('in the open app', () => {
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Inbox', params: { filter: 'toReview' } });
     await waitFor(() => expect(centre.badge).toBe(4));
     expect(rungWords()).toEqual([]);
+  });
+
+  test('an alert shows over an open sheet or dialog, and a tap on it leaves that open', async () => {
+    const { spend } = await openListening();
+    await spend('Corner Grocer');
+    await tap(/Corner Grocer Your smart/);
+    await tap('Remind me to get reimbursed');
+    await spend('Under a sheet');
+    await within(screen.UNSAFE_getByType(Sheet)).findByLabelText('New alerts');
+    await tap(/Under a sheet/);
+    await tap('Close');
+    await tap('Back');
+
+    await openTab('Settings');
+    await tap(/^Delete account/);
+    await spend('Under a dialog');
+    await within(screen.UNSAFE_getByType(Confirmation)).findByLabelText('New alerts');
+    expect(alertToasts()).toEqual(['$1.00 left Everyday Checking · Under a dialog']);
   });
 
   test('a full disk does not make a message repeat', async () => {
@@ -186,6 +206,26 @@ describe('a tap on a notification', () => {
     await spend('Next');
     await caughtUp(me);
     expect(routeNames()).toEqual(['Tabs']);
+  });
+
+  test('opens the bill that a heads-up is about', async () => {
+    const { server, me, spend } = await openListening();
+    await moveAppTo('background');
+    const { id } = await me.call('POST', '/bills', { name: 'Rent', amountCents: 1300_00, dueDay: 12 });
+    await spend('Corner Grocer');
+    await caughtUp(me);
+    server.moveClock('2027-03-11T17:00:00Z');
+    await waitFor(() =>
+      expect(centre.rung.map(({ body }) => body)).toEqual([
+        `${GROCER}\nYour smart balance is now −$401.00.`,
+        'Rent, $1,300.00, is due tomorrow. Everyday Checking has $1,199.00.',
+      ]),
+    );
+    await moveAppTo('active');
+    await act(async () => centre.tap(centre.rung[1]!.id));
+    await waitFor(() =>
+      expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'BillPage', params: { billId: id } }),
+    );
   });
 
   test('says so when the transaction is gone', async () => {
