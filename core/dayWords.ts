@@ -7,6 +7,8 @@ const yearOf = (day: Day): string => day.slice(0, 4);
 const yearUnlessCurrent = (day: Day, today?: Day): string =>
   today && yearOf(day) === yearOf(today) ? '' : `, ${yearOf(day)}`;
 
+export const weekdayName = (day: Day): string => WEEKDAY_NAMES[weekdayNumber(day)] ?? '';
+
 export const monthName = (day: Day | Month): string => MONTH_NAMES[monthNumber(day) - 1] ?? '';
 
 /** "Mar 9". Given `today`, a day more than half a year away also shows its year. */
@@ -17,7 +19,7 @@ export function shortDay(day: Day, today: Day = day): string {
 
 /** "Tuesday, March 9, 2027", without the year when it is the year of `today`. */
 export function longDay(day: Day, today?: Day): string {
-  return `${WEEKDAY_NAMES[weekdayNumber(day)]}, ${monthName(day)} ${dayOfMonth(day)}${yearUnlessCurrent(day, today)}`;
+  return `${weekdayName(day)}, ${monthName(day)} ${dayOfMonth(day)}${yearUnlessCurrent(day, today)}`;
 }
 
 /** "Today", "Yesterday" or "Tomorrow", and otherwise what `spell` makes of the day. */

@@ -26,10 +26,11 @@ export const alertFollower: LedgerFollower = {
       .selectFrom('outbox')
       .select(['position', 'transaction_id'])
       .where('member_id', '=', member.id)
-      .where(isAnyOf(tx, 'transaction_id', [...transactions.keys()]))
       .execute();
     for (const { position, transaction_id } of messages) {
-      const moved = tx.updateTable('outbox').set({ transaction_id: transactions.get(transaction_id ?? '') });
+      const keptId = transactions.get(transaction_id ?? '');
+      if (!keptId) continue;
+      const moved = tx.updateTable('outbox').set({ transaction_id: keptId });
       await moved.where('member_id', '=', member.id).where('position', '=', position).execute();
     }
   },

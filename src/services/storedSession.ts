@@ -4,6 +4,7 @@ import { withRecord } from './alerts/alertRecord';
 import { inTurn } from './alerts/inTurn';
 import { notifier } from './alerts/notifier';
 import { ringsAheadOfServer } from './alerts/ringSchedule';
+import { discardExports } from './csvFile';
 import { cachedEntries, deviceEntries } from './deviceStorage';
 import { otherTabs } from './otherTabs';
 import { tokenVault } from './tokenVault';
@@ -44,6 +45,7 @@ export const lastForgottenToken = createStore<string | null>(null);
  */
 export function forgetSession({ token, member }: StoredSession, expired: boolean): Promise<void> {
   lastForgottenToken.set(token);
+  discardExports();
   // In turn, so that an alert on its way to the screen cannot land afterwards.
   return inTurn(async () => {
     const storage = cachedEntries(member.id);

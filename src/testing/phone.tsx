@@ -24,10 +24,7 @@ export async function startServer(options?: StandInModule.StandInOptions) {
     construct: (target, parts) => Reflect.construct(target, parts.length ? parts : [server.now()]),
     get: (target, key) => (key === 'now' ? server.now : Reflect.get(target, key)),
   });
-  // A poll that has nothing to say never reaches `faults.requests`.
-  const polls: string[] = [];
-  server.app.server.prependListener('request', ({ url }) => url?.startsWith('/push/messages') && polls.push(url));
-  return { ...server, polls };
+  return server;
 }
 
 /** Opens the app with what the device has stored, closing it first if it is open. Given a member, signed in as them. */

@@ -56,7 +56,7 @@ test('a refused message is kept, and a double tap sends it once', async () => {
   expect(server.faults.requests.filter((request) => request.startsWith('POST /support'))).toHaveLength(2);
 });
 
-test('the export is shared as a file, and no copy stays on the phone', async () => {
+test('the export is shared as a file, which stays for the chosen app to read until signing out', async () => {
   const server = await startServer();
   const { me } = await server.linkedMember({ history: (pine) => pine.add('checking', -42_10, 'Corner Grocer') });
   let shared: { uri: string; text: string };
@@ -67,6 +67,10 @@ test('the export is shared as a file, and no copy stays on the phone', async () 
 
   await waitFor(() => expect(shared.text).toContain('"Corner Grocer",-42.10'));
   await screen.findByText('A CSV file, with your notes');
+  expect(new File(shared.uri).exists).toBe(true);
+
+  await tap('Sign out');
+  await screen.findByLabelText('Password');
   expect(new File(shared.uri).exists).toBe(false);
 });
 
