@@ -2,7 +2,6 @@ import { type Meaning, meaningWords, type NumberMove } from '../../core/alerts/m
 import { movementAlert } from '../../core/alerts/movements';
 import { ledgerWithin } from '../balance/readLedger';
 import { readBillPayments } from '../bills/reading';
-import { isAnyOf } from '../db/portable';
 import { alertSettingsOf } from '../members/alertSettings';
 import type { ChangeInView, LedgerEntry, LedgerFollower } from '../members/following';
 import { enqueueMessages, type MessageDraft } from '../push/outbox';
@@ -33,24 +32,6 @@ export const alertFollower: LedgerFollower = {
       const moved = tx.updateTable('outbox').set({ transaction_id: keptId });
       await moved.where('member_id', '=', member.id).where('position', '=', position).execute();
     }
-  },
-
-  async beforeErasure({ tx, member }, { accountIds, transactionIds }) {
-    await tx
-      .deleteFrom('outbox')
-      .where('member_id', '=', member.id)
-      .where(({ exists, or, selectFrom }) =>
-        or([
-          isAnyOf(tx, 'transaction_id', transactionIds),
-          exists(
-            selectFrom('transactions')
-              .select('transactions.id')
-              .whereRef('transactions.id', '=', 'outbox.transaction_id')
-              .where(isAnyOf(tx, 'transactions.account_id', accountIds)),
-          ),
-        ]),
-      )
-      .execute();
   },
 };
 

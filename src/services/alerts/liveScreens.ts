@@ -36,10 +36,11 @@ export function followRevisions(scope: Sources): { hear(revision: number): void;
 
   const follow = oneAtATime(async () => {
     followed ??= await stored;
-    if (heard === followed) return;
+    const revision = heard;
+    if (revision === followed) return;
     if (queue.state.get().waiting.length) await pause(OWN_REPLY_MS, signal);
-    const rise = heard - (followed ?? -Infinity);
-    followed = heard;
+    const rise = revision - (followed ?? -Infinity);
+    followed = revision;
     if (rise < 0 || ownChanges.take(rise) < rise) refresh();
   });
 
