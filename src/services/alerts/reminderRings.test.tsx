@@ -249,7 +249,7 @@ describe('a phone that has been restarted', () => {
     await serverRings();
     await runBackgroundTasks();
     await caughtUp(me);
-    expect(everythingSeen()).toEqual([WORDS]);
+    expect(rungWords()).toEqual([WORDS]);
   });
 });
 

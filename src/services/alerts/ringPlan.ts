@@ -56,7 +56,11 @@ export function dueAtOnce(
   now: number,
 ): Reminder[] {
   const due = reminders.filter(({ transactionId, dueDate }) => unsent.has(transactionId) && ringTime(dueDate) <= now);
-  return stillToRing(due, record).filter((reminder) => !plannedRingOf(reminder, record));
+  return stillToRing(due, record).filter(
+    (reminder) =>
+      !plannedRingOf(reminder, record) &&
+      !record.rung.some((ring) => repeats(ring, reminder.transactionId, reminder.dueDate)),
+  );
 }
 
 export function planRings(
