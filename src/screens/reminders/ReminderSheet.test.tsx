@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { tap } from '../../testing/phone';
 import { afterDinner, type } from './testing/dinner';
 
@@ -11,6 +11,9 @@ test('saved as it opens, it rings next week for the whole charge and follows a t
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('$50.00');
   await tap('Half');
   await tap('All of $50.00');
+  type('Amount', '500');
+  await screen.findByText(/^That’s \$450\.00 more than the \$50\.00 charge/);
+  type('Amount', '');
   await tap('Set reminder');
   await expectSaved({ dueDate: '2027-03-17', amountCents: 50_00, fromWhom: null });
 
@@ -29,7 +32,7 @@ test('half and a name used before are one tap each', async () => {
   await tap('Half');
   await tap('Priya');
   await tap('Set reminder');
-  await expectSaved({ amountCents: 21_05, followsTransaction: false, fromWhom: 'Priya' });
+  await expectSaved({ amountCents: 21_05, half: true, fromWhom: 'Priya' });
 });
 
 test('a past date, a zero amount and a long name are refused in place, and nothing typed is lost', async () => {
@@ -51,7 +54,7 @@ test('a past date, a zero amount and a long name are refused in place, and nothi
   expect(screen.getByLabelText('From whom')).toHaveDisplayValue('S'.repeat(61));
   await tap('Close');
   await tap('Leave');
-  expect(screen.queryByText('Get reimbursed')).toBeNull();
+  expect(screen.queryByText('Get paid back')).toBeNull();
   expect((await me.snapshot()).reminders).toEqual([]);
 });
 
@@ -96,4 +99,50 @@ test('an overdue reminder can be edited, and snoozed and unsnoozed, and keeps it
   await tap('Undo');
   await expectSaved({ dueDate: '2027-03-11', notifiedAt: expect.any(String) });
   expect(screen.getByText('Waiting since Mar 11')).toBeOnTheScreen();
+});
+
+test('a split takes typed names and amounts, and says what is missing or repeated', async () => {
+  const { openSheet, expectSaved } = await afterDinner({ cents: -90_00 });
+  await openSheet();
+  await tap('Split', 'radio');
+  await tap('Set reminder');
+  await screen.findByText('Add someone to split it with.');
+
+  await act(async () => type('Add a name', 'Sam, Jo , sam'));
+  await tap('Add');
+  await screen.findByText(/^Give each person a name of their own/);
+  await act(async () => type('Add a name', ''));
+  await tap('Type amounts');
+  expect(screen.getByLabelText('Jo’s share')).toHaveDisplayValue('$30.00');
+  await act(async () => type('Jo’s share', '12,50'));
+  await act(async () => type('Add a name', 'Priya'));
+  await tap('Remind me about $42.50');
+  await screen.findByText('Enter the amount you’re owed.');
+
+  await tap('Remove Sam');
+  await act(async () => type('Priya’s share', '20'));
+  await tap('Remind me about $32.50');
+  const shares = [
+    { fromWhom: 'Jo', amountCents: 12_50 },
+    { fromWhom: 'Priya', amountCents: 20_00 },
+  ];
+  await expectSaved({ followsTransaction: false, shares: shares as never });
+});
+
+test('an edit sends only what changed, and leaves done a reminder that another device has closed', async () => {
+  const { me, remind, openReminders } = await afterDinner();
+  const { id } = await remind();
+  await openReminders();
+  await tap('Edit');
+  type('From whom', 'Jo');
+  await me.call('PATCH', `/reminders/${id}`, { state: 'done', amountCents: 10_00 });
+  await screen.findByText('No reminders.', { includeHiddenElements: true });
+
+  await tap('Save reminder');
+  await waitFor(async () =>
+    expect(await me.snapshot()).toMatchObject({
+      reminders: [],
+      doneReminders: [{ fromWhom: 'Jo', amountCents: 10_00 }],
+    }),
+  );
 });

@@ -64,3 +64,22 @@ test('a repayment whose deposit the bank took back is owed again, and says why',
   await tap('$0.00 back of $60.00, repayments');
   await screen.findByText('The bank took this deposit back, so it isn’t counted');
 });
+
+test('the picker lists likely repayments first, and keeps pay and earlier deposits behind a link', async () => {
+  const { server, pine, remind, openReminders } = await afterDinner();
+  await remind();
+  pine.add('checking', 20_00, 'Zelle from Sam');
+  pine.add('checking', 15_00, 'Venmo cashout');
+  pine.add('checking', 1900_00, 'Alder Payroll');
+  pine.add('checking', 9_00, 'Zelle from Lee', { date: '2027-03-08' });
+  await server.sync(pine);
+  await openReminders();
+  const listed = () => screen.getAllByText(/^(Zelle from|Venmo|Alder)/).map(({ props }) => props.children);
+
+  await tap('Got some back');
+  await screen.findByText('Show more deposits');
+  expect(listed()).toEqual(['Zelle from Sam', 'Venmo cashout']);
+  await tap('Show more deposits');
+  await screen.findByText('Alder Payroll');
+  expect(listed().slice(2)).toEqual(['Alder Payroll', 'Zelle from Lee']);
+});
