@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { newId } from '../db/ids';
 import type { Row } from '../db/tables';
 import { limitReached } from '../http/refusals';
+import { saveAccount } from '../ledger/accountStore';
 import { applyBatch, previewBatch } from '../ledger/applyBatch';
 import type { FileBatch } from '../ledger/batch';
 import { addKeptAccount, ownKeptAccount } from '../ledger/keptAccounts';
@@ -135,7 +136,8 @@ export function saveImport(
           .insertInto('imports')
           .values({ ...record, arrivals })
           .execute();
-        balance = await saveBalance(change, account, all);
+        const numbered = await saveAccount(tx, account, { ...account, mask: account.mask ?? reading.statement.mask });
+        balance = await saveBalance(change, numbered, all);
         await foldOldest(tx, all);
       },
     });

@@ -142,8 +142,25 @@ test('the sign of spending comes from what the file shows, and is otherwise aske
     /which rows are money in/,
   );
 
-  const falling = table(`${PLAIN},Balance`, `${bought},940.00`, '03/02/2027,BIRCH BOOKS,20.00,920.00');
-  assert.deepEqual(await centsOf(falling, 'checking'), [-60_00, -20_00]);
+  const unsigned = (first: string) =>
+    table(
+      `${PLAIN},Balance`,
+      `03/01/2027,${first},60.00,940.00`,
+      '03/02/2027,BIRCH,20.00,920.00',
+      '03/03/2027,SAM,5.00,925.00',
+      '03/04/2027,FERN,9.00,916.00',
+    );
+  assert.deepEqual(await centsOf(unsigned('ALDER PAYROLL'), 'checking'), [60_00, -20_00, 5_00, -9_00]);
+  assert.match((await refusal(unsigned('ORCHID'))).message, /line 2: it doesn’t say/);
+  const owing = table(
+    `${PLAIN},Balance`,
+    `${bought},160.00`,
+    '03/02/2027,BIRCH,20.00,180.00',
+    '03/03/2027,FERN,9.00,189.00',
+  );
+  await assert.rejects(read(owing), OpenQuestion);
+  const { type, closing } = await read(owing, undefined, { spending: 'positive' });
+  assert.deepEqual([type, closing?.cents], ['creditCard', -189_00]);
   assert.deepEqual(
     await centsOf(table(PLAIN, bought, '03/02/2027,BIRCH BOOKS,20.00 CR'), 'creditCard'),
     [-60_00, 20_00],
@@ -203,6 +220,10 @@ test('stray quotes and commas in a description never shift an amount', async () 
   assert.deepEqual(await centsOf(table(`${PLAIN},Balance`, ...rows)), [-50_00, -5_00, -20_00]);
   assert.match(
     (await refusal(table(`${PLAIN},Balance`, rows[0]!, '03/04/2027,RENT,-1,100.00,-150.00'))).message,
+    /line 3/,
+  );
+  assert.match(
+    (await refusal(table(`${PLAIN},Memo`, '03/01/2027,A,-5.00,', '03/04/2027,RENT,-1,100.00,'))).message,
     /line 3/,
   );
   assert.match((await refusal(table(PLAIN, '03/01/2027,"JOES,-5.00', '03/02/2027,BOBS",-6.00'))).message, /line 2/);

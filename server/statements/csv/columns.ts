@@ -34,11 +34,13 @@ export function findColumns(table: Table, layout: Layout | undefined, asker: Ask
   const numbers = unnamed.filter((column) => !dates.includes(column) && mostly(column, isAmount));
   const words = unnamed.filter((column) => !dates.includes(column) && !numbers.includes(column));
 
-  const posted = withRole(all, 'posted').find(
-    (column) => !column.values.length || mostly(column, (value) => /\d/.test(value)),
-  );
+  const posted = withRole(all, 'posted').find((column) => mostly(column, (value) => /\d/.test(value)));
   const namedDate = withRole(all, 'date').find(({ values }) => values.length) ?? posted;
-  const date = namedDate?.index ?? first('date') ?? chooseColumn(asker, 'dateColumn', dates, postingDate(dates));
+  const date =
+    namedDate?.index ??
+    first('date') ??
+    first('posted') ??
+    chooseColumn(asker, 'dateColumn', dates, postingDate(dates));
 
   const money =
     moneyByHeading(all, asker) ??

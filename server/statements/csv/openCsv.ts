@@ -5,12 +5,12 @@ import { STATEMENT_LIMITS } from '../../../core/statements/limits';
 import { compareText } from '../../../core/text';
 import { digest } from '../../secrets/digest';
 import { cutShort, noRows, tooManyRows, unreadableLine, walletFile } from '../reading/problems';
-import { applySigns } from '../reading/signs';
 import type { OpenFile, ReadingHints, Statement } from '../reading/statement';
 import { readsAsCardPaid } from '../reading/vocabulary';
 import { whichAccount } from '../reading/whichAccount';
 import { cleanText, lastFour } from '../reading/wording';
 import { findColumns } from './columns';
+import { signByClues, signBySide } from './directions';
 import { meaningOf, plainHeading } from './headings';
 import { type Layout, layoutOf } from './layouts';
 import { assertDollarsIn, maskIn, notesOf, statedBalance } from './notes';
@@ -82,32 +82,29 @@ async function readCsv({ table, delimiter, layout, notes }: Csv, hints: ReadingH
   const columns = findColumns(table, layout, hints.asker);
   const read = await readRows(table, columns, delimiter, hints);
   if (read.rows.length > STATEMENT_LIMITS.rowsPerFile) throw tooManyRows();
-  const accounts = [...groupBy(read.rows, ({ account }) => account)].map(([number, rows]) => {
+  // Some files name the account on its first row only.
+  let named = read.rows.find(({ account }) => account)?.account ?? '';
+  const accounts = [...groupBy(read.rows, ({ account }) => (named = account || named))].map(([number, rows]) => {
     const mask = lastFour(number);
     return {
       rows,
       mask,
-      label: mask ? `Account …${mask}` : cleanText(number).slice(0, 60) || 'No account',
+      label: mask ? `Account …${mask}` : cleanText(number).slice(0, 60),
       rowCount: rows.length,
     };
   });
   const { rows, mask } = whichAccount(accounts, hints) ?? {};
   if (!rows) throw noRows();
 
-  const type = hints.type ?? layout?.type ?? typeShownBy(table.headings, rows);
-  const onCard = type === 'creditCard';
   const posted = rows.filter(({ pending }) => !pending);
   const dateOrder = dateOrderOf(posted.map(({ date }) => date));
-  if ('out' in columns.money) signBySide(rows);
-  else {
-    // On a card the balance itself can have either sign, so it proves nothing of the amounts'.
-    const relation = onCard ? 0 : linksOf(posted.slice(0, ROWS_SAMPLED), dateOrder).relation;
-    // A card's file read as checking has a debt that grows with each purchase.
-    const couldBeDebt =
-      layout?.spending === 'positive' || rows.slice(0, ROWS_SAMPLED).some(({ merchant }) => readsAsCardPaid(merchant));
-    const proven = relation && !couldBeDebt ? (relation > 0 ? 'negative' : 'positive') : undefined;
-    applySigns(rows, { onCard, typeGuessed: !hints.type, proven, usual: layout?.spending, asker: hints.asker });
-  }
+  const shownType = hints.type ?? layout?.type ?? typeShownBy(table.headings, rows);
+  const typeGuessed = !hints.type && !layout?.type;
+  const clues = { onCard: shownType === 'creditCard', typeGuessed, usual: layout?.spending, asker: hints.asker };
+  const spending = 'out' in columns.money ? signBySide(rows) : signByClues(rows, dateOrder, clues);
+  // Only cards write spending with no sign.
+  const type = typeGuessed && spending === 'positive' ? 'creditCard' : shownType;
+  const onCard = type === 'creditCard';
 
   const { relation, order } = linksOf(posted.slice(0, ROWS_SAMPLED), dateOrder);
   const balanceSign = relation || (onCard ? -1 : 1);
@@ -126,19 +123,6 @@ async function readCsv({ table, delimiter, layout, notes }: Csv, hints: ReadingH
   // With no chain to show how a card's balance is signed, only the usual way is trusted.
   const unsure = cents === null || !date || (onCard && !relation && cents > 0);
   return { rows, closing: unsure ? null : { cents, date }, type, mask: mask ?? maskIn(notes) };
-}
-
-/** Each column has a usual sign. A row with the other sign is a reversal, which goes the other way. */
-function signBySide(rows: readonly CsvRow[]): void {
-  for (const [side, direction] of [
-    ['out', -1],
-    ['in', 1],
-  ] as const) {
-    const here = rows.filter((row) => row.side === side);
-    const negatives = here.filter(({ amountCents }) => amountCents < 0).length;
-    const usualSign = 2 * negatives > here.length ? -1 : 1;
-    for (const row of here) row.amountCents *= usualSign * direction;
-  }
 }
 
 function typeShownBy(headings: readonly string[], rows: readonly CsvRow[]): AccountType {

@@ -3,7 +3,7 @@ import type { Day } from '../../../core/days';
 import type { FileRow } from '../../../core/statements/api';
 import { remembering } from '../../../core/text';
 import { type DecimalMark, decimalMarkOf, markedDirection, readAmount } from '../reading/amounts';
-import { DATE_IN_TEXT, type DateOrder, readDateCell } from '../reading/dates';
+import { type DateOrder, readDateCell } from '../reading/dates';
 import { eachInTurns } from '../../ledger/turns';
 import { otherCurrency, unreadableLine, unreadableValue } from '../reading/problems';
 import type { WrittenRow } from '../reading/signs';
@@ -12,6 +12,7 @@ import { categoryOf, standingOf } from '../reading/vocabulary';
 import { wordingOf } from '../reading/wording';
 import type { Columns } from './columns';
 import { dateOrderFor } from './dateOrder';
+import { fitter } from './fitting';
 import { meaningOf } from './headings';
 import { BOILERPLATE } from './layouts';
 import type { CsvRecord } from './records';
@@ -27,7 +28,7 @@ export interface CsvRow extends FileRow, WrittenRow {
 const SECTION = /^(pending|posted|cleared|scheduled)(?: transactions| activity)?:?$/i;
 const SUMMARY = /^(?:(?:sub|grand )?totals?\b|sum\b|net (?:change|total)|(?:\w+ ){0,2}balance\b)/i;
 const BALANCE_ROW =
-  /^(?:(?:beginning|opening|starting|previous|ending|closing|daily)(?: ledger)? balance|balance (?:brought |carried )?forward)(?: as of.*| on .*|:)?$/i;
+  /^(?:(?:beginning|opening|starting|previous|ending|closing|daily)(?: ledger)? bal(?:ance|\.)?|balance (?:brought |carried )?forward)(?: as of.*| on .*|:)?$/i;
 const NOTICE = /\b(?:rate change|interest rate|apy|annual percentage|fee waive[rd])\b/i;
 const PENDING_DATE = /^(?:pending|processing)\b[\s:-]*/i;
 const NO_VALUE = /^(?:[-–—]+|\$\s*-|n\/?a|null|none)$/i;
@@ -68,7 +69,7 @@ export async function readRows(
   );
   const dayOf = remembering((text): Day | null => readDateCell(text, order));
   const [categoryFor, standingFor] = [remembering(categoryOf), remembering(standingOf)];
-  const width = headings.length || commonWidth(body.slice(0, ROWS_SAMPLED));
+  const fit = fitter(headings, body.slice(0, ROWS_SAMPLED), columns, delimiter);
   const lastDated = body.findLast(({ cells }) => dayOf(dateTextOf(cells)))?.line ?? 0;
   const statusIsFlag = /^pending$/i.test(cellAt(headings, columns.status));
 
@@ -77,7 +78,7 @@ export async function readRows(
   let section = '';
   await eachInTurns(body, (record) => {
     const { line } = record;
-    const cells = record.cells.length > width ? fitted(record, width, columns, delimiter) : record.cells;
+    const cells = fit(record);
     const dateText = dateTextOf(cells);
     const amounts = moneyColumns.map((index) => valueAt(cells, index));
     const flagged = statusIsFlag && /^(?:true|yes|y|1)$/i.test(cellAt(cells, columns.status));
@@ -123,31 +124,6 @@ export async function readRows(
     });
   });
   return { rows, asides, mark, order };
-}
-
-function commonWidth(records: readonly CsvRecord[]): number {
-  const widths = records.map(({ cells }) => cells.length).sort((one, other) => one - other);
-  return widths[Math.floor((widths.length - 1) / 2)] ?? 0;
-}
-
-/** Joins a description again that an unquoted comma has parted. Any other surplus could shift an amount. */
-function fitted({ line, cells }: CsvRecord, width: number, columns: Columns, delimiter: string): string[] {
-  const surplus = cells.findLastIndex(Boolean) + 1 - width;
-  const text = Math.min(...columns.texts.slice(0, 1));
-  const partsOf = (count: number): string[] => cells.slice(text + 1, text + 1 + count);
-  const isWords = (part: string): boolean => /\p{L}/u.test(part) && readAmount(part) === null;
-  const joined = (count: number): string[] => [
-    ...cells.slice(0, text),
-    [cells[text], ...partsOf(count)].join(`${delimiter} `).replace(/^"(.*)"$/, '$1'),
-    ...cells.slice(text + 1 + count),
-  ];
-  const moneyColumns = Object.values(columns.money);
-  const textIsLast = [columns.date, columns.balance ?? 0, ...moneyColumns].every((index) => index < text);
-  if (surplus <= 0) return cells;
-  if (partsOf(surplus).length && partsOf(surplus).every(isWords) && (!textIsLast || isWords(cells[text] ?? '')))
-    return joined(surplus);
-  if (!cells.some((cell) => DATE_IN_TEXT.test(cell) && cell.length < 20)) return cells;
-  throw unreadableLine(line, 'it has more columns than the others');
 }
 
 /** A title, a total, the headings again, or small print after the last row. */

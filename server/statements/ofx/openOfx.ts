@@ -9,7 +9,7 @@ import { eachInTurns } from '../../ledger/turns';
 import { bankError, noRows, otherCurrency, unreadableValue } from '../reading/problems';
 import { applySigns, type WrittenRow } from '../reading/signs';
 import type { OpenFile, ReadingHints, Statement } from '../reading/statement';
-import { categoryOf, directionOfKind } from '../reading/vocabulary';
+import { categoryOf } from '../reading/vocabulary';
 import { whichAccount } from '../reading/whichAccount';
 import { cleanText, lastFour, wordingOf } from '../reading/wording';
 import { type OfxAccount, type OfxEntry, readOfxDocument } from './document';
@@ -92,10 +92,15 @@ async function readAccount(account: OfxAccount, { asker }: ReadingHints): Promis
   if (!rows.length) throw noRows();
 
   // The format makes money out negative. A few banks leave the sign to the type, or turn it round.
-  const onCard = type === 'creditCard';
-  const isBackward = ({ amountCents, kinds: [kind = ''] }: WrittenRow): boolean =>
-    amountCents > 0 && directionOfKind(kind, onCard) < 0;
-  applySigns(rows, { onCard, usual: 'negative', proven: rows.some(isBackward) ? undefined : 'negative', asker });
+  const isBackward = rows.some(
+    ({ amountCents, kinds: [kind = ''] }) => amountCents > 0 && /^(?:DEBIT|CHECK)$/i.test(kind),
+  );
+  applySigns(rows, {
+    onCard: type === 'creditCard',
+    usual: 'negative',
+    proven: isBackward ? undefined : 'negative',
+    asker,
+  });
   rows.sort((one, other) => compareText(one.date, other.date));
 
   const cents = readAmount(account.BALAMT ?? account.AVAILCASH ?? '', mark);

@@ -12,14 +12,14 @@ const OTHER_KINDS: [RegExp, string][] = [
   [/^\s*(?:<|[{[]\s*["{])/, 'This is a web page or another program’s file.'],
   [/\0/, 'This isn’t a text file.'],
 ];
-const OFX_START = /OFXHEADER|<OFX[\s>]/i;
+const OFX_START = /^\s*(?:<\?)?OFX ?(?:OFX)?HEADER|<OFX[\s>]/im;
 const START_LENGTH = 4096;
 
 export function openFile(bytes: Uint8Array): Promise<OpenFile> {
   const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
   const start = text.slice(0, START_LENGTH);
   if (!text.trim()) throw noRows();
-  if (OFX_START.test(start) && /^\s*(?:<|[\w-]+:)/.test(start)) return openOfx(text);
+  if (OFX_START.test(start)) return openOfx(text);
   const [, what] = OTHER_KINDS.find(([shape]) => shape.test(start)) ?? [];
   if (what) throw wrongKind(what);
   return openCsv(text);

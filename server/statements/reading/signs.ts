@@ -17,40 +17,45 @@ export interface WrittenRow {
   line(): number;
 }
 
-interface Clues {
+export interface Clues {
   onCard: boolean;
   /** The account's type is only what the file suggests. */
   typeGuessed?: boolean;
-  /** What the format, the bank's layout or the running balance has money out as. */
+  /** The sign of money out, where the format or a running balance proves it. */
   proven?: Spending;
+  /** The sign of money out in this bank's layout. */
   usual?: Spending;
   asker: Asker;
 }
 
 const ROWS_WEIGHED = 1_000;
 
-/** Turns one column of amounts into money: negative out, positive in. */
-export function applySigns(rows: readonly WrittenRow[], clues: Clues): void {
+/** Turns one column of amounts into money: negative out, positive in. Gives the sign that money out had, if any. */
+export function applySigns(rows: readonly WrittenRow[], clues: Clues): Spending | null {
   const unsigned = rows.every(({ amountCents }) => amountCents > 0);
-  if (unsigned && signByKind(rows, clues)) return;
+  if (unsigned && !clues.proven && signByKind(rows, clues)) return null;
   const sample = rows.slice(0, ROWS_WEIGHED);
   const evidence = clues.proven ? { plain: clues.proven } : weigh(sample, clues, unsigned);
-  if (clues.asker.settle(signQuestion(sample), evidence) === 'positive') {
-    for (const row of rows) row.amountCents = -row.amountCents;
-  }
+  const spending = clues.asker.settle(signQuestion(sample), evidence) as Spending;
+  if (spending === 'positive') for (const row of rows) row.amountCents = -row.amountCents;
+  return spending;
 }
 
 /** Uses the type column that speaks for most rows. Gives false when the amounts must speak for themselves. */
-function signByKind(rows: readonly WrittenRow[], { onCard, proven, usual }: Clues): boolean {
+function signByKind(rows: readonly WrittenRow[], { onCard, usual }: Clues): boolean {
   const directionOf = remembering((kind) => directionOfKind(kind, onCard));
-  const columns = (rows[0]?.kinds ?? []).map((_, column) => rows.map(({ kinds }) => directionOf(kinds[column] ?? '')));
+  const columns = (rows[0]?.kinds ?? []).map((_, column) => {
+    const kinds = rows.map((row) => row.kinds[column] ?? '');
+    // A file that marks only its credits leaves the debits blank.
+    const marksCredits = kinds.includes('CR') && kinds.every((kind) => kind === 'CR' || !kind);
+    return kinds.map((kind) => (marksCredits && !kind ? -1 : directionOf(kind)));
+  });
   const silentRows = (directions: number[]): number => directions.filter((direction) => !direction).length;
   const [directions] = columns.sort((one, other) => silentRows(one) - silentRows(other));
   if (!directions?.some(Boolean)) return false;
 
   const silent = rows.find((_, index) => !directions[index]);
-  const oneWay = !directions.includes(1) || !directions.includes(-1);
-  if (silent && oneWay && (proven || usual === (directions.includes(1) ? 'negative' : 'positive'))) return false;
+  if (silent && usual && !directions.includes(usual === 'negative' ? -1 : 1)) return false;
   if (silent) throw unreadableLine(silent.line(), 'it doesn’t say whether the money came in or went out');
   rows.forEach((row, index) => (row.amountCents *= directions[index] ?? 1));
   return true;

@@ -14,6 +14,7 @@ import { FormError } from '../../components/forms/FormError';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useSnapshot, useToday } from '../../hooks/data/useSnapshot';
 import { useShowToast } from '../../hooks/feedback/useShowToast';
+import { useShowFoundBills } from '../../hooks/finding/useShowFoundBills';
 import { useFileImport } from '../../hooks/statements/useFileImport';
 import type { RootPageProps } from '../../navigation/types';
 import { BalanceStep } from './BalanceStep';
@@ -27,7 +28,7 @@ export function ImportStatement({ navigation, route }: RootPageProps<'ImportStat
   const today = useToday();
   const online = useOnline();
   const showToast = useShowToast();
-  const showFoundBills = navigation.goBack;
+  const showFoundBills = useShowFoundBills();
   const { step, fileName, share, takesDrops, pick, answer, sendTo, retry, save } = useFileImport(accountId);
   const [saved, setSaved] = useState<ImportOutcome>();
   const savedInto = useSnapshot(({ accounts }) => accounts.find(({ id }) => id === saved?.account.id));

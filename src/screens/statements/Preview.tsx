@@ -64,7 +64,7 @@ export function Preview({ outcome, locked, onAnswer, onSendTo }: PreviewProps): 
       <RowGroup inset={68}>
         {newest.map((row, index) => {
           const { name, tone } = movementIcon(
-            { ...row, id: '', accountId: '', bankText: row.bankText ?? undefined, category: row.category ?? undefined },
+            { ...row, bankText: undefined, category: row.category ?? undefined },
             account.type,
           );
           return (
