@@ -42,12 +42,12 @@ test('check 3, bills in the window: a bill of 100 later this month makes it 800'
 
   await homeShows(page, '$800.00');
   await see(page, 'Bills, rest of month');
-  await see(page, 'About $38.09 a day through Mar 31.');
+  await see(page, '$38.09 a day through Mar 31, before later bills.');
   await page
-    .getByRole('img', { name: 'From $900.00 now to $800.00 on Mar 31. Mar 20, after Phone: $800.00.' })
+    .getByRole('img', { name: 'From $900.00 now to $800.00 on Mar 31. Mar 20: Phone, −$100.00. $800.00 left.' })
     .waitFor();
   await checkAccess(page);
-  await tap(page, 'Show list');
+  await tap(page, 'List');
   await see(page, '$800.00 left');
 });
 
