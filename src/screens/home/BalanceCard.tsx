@@ -16,6 +16,7 @@ import type { DatedLedger } from '../../hooks/balance/useLedger';
 import { useClock } from '../../hooks/device/useClock';
 import { themedStyles } from '../../hooks/look/usePalette';
 import { isOverADayOld } from '../../utils/instantWords';
+import { OffersNotice } from '../finding/OffersNotice';
 import { Breakdown } from './Breakdown';
 import { countsChecking, footnotes, gentleLine, isStillFinding, waitingWords } from './homeWords';
 import { LastUpdated } from './LastUpdated';
@@ -53,6 +54,7 @@ export function BalanceCard({ ledger, picture }: { ledger: DatedLedger; picture:
           {gentleLine(ledger, picture, stale)}
         </Words>
       </View>
+      <OffersNotice />
       <SinceLastLook ledger={ledger} picture={picture} />
       {picture.waiting.length > 0 && (
         <Prompt

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TextLink } from '../../components/common/TextLink';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/look/usePalette';
+import { useAccountQuestions } from '../accounts/useAccountQuestions';
 import { useFormulaQuestions } from '../formula/useFormulaQuestions';
 import { useReminderQuestions } from '../reminders/useReminderQuestions';
 import { useStatementQuestions } from '../statements/useStatementQuestions';
@@ -13,6 +14,7 @@ export function Questions(): ReactElement | null {
   const styles = useStyles();
   const [chosenKey, setChosenKey] = useState<string>();
   const questions = [
+    ...useAccountQuestions(),
     ...useStatementQuestions(),
     ...useFormulaQuestions(),
     ...useReminderQuestions(),

@@ -27,7 +27,7 @@ export const isDownloading = ({ status, lastSyncAt, historyPending, retired, kep
 
 /** While there may be bills that the number does not hold, Home promises nothing. */
 export const isStillFinding = ({ offers, institutions }: DatedLedger): boolean =>
-  offers.bills.length > 0 || institutions.some(isDownloading);
+  offers.bills.length > 0 || offers.looking || institutions.some(isDownloading);
 
 const countsEveryBill = ({ bills }: DatedLedger): boolean => bills.every((bill) => bill.includedInSmartBalance);
 
@@ -56,9 +56,9 @@ function coveredLine(picture: BalancePicture, today: Day): string {
 /** It says that bills are covered only when every bill is counted, none waits and every balance is known and fresh. */
 export function gentleLine(ledger: DatedLedger, picture: BalancePicture, stale: boolean): string {
   const { settings, bills, offers } = ledger;
-  const partial = withoutBalance(picture.counted).length > 0 || ledger.institutions.some(isDownloading);
+  const partial = withoutBalance(picture.counted).length > 0 || isStillFinding(ledger);
   if (!countsChecking(picture)) return 'No checking account is counted, so this is only what you owe.';
-  if (picture.afterWaitingCents < 0) return shortfallLine(ledger, picture, !stale && !partial && !offers.bills.length);
+  if (picture.afterWaitingCents < 0) return shortfallLine(ledger, picture, !stale && !partial);
   if (stale) return 'This is from a while ago, so it may have moved.';
   if (offers.bills.length) return 'This is what’s there before the bills we found.';
   if (partial) return 'This is what we can see so far.';
