@@ -60,12 +60,22 @@ function fitMonths({ marks }: Run, slipping: Slipping): Fit {
   });
 }
 
+/** A bill that is paid by hand, now early and now late, is set aside for its early days. */
+function daysOftenEarly({ marks }: Run, dayOfMonth: number): number {
+  const early = marks.slice(0, 6).map((mark) => {
+    const due = dayIn(monthDue(mark, dayOfMonth), dayOfMonth);
+    return areBanksClosed(due) ? 0 : due - mark.day;
+  });
+  return Math.min(Math.max(early.sort((one, other) => other - one)[1] ?? 0, 0), 3);
+}
+
 /** From the first due date after the run's newest movement. */
 export function scheduleAfter(run: Run, slipping: Slipping): Schedule {
   const { every, days, months } = run.beat;
   if (!months) return { every, from: dateOf(fitWeeks(run, slipping).choice + days) };
-  const dueDay = fitMonths(run, slipping).choice;
-  return { ...monthlyOn(dueDay, dateOf(dayIn(monthDue(run.marks[0]!, dueDay) + months, 1))), every };
+  const usualDay = fitMonths(run, slipping).choice;
+  const dueDay = Math.max(usualDay - (slipping === 'later' ? daysOftenEarly(run, usualDay) : 0), 1);
+  return { ...monthlyOn(dueDay, dateOf(dayIn(monthDue(run.marks[0]!, usualDay) + months, 1))), every };
 }
 
 /** A run that looks fortnightly, as two monthly ones if two days of the month fit it better. Otherwise null. */

@@ -134,7 +134,7 @@ function writeBill(diary: Diary, id: string, plan: Plan): TrueBill {
   for (const dueDate of dueDates(diary, plan)) {
     if (MONTHS_IN[every] <= 1 && plan.dueDay === undefined && dice.chance(0.015)) continue;
     const priceRise = swing === 0 && party.name !== '' && dice.chance(0.04 * MONTHS_IN[every]);
-    if (priceRise) price = Math.round(price * (1.03 + 0.13 * dice.fraction()));
+    if (priceRise) price = Math.round(price * (1.03 + (price > 500_00 ? 0.03 : 0.13) * dice.fraction()));
     if (plan.mayStop && dice.chance(0.01)) accountId = accountId === 'card' ? 'checking' : 'card';
     const season = Math.cos(((monthNumber(dueDate) - peakMonth) * Math.PI) / 6);
     const amountCents = Math.round(price * (1 + swing * (0.7 * season + 0.6 * (dice.fraction() - 0.5))));

@@ -12,6 +12,7 @@ import { StackPage } from '../../components/common/StackPage';
 import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
 import { SaveBar } from '../../components/forms/SaveBar';
+import type { IconLook } from '../../constants/icons';
 import { SPACE } from '../../constants/tokens';
 import { useSnapshot } from '../../hooks/data/useSnapshot';
 import { useShowToast } from '../../hooks/feedback/useShowToast';
@@ -138,11 +139,8 @@ export function FoundBills({ navigation, route }: RootPageProps<'FoundBills'>): 
   );
 }
 
-const lookOf = ({ name, category }: BillChoice) =>
-  movementIcon(
-    { id: '', accountId: '', date: '', merchant: name, amountCents: -1, category: category ?? undefined },
-    'checking',
-  );
+const lookOf = ({ name, category }: BillChoice): IconLook =>
+  movementIcon({ merchant: name, amountCents: -1, category: category ?? undefined }, 'checking');
 
 function Heading({ title, remark }: { title: string; remark: string }): ReactElement {
   const aside = (

@@ -4,13 +4,13 @@ import { Amount } from '../../components/common/Amount';
 import { Icon, IconDisc } from '../../components/common/Icon';
 import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
-import type { IconName } from '../../constants/icons';
+import type { IconLook } from '../../constants/icons';
 import type { Tone } from '../../constants/palettes';
 import { SPACE } from '../../constants/tokens';
 import { useCramped } from '../../hooks/look/useCramped';
 
 interface OfferRowProps {
-  look: { name: IconName; tone: Tone };
+  look: IconLook;
   offer: { name: string; amountCents: number; ticked: boolean };
   line: string;
   amountTone?: Tone;
