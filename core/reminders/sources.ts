@@ -62,7 +62,7 @@ export function isFromMerchantOf(charge: Movement, credit: Deposit): boolean {
   );
 }
 
-/** Whether it is one of three like deposits at even gaps. */
+/** Whether it is one of three like deposits at even gaps, or of two equal ones a pay period apart. */
 function isInRhythm(deposit: Movement, fromPayer: readonly Movement[]): boolean {
   const { least, most, differingBy } = PAY_GAP_DAYS;
   const alike = fromPayer.filter(
@@ -70,7 +70,11 @@ function isInRhythm(deposit: Movement, fromPayer: readonly Movement[]): boolean 
   );
   const away = [...new Set(alike.map(({ date }) => daysBetween(deposit.date, date)))];
   const hasNear = (days: number): boolean => away.some((other) => other && Math.abs(other - days) <= differingBy);
-  return away.some((gap) => Math.abs(gap) >= least && Math.abs(gap) <= most && (hasNear(-gap) || hasNear(2 * gap)));
+  const isPeriod = (gap: number): boolean => Math.abs(gap) >= least && Math.abs(gap) <= most;
+  return (
+    away.some((gap) => isPeriod(gap) && (hasNear(-gap) || hasNear(2 * gap))) ||
+    alike.some((other) => other.amountCents === deposit.amountCents && isPeriod(daysBetween(deposit.date, other.date)))
+  );
 }
 
 /** All but a shop's refund, which takes the member's purchases to tell. `inflows` are read together for their rhythms. */

@@ -3,6 +3,7 @@ import type { Deposit } from '../../../core/reminders/api';
 import { type Debt, debtKey } from '../../../core/reminders/debts';
 import { couldRepay } from '../../../core/reminders/offers';
 import { isCountedOn } from '../../../core/reminders/repayments';
+import { compareText } from '../../../core/text';
 import { getRecentDeposits } from '../../services/api/reminders';
 import { useQueueState } from '../data/useChanges';
 import { useOnline } from '../data/useOnline';
@@ -38,7 +39,9 @@ export function useDepositChoices(debt: Debt): DepositChoices {
     );
   return {
     possible: choices.filter((deposit) => couldRepay(debt, deposit)),
-    unlikely: choices.filter((deposit) => !couldRepay(debt, deposit)),
+    unlikely: choices
+      .filter((deposit) => !couldRepay(debt, deposit))
+      .sort((one, other) => compareText(other.date, one.date)),
     others: data ? 'listed' : online && !isError ? 'loading' : 'unreachable',
   };
 }

@@ -22,7 +22,7 @@ import { PaidBackSheet } from './PaidBackSheet';
 import { RepaymentRow } from './RepaymentRow';
 
 export function DepositRepayments({ transaction }: { transaction: Transaction }): ReactElement {
-  const { id, accountId, amountCents, merchant, date, released } = transaction;
+  const { id, accountId, amountCents, merchant, date, released, transferId } = transaction;
   const repaid = useRepaidBy(id);
   const question = useDepositQuestions().find(({ deposit }) => deposit.id === id);
   const [choosing, setChoosing] = useState(false);
@@ -39,7 +39,7 @@ export function DepositRepayments({ transaction }: { transaction: Transaction })
       {repaid.map((reminder) => (
         <RepaidCard key={reminder.id} reminder={reminder} depositId={id} />
       ))}
-      {unclaimedCents > 0 && !released && (
+      {unclaimedCents > 0 && !released && !transferId && (
         <RowGroup>
           <LinkRow
             icon="return-down-back-outline"

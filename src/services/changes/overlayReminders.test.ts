@@ -1,6 +1,7 @@
 import { revised } from '../../../core/reminders/reminders';
 import { aDeposit, aReminder, owedFor, paid } from '../../../core/reminders/testing/builders';
 import type { Change } from '../../types/changes';
+import { upgradeRemindersPart } from '../upgrades/reminders';
 import { overlayDone, overlayRemindersPart } from './overlayReminders';
 import { withReminderId } from './reminderEdits';
 
@@ -30,7 +31,7 @@ test('what the first release stored and queued opens whole', () => {
     const { shares, ...stored } = revised(owedFor(id, id, 60_00), { repayments: [paid('cash', 5_00)] });
     return { ...stored, likelyRepayments: [deposit] } as never;
   });
-  const stored = { reminders: [dinner, taxi], knownPayers: ['Sam'] } as never;
+  const stored = upgradeRemindersPart({ reminders: [dinner, taxi], knownPayers: ['Sam'] } as never);
   const shares = [{ fromWhom: 'Sam', amountCents: 60_00, remainingCents: 55_00 }];
   expect(overlayRemindersPart(stored, [])).toMatchObject({
     reminders: Array(2).fill({ shares, likelyRepayments: [deposit] }),

@@ -6,7 +6,6 @@ import { claimedCents, recounted, withoutRepayment, withRepayment } from '../../
 import { settled, unsettled } from '../../../core/reminders/settling';
 import type { Change } from '../../types/changes';
 import type { ReminderEdit, SettlingEdit, SingleEdit } from '../../types/reminderChanges';
-import { upgradeRemindersPart } from '../upgrades/reminders';
 import { overlayTransaction } from './overlayTransactions';
 import { isReminderEdit } from './reminderEdits';
 
@@ -116,17 +115,22 @@ function withEdits(part: RemindersPart, edits: readonly ReminderEdit[]): Reminde
   };
 }
 
-export function overlayRemindersPart(stored: RemindersPart, changes: readonly Change[]): RemindersPart {
+export function overlayRemindersPart(fetched: RemindersPart, changes: readonly Change[]): RemindersPart {
   const edits = changes.filter(isReminderEdit);
-  const current = upgradeRemindersPart(stored);
-  const part = edits.length ? withEdits(current, edits) : current;
-  if (edits.length === changes.length) return part;
+  const { reminders, doneReminders, reminderDeposits, knownPayers } = edits.length
+    ? withEdits(fetched, edits)
+    : fetched;
 
-  const withReviews = (reminder: Reminder): Reminder => ({
-    ...reminder,
-    transaction: overlayTransaction(reminder.transaction, changes),
-  });
-  return { ...part, reminders: part.reminders.map(withReviews), doneReminders: part.doneReminders.map(withReviews) };
+  const withReviews = (reminder: Reminder): Reminder =>
+    edits.length < changes.length
+      ? { ...reminder, transaction: overlayTransaction(reminder.transaction, changes) }
+      : reminder;
+  return {
+    reminders: reminders.map(withReviews),
+    doneReminders: doneReminders.map(withReviews),
+    reminderDeposits,
+    knownPayers,
+  };
 }
 
 /** Of reminders that were fetched apart from the snapshot, those that are done once the changes are made. */

@@ -22,7 +22,8 @@ const TERMS: ReminderTerms[] = [
   { ...PLAIN, split: { people: ['Priya', 'Sam'], includeMe: false, amountsCents: [10_00, 20_00] } },
 ];
 
-const ACTS = 'review reviewAll note set set edit close reopen type tie tie twin undo decline settle settle takeBack';
+const ACTS =
+  'review reviewAll unreview note set set edit close reopen type tie tie twin undo decline settle settle unsettle';
 
 export const aStep = fc.record({
   act: fc.constantFrom(...ACTS.split(' ')),
@@ -58,10 +59,10 @@ export class OfflineDevice {
   private inboxChange({ act, one, other }: Step): Change | undefined {
     const seen = overlayTransaction(pick(this.transactions, one)!, this.unsent);
     const { items, lastArrival, toReviewCount, worthALookCount } = this.shown().inbox;
-    const last = this.unsent.at(-1);
+    const last = this.unsent.findLast(({ kind }) => /review/i.test(kind));
     if (act === 'review')
       return { kind: 'review', transactions: [seen], state: seen.state === 'reviewed' ? 'toReview' : 'reviewed' };
-    if (act === 'takeBack' && last?.kind === 'reviewAll') return { kind: 'undoReviewAll', batch: last.batch };
+    if (act === 'unreview' && last?.kind === 'reviewAll') return { kind: 'undoReviewAll', batch: last.batch };
     if (act === 'reviewAll' && toReviewCount > worthALookCount) {
       const head = items.filter(({ flag }) => !flag);
       return { kind: 'reviewAll', batch: { id: newId(), throughArrival: lastArrival, count: head.length, head } };
@@ -93,7 +94,7 @@ export class OfflineDevice {
   private repaymentChange({ act, one, other, cents }: Step): Change | undefined {
     const { reminders, doneReminders, reminderDeposits, today } = this.shown();
     const settling = this.unsent.findLast((change) => change.kind === 'settle');
-    if (act === 'takeBack' && settling && 'reminders' in settling) return { ...settling, kind: 'unsettle' };
+    if (act === 'unsettle' && settling && 'reminders' in settling) return { ...settling, kind: 'unsettle' };
     if (act === 'undo') {
       const reminder = pick(
         [...reminders, ...doneReminders].filter(({ repayments }) => repayments.length),
