@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { Account } from '../../../core/accounts/api';
-import { cardKey, openCards } from '../../../core/balance/formulaChoices';
+import { cardKey } from '../../../core/balance/formulaChoices';
 import { formatCents } from '../../../core/money';
 import { ChipGroup } from '../../components/common/Chips';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -18,9 +18,7 @@ const WAYS = [
   { value: true, label: 'I’m paying it down' },
 ];
 
-export const CardPlans = memo(function CardPlans({ draft }: { draft: FormulaDraft }) {
-  const cards = openCards(draft.ledger);
-  if (!cards.length) return null;
+export function CardPlans({ draft, cards }: { draft: FormulaDraft; cards: Account[] }): ReactElement {
   return (
     <RowGroup title="How you pay your cards">
       {cards.map((card) => (
@@ -28,7 +26,7 @@ export const CardPlans = memo(function CardPlans({ draft }: { draft: FormulaDraf
       ))}
     </RowGroup>
   );
-});
+}
 
 function planWords({ carriedCents, balanceCents, balanceKnown }: Account, payingDown: boolean): string {
   if (!balanceKnown) return 'You can choose once its balance is known';

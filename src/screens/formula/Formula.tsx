@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
+import { openCards } from '../../../core/balance/formulaChoices';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { StackPage } from '../../components/common/StackPage';
 import { SaveBar } from '../../components/forms/SaveBar';
@@ -28,6 +29,7 @@ export function Formula({ route }: RootPageProps<'Formula'>): ReactElement {
 
 function FormulaForm({ ledger, part, payDown }: { ledger: DatedLedger } & Opening): ReactElement {
   const draft = useFormulaDraft(ledger, payDown);
+  const cards = openCards(ledger);
   const scroll = useRef<ScrollView>(null);
   const tops = useRef<Partial<Record<Part, number>>>({});
   const show = (name: Part): void => scroll.current?.scrollTo({ y: tops.current[name], animated: false });
@@ -52,9 +54,11 @@ function FormulaForm({ ledger, part, payDown }: { ledger: DatedLedger } & Openin
       <Placed onPlace={(top) => place('pay', top)}>
         <PayFields draft={draft} />
       </Placed>
-      <Placed onPlace={(top) => place('cards', top)}>
-        <CardPlans draft={draft} />
-      </Placed>
+      {cards.length > 0 && (
+        <Placed onPlace={(top) => place('cards', top)}>
+          <CardPlans draft={draft} cards={cards} />
+        </Placed>
+      )}
       <BillSwitches draft={draft} />
     </StackPage>
   );

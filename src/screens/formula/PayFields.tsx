@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { PAY_RHYTHMS, type PayRhythm } from '../../../core/balance/api';
 import { needsPayday } from '../../../core/balance/formulaChoices';
@@ -25,7 +25,7 @@ const RHYTHM_NAMES: Record<PayRhythm, string> = {
 };
 const RHYTHM_OPTIONS = PAY_RHYTHMS.map((value) => ({ value, label: RHYTHM_NAMES[value] }));
 
-export const PayFields = memo(function PayFields({ draft }: { draft: FormulaDraft }) {
+export function PayFields({ draft }: { draft: FormulaDraft }): ReactElement {
   const { control } = draft.form;
   const { value: hasPay, onChange } = useController({ control, name: 'hasPay' }).field;
   const billWindow = useWatch({ control, name: 'billWindow' });
@@ -46,7 +46,7 @@ export const PayFields = memo(function PayFields({ draft }: { draft: FormulaDraf
       </SwitchRow>
     </RowGroup>
   );
-});
+}
 
 function Payday({ draft: { form, ledger } }: { draft: FormulaDraft }): ReactElement {
   const { control } = form;

@@ -24,8 +24,6 @@ import { Note } from './Note';
 import { Questions } from './Questions';
 import { SinceLastLook } from './SinceLastLook';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 export function BalanceCard({ ledger, picture }: { ledger: DatedLedger; picture: BalancePicture }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -105,7 +103,7 @@ function Prompt({ icon, text, upshot, onPress }: PromptProps): ReactElement {
       <Icon name={icon} tone="blue" />
       <Words variant="small" style={styles.grown}>
         {text}
-        {upshot && <Words variant="small" weight="semibold">{` ${upshot.replaceAll(' ', NO_BREAK_SPACE)}`}</Words>}
+        {upshot && <Words variant="small" weight="semibold">{`\n${upshot}`}</Words>}
       </Words>
       <Icon name="chevron-forward" size={16} />
     </Tappable>

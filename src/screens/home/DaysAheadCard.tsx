@@ -16,6 +16,9 @@ import type { DatedLedger } from '../../hooks/balance/useLedger';
 import { useCramped } from '../../hooks/look/useCramped';
 import { isStillFinding, needsPayAmount, perDayWords } from './homeWords';
 
+/** A line may otherwise break between a minus sign and its amount. */
+const unbroken = (text: string): string => text.replaceAll('−', '−\u2060');
+
 function stepName({ kind, billNames }: CashStep): string {
   if (kind === 'pay') return 'Your pay';
   return `${kind === 'spread' ? 'Put by for ' : ''}${billNames.join(', ')}`;
@@ -64,7 +67,9 @@ export function DaysAheadCard({ ledger, picture }: DaysAheadProps): ReactElement
         <>
           <StepChart path={path} label={pathWords(path)} touched={named} onTouch={setTouched} />
           <Words variant="caption" tone={named ? 'text' : 'secondary'} aria-live="polite">
-            {named ? stepWords(named, today) : `${formatCents(path.startCents)} today${taken && `, after ${taken}`}`}
+            {named
+              ? unbroken(stepWords(named, today))
+              : `${formatCents(path.startCents)} today${taken && `, after ${taken}`}`}
           </Words>
           <Rule />
         </>

@@ -4,8 +4,7 @@ import type { Look } from '../../../core/balance/looks';
 import type { Reason } from '../../../core/balance/reasons';
 import type { BalancePicture } from '../../../core/balance/smartBalance';
 import { Amount } from '../../components/common/Amount';
-import { Icon } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
+import { Icon, IconDisc } from '../../components/common/Icon';
 import { Rule } from '../../components/common/Panel';
 import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
@@ -13,6 +12,7 @@ import { Sheet } from '../../components/modals/Sheet';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { useLastLook, useReasons } from '../../hooks/balance/useLastLook';
 import type { DatedLedger } from '../../hooks/balance/useLedger';
+import { useCramped } from '../../hooks/look/useCramped';
 import { themedStyles, usePalette } from '../../hooks/look/usePalette';
 import { isStillFinding } from './homeWords';
 import { changeWords, reasonWords, sinceWords } from './reasonWords';
@@ -94,8 +94,10 @@ function Sum({ label, cents, quiet }: { label: string; cents: number; quiet?: bo
 function ReasonRow({ reason, itemised }: { reason: Reason; itemised: boolean }): ReactElement {
   const { icon, tone, title, detail } = reasonWords(reason, itemised);
   const { cents } = reason;
+  const styles = useStyles();
+  const cramped = useCramped();
   const trailing = cents ? (
-    <Amount movement aria-label={changeWords(cents)} cents={cents} />
+    <Amount movement variant="label" aria-label={changeWords(cents)} cents={cents} />
   ) : (
     <Words variant="small" tone="secondary">
       {changeWords(cents)}
@@ -103,14 +105,18 @@ function ReasonRow({ reason, itemised }: { reason: Reason; itemised: boolean }):
   );
   return (
     <View role="listitem">
-      <ListRow
-        icon={icon}
-        iconTone={tone}
-        title={title}
-        subtitle={detail}
-        trailing={trailing}
-        style={useStyles().row}
-      />
+      <View accessible style={[styles.reason, !cramped && styles.sideBySide]}>
+        {!cramped && <IconDisc name={icon} tone={tone} size={36} />}
+        <View style={!cramped && styles.grown}>
+          <Words variant="label">{title}</Words>
+          {detail && (
+            <Words variant="caption" tone="secondary">
+              {detail}
+            </Words>
+          )}
+        </View>
+        {trailing}
+      </View>
       <Rule />
     </View>
   );
@@ -130,6 +136,8 @@ const useStyles = themedStyles((palette) => ({
   },
   shrinking: { flexShrink: 1 },
   sum: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingVertical: SPACE.md },
-  row: { paddingHorizontal: 0, paddingVertical: SPACE.sm },
+  reason: { paddingVertical: 10 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  grown: { flex: 1 },
   loading: { padding: SPACE.xl },
 }));
