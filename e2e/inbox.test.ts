@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
+import { twoDigits } from '../core/days';
 import { eventually } from '../server/testing/time';
 import { checkAccess, see, shown, tap, worldFor } from './testing/browser';
+import { checkLayout, doubleTextSize } from './testing/layout';
 import { swipe, touch } from './testing/swipe';
 
 const DESKTOP = { hasTouch: false, viewport: { width: 1100, height: 800 } };
@@ -11,7 +13,7 @@ const row = (scope: Page | Locator, merchant: string) =>
   scope.getByRole('button', { name: new RegExp(`^${merchant} \\$`) });
 
 /** An open inbox of "Shop 1" to "Shop `count`", the highest on top. */
-async function inboxOf(t: TestContext, count: number, device?: BrowserContextOptions) {
+async function inboxOf(t: TestContext, count: number, device?: BrowserContextOptions & { quickThumbs?: boolean }) {
   const world = await worldFor(t);
   const { me, pine } = await world.linkedMember({
     history(bank) {
@@ -130,7 +132,7 @@ test('a swipe with a mouse opens nothing, and keys clear the inbox without one',
   await serverHasReviewed('Shop 5', 'Shop 3', 'Shop 2');
   await type('z');
   await serverHasReviewed('Shop 5', 'Shop 3');
-  await type('/', 'e');
+  await type('/', 'q');
   await see(page, 'No matches.');
   await type('Backspace', 'Escape', 'r');
   await see(page.getByRole('dialog'), 'Shop 1');
@@ -141,4 +143,77 @@ test('a swipe with a mouse opens nothing, and keys clear the inbox without one',
   await type('e');
   await see(page, '2 of 2');
   await serverHasReviewed('Shop 5', 'Shop 3', 'Shop 2');
+});
+
+test('quick swipes all count', async (t) => {
+  const { page, serverHasReviewed } = await inboxOf(t, 6, { quickThumbs: true });
+  const boxes = await Promise.all([6, 5, 4].map(async (shop) => (await row(page, `Shop ${shop}`).boundingBox())!));
+  for (const { x, y } of boxes.reverse()) {
+    await page.mouse.move(x + 80, y + 25);
+    await page.mouse.down();
+    await page.mouse.move(x + 300, y + 25, { steps: 3 });
+    await page.mouse.up();
+  }
+  await see(page, '3 to review');
+  await serverHasReviewed('Shop 6', 'Shop 5', 'Shop 4');
+});
+
+/** Four days of a household: a fee and a double charge, a card payment, pay, and everyday spending. */
+async function busyInbox(t: TestContext) {
+  const world = await worldFor(t);
+  const { me } = await world.linkedMember({
+    history(bank) {
+      const on = (day: number, account: string, cents: number, merchant: string) =>
+        bank.add(account, cents, merchant, { past: true, date: `2027-03-${twoDigits(day)}` });
+      on(8, 'checking', -12_00, 'Monthly service fee');
+      for (const cents of [-64_20, -64_20]) on(9, 'card', cents, 'Harbor Hardware');
+      on(9, 'checking', 1290_10, 'Alder Payroll');
+      for (const merchant of ['Ridge Fuel', 'Fern Gym', 'Lantern Noodles']) on(9, 'card', -38_40, merchant);
+      on(10, 'checking', -250_00, 'Maple Card Payment');
+      on(10, 'card', 250_00, 'Payment Received');
+      for (const day of [7, 10]) on(day, 'card', -6_75, 'Juniper Cafe');
+      on(10, 'checking', -42_10, 'Corner Grocer');
+    },
+  });
+  return { world, me };
+}
+
+test('at least eight rows show, and what is worth a look outlasts "Review the other 9"', async (t) => {
+  const { world, me } = await busyInbox(t);
+  const page = await world.open(me, { path: '/app/inbox' });
+  await see(page, 'Everyday Checking → Maple Card · Mar\u00a010');
+  const foot = (await page.getByRole('tablist').boundingBox())!.y;
+  const bottoms = await page
+    .locator('[id^=row-]')
+    .evaluateAll((rows) => rows.map((one) => one.getBoundingClientRect().bottom));
+  assert.ok(bottoms.filter((bottom) => bottom > 0 && bottom <= foot).length >= 8);
+
+  await tap(page, 'Review the other 9');
+  await see(page, '2 to review');
+  await tap(page, 'That’s fine: Monthly service fee');
+  await swipe(row(page, 'Harbor Hardware'), 'right');
+  await see(page, 'The last seven days');
+  await see(page, '+$1,290.10');
+  await checkAccess(page);
+});
+
+test('the inbox’s pages hold in the dark, at 320 wide and with text twice as large', async (t) => {
+  const { world, me } = await busyInbox(t);
+  const { items } = await me.call('GET', '/transactions');
+  const page = await world.open(me, { colorScheme: 'dark', viewport: { width: 320, height: 700 } });
+  await doubleTextSize(page);
+  const [double, transfer] = [items.find(({ flag }) => flag), items.find(({ transferId }) => transferId)];
+  const pages = {
+    '/app/inbox': 'Worth a look',
+    [`/app/transactions/${double.id}`]: 'Wait for a refund',
+    [`/app/transactions/${double.id}/visits`]: '2 visits this month, $128.40',
+    [`/app/transactions/${transfer.id}`]: 'This isn’t a transfer',
+    [`/app/accounts/${double.accountId}/activity`]: 'Juniper Cafe',
+  };
+  for (const [path, sign] of Object.entries(pages)) {
+    await page.goto(path);
+    await see(page, sign);
+    await checkAccess(page);
+    await checkLayout(page);
+  }
 });

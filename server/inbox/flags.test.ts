@@ -117,11 +117,15 @@ test('a hold that posts at over twice its amount and $10 more returns to review,
 
 test('a bill’s higher price and its returned payment are flagged, and their pages name the bill', async (t) => {
   const { me, bank, moveTo } = await everyday(t);
-  await me.call('POST', '/bills', { name: 'Wren Mobile', amountCents: 45_00, dueDay: 10 });
+  const bill = await me.call('POST', '/bills', { name: 'Wren Mobile', amountCents: 45_00, dueDay: 10 });
   await bank.addOne('Wren Mobile', -45_00);
   moveTo('2027-04-08T15:00:00Z');
   const dearer = await bank.addOne('Wren Mobile', -52_00);
   assert.equal((await me.call('GET', `/transactions/${dearer}`)).paidBill.earlierPriceCents, 45_00);
+  const occurrence = `/bills/${bill.id}/occurrences/2027-04-10`;
+  await me.call('PUT', occurrence, { decision: 'notThisOne', transactionId: dearer });
+  assert.deepEqual(await flagged(me), []);
+  await me.call('PUT', occurrence, { decision: 'auto', transactionId: dearer });
   const back = await bank.addOne('Wren Mobile', 52_00);
   await bank.add({ merchant: 'RETURNED CHECK 1042', amountCents: 70_00 }, { merchant: 'Elm Books', amountCents: 9_00 });
   assert.deepEqual(await flagged(me), [

@@ -32,9 +32,14 @@ import { readOpenLooks } from './snapshotPart';
 const PURCHASES_COMPARED = 1000;
 const CHARGES_A_TURN = 100;
 
+type BillPayments = Awaited<ReturnType<typeof readBillPayments>>;
+
+const raisedThePrice = (bill: ReturnType<BillPayments['get']>): boolean =>
+  !!bill?.price && bill.price.toCents > bill.price.fromCents;
+
 /** Judges one batch, and reads only what its charges need. */
 class Judge {
-  private bills: Awaited<ReturnType<typeof readBillPayments>> = new Map();
+  private bills: BillPayments = new Map();
   private nearby = new Map<string, Transaction[]>();
   private purchases?: Transaction[];
   private readonly judged: ReadonlySet<string>;
@@ -60,7 +65,7 @@ class Judge {
     const bill = this.bills.get(item.id);
     if (item.transferId || item.released) return null;
     if (item.amountCents > 0) return bill?.returned || readsAsReturned(item) ? 'returned' : null;
-    if (bill?.price && bill.price.toCents > bill.price.fromCents) return 'priceRise';
+    if (raisedThePrice(bill)) return 'priceRise';
     if (readsAsFee(item)) return 'fee';
     if (-item.amountCents < DOUBLE.leastCents || !isPurchase(item)) return null;
     if (await this.isDouble(item)) return 'duplicate';
@@ -140,10 +145,24 @@ async function update(
     .execute();
 }
 
+/** The member may have tied or untied a payment, which can make a price rise or undo one. */
+async function readRetied({ tx, member }: MemberChange): Promise<Transaction[]> {
+  if (!member.to_review_count) return [];
+  const { items } = await listTransactions(tx, member.id, { state: 'toReview' });
+  const bills = await readBillPayments(
+    tx,
+    member.id,
+    items.map(({ id }) => id),
+  );
+  return items.filter(({ id, flag }) => raisedThePrice(bills.get(id)) !== (flag === 'priceRise'));
+}
+
 /** What is new or changed, and what was marked before if this news could take its reason away. */
-async function readConcerned({ tx, member }: MemberChange, news: LedgerNews): Promise<Transaction[]> {
+async function readConcerned(change: MemberChange, news: LedgerNews): Promise<Transaction[]> {
+  const { tx, member } = change;
   const { added, changed, reshaped, upgraded } = news;
   if (upgraded) return (await listTransactions(tx, member.id, { state: 'toReview', size: 'long' })).items;
+  if (!added.length && !changed.length && !reshaped) return readRetied(change);
   const fresh = added.filter(({ state }) => state === 'toReview');
   const ids = [...fresh, ...changed.map(({ after }) => after)].map(({ id }) => id);
   const concerned = ids.length ? await readTransactions(tx, ids) : [];

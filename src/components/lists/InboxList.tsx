@@ -13,7 +13,7 @@ import { InboxRow, type InboxRowProps, type RowAction } from './InboxRow';
 import { type ListEntry, underHeadings, WORTH_A_LOOK } from './listEntries';
 import { useSwipeHold } from './useSwipeHold';
 
-interface RowsProps extends Pick<InboxRowProps, 'showState' | 'signed' | 'selectable' | 'onAction'> {
+interface RowsProps extends Pick<InboxRowProps, 'showState' | 'ofOneAccount' | 'selectable' | 'onAction'> {
   rows: ListedTransaction[];
   /** How many of the first rows are the group that is worth a look. */
   lookCount?: number;
@@ -55,7 +55,7 @@ function Rows(props: RowsProps & Pick<InboxRowProps, 'onGrab' | 'onRelease'> & {
     selected,
     currentId,
     showState,
-    signed,
+    ofOneAccount,
     selectable,
     onAction,
     onGrab,
@@ -84,12 +84,12 @@ function Rows(props: RowsProps & Pick<InboxRowProps, 'onGrab' | 'onRelease'> & {
           place={item.place}
           selected={selected?.has(item.key)}
           current={item.key === currentId}
-          {...{ showState, signed, selectable, onAction, onGrab, onRelease }}
+          {...{ showState, ofOneAccount, selectable, onAction, onGrab, onRelease }}
         />
       ) : (
         <Heading title={item.heading === WORTH_A_LOOK ? 'Worth a look' : nearDay(item.heading, today, longDay)} />
       ),
-    [today, selected, currentId, showState, signed, selectable, onAction, onGrab, onRelease],
+    [today, selected, currentId, showState, ofOneAccount, selectable, onAction, onGrab, onRelease],
   );
 
   function refresh(): void {

@@ -14,7 +14,7 @@ export interface InboxRowProps extends Pick<SwipeRowProps, 'onGrab' | 'onRelease
   transaction: ListedTransaction;
   place: RowPlace;
   showState?: boolean;
-  signed?: boolean;
+  ofOneAccount?: boolean;
   /** False in a list that has no selecting. */
   selectable?: boolean;
   /** Undefined unless the member is selecting. */

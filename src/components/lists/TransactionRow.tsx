@@ -28,8 +28,8 @@ interface TransactionRowProps extends RowFrameProps {
   showDate?: boolean;
   /** For a list that holds both states. */
   showState?: boolean;
-  /** Shows a transfer's amount as in or out, for a list of one account. */
-  signed?: boolean;
+  /** In a list of one account: that is not named, and a transfer shows as in or out. */
+  ofOneAccount?: boolean;
   place?: RowPlace;
   /** When given, the row is a checkbox. */
   selected?: boolean;
@@ -49,7 +49,17 @@ const DISC = 36;
 
 /** A card of its own, unless it has a `place` in one. With `onPress` it is a button. */
 export function TransactionRow(props: TransactionRowProps): ReactElement {
-  const { transaction, showDate, showState, signed, place = 'only', selected, current, nextStep, ...frame } = props;
+  const {
+    transaction,
+    showDate,
+    showState,
+    ofOneAccount,
+    place = 'only',
+    selected,
+    current,
+    nextStep,
+    ...frame
+  } = props;
   const styles = useStyles();
   const today = useToday();
   const cramped = useCramped();
@@ -61,7 +71,7 @@ export function TransactionRow(props: TransactionRowProps): ReactElement {
   );
   const noted = Boolean(transaction.note || transaction.otherSideNoted);
   const choosing = selected !== undefined;
-  const neutral = Boolean(transferId) && !signed;
+  const neutral = Boolean(transferId) && !ofOneAccount;
   const reason = openReason(transaction);
 
   const names = namesOf(transaction, accounts);
@@ -70,7 +80,11 @@ export function TransactionRow(props: TransactionRowProps): ReactElement {
     paidABill && 'Bill',
     showState && transaction.state === 'toReview' && 'To\u00a0review',
   ];
-  const source = [names.place, showDate && shortDay(date, today).replace(' ', '\u00a0'), ...tags];
+  const source = [
+    (!ofOneAccount || transferId) && names.place,
+    showDate && shortDay(date, today).replace(' ', '\u00a0'),
+    ...tags,
+  ];
   const spokenAmount = neutral ? formatCents(Math.abs(amountCents)) : speakMovement(amountCents);
   const spokenMarks = [reason && REASON_WORDS[reason], noted && NOTE.label, reminded && REMINDER.label];
   const spoken = [

@@ -22,13 +22,13 @@ import { visitWords } from './transactionWords';
 interface ActivityListProps {
   listing: TransactionListing;
   searching?: boolean;
-  signed?: boolean;
+  ofOneAccount?: boolean;
 }
 
 function ActivityList({
   listing: { rows, end, loadMore, refresh },
   searching = false,
-  signed,
+  ofOneAccount,
 }: ActivityListProps): ReactElement {
   const reviewing = useReviewing();
   const { act, sheet } = useRowActions(reviewing);
@@ -39,7 +39,7 @@ function ActivityList({
       <InboxList
         showState
         selectable={false}
-        {...{ rows, signed }}
+        {...{ rows, ofOneAccount }}
         footer={<ListEndNote {...listState} />}
         empty={<NoRows {...listState} />}
         onAction={act}
@@ -59,7 +59,7 @@ export function AccountActivity({ route }: RootPageProps<'AccountActivity'>): Re
   return (
     <StackPage title={name ?? 'Account activity'} banner={<ConnectionBanner />} scroll={false}>
       <SearchBar text={search} onChange={setSearch} totals={listing.totals} />
-      <ActivityList key={search.trim()} signed listing={listing} searching={search.trim() !== ''} />
+      <ActivityList key={search.trim()} ofOneAccount listing={listing} searching={search.trim() !== ''} />
     </StackPage>
   );
 }

@@ -17,7 +17,7 @@ import { useLowWindow } from '../../hooks/look/useCramped';
 import type { InboxFilter, InboxPageProps } from '../../navigation/types';
 import { announce } from '../../utils/announce';
 import { RemindersList } from '../reminders/RemindersList';
-import { BandActions, reviewAllLabel } from './BandActions';
+import { BandActions } from './BandActions';
 import { Controls } from './Controls';
 import { KeysHint, ToReviewHeader } from './Hints';
 import { ListEndNote, NoRows } from './ListStates';
@@ -74,7 +74,7 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
   const openSearch = useCallback(() => setSearch(''), []);
   const closeSearch = search === null ? undefined : () => setSearch(null);
   const show = useCallback((next: InboxFilter) => navigation.setParams({ filter: next }), [navigation]);
-  const onBandPress = useLatest(() => (selecting ? selection.stop() : inbox && reviewing.reviewAll(inbox)));
+  const reviewAll = useLatest(() => inbox && reviewing.reviewAll(inbox));
   useRowKeys({ rows: listed ? rows : [], currentId, point, act, moveSelected: selecting ? moveSelected : null });
   useKeys({
     z: reviewing.undo,
@@ -84,7 +84,7 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
   useBackButton(selecting ? undefined : closeSearch);
 
   // Beside search results, "all" could be read two ways.
-  const bandLabel = selecting ? 'Cancel' : clearing && inbox ? reviewAllLabel(inbox) : undefined;
+  const reviewable = clearing && inbox ? inbox.toReviewCount - inbox.worthALookCount : 0;
   const onSelect = listed && rows.length > 0 && !selecting ? selection.start : undefined;
   const listState = { end, searching: q !== '', onRetry: refresh };
 
@@ -92,7 +92,15 @@ export function Inbox({ navigation, route }: InboxPageProps): ReactElement {
     <TabPage
       title="Inbox"
       subtitle={selecting ? `${groupDigits(selection.chosen.length)} selected` : count}
-      action={<BandActions onSearch={closeSearch ? undefined : openSearch} label={bandLabel} onPress={onBandPress} />}
+      action={
+        <BandActions
+          onSearch={closeSearch ? undefined : openSearch}
+          onCancel={selecting ? selection.stop : undefined}
+          reviewable={reviewable}
+          leavesSome={Boolean(inbox?.worthALookCount)}
+          onReviewAll={reviewAll}
+        />
+      }
       banner={BANNER}
       scroll={false}
       footer={selecting && <SelectionBar from={from} selection={selection} onMove={moveSelected} />}

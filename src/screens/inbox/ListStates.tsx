@@ -42,7 +42,7 @@ export function ListEndNote({ end, searching, onRetry }: ListState): ReactElemen
 
 export function NoRows(props: NoRowsProps): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
       <WhyNoRows {...props} />
     </ScrollView>
   );

@@ -9,6 +9,7 @@ import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { TextField } from '../../components/forms/TextField';
 import { SPACE, TOUCH_TARGET } from '../../constants/tokens';
+import { LARGEST_TAB_SCALE } from '../../constants/typography';
 import { useKeys } from '../../hooks/device/useKeys';
 import { useCramped } from '../../hooks/look/useCramped';
 
@@ -70,7 +71,7 @@ export function SearchBar({ text, onChange, totals, onClose, onSelect }: SearchB
       </View>
       {text.trim() !== '' && (
         <View style={[styles.line, styles.totals]}>
-          <Words role="status" variant="label" style={styles.grown}>
+          <Words role="status" variant="label" maxFontSizeMultiplier={LARGEST_TAB_SCALE} style={styles.grown}>
             {totals?.count ? totalWords(totals) : ''}
           </Words>
           {onSelect && <TextLink label="Select" onPress={onSelect} />}

@@ -12,13 +12,13 @@ test('what is worth a look gives its reason and next step, and outlasts "Review 
   const reconnect = await goOffline();
   await press('Review the other 2');
   await seeNoRow('Shop 1');
-  await screen.findByLabelText(/^Harbor Hardware, .*The same charge twice/);
+  await screen.findByLabelText(/^Harbor Hardware, .*Charged twice/);
   expect(screen.queryByLabelText(/^Review /)).toBeNull();
 
   await press('That’s fine: MONTHLY SERVICE FEE');
   await screen.findByText('1 to review');
   await press('Wait for a refund: Harbor Hardware');
-  await press(/^Remind me about/);
+  await press('Set reminder');
   reconnect();
   await waitFor(async () => expect((await me.snapshot()).reminders).toMatchObject([{ refund: true }]));
   expect(await onServer(me, 'state=toReview')).toMatchObject([{ flag: 'duplicate' }]);
