@@ -13,5 +13,3 @@ export interface InboxColumns {
   /** One that the member says it is no transfer with. */
   not_transfer_id: string | null;
 }
-
-export type InboxTables = object;

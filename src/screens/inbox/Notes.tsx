@@ -7,6 +7,7 @@ import { SectionHeading } from '../../components/common/SectionHeading';
 import { Words } from '../../components/common/Words';
 import { TextField } from '../../components/forms/TextField';
 import { SPACE } from '../../constants/tokens';
+import { useClearOfToasts } from '../../hooks/alerts/useClearOfToasts';
 import { useSelfSavingNote } from '../../hooks/inbox/useSelfSavingNote';
 
 const { noteLength } = LIMITS_OF_USE;
@@ -20,11 +21,12 @@ export function Notes({
   transaction: Transaction;
   otherSide: Transaction | null;
 }): ReactElement {
+  const clearOfToasts = useClearOfToasts();
   // Once shown it stays, also while it is emptied and typed again.
   const [otherNoted, setOtherNoted] = useState(false);
   if (otherSide?.note && !otherNoted) setOtherNoted(true);
   return (
-    <>
+    <View ref={clearOfToasts} style={styles.notes}>
       {otherSide && otherNoted && (
         <NoteField
           key={otherSide.id}
@@ -33,7 +35,7 @@ export function Notes({
         />
       )}
       <NoteField transaction={transaction} title="Note" />
-    </>
+    </View>
   );
 }
 
@@ -74,4 +76,4 @@ function NoteField({ transaction, title }: { transaction: Transaction; title: st
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ notes: { gap: SPACE.md }, section: { gap: SPACE.sm } });

@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { AccountsPart } from '../../../core/accounts/api';
 import type { Day } from '../../../core/days';
 import { longDay, shortDay } from '../../../core/dayWords';
 import type { Transaction } from '../../../core/inbox/api';
 import { SPENDING_KIND_NAMES, spendingKindOf } from '../../../core/inbox/spendingKinds';
-import { RowGroup } from '../../components/common/RowGroup';
-import { Words } from '../../components/common/Words';
-import { SPACE } from '../../constants/tokens';
+import { FactCard, type Facts } from '../../components/common/FactCard';
 import { useLedger } from '../../hooks/balance/useLedger';
 import { useToday } from '../../hooks/data/useSnapshot';
 import type { Details } from '../../hooks/inbox/useTransaction';
 import { unpostedWord } from '../../utils/transactionLook';
-
-/** By label. One with no value is left out. */
-type Facts = Record<string, string | false | null | undefined>;
 
 function whereabouts({ accountId }: Transaction, held: AccountsPart | null): { account?: string; bank?: string } {
   const account = held?.accounts.find(({ id }) => id === accountId);
@@ -78,28 +72,3 @@ export function TransactionFacts({
     </>
   );
 }
-
-function FactCard({ facts }: { facts: Facts }): ReactElement {
-  return (
-    <RowGroup inset={SPACE.lg}>
-      {Object.entries(facts).map(
-        ([label, value]) =>
-          value && (
-            <View key={label} accessible style={styles.fact}>
-              <Words variant="small" tone="secondary">
-                {label}
-              </Words>
-              <Words selectable variant="label" align="right" style={styles.value}>
-                {value}
-              </Words>
-            </View>
-          ),
-      )}
-    </RowGroup>
-  );
-}
-
-const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  value: { flex: 1 },
-});
