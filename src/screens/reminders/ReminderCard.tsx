@@ -38,8 +38,8 @@ function headOf(debt: Debt, place: Place, today: Day): { title: string; subtitle
     return { icon, title: `Split with ${countOf(shares.length, 'person', 'people')}`, subtitle: due };
   if (place === 'share') return { icon: 'person-outline', title: payer ?? '' };
   if (place === 'list') {
-    const kind = refund ? 'Refund · ' : split ? 'Split · ' : '';
-    return { icon, title: transaction.merchant, subtitle: kind + due };
+    const kind = refund ? ' · Refund' : split ? ' · Split' : '';
+    return { icon, title: transaction.merchant, subtitle: due + kind };
   }
   return { icon, title: refund ? 'Waiting for a refund' : payer ? `From ${payer}` : 'Owed to you', subtitle: due };
 }

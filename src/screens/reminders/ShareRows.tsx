@@ -65,7 +65,7 @@ export function PersonRow({ control, index, name, evenCents, onRemove }: PersonR
   return (
     <View>
       <View style={styles.row}>
-        <PersonDisc name={name} />
+        <PersonDisc name={name} index={index} />
         <Words weight="medium" numberOfLines={2} style={styles.name}>
           {name}
         </Words>
