@@ -66,6 +66,17 @@ export interface Occurrence {
   missed?: true;
 }
 
+/** What one transaction paid. */
+export interface BillPayment {
+  billId: string;
+  billName: string;
+  dueDate: Day;
+  /** It is one part of what was due. */
+  part: boolean;
+  price: PriceChange | null;
+  returned: boolean;
+}
+
 export interface BillsPart {
   bills: Bill[];
   /** The recent and the future ones, and only those about which something is known. */

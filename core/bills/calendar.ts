@@ -7,6 +7,8 @@ import type { Bill, Occurrence, Payment } from './api';
 import { dueDateAfter, dueDates } from './schedule';
 
 export const MOST_DAYS_WAITING = 35;
+/** A snapshot reaches back over what is waiting, and what was waiting just before it. */
+export const DAYS_IN_SNAPSHOT = 2 * MOST_DAYS_WAITING;
 
 /** `past` is unpaid as far as we know, but too old to wait for or due before the bill was added. */
 export type OccurrenceState = 'due' | 'waiting' | 'paid' | 'skipped' | 'past';

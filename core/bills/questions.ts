@@ -5,6 +5,7 @@ import {
   type BillBook,
   type BillDiary,
   type CalendarEntry,
+  DAYS_IN_SNAPSHOT,
   diariesOf,
   entriesOf,
   entryOn,
@@ -33,7 +34,7 @@ export const billQuestions = (book: BillBook, today: Day): BillQuestion[] =>
 
 /** An occurrence raises one question at a time. */
 export function questionsOf(diary: BillDiary, today: Day): BillQuestion[] {
-  const entries = entriesOf(diary, today, shiftDay(today, -2 * MOST_DAYS_WAITING), shiftDay(today, DAYS_AHEAD));
+  const entries = entriesOf(diary, today, shiftDay(today, -DAYS_IN_SNAPSHOT), shiftDay(today, DAYS_AHEAD));
   const questions = entries.flatMap((entry) => questionOf(entry, today) ?? []);
   const overdue = questions.some(({ entry }) => entry.state === 'waiting') ? null : overdueOf(diary, entries, today);
   if (!overdue) return questions;

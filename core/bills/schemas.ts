@@ -1,6 +1,6 @@
 import { type InferType, number, object } from 'yup';
-import { choiceOf, day, filledText, flag, id, positiveCents } from '../fields';
-import { LIMITS_OF_USE } from '../limits';
+import { choiceOf, day, filledText, flag, id, positiveCents, textUpTo } from '../fields';
+import { LIMITS_OF_USE, PAGE_SIZE } from '../limits';
 import { BILL_DECISIONS } from './api';
 import { RHYTHMS } from './schedule';
 
@@ -48,6 +48,9 @@ export const billSchema = object({
   transactionId: id,
 });
 export type BillRequest = InferType<typeof billSchema>;
+
+/** Transaction ids with commas between them, as many as a page of them holds. */
+export const paymentsQuerySchema = object({ ids: textUpTo(PAGE_SIZE * 65).defined('Name the transactions.') });
 
 export const billDecisionSchema = object({
   decision: choiceOf(BILL_DECISIONS).required('Choose what happened to this bill.'),

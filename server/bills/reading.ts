@@ -1,26 +1,16 @@
 // What other features ask about bills. Each answer is read from the stored ties.
-import type { Bill, PriceChange } from '../../core/bills/api';
+import type { Bill, BillPayment } from '../../core/bills/api';
 import { paidCentsOf, paymentsByDueDate } from '../../core/bills/records';
 import type { Day } from '../../core/days';
-import type { Transaction, TransactionDetails } from '../../core/inbox/api';
 import { isAnyOf } from '../db/portable';
 import type { Db } from '../db/tables';
-import type { MemberView } from '../members/readMember';
 import { billOfRow, readBillRows } from './billRows';
 import { readTiesAndMarks } from './tieRows';
 
+export type { BillPayment };
+
 export async function readBills(db: Db, memberId: string): Promise<Bill[]> {
   return (await readBillRows(db, { memberId })).map(billOfRow);
-}
-
-export interface BillPayment {
-  billId: string;
-  billName: string;
-  dueDate: Day;
-  /** It is one part of what was due. */
-  part: boolean;
-  price: PriceChange | null;
-  returned: boolean;
 }
 
 /** The bill that each of these paid. A payment that came back, and the credit that brought it, are `returned`. */
@@ -66,14 +56,6 @@ export async function readBillPayments(
     });
   }
   return payments;
-}
-
-export async function billPaidBy(
-  { tx, member }: MemberView,
-  { id }: Transaction,
-): Promise<TransactionDetails['paidBill']> {
-  const paid = (await readBillPayments(tx, member.id, [id])).get(id);
-  return paid && !paid.returned ? { id: paid.billId, name: paid.billName, dueDate: paid.dueDate } : null;
 }
 
 /** The bill that each paying transaction pays, by the transaction's id. */

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Listing } from '../../core/api';
-import type { Bill, Occurrence } from '../../core/bills/api';
-import { billChangeSchema, billDecisionSchema, billSchema } from '../../core/bills/schemas';
+import type { Bill, BillPayment, Occurrence } from '../../core/bills/api';
+import { billChangeSchema, billDecisionSchema, billSchema, paymentsQuerySchema } from '../../core/bills/schemas';
 import type { Context } from '../context';
 import type { WithParams } from '../http/params';
 import { validate } from '../http/validate';
@@ -9,6 +9,7 @@ import { changeAndFollow } from '../members/following';
 import { readMember } from '../members/readMember';
 import { decideOccurrence } from './decisions';
 import { addBill, deleteBill, editBill } from './editing';
+import { readBillPayments } from './reading';
 import { readBillHistory } from './snapshotPart';
 
 export function billRoutes(app: FastifyInstance, context: Context): void {
@@ -25,6 +26,11 @@ export function billRoutes(app: FastifyInstance, context: Context): void {
   app.delete<WithParams>('/bills/:id', async ({ member, params }, reply) => {
     await changeAndFollow(context, member.id, (change) => deleteBill(change, params.id));
     return reply.code(204).send();
+  });
+
+  app.get('/bills/payments', async ({ member, query }): Promise<Record<string, BillPayment>> => {
+    const ids = validate(paymentsQuerySchema, query).ids.split(',');
+    return Object.fromEntries(await readMember(context, member.id, ({ tx }) => readBillPayments(tx, member.id, ids)));
   });
 
   app.get<WithParams>('/bills/:id/occurrences', async ({ member, params }): Promise<Listing<Occurrence>> => {

@@ -1,5 +1,5 @@
 import type { BillsPart, Occurrence } from '../../core/bills/api';
-import { MOST_DAYS_WAITING } from '../../core/bills/calendar';
+import { DAYS_IN_SNAPSHOT } from '../../core/bills/calendar';
 import { BILL_LIMITS } from '../../core/bills/limits';
 import { occurrencesOf, withinLimit } from '../../core/bills/occurrences';
 import type { BillRecord } from '../../core/bills/records';
@@ -9,9 +9,6 @@ import { notFound } from '../http/refusals';
 import type { MemberView } from '../members/readMember';
 import { billOfRow, missedOfRow, readBillRows } from './billRows';
 import { readTiesAndMarks } from './tieRows';
-
-/** What is waiting, and what was waiting just before it. */
-const DAYS_BACK = 2 * MOST_DAYS_WAITING;
 
 /** An account can stop counting with no change to the ledger, when the operator turns the real provider on. */
 function occurrencesOfRow(
@@ -29,7 +26,7 @@ export async function readBillsPart(view: MemberView): Promise<BillsPart> {
   const { tx, member, today } = view;
   const rows = await readBillRows(tx, { memberId: member.id });
   if (rows.length === 0) return { bills: [], occurrences: [] };
-  const from = shiftDay(today, -DAYS_BACK);
+  const from = shiftDay(today, -DAYS_IN_SNAPSHOT);
   const known = await readTiesAndMarks(tx, { memberId: member.id, from });
   const occurrences = rows.flatMap((row) =>
     occurrencesOfRow(view, row, known.of(row.id)).filter(({ dueDate }) => dueDate >= from),

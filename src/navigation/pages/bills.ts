@@ -1,9 +1,9 @@
-import type { BillFields } from '../../../core/bills/api';
+import type { BillDraft } from '../../hooks/bills/typedBill';
 import type { Pages } from './page';
 
 export type BillRoutes = {
   BillPage: { billId: string };
-  BillEditor: { billId?: string; draft?: Partial<BillFields> } | undefined;
+  BillEditor: { billId?: string; draft?: BillDraft } | undefined;
 };
 
 export const BILL_PAGES: Pages<BillRoutes> = {

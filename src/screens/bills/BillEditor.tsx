@@ -1,25 +1,23 @@
 import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { countedAccounts } from '../../../core/accounts/counting';
-import type { Bill, BillFields } from '../../../core/bills/api';
-import { ActionButton } from '../../components/common/ActionButton';
-import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
-import { EmptyView } from '../../components/common/PageStates';
+import type { Bill } from '../../../core/bills/api';
+import { nextToPay } from '../../../core/bills/calendar';
+import { RowGroup } from '../../components/common/RowGroup';
+import { LinkRow } from '../../components/common/SettingRows';
 import { StackPage } from '../../components/common/StackPage';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormField } from '../../components/forms/FormField';
 import { SaveBar } from '../../components/forms/SaveBar';
 import { type DatedLedger, useLedger } from '../../hooks/balance/useLedger';
-import { readDueDay } from '../../hooks/bills/typedBill';
+import type { BillDraft } from '../../hooks/bills/typedBill';
 import { useBillForm } from '../../hooks/bills/useBillForm';
 import { useOnline } from '../../hooks/data/useOnline';
 import type { RootPageProps } from '../../navigation/types';
-import { BillLinks } from './BillLinks';
+import { BillSwitches, PaidFromField } from './BillOptions';
+import { NoSuchBill } from './NoSuchBill';
+import { DueField, RhythmField } from './ScheduleFields';
 
-const SHORTEST_MONTH = 28;
-
-export function BillEditor({ route, navigation }: RootPageProps<'BillEditor'>): ReactElement {
+export function BillEditor({ route }: RootPageProps<'BillEditor'>): ReactElement {
   const { billId, draft } = route.params ?? {};
   const ledger = useLedger();
   // Kept once found, so that the form stays put while its bill is being deleted.
@@ -27,39 +25,34 @@ export function BillEditor({ route, navigation }: RootPageProps<'BillEditor'>): 
   const found = ledger?.bills.find(({ id }) => id === billId);
   if (found && found.id !== bill?.id) setBill(found);
 
-  if (ledger && (bill || !billId)) return <BillForm key={bill?.id} ledger={ledger} bill={bill} draft={draft} />;
-  return (
-    <StackPage modal title="Bill">
-      {ledger ? (
-        <EmptyView icon="calendar-clear-outline" title="This bill is no longer here.">
-          <ActionButton variant="secondary" label="Go back" onPress={navigation.goBack} />
-        </EmptyView>
-      ) : (
-        <AwaitingSnapshot />
-      )}
-    </StackPage>
-  );
+  if (!ledger || (billId && !bill)) return <NoSuchBill modal loading={!ledger} />;
+  return <BillForm key={bill?.id} ledger={ledger} bill={bill} draft={draft} />;
 }
 
-/** The first checking account. Under "Any account", a bill named Phone would never be paid by Wren Mobile. */
-function likelyAccountId({ accounts, institutions }: DatedLedger): string | null {
-  return countedAccounts(accounts, institutions).find(({ type }) => type === 'checking')?.id ?? null;
+function startOf(ledger: DatedLedger, bill?: Bill, draft?: BillDraft): BillDraft {
+  if (bill) {
+    const known = ledger.occurrences.filter(({ billId }) => billId === bill.id);
+    return { ...bill, dueOn: nextToPay({ bill, known }, ledger.today)?.dueDate };
+  }
+  // Under "Any account", a bill named Phone would not be paid by Wren Mobile.
+  const checking = countedAccounts(ledger.accounts, ledger.institutions).find(({ type }) => type === 'checking');
+  return { accountId: checking?.id ?? null, ...draft };
 }
 
 interface BillFormProps {
   ledger: DatedLedger;
   bill?: Bill;
-  draft?: Partial<BillFields>;
+  draft?: BillDraft;
 }
 
 function BillForm({ ledger, bill, draft }: BillFormProps): ReactElement {
-  const { form, remove, ...submission } = useBillForm(
-    bill ?? { accountId: likelyAccountId(ledger), ...draft },
+  const { form, context, remove, ...submission } = useBillForm(
+    { start: startOf(ledger, bill, draft), today: ledger.today },
     bill?.id,
   );
-  const { control, setFocus } = form;
+  const { control, setFocus, getValues } = form;
   const online = useOnline();
-  const lateInMonth = readDueDay(useWatch({ control, name: 'dueDay' })) > SHORTEST_MONTH;
+  const [allShown, showAll] = useState(!!bill || getValues('every') !== 'month' || getValues('varies'));
 
   return (
     <StackPage
@@ -90,23 +83,22 @@ function BillForm({ ledger, bill, draft }: BillFormProps): ReactElement {
         label="Amount"
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('dueDay')}
+        onSubmitEditing={() => getValues('every') === 'month' && setFocus('dueDay')}
       />
-      <FormField
-        control={control}
-        name="dueDay"
-        label="Due day"
-        icon="calendar-clear-outline"
-        placeholder="1 to 31"
-        suffix="of each month"
-        hint={lateInMonth ? 'In a shorter month, it’s due on the last day.' : undefined}
-        inputMode="numeric"
-        autoComplete="off"
-        returnKeyType="done"
-        // On a phone that key only puts the keypad away, to show the choices below.
-        onSubmitEditing={Platform.OS === 'web' ? submission.submit : undefined}
-      />
-      <BillLinks control={control} ledger={ledger} />
+      {allShown && <RhythmField control={control} />}
+      <DueField control={control} context={context} onDone={submission.submit} />
+      {!allShown && (
+        <RowGroup>
+          <LinkRow
+            icon="repeat-outline"
+            label="Not monthly, or not always the same?"
+            hint="Weekly, yearly, an amount that varies and more"
+            onPress={() => showAll(true)}
+          />
+        </RowGroup>
+      )}
+      <PaidFromField control={control} ledger={ledger} payee={bill?.payee ?? null} />
+      <BillSwitches control={control} ledger={ledger} allShown={allShown} />
     </StackPage>
   );
 }

@@ -1,16 +1,15 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CalendarEntry } from '../../../core/bills/calendar';
-import { sumOfBills, whyBillStaysOut } from '../../../core/bills/setAside';
+import { sumOfBills } from '../../../core/bills/setAside';
 import { shortDay } from '../../../core/dayWords';
-import { formatCents } from '../../../core/money';
+import { formatCents, sumCents } from '../../../core/money';
 import { countOf } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { EmptyView } from '../../components/common/PageStates';
 import { Panel } from '../../components/common/Panel';
-import { SectionHeading } from '../../components/common/SectionHeading';
+import { RowGroup } from '../../components/common/RowGroup';
 import { StackPage } from '../../components/common/StackPage';
 import { Total } from '../../components/common/Total';
 import { Words } from '../../components/common/Words';
@@ -19,14 +18,13 @@ import { type DatedLedger, useLedger } from '../../hooks/balance/useLedger';
 import { useOnline } from '../../hooks/data/useOnline';
 import type { HomePageProps } from '../../navigation/types';
 import { WINDOW_WORDS } from '../../utils/windowWords';
+import { BillLineRow, EndedBillRow, TEXT_INSET } from './BillLineRow';
 import { type BillOverview, billOverview } from './billOverview';
-import { OccurrenceCard } from './OccurrenceCard';
-import { OccurrenceSheet } from './OccurrenceSheet';
 
 export function Bills({ navigation }: HomePageProps<'Bills'>): ReactElement {
   const ledger = useLedger();
   const disabled = !useOnline();
-  const overview = useMemo(() => (ledger?.bills.length ? billOverview(ledger, ledger.today) : null), [ledger]);
+  const overview = useMemo(() => (ledger?.bills.length ? billOverview(ledger) : null), [ledger]);
   const add = { label: 'Add a bill', disabled, onPress: () => navigation.navigate('BillEditor') };
 
   return (
@@ -37,7 +35,7 @@ export function Bills({ navigation }: HomePageProps<'Bills'>): ReactElement {
       raised={ledger && overview && <Summary ledger={ledger} overview={overview} />}
     >
       {!ledger && <AwaitingSnapshot />}
-      {ledger && overview && <Occurrences ledger={ledger} overview={overview} />}
+      {ledger && overview && <Sections ledger={ledger} overview={overview} />}
       {ledger && !overview && (
         <EmptyView
           icon="calendar-clear-outline"
@@ -56,60 +54,55 @@ interface OverviewProps {
   overview: BillOverview;
 }
 
-function Summary({ ledger: { settings, today }, overview: { due, waiting, windowEnd } }: OverviewProps): ReactElement {
+function Summary({
+  ledger: { settings, today },
+  overview: { setAside, windowEnd, monthlyCents },
+}: OverviewProps): ReactElement {
+  const { upcoming, waiting, spreading } = setAside;
+  const billCount = new Set(upcoming.map(({ billId }) => billId)).size;
+  const notes = [
+    waiting.length > 0 && `Another ${formatCents(sumOfBills(waiting))} is waiting to leave.`,
+    spreading.length > 0 && `${formatCents(sumCents(spreading, ({ cents }) => cents))} is set aside for later bills.`,
+    monthlyCents > 0 && `Your bills come to ${formatCents(monthlyCents)} in an average month.`,
+    !settings.subtractBills && 'Your formula doesn’t subtract bills right now.',
+  ].filter(Boolean);
   return (
     <Panel raised role="region" aria-label="Total due" style={styles.summary}>
       <Total
         label={WINDOW_WORDS[settings.billWindow].due}
-        cents={sumOfBills(due)}
-        aside={[due.length ? countOf(due.length, 'bill') : 'No bills', `through ${shortDay(windowEnd, today)}`]}
+        cents={sumOfBills(upcoming)}
+        aside={[billCount ? countOf(billCount, 'bill') : 'No bills', `through ${shortDay(windowEnd, today)}`]}
       />
-      {waiting.length > 0 && (
-        <Words variant="caption" tone="secondary">
-          Another {formatCents(sumOfBills(waiting))} is waiting to leave.
-        </Words>
-      )}
-      {!settings.subtractBills && (
-        <Words variant="caption" tone="secondary">
-          Your formula doesn’t subtract bills right now.
-        </Words>
-      )}
+      <View>
+        {notes.map((note) => (
+          <Words key={String(note)} variant="caption" tone="secondary">
+            {note}
+          </Words>
+        ))}
+      </View>
     </Panel>
   );
 }
 
-const keyOf = ({ billId, dueDate }: CalendarEntry): string => `${billId} ${dueDate}`;
-
-function Occurrences({ ledger, overview: { sections, cards } }: OverviewProps): ReactElement {
-  const [openKey, setOpenKey] = useState<string | null>(null);
-  const opened = sections.flatMap(({ entries }) => entries).find((entry) => keyOf(entry) === openKey);
-  const list = useMemo(
-    () =>
-      sections.map(({ title, entries }) => (
-        <View key={title} style={styles.section}>
-          <SectionHeading quiet title={title} />
-          {entries.map((entry) => (
-            <OccurrenceCard
-              key={keyOf(entry)}
-              entry={entry}
-              ledger={ledger}
-              staysOut={whyBillStaysOut(entry.bill, cards)}
-              onPress={() => setOpenKey(keyOf(entry))}
-            />
-          ))}
-        </View>
-      )),
-    [sections, cards, ledger],
-  );
+function Sections({ ledger, overview: { sections, ended } }: OverviewProps): ReactElement {
   return (
     <>
-      {list}
-      {opened && <OccurrenceSheet entry={opened} ledger={ledger} onClose={() => setOpenKey(null)} />}
+      {sections.map(({ title, lines }) => (
+        <RowGroup key={title} title={title} inset={TEXT_INSET}>
+          {lines.map((line) => (
+            <BillLineRow key={`${line.entry.billId} ${line.entry.dueDate}`} line={line} ledger={ledger} />
+          ))}
+        </RowGroup>
+      ))}
+      {ended.length > 0 && (
+        <RowGroup title="Ended" inset={TEXT_INSET}>
+          {ended.map((bill) => (
+            <EndedBillRow key={bill.id} bill={bill} today={ledger.today} />
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: SPACE.xs, paddingVertical: SPACE.md },
-  section: { gap: SPACE.sm },
-});
+const styles = StyleSheet.create({ summary: { gap: SPACE.xs, paddingVertical: SPACE.md } });

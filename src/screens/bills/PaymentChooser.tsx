@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Occurrence } from '../../../core/bills/api';
+import type { BillPayment } from '../../../core/bills/api';
+import type { CalendarEntry } from '../../../core/bills/calendar';
+import type { Day } from '../../../core/days';
+import { shortDay } from '../../../core/dayWords';
 import { LIMITS_OF_USE } from '../../../core/limits';
 import type { Movement } from '../../../core/movements/api';
 import { FailedView, LoadingView } from '../../components/common/PageStates';
@@ -11,15 +14,21 @@ import { SPACE } from '../../constants/tokens';
 import { usePayments } from '../../hooks/bills/usePayments';
 
 interface PaymentChooserProps {
-  occurrences: readonly Occurrence[];
+  entry: CalendarEntry;
+  today: Day;
   onChoose: (payment: Movement) => void;
 }
 
-/** Recent money out that pays no other bill. */
-export function PaymentChooser({ occurrences, onChoose }: PaymentChooserProps): ReactElement {
+function heldWords({ billName, dueDate, returned }: BillPayment, today: Day): string {
+  if (returned) return 'This payment came back.';
+  return `This pays ${billName}, due ${shortDay(dueDate, today)}. Choosing it moves it here.`;
+}
+
+/** Recent money out, saying of each which bill already holds it. */
+export function PaymentChooser({ entry, today, onChoose }: PaymentChooserProps): ReactElement {
   const [search, setSearch] = useState('');
-  const { payments, failed, retry } = usePayments(search);
-  const free = payments?.filter(({ id }) => !occurrences.some(({ paidBy }) => paidBy?.id === id));
+  const { choices, failed, retry } = usePayments(search);
+  const others = choices?.filter(({ payment }) => !entry.payments.some(({ id }) => id === payment.id));
 
   return (
     <>
@@ -27,20 +36,27 @@ export function PaymentChooser({ occurrences, onChoose }: PaymentChooserProps): 
         hideLabel
         label="Search payments"
         icon="search-outline"
-        placeholder="Search by merchant"
+        placeholder="Search by name or amount"
         autoCorrect={false}
         maxLength={LIMITS_OF_USE.searchLength}
         value={search}
         onChangeText={setSearch}
       />
       <View style={styles.list}>
-        {!free && (failed ? <FailedView onRetry={retry} /> : <LoadingView />)}
-        {free?.map((payment) => (
-          <TransactionRow key={payment.id} showDate transaction={payment} onPress={() => onChoose(payment)} />
+        {!others && (failed ? <FailedView onRetry={retry} /> : <LoadingView />)}
+        {others?.map(({ payment, held }) => (
+          <View key={payment.id}>
+            <TransactionRow showDate transaction={payment} onPress={() => onChoose(payment)} />
+            {held && (
+              <Words variant="caption" tone="amber" style={styles.held}>
+                {heldWords(held, today)}
+              </Words>
+            )}
+          </View>
         ))}
-        {free && (
+        {others && (
           <Words variant="small" tone="secondary" align="center">
-            {free.length ? 'Search to find an older one.' : 'No payment here. You can still mark the bill paid.'}
+            {others.length ? 'Search to find an older one.' : 'No payment here. You can still mark the bill paid.'}
           </Words>
         )}
       </View>
@@ -48,5 +64,8 @@ export function PaymentChooser({ occurrences, onChoose }: PaymentChooserProps): 
   );
 }
 
-// Tall enough that the sheet does not jump as the list narrows.
-const styles = StyleSheet.create({ list: { gap: SPACE.sm, minHeight: 280 } });
+const styles = StyleSheet.create({
+  // Tall enough that the sheet does not jump as the list narrows.
+  list: { gap: SPACE.sm, minHeight: 280 },
+  held: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+});

@@ -1,3 +1,3 @@
 export { BillEditor } from './BillEditor';
+export { BillPage } from './BillPage';
 export { Bills } from './Bills';
-export { BillEditor as BillPage } from './BillEditor';

@@ -1,1 +1,0 @@
-export { billPaidBy } from './reading';
