@@ -1,15 +1,16 @@
 // Likely payments that the rules do not accept. They pay nothing until the member says so.
-import { categoryOf, isEverydaySpending } from '../movements/kinds';
-import { compareText } from '../text';
+import type { Day } from '../days';
+import { categoryOf, isEverydaySpending, readsAsCash } from '../movements/kinds';
+import { compareText, tellingWords } from '../text';
 import { type Desk, goesTo, type Outflow } from './desk';
 import { isBusy, isInNameOf, isRoughly, strangersAmong } from './likeness';
-import { DAYS_ON_TIME, daysApart, type Followed, isClose, nearestFirst, openDatesFor, remainderOf } from './reach';
+import { DAYS_ON_TIME, daysApart, type Followed, nearestFirst, openDatesFor, remainderOf } from './reach';
 import { dropTies, isAQuarterOf, newTie } from './records';
 
 interface Likely {
   bill: Followed;
   outflow: Outflow;
-  dueDate: string;
+  dueDate: Day;
   /** Lower is likelier. */
   rank: number;
 }
@@ -38,30 +39,33 @@ export function raiseQuestions(desk: Desk): void {
 
 function likelyFor(desk: Desk, bill: Followed, outflow: Outflow, amounts: ReadonlySet<number>): Likely | undefined {
   const { row, cents } = outflow;
-  const toPayee = goesTo(outflow, bill.lessons.payee?.key ?? null);
-  const known = toPayee || (isAQuarterOf(cents, bill.lessons.amountCents) && isInNameOf(bill.terms, row));
+  const { amountCents, payee } = bill.lessons;
+  const toPayee = goesTo(outflow, payee?.key ?? null);
+  const known = toPayee || (isAQuarterOf(cents, amountCents) && bearsItsName(bill, outflow));
   if (!(known || amounts.has(cents)) || !desk.mayConsider(bill, outflow)) return undefined;
   const dueDate = nearestFirst(openDatesFor(bill, row.date), row.date)[0];
   if (!dueDate || dueDate < bill.terms.schedule.from) return undefined;
 
-  const exact = cents === remainderOf(bill, dueDate) && daysApart(dueDate, row.date) <= DAYS_ON_TIME;
-  if (exact) return { bill, outflow, dueDate, rank: known ? 0 : 2 };
-  if (!known) return undefined;
-  const nearly = Math.abs(cents - bill.lessons.amountCents) * 4 <= bill.lessons.amountCents;
-  const worthAsking =
-    (nearly && isClose(bill.terms.schedule.every, dueDate, row.date)) || !isShopping(desk, bill, outflow, toPayee);
-  return worthAsking ? { bill, outflow, dueDate, rank: 1 } : undefined;
+  const onTime = daysApart(dueDate, row.date) <= DAYS_ON_TIME;
+  if (onTime && cents === remainderOf(bill, dueDate) && !(payee && readsAsCash(row))) {
+    return { bill, outflow, dueDate, rank: known ? 0 : 2 };
+  }
+  const mayBeARise = toPayee && onTime && cents > amountCents && cents * 4 <= amountCents * 5;
+  return known && (mayBeARise || !isShopping(desk, bill, outflow)) ? { bill, outflow, dueDate, rank: 1 } : undefined;
 }
 
-/** A purchase at the payee's store, or at some other merchant whose name happens to share a word. */
-function isShopping(desk: Desk, bill: Followed, outflow: Outflow, toPayee: boolean): boolean {
+/** Once its payee is known, one shared word is a coincidence. */
+function bearsItsName({ terms, lessons }: Followed, { row, key }: Outflow): boolean {
+  if (!key || !isInNameOf(terms, row)) return false;
+  return !lessons.payee || [...tellingWords(terms.name)].every((word) => tellingWords(row.merchant).has(word));
+}
+
+/** A purchase at the payee's store, or at a shop whose name happens to share a word. */
+function isShopping(desk: Desk, bill: Followed, outflow: Outflow): boolean {
   const { row } = outflow;
-  if ((bill.lessons.payee && !toPayee) || isEverydaySpending({ ...row, category: categoryOf(row) ?? undefined }))
-    return true;
-  return isBusy(
-    strangersAmong(bill, row, desk.toMerchantOf(outflow), (cents) => isRoughly(bill, cents)),
-    row.date,
-  );
+  if (isEverydaySpending({ ...row, category: categoryOf(row) ?? undefined })) return true;
+  const strangers = strangersAmong(bill, row, desk.toMerchantOf(outflow), (cents) => isRoughly(bill, cents));
+  return isBusy(strangers, row.date);
 }
 
 function byLikelihood(one: Likely, other: Likely): number {

@@ -18,6 +18,7 @@ import { type DatedLedger, useLedger } from '../../hooks/balance/useLedger';
 import { useOnline } from '../../hooks/data/useOnline';
 import type { HomePageProps } from '../../navigation/types';
 import { WINDOW_WORDS } from '../../utils/windowWords';
+import { OffersNotice } from '../finding/OffersNotice';
 import { BillLineRow, EndedBillRow, TEXT_INSET } from './BillLineRow';
 import { type BillOverview, billOverview } from './billOverview';
 
@@ -35,6 +36,7 @@ export function Bills({ navigation }: HomePageProps<'Bills'>): ReactElement {
       raised={ledger && overview && <Summary ledger={ledger} overview={overview} />}
     >
       {!ledger && <AwaitingSnapshot />}
+      <OffersNotice />
       {ledger && overview && <Sections ledger={ledger} overview={overview} />}
       {ledger && !overview && (
         <EmptyView
