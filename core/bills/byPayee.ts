@@ -6,17 +6,14 @@ import { type Claim, type Desk, goesTo, type Outflow, relearn } from './desk';
 import { hasAnotherRhythm, isBusy, isInNameOf, isRoughly, strangersAmong } from './likeness';
 import { BILL_LIMITS } from './limits';
 import {
-  datesAround,
   DAYS_ON_TIME,
   daysApart,
   type Followed,
   heldDateFor,
   isClose,
-  isInRange,
   nearestDueDate,
   openDatesFor,
   remainderOf,
-  vacancyOf,
 } from './reach';
 import { isAQuarterOf, isPartOf, isWithinOnePercent, paymentsByDueDate, paymentsOn } from './records';
 
@@ -160,41 +157,23 @@ function isTooEarly({ ties, lessons }: Followed, dueDate: Day, day: Day): boolea
 }
 
 function isPaidForOtherThings(desk: Desk, bill: Followed, outflow: Outflow, dueDate: Day): boolean {
-  // Whatever goes to a card's payee goes to that card.
-  if (bill.terms.paysCardId && !desk.bills.some((other) => other !== bill && sharesPayee(other, bill, outflow)))
-    return false;
-  const { date } = outflow.row;
-  const strangers = strangersAmong(bill, outflow.row, desk.toMerchantOf(outflow), (cents) => isRoughly(bill, cents));
-  if (isBusy(strangers, date)) return true;
-  const others = desk.bills.filter((other) => other !== bill && sharesPayee(other, bill, outflow));
-  if (others.length === 0 && !hasAnotherRhythm(strangers, outflow.row)) return false;
-  // A bill that varies has no amount to be told by, so its day has to do.
-  const isOnDayOf = (other: Followed): boolean =>
-    daysApart(nearestDueDate(other.terms.schedule, date), date) <= DAYS_ON_TIME;
-  return (
-    !bill.lessons.varies ||
-    daysApart(dueDate, date) > DAYS_ON_TIME ||
-    others.some(isOnDayOf) ||
-    hasAnotherRhythm(
-      strangers.filter((other) => other.amountCents === -outflow.cents),
-      outflow.row,
-    )
+  const { row } = outflow;
+  const otherBills = desk.bills.filter(
+    (other) =>
+      other !== bill &&
+      sameKey(other.lessons.payee?.key ?? null, bill.lessons.payee?.key ?? null) &&
+      row.date <= (other.terms.schedule.through ?? row.date),
   );
-}
+  // Whatever else goes to a card's payee goes to that card too.
+  if (bill.terms.paysCardId && otherBills.length === 0) return false;
+  const strangers = strangersAmong(bill, row, desk.toMerchantOf(outflow), (cents) => isRoughly(bill, cents));
+  if (isBusy(strangers, row.date)) return true;
+  if (otherBills.length === 0 && !hasAnotherRhythm(strangers, row)) return false;
 
-/** It has the same payee or, having none yet, is open for just this amount. */
-function sharesPayee(other: Followed, bill: Followed, { row, cents }: Outflow): boolean {
-  const { terms, lessons } = other;
-  if (lessons.payee) {
-    return (
-      sameKey(lessons.payee.key, bill.lessons.payee?.key ?? null) && row.date <= (terms.schedule.through ?? row.date)
-    );
-  }
-  return (
-    terms.accountId === row.accountId &&
-    isWithinOnePercent(cents, lessons.amountCents) &&
-    datesAround(other, row.date).some(
-      (dueDate) => isInRange(terms.schedule.every, dueDate, row.date) && vacancyOf(other, dueDate) === 'open',
-    )
-  );
+  // A bill that varies has no amount to be told by, so its day has to do.
+  const isOnTimeFor = (date: Day): boolean => daysApart(date, row.date) <= DAYS_ON_TIME;
+  const couldBeAnother =
+    otherBills.some(({ terms }) => isOnTimeFor(nearestDueDate(terms.schedule, row.date))) ||
+    strangers.some(({ amountCents }) => amountCents === row.amountCents);
+  return !bill.lessons.varies || !isOnTimeFor(dueDate) || couldBeAnother;
 }
