@@ -1,8 +1,10 @@
 // What the member says about an occurrence. Matching runs afterwards, and takes up whatever this has freed.
 import { type Day, shiftDay } from '../days';
+import { namesPayee, sameKey } from '../movements/payee';
 import type { BillDecision } from './api';
 import { sharesOfMultiple } from './byPayee';
 import { type DeskAccount, isLargerCardPayment } from './desk';
+import { lessonsOf, type Payee } from './lessons';
 import { BILL_LIMITS } from './limits';
 import { isPriceJump } from './questions';
 import { follow, openDatesFor } from './reach';
@@ -32,6 +34,7 @@ export function decide(before: readonly BillRecord[], ruling: Ruling): BillRecor
   const record = records.find(({ terms }) => terms.id === ruling.billId);
   if (!record) return records;
   const { dueDate, decision, row, today } = ruling;
+  const { payee } = lessonsOf(record);
   const here = (tie: Tie): boolean => tie.dueDate === dueDate;
   const isIt = (tie: Tie): boolean => tie.payment.id === row?.id;
   const bySay = ({ role, basis, payment }: Tie): boolean =>
@@ -76,7 +79,14 @@ export function decide(before: readonly BillRecord[], ruling: Ruling): BillRecor
     case 'returnSeen':
       for (const tie of record.ties) if (here(tie) && tie.role === 'returned') tie.answered = true;
   }
+  if (decision !== 'paid' && decision !== 'part') forgetLostPayee(record, payee);
   return records;
+}
+
+/** What was tied only because of a payee goes when the payment that taught it does. */
+function forgetLostPayee(record: BillRecord, payee: Payee | null): void {
+  if (!payee || sameKey(payee.key, lessonsOf(record).payee?.key ?? null)) return;
+  dropTies(record, ({ basis, payment }) => basis === 'payee' && namesPayee(payment, payee.key));
 }
 
 /** A payment pays one bill, so naming it here takes it from any other. */
