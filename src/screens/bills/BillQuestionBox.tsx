@@ -1,15 +1,16 @@
 import type { ComponentProps, ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { BillQuestion } from '../../../core/bills/questions';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
+import { ActionButton, type Offer } from '../../components/common/ActionButton';
 import { QuestionBox } from '../../components/common/QuestionBox';
 import type { DatedLedger } from '../../hooks/balance/useLedger';
 import { type BillDecisions, useBillDecisions } from '../../hooks/bills/useBillDecisions';
 import { useOnline } from '../../hooks/data/useOnline';
 import { paymentWords } from '../../utils/billWords';
 
-type Wording = Omit<ComponentProps<typeof QuestionBox>, 'disabled' | 'style'>;
+type Wording = Omit<ComponentProps<typeof QuestionBox>, 'disabled' | 'style'> & { other?: Offer };
 
 function wordingOf(
   { kind, entry }: BillQuestion,
@@ -92,5 +93,11 @@ interface BillQuestionBoxProps {
 export function BillQuestionBox({ question, ledger, style }: BillQuestionBoxProps): ReactElement | null {
   const wording = wordingOf(question, ledger, useBillDecisions(question.entry));
   const online = useOnline();
-  return wording && <QuestionBox {...wording} disabled={!online} style={style} />;
+  if (!wording) return null;
+  return (
+    <View style={style}>
+      <QuestionBox {...wording} disabled={!online} />
+      {wording.other && <ActionButton compact variant="quiet" disabled={!online} {...wording.other} />}
+    </View>
+  );
 }
