@@ -38,21 +38,29 @@ const SAID_WHERE = 3;
 const namesOf = ({ name, bankName = '' }: OwnAccount): string[] => wordsThatName({ merchant: `${name} ${bankName}` });
 const saysSo = (side: Movement): boolean => readsAsTransfer(side) || readsAsCardPayment(side);
 
-/** A quick first look, before there is another side to hold it against. */
-export function couldBeASide(side: Movement): boolean {
-  if (side.amountCents === 0 || readsAsPersonToPerson(side) || readsAsReturned(side)) return false;
-  return saysSo(side) || !side.category || side.category === 'income' || side.category === 'loan';
+const namesOnly = (side: Movement, names: readonly string[]): boolean =>
+  wordsThatName(side).every((word) => names.includes(word));
+
+/** It says that it is a move of money, or it names nothing but the member's own accounts and banks. */
+function couldBeASide(side: Movement, ownNames: readonly string[]): boolean {
+  const unclassed = !side.category || side.category === 'income' || side.category === 'loan';
+  const worded = saysSo(side) || (unclassed && namesOnly(side, ownNames));
+  return worded && !readsAsPersonToPerson(side) && !readsAsReturned(side);
+}
+
+/** A first sifting, before there are other sides to hold them against. */
+export function possibleSides<Side extends Movement>(movements: readonly Side[], accounts: OwnAccounts): Side[] {
+  const ownNames = movements.length ? [...accounts.values()].flatMap(namesOf) : [];
+  return movements.filter((side) => couldBeASide(side, ownNames));
 }
 
 function fitOf(side: Movement, here: OwnAccount, there: OwnAccount, toACard: boolean): number {
-  if (!couldBeASide(side)) return 0;
-  const own = [...namesOf(here), ...namesOf(there)];
-  const words = wordsThatName(side);
-  const namesNoOther = words.every((word) => own.includes(word));
-  if (!saysSo(side)) return namesNoOther ? POSSIBLE : 0;
+  const ownNames = [...namesOf(here), ...namesOf(there)];
+  if (!couldBeASide(side, ownNames)) return 0;
+  if (!saysSo(side)) return POSSIBLE;
   if (!toACard && readsAsCardPayment(side)) return 0;
   const hasDigits = there.mask !== null && wordingOf(side).includes(there.mask.toLowerCase());
-  if (hasDigits || (namesNoOther && words.length > 0)) return SAID_WHERE;
+  if (hasDigits || (namesOnly(side, ownNames) && wordsThatName(side).length > 0)) return SAID_WHERE;
   return readsAsCardPayment(side) || readsAsOwnTransfer(side) ? SAID : POSSIBLE;
 }
 

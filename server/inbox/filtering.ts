@@ -50,6 +50,8 @@ export function rowsWanted(db: Db, wanted: Wanted): Rows[] {
   if (accountId) rows = rows.where(equalsUnindexed('account_id', accountId));
   if (state) rows = searching ? rows.where(equalsUnindexed('state', state)) : rows.where('state', '=', state);
   if (!searching) return [rows];
+  // Every day passes. It draws SQLite to the index that holds the text, also when no order is asked for.
+  rows = rows.where('date', '>', sql.lit(''));
   const withoutNote = everyPieceIn(db, ['merchant_folded'], wanted);
   const withNote = everyPieceIn(db, ['merchant_folded', 'note_folded'], wanted);
   const noted = rows.where('note_folded', 'is not', null);

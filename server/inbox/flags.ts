@@ -11,13 +11,11 @@ import {
   LARGE,
   looksTheSame,
   outgrewItsHold,
-  sameMerchant,
   standsOut,
 } from '../../core/inbox/flags';
 import { newestFirst, spanAround } from '../../core/inbox/order';
 import { readsAsFee, readsAsReturned } from '../../core/movements/kinds';
 import { payeeOf } from '../../core/movements/payee';
-import { foldText } from '../../core/text';
 import { readBillPayments } from '../bills/reading';
 import { isAnyOf } from '../db/portable';
 import type { Tables } from '../db/tables';
@@ -25,11 +23,9 @@ import type { MemberChange } from '../members/changeMember';
 import type { LedgerFollower, LedgerNews } from '../members/following';
 import { readTransactions, transactionOf } from '../transactions/transactionRows';
 import { listTransactions } from './listing';
-import { readPurchases, readPurchasesLike } from './purchases';
+import { paidUnderThisName, readPurchases, readPurchasesLike } from './purchases';
 import { readOpenLooks } from './snapshotPart';
 
-/** The newest this many stand for all of a member's purchases. */
-const PURCHASES_COMPARED = 1000;
 const CHARGES_A_TURN = 100;
 
 type BillPayments = Awaited<ReturnType<typeof readBillPayments>>;
@@ -101,13 +97,11 @@ class Judge {
     const { tx, member } = this.change;
     if (-charge.amountCents < LARGE.leastCents || payeeOf(charge) === null) return false;
     if (this.purchases && !standsOut(charge, this.purchases)) return false;
-    const upToIt = { memberId: member.id, through: charge.date };
-    const isEarlier = (other: Transaction): boolean => newestFirst(charge, other) < 0;
-    // Nearly always the merchant is known by the very same name, which a row or two shows.
-    const namesakes = await readPurchases(tx, { ...upToIt, text: foldText(charge.merchant), most: 3 });
-    if (namesakes.some((other) => isEarlier(other) && sameMerchant(charge, other))) return false;
-    this.purchases ??= await readPurchases(tx, { memberId: member.id, most: PURCHASES_COMPARED });
-    return standsOut(charge, this.purchases) && !(await readPurchasesLike(tx, charge, upToIt)).some(isEarlier);
+    if (await paidUnderThisName(tx, member.id, charge)) return false;
+    this.purchases ??= await readPurchases(tx, { memberId: member.id });
+    if (!standsOut(charge, this.purchases)) return false;
+    const there = await readPurchasesLike(tx, charge, { memberId: member.id, through: charge.date });
+    return !there.some((other) => newestFirst(charge, other) < 0);
   }
 }
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { type Day, firstDayOf, lastDayOf, monthOf } from '../../core/days';
 import type { Transaction } from '../../core/inbox/api';
 import { isPurchase, sameMerchant } from '../../core/inbox/flags';
-import { payeeOf } from '../../core/movements/payee';
+import { payeeKey, payeeOf } from '../../core/movements/payee';
 import { foldText } from '../../core/text';
 import { holdsText, isAnyOf } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
@@ -19,14 +19,13 @@ interface Wanted extends OfMember, Partial<Span> {
   /** Text that the merchant or the bank's text holds. */
   text?: string;
   amounts?: number[];
-  most?: number;
 }
 
 /** Longer, and a name that the bank cut short would be missed. */
 const LETTERS_SOUGHT = 5;
 const MOST_READ = 1000;
 
-const readOutflows = prepared((db, { memberId, from, through, text, amounts, most }: Wanted) => {
+const readOutflows = prepared((db, { memberId, from, through, text, amounts }: Wanted) => {
   let rows = db
     .selectFrom('transactions')
     .select(TRANSACTION_COLUMNS)
@@ -37,12 +36,38 @@ const readOutflows = prepared((db, { memberId, from, through, text, amounts, mos
   if (through) rows = rows.where('date', '<=', through);
   if (text) rows = rows.where(holdsText(db, 'merchant_folded', text));
   if (amounts) rows = rows.where(isAnyOf(db, 'amount_cents', amounts));
-  return most ? rows.orderBy('date', 'desc').orderBy('arrival', 'desc').limit(most) : rows;
+  return amounts ? rows : rows.orderBy('date', 'desc').orderBy('arrival', 'desc').limit(sql.lit(MOST_READ));
 });
 
-/** With `most`, the newest. */
+/** The newest thousand or, by their amounts, all. */
 export async function readPurchases(db: Db, wanted: Wanted): Promise<Transaction[]> {
   return (await readOutflows(db, wanted)).map(transactionOf).filter(isPurchase);
+}
+
+const readEarlierNamesake = prepared(
+  (db, wanted: OfMember & Pick<Transaction, 'date' | 'arrival' | 'merchant'> & { text: string }) =>
+    db
+      .selectFrom('transactions')
+      .select('arrival')
+      .where('member_id', '=', wanted.memberId)
+      .where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'arrival'), '<', tuple(wanted.date, wanted.arrival)))
+      .where(holdsText(db, 'merchant_folded', wanted.text))
+      .where('amount_cents', '<', sql.lit(0))
+      .where('merchant', '=', wanted.merchant)
+      .where('released_from', 'is', null)
+      .orderBy('date', 'desc')
+      .orderBy('arrival', 'desc')
+      .limit(sql.lit(1)),
+);
+
+/** The quick answer for nearly every charge: an earlier one has the very same name. */
+export async function paidUnderThisName(
+  db: Db,
+  memberId: string,
+  { date, arrival, merchant }: Transaction,
+): Promise<boolean> {
+  if (payeeKey(merchant) === null) return false;
+  return (await readEarlierNamesake(db, { memberId, date, arrival, merchant, text: foldText(merchant) })).length > 0;
 }
 
 /** Letters that any spelling of its merchant has, so that the index can pass over the rest. */
@@ -58,7 +83,7 @@ function lettersOf(charge: Transaction): string | undefined {
 /** The newest purchases from the merchant of this charge. Text that names no one has none. */
 export async function readPurchasesLike(db: Db, charge: Transaction, wanted: Wanted): Promise<Transaction[]> {
   const text = lettersOf(charge);
-  const found = text ? await readPurchases(db, { most: MOST_READ, ...wanted, text }) : [];
+  const found = text ? await readPurchases(db, { ...wanted, text }) : [];
   return found.filter((other) => sameMerchant(charge, other));
 }
 

@@ -2,9 +2,9 @@
 import { sql } from 'kysely';
 import { spanAround } from '../../core/inbox/order';
 import {
-  couldBeASide,
   type OwnAccounts,
   pairTransfers,
+  possibleSides,
   TRANSFER_DAYS,
   transferFit,
   type TransferSide,
@@ -126,10 +126,7 @@ async function tieSingles({ tx, member }: MemberChange, accounts: OwnAccounts, m
   const span = { memberId: member.id, ...(moved ? spanAround(moved, TRANSFER_DAYS) : ALL_TIME) };
   const rows = await readSingleInflows(tx, span);
   const sizes = moved && rows.length ? new Set(moved.map(({ amountCents }) => Math.abs(amountCents))) : undefined;
-  const inflows = rows
-    .filter((row) => sizes?.has(row.amount_cents) ?? true)
-    .map(sideOf)
-    .filter(couldBeASide);
+  const inflows = possibleSides(rows.filter((row) => sizes?.has(row.amount_cents) ?? true).map(sideOf), accounts);
   if (!inflows.length) return;
   const amounts = [...new Set(inflows.map(({ amountCents }) => -amountCents))];
   const outflows = (await readSingleOutflows(tx, { ...span, amounts })).map(sideOf);

@@ -85,10 +85,10 @@ test('it shows the pending amount and the bill paid, also offline, and another f
   for (const text of ['Was $90.00 while pending', 'Glow Electric, due Mar 10', 'Everyday Checking ••4821', 'Posted']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
-  expect(screen.queryByText('Make this a monthly bill')).toBeNull();
+  expect(screen.queryByText('Make this a bill')).toBeNull();
 
   await press('Next transaction');
-  await press(/^Make this a monthly bill/);
+  await press(/^Make this a bill/);
   await screen.findByDisplayValue('Shop 1');
   expect(screen.getByDisplayValue(/5\.00/)).toBeOnTheScreen();
 });
