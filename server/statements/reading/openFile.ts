@@ -6,8 +6,8 @@ import type { OpenFile } from './statement';
 
 /** Told by how a file starts, since its name can be anything. */
 const OTHER_KINDS: [RegExp, string][] = [
-  [/^\s*%PDF/, 'This is a PDF, which is made for reading, not for adding up.'],
-  [/^PK\x03\x04|^\ufffd{1,2}\x11\ufffd?.{0,3}\x1a/s, 'This is a spreadsheet or a zip file.'],
+  [/^\s*%PDF/, 'This is a PDF, which we can’t read.'],
+  [/^PK\x03\x04|^\ufffd{1,2}\x11\ufffd?.{0,3}\x1a/s, 'This is a spreadsheet or a zip file, which we can’t read.'],
   [/^\s*!(?:Type|Account|Option)/i, 'This is a QIF file.'],
   [/^\s*(?:<|[{[]\s*["{])/, 'This is a web page or another program’s file.'],
   [/\0/, 'This isn’t a text file.'],

@@ -115,7 +115,7 @@ function signQuestion(rows: readonly WrittenRow[]): FileQuestion {
     detail: 'Banks differ on which sign is spending. Your answer settles every row, and we’ll remember it.',
     options: [
       { value: out, label: 'Money out', hint: 'A purchase, a bill or a fee' },
-      { value: into, label: 'Money in', hint: 'A deposit, a refund or a payment to this card' },
+      { value: into, label: 'Money in', hint: 'A deposit, a refund or a card being paid' },
     ],
   };
 }

@@ -23,7 +23,7 @@ export function NamingFields(): ReactElement {
         control={control}
         name="name"
         label="Name"
-        icon="pencil-outline"
+        icon="pricetag-outline"
         placeholder="Everyday Checking"
         autoCapitalize="words"
       />

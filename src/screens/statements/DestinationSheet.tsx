@@ -4,13 +4,13 @@ import type { Account } from '../../../core/accounts/api';
 import type { Destination } from '../../../core/statements/api';
 import { ActionButton } from '../../components/common/ActionButton';
 import { Icon } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { Sheet } from '../../components/modals/Sheet';
 import { ACCOUNT_ICONS } from '../../constants/icons';
 import { useToday } from '../../hooks/data/useSnapshot';
 import { useNamingForm } from '../../hooks/statements/useBalanceForms';
+import { DetailRow } from './DetailRow';
 import { NamingFields } from './AccountFields';
 import { keptWords } from './statementWords';
 
@@ -35,7 +35,7 @@ export function DestinationSheet({ current, kept, onChoose, onClose }: Destinati
         <>
           <RowGroup inset={68}>
             {kept.map((account) => (
-              <ListRow
+              <DetailRow
                 key={account.id}
                 icon={ACCOUNT_ICONS[account.type]}
                 title={account.name}

@@ -3,7 +3,6 @@ import type { ImportOutcome } from '../../../core/statements/api';
 import { countOf } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
-import { ListRow } from '../../components/common/ListRow';
 import { Meter } from '../../components/common/Meter';
 import { Notice } from '../../components/common/Notice';
 import { OfflineHint } from '../../components/common/OfflineHint';
@@ -17,6 +16,7 @@ import { useShowToast } from '../../hooks/feedback/useShowToast';
 import { useShowFoundBills } from '../../hooks/finding/useShowFoundBills';
 import { useFileImport } from '../../hooks/statements/useFileImport';
 import type { RootPageProps } from '../../navigation/types';
+import { DetailRow } from './DetailRow';
 import { BalanceStep } from './BalanceStep';
 import { FileIntro } from './FileIntro';
 import { OptionRows } from './OptionRows';
@@ -84,7 +84,7 @@ export function ImportStatement({ navigation, route }: RootPageProps<'ImportStat
         <FileIntro takesDrops={takesDrops} />
       ) : (
         <Panel flush>
-          <ListRow
+          <DetailRow
             icon="document-text-outline"
             title={fileName}
             subtitle={

@@ -5,7 +5,6 @@ import { ActionButton } from '../../components/common/ActionButton';
 import { Amount } from '../../components/common/Amount';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
-import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { EmptyView } from '../../components/common/PageStates';
 import { Panel } from '../../components/common/Panel';
@@ -20,6 +19,7 @@ import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useAddFile } from '../../hooks/statements/useAddFile';
 import { useBalanceForm } from '../../hooks/statements/useBalanceForms';
 import type { RootPageProps } from '../../navigation/types';
+import { DetailRow } from './DetailRow';
 import { BalanceFields } from './AccountFields';
 import { PastImports } from './PastImports';
 import { keptWords, WHY_BALANCE_IS_WANTED } from './statementWords';
@@ -59,7 +59,7 @@ function Upkeep({ account }: { account: Account }): ReactElement {
   return (
     <StackPage title={account.name} banner={<ConnectionBanner />}>
       <Panel flush>
-        <ListRow
+        <DetailRow
           icon={ACCOUNT_ICONS[account.type]}
           title={account.name}
           subtitle={keptWords(account, today)}

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FileQuestion } from '../../../core/statements/api';
 import { Icon } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Words } from '../../components/common/Words';
 import type { IconName } from '../../constants/icons';
 import { SPACE } from '../../constants/tokens';
+import { DetailRow } from './DetailRow';
 
 interface OptionRowsProps {
   question: FileQuestion;
@@ -39,7 +39,7 @@ export function OptionRows({
       )}
       <RowGroup inset={68}>
         {options.map(({ value, label, hint }, index) => (
-          <ListRow
+          <DetailRow
             key={value}
             icon={iconFor(name, index)}
             title={label}

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { countOf } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AwaitingQuery } from '../../components/common/AwaitingQuery';
-import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useToday } from '../../hooks/data/useSnapshot';
 import { usePastImports } from '../../hooks/statements/usePastImports';
+import { DetailRow } from './DetailRow';
 import { spanWords } from './statementWords';
 
 export function PastImports({ accountId }: { accountId: string }): ReactElement | null {
@@ -20,7 +20,7 @@ export function PastImports({ accountId }: { accountId: string }): ReactElement 
       {query.data.map((past) => {
         const title = past.fileName ?? (past.canUndo ? 'A file' : 'Earlier files');
         return (
-          <ListRow
+          <DetailRow
             key={past.id}
             icon="document-text-outline"
             title={title}

@@ -6,15 +6,17 @@ import type { Destination, FileQuestion, ImportOutcome } from '../../../core/sta
 import { ActionButton } from '../../components/common/ActionButton';
 import { Amount } from '../../components/common/Amount';
 import { Icon } from '../../components/common/Icon';
-import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RowGroup } from '../../components/common/RowGroup';
 import { SectionHeading } from '../../components/common/SectionHeading';
+import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { Sheet } from '../../components/modals/Sheet';
 import { ACCOUNT_ICONS } from '../../constants/icons';
 import { useSnapshot, useToday } from '../../hooks/data/useSnapshot';
+import { useCramped } from '../../hooks/look/useCramped';
 import { movementIcon } from '../../utils/transactionLook';
+import { DetailRow } from './DetailRow';
 import { Changes } from './Changes';
 import { DestinationSheet } from './DestinationSheet';
 import { OptionRows } from './OptionRows';
@@ -36,16 +38,18 @@ export function Preview({ outcome, locked, onAnswer, onSendTo }: PreviewProps): 
   const kept = (useSnapshot(({ accounts }) => accounts) ?? []).filter(({ keptByHand }) => keptByHand);
   const known = kept.find(({ id }) => id === account.id);
   const [sheet, setSheet] = useState<'destination' | 'reading'>();
+  const cramped = useCramped();
+  const doubt = { label: 'Something looks wrong', onPress: () => setSheet('reading') };
   const close = useCallback(() => setSheet(undefined), []);
 
   return (
     <>
       <RowGroup title="Into">
-        <ListRow
+        <DetailRow
           icon={ACCOUNT_ICONS[account.type]}
           title={account.name}
           subtitle={known ? keptWords(known, today) : `New account · ${ACCOUNT_TYPE_NAMES[account.type]}`}
-          trailing={<Icon name="chevron-forward" size={16} />}
+          trailing={!cramped && <Icon name="chevron-forward" size={16} />}
           disabled={locked}
           onPress={() => setSheet('destination')}
         />
@@ -56,11 +60,7 @@ export function Preview({ outcome, locked, onAnswer, onSendTo }: PreviewProps): 
         <Notice key={caution} message={caution} />
       ))}
       <PracticeNote />
-      <SectionHeading
-        quiet
-        title="The newest"
-        link={locked ? undefined : { label: 'Something looks wrong', onPress: () => setSheet('reading') }}
-      />
+      <SectionHeading quiet title="The newest" link={locked || cramped ? undefined : doubt} />
       <RowGroup inset={68}>
         {newest.map((row, index) => {
           const { name, tone } = movementIcon(
@@ -68,7 +68,7 @@ export function Preview({ outcome, locked, onAnswer, onSendTo }: PreviewProps): 
             account.type,
           );
           return (
-            <ListRow
+            <DetailRow
               key={index}
               icon={name}
               iconTone={tone}
@@ -79,6 +79,7 @@ export function Preview({ outcome, locked, onAnswer, onSendTo }: PreviewProps): 
           );
         })}
       </RowGroup>
+      {cramped && !locked && <TextLink {...doubt} />}
       <Words variant="caption" tone="secondary" align="center">
         You can undo this. We don’t keep the file.
       </Words>
