@@ -6,6 +6,8 @@ const mockCopies = new Map<string, { text: string; size?: number }>();
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
+  Paths: {},
+  Directory: class {},
   File: function File(uri: string) {
     const { text, size = text.length } = mockCopies.get(uri)!;
     return {
