@@ -1,5 +1,5 @@
 // Whether a run is a bill or a habit, by what is known of the payee besides dates and amounts.
-import type { MovementCategory } from '../movements/api';
+import type { Movement, MovementCategory } from '../movements/api';
 import {
   categoryOf,
   isEverydaySpending,
@@ -15,6 +15,8 @@ import { apart, lastDayDue, type Run } from './runs';
 
 const ENOUGH = 3.4;
 const LARGE_CENTS = 150_00;
+/** Bills that vary are seldom for less. */
+const SMALLEST_VARYING_CENTS = 30_00;
 /** Something bought every week or two for less than this is a treat. */
 const SMALLEST_WEEKLY_CENTS = 12_00;
 
@@ -22,6 +24,7 @@ const BILLED: ReadonlySet<MovementCategory> = new Set(['home', 'utilities', 'pho
 const CONSUMED: ReadonlySet<MovementCategory> = new Set(['groceries', 'eatingOut', 'fuel', 'travel']);
 const COLLECTED =
   /\b(?:ach|ppd|des|auto ?pay|recurring|bill ?pay|subscription|membership|premium|dues|tuition|daycare|childcare|tax)\b/;
+const STANDING_FEE = /month|maint|annual|service/;
 
 type Sort = 'billed' | 'consumed' | 'shop' | 'unknown';
 
@@ -58,8 +61,8 @@ export function isHabit(run: Run): boolean {
   if (sort !== 'unknown' || run.marks[0]!.cents < SMALLEST_WEEKLY_CENTS) return true;
   const changes = changesIn(run, 12);
   const missedTurns = run.turns[changes.length]! - changes.length;
-  if (missedTurns * 4 > changes.length || run.strays * 2 > run.marks.length)
-    return repeatsIn(run) < changes.length || missedTurns * 2 > changes.length;
+  const loose = missedTurns * 4 > changes.length || run.strays * 2 > run.marks.length;
+  if (loose) return repeatsIn(run) < changes.length || missedTurns * 2 > changes.length;
   return repeatsIn(run) * 3 < changes.length * 2 && (changes.length < 4 || Math.max(...changes) > 0.12);
 }
 
@@ -79,6 +82,7 @@ function standsOut(run: Run, sort: Sort): boolean {
   return alone || hasSetPrice(run) || (sort === 'billed' && strays <= marks.length * 1.4);
 }
 
+const isLarge = ({ marks }: Run): boolean => marks[0]!.cents >= LARGE_CENTS;
 const isListPrice = ({ cents }: Mark): boolean => [0, 49, 50, 95, 99].includes(cents % 100);
 
 /** Two payments on the same day, the second a little dearer. */
@@ -94,36 +98,63 @@ export function lastDayLive(run: Run): number {
   return sortOf(run) === 'billed' ? lastDayDue(run) + 18 : lastDayDue(run);
 }
 
+/** A set price only steps up. These are the recent payments that fell or leapt instead, as their places in the run. */
+function wanderings({ marks }: Run): number[] {
+  return marks.slice(1, 7).flatMap(({ cents: before }, index) => {
+    const { cents } = marks[index]!;
+    return cents < before * 0.97 || cents > before * 1.3 ? [index] : [];
+  });
+}
+
+/** A bank's monthly fee is a bill. Its other fees, its interest and cash only happen again. */
+function isBankBusiness(movement: Movement): boolean {
+  return (
+    readsAsCash(movement) ||
+    readsAsInterest(movement) ||
+    (readsAsFee(movement) && !STANDING_FEE.test(wordingOf(movement)))
+  );
+}
+
+function couldBeBill(run: Run, sort: Sort, named: boolean): boolean {
+  const { marks, strays } = run;
+  if (isBankBusiness(marks[0]!.movement) || !standsOut(run, sort)) return false;
+  // A purchase must not pass for the next payment of a subscription that has stopped.
+  if (strays > 2 && hasSetPrice(run) && wanderings(run)[0] === 0) return false;
+  if (named) return sort !== 'consumed' || hasSetPrice(run);
+  const stepsAllowed = Number(isLarge(run) && marks.length > 2);
+  return hasSetPrice(run) && repeatsIn(run) >= Math.min(marks.length - 1, 3) - stepsAllowed;
+}
+
+/** What its amounts say, beyond what `Run.evidence` holds. */
+function evidenceOfAmounts(run: Run, sort: Sort): number {
+  const unpricedShop = sort === 'shop' && !hasSetPrice(run) ? -3 : 0;
+  if (repeatsIn(run) > 0) return unpricedShop + (isLarge(run) ? 1.5 : 0);
+  const listPrices = run.marks.every(isListPrice) && !isVarying({ marks: run.marks.slice(1) });
+  return unpricedShop + (listPrices ? 1.2 : 0) + (isPriceRise(run) ? 1.2 : 0);
+}
+
+/** The more there is to choose from, the likelier it is that some of it lines up by chance. */
+function evidenceOfOthers(run: Run, sort: Sort, others: number, named: boolean): number {
+  if (others === 0) {
+    const thrice = run.marks.length < 3 ? 0 : run.marks[0]!.cents >= SMALLEST_VARYING_CENTS ? 1.8 : 0.3;
+    return (sort === 'billed' ? 1.5 : 0.7) + thrice;
+  }
+  const chance = -Math.log(1 + others) - run.equalStrays * 0.7;
+  if (sort === 'billed') return chance;
+  const recent = Math.min(run.marks.length, 7) - 1;
+  const untidy = wanderings(run).length + (run.turns[recent]! - recent) / 2;
+  // One odd payment says little against a long run that has its payee almost to itself.
+  const blame = others * 3 > run.marks.length ? 1.6 : 0.4;
+  return chance - untidy * blame - (named || isLarge(run) ? 0 : 1.5);
+}
+
 /** `others` counts the party's movements, at any time, that belong to no bill found so far nor to this run. */
 export function isBill(run: Run, { payee }: Party, others: number): boolean {
   const sort = sortOf(run);
-  const { marks, slips } = run;
-  const setPrice = hasSetPrice(run);
-  const repeats = repeatsIn(run);
-  const large = marks[0]!.cents >= LARGE_CENTS;
-  const { movement } = marks[0]!;
-  // A bank's monthly fee is a bill. Its other fees, its interest and cash only happen again.
-  if (
-    readsAsCash(movement) ||
-    readsAsInterest(movement) ||
-    (readsAsFee(movement) && !/month|maint|annual|service/i.test(movement.merchant))
-  )
-    return false;
-  if (!standsOut(run, sort) || (sort === 'consumed' && !setPrice)) return false;
-  if (payee === null && (!setPrice || repeats < Math.min(marks.length - 1, 3) - Number(large && marks.length > 2)))
-    return false;
-
-  let evidence = run.evidence + LEANING[sort];
-  if (sort === 'shop' && !setPrice) evidence -= 3;
-  if (large && repeats > 0) evidence += 1.5;
-  if (repeats === 0 && marks.every(isListPrice) && !isVarying({ marks: marks.slice(1) })) evidence += 1.2;
-  if (repeats === 0 && isPriceRise(run)) evidence += 1.2;
+  const named = payee !== null;
+  if (!couldBeBill(run, sort, named)) return false;
   // A small bill is collected by a machine, on time. A haircut is only roughly monthly.
-  if (sort !== 'billed' && !large) evidence -= slips.filter((slip) => slip >= 3).length * 0.9;
-  // The more there is to choose from, the likelier it is that some of it lines up by chance.
-  evidence +=
-    others === 0
-      ? (sort === 'billed' ? 1.5 : 0.7) + (marks.length > 2 ? 0.9 : 0)
-      : -Math.log(1 + others) - run.equalStrays * 0.7;
-  return evidence >= ENOUGH;
+  const lateness = sort === 'billed' || isLarge(run) ? 0 : run.slips.filter((slip) => slip >= 3).length * 0.9;
+  const known = LEANING[sort] + evidenceOfAmounts(run, sort) + evidenceOfOthers(run, sort, others, named);
+  return run.evidence + known - lateness >= ENOUGH;
 }

@@ -13,7 +13,12 @@ test('one payee is known through references, dates, case and truncation', () => 
     ['AT&T', 'ATT*BILL PAYMENT 800-555-0100 TX 02/14', 'AT & T Payment'],
     ['Cedar Rent', 'CEDAR RENT JAN', 'Cedar Rent February 2027', 'RETURNED ITEM CEDAR RENT'],
     ["Dana O'Neil", 'ZELLE TO DANA ONEIL ON 03/01 REF # PP0Q7', 'Zelle payment to Dana O’Neil JPM99ab'],
-    ['Fern Gym', 'PURCHASE AUTHORIZED ON 08/30 FERN GYM AUSTIN TX S3001 CARD 4444', 'SQ *FERN GYM'],
+    [
+      'Fern Gym',
+      'PURCHASE AUTHORIZED ON 08/30 FERN GYM AUSTIN TX S3001 CARD 4444',
+      'SQ *FERN GYM',
+      'FERN GYM SAN JOSE CA',
+    ],
     ['Café Été', 'CAFE ETE #22'],
   ];
   for (const [index, texts] of spellings.entries()) {
@@ -39,6 +44,8 @@ test('names that only start alike are different payees', () => {
 test('checks, bare transfers, payment apps and cash name no one', () => {
   const texts = ['CHECK 1042', 'Check Paid #558', 'Online Transfer', 'Venmo', 'VENMO PAYMENT 10234', 'Cash App', ''];
   texts.push('Online Banking transfer to SAV 1234 Confirmation# 88', 'ATM W/D 0142 OLIVE ST', 'Mobile Deposit');
+  texts.push('VENMO DES:PAYMENT ID:1023 INDN:ROBIN LEE CO ID:32 WEB', 'PAYPAL INST XFER WEB ID: PAYPALSI77');
+  texts.push('ONLINE TRANSFER REF #IBAGEQKOC TO SAVINGS', 'PAYPAL 402-555-0133 CA 03/14');
   for (const text of texts) assert.equal(payeeKey(text), null, text);
   assert.ok(!samePayee('Venmo', 'Venmo'));
 });

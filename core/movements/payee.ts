@@ -22,7 +22,9 @@ const BANK_WORDS = wordSet(
    www usa us venmo zelle paypal quickpay wire banking`,
 );
 /** Whatever follows these is a reference. */
-const REFERENCE_WORDS = wordSet('ref reference conf confirmation id des indn trace trn seq inv invoice acct date memo');
+const REFERENCE_WORDS = wordSet(
+  'ref reference conf confirmation id des indn trace trn seq inv invoice acct date memo type',
+);
 /** Part of many a name, and no one by themselves. */
 const PLAIN_WORDS = wordSet(
   'card credit visa mastercard savings saving sav checking ck account share my bank no number',
@@ -48,10 +50,13 @@ const BANK_PHRASES = new RegExp(
 );
 /** A web address or a labelled field closes the name. */
 const CLOSERS = /\.(?:com|net|org|co|io|tv)\b|\b(?:co entry|orig id)\b|\bcard ?#|\bcard (?=ending|[\dx*]{4})/g;
+/** A code that may be all letters, and the account holder's own name. */
+const CODES = /\b(?:(?:web|ppd|ccd|co) id ?:?|(?:ref|conf|confirmation) ?#) ?\S+|\bindn:.*/g;
+const TOWN_STARTS = wordSet('los las san santa new saint st fort');
 /** These take the money for someone else, whose name follows a star. */
-const GO_BETWEEN = /^(?:\p{L}{1,2}|tst|hlu|apl|ott|wpy|google)$/u;
+const GO_BETWEEN = /^(?:\p{L}{1,2}|tst|cnk|hlu|apl|ott|wpy|google)$/u;
 const MASK = /x{3,}|^x+$/;
-const GIBBERISH = /^[^aeiouy\P{ASCII}]{6,}$/u;
+const GIBBERISH = /^[^aeiou\P{ASCII}]{6,}$/u;
 
 /** The words before the first reference. References that come before any word are passed over. */
 function leadingWords(text: string): string[] {
@@ -76,20 +81,21 @@ function leadingWords(text: string): string[] {
 function withoutTimeAndPlace(words: string[]): string[] {
   const undated = words.filter((word) => !MONTHS.has(word));
   const kept = undated.length > 0 ? undated : words;
-  if (kept.length < 2 || !STATES.has(kept.at(-1) ?? '')) return kept;
-  return kept.slice(0, kept.length > 3 ? -2 : -1);
+  if (!STATES.has(kept.at(-1) ?? '')) return kept;
+  if (kept.length <= 3) return kept.slice(0, -1);
+  return kept.slice(0, TOWN_STARTS.has(kept.at(-3) ?? '') ? -3 : -2);
 }
 
 /** Null for text that names no one: "CHECK 1042", "Online Transfer", a bare "Venmo", a cash machine. */
 export const payeeKey = remembering((text: string): PayeeKey | null => {
   const folded = foldText(singleLine(text));
   if (CASH.test(folded)) return null;
-  const bare = closeUp(folded).replace(BANK_PHRASES, ' ').replace(CLOSERS, ' # ');
+  const bare = closeUp(folded).replace(BANK_PHRASES, ' ').replace(CLOSERS, ' # ').replace(CODES, ' # ');
   const [first = [], second = []] = bare
     .split('*')
-    .map(leadingWords)
+    .map((part) => withoutTimeAndPlace(leadingWords(part)))
     .filter((words) => words.length > 0);
-  const words = withoutTimeAndPlace(second.length > 0 && GO_BETWEEN.test(first.join(' ')) ? second : first);
+  const words = second.length > 0 && GO_BETWEEN.test(first.join(' ')) ? second : first;
   return words.every((word) => PLAIN_WORDS.has(word)) ? null : words.slice(0, MOST_WORDS).join(' ');
 });
 

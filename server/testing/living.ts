@@ -1,15 +1,15 @@
 // A generated household, lived day by day on the real server by a member who looks in once a week.
-import type { BillDecision } from '../../../core/bills/api';
-import { type BillQuestion, billQuestions } from '../../../core/bills/questions';
-import { type Day, daysBetween, shiftDay } from '../../../core/days';
-import { PAY_OFFER_ID } from '../../../core/finding/api';
-import { groupBy } from '../../../core/groupBy';
-import { sumCents } from '../../../core/money';
-import type { Snapshot } from '../../../core/snapshot';
-import { balanceOn } from '../../../core/testing/household';
-import type { Household, TrueBill, TrueMovement } from '../../../core/testing/household/types';
-import type { TestMember } from '../../testing/client';
-import { startStandIn } from '../../testing/standIn';
+import type { BillDecision } from '../../core/bills/api';
+import { type BillQuestion, billQuestions } from '../../core/bills/questions';
+import { type Day, daysBetween, shiftDay } from '../../core/days';
+import { PAY_OFFER_ID } from '../../core/finding/api';
+import { groupBy } from '../../core/groupBy';
+import { sumCents } from '../../core/money';
+import type { Snapshot } from '../../core/snapshot';
+import { balanceOn } from '../../core/testing/household';
+import type { Household, TrueBill, TrueMovement } from '../../core/testing/household/types';
+import type { TestMember } from './client';
+import { startStandIn } from './standIn';
 
 const WINDOW_DAYS = 30;
 
