@@ -46,10 +46,9 @@ export function keptBackFor(ahead: Obligations, windowEnd: Day, today: Day): num
 }
 
 export interface Relief {
-  /** The paydays that it takes, in order. */
-  days: Day[];
-  /** Whether checking itself lasts until then. */
-  lasts: boolean;
+  day: Day;
+  /** That pay alone makes it up, the pay through that day does, or money is short until then. */
+  kind: 'onePay' | 'severalPays' | 'shortUntil';
 }
 
 /** When pay mends a shortfall for good, or null if it does not. `heldCents` is what `left` holds for cards and cushion. */
@@ -58,15 +57,15 @@ export function reliefFrom(
   { left, pay, heldCents }: { left: readonly number[]; pay: readonly Pay[]; heldCents: number },
   today: Day,
 ): Relief | null {
-  const days: Day[] = [];
-  let paidCents = 0;
-  for (const { day, amountCents } of pay) {
-    days.push(day);
-    paidCents += amountCents;
+  const steady = pay.filter(({ day }) => {
     const after = left.slice(daysBetween(today, day) + 1);
-    if (paidCents >= shortCents && after.length && after.every((cents) => cents >= 0)) {
-      return { days, lasts: left.every((cents) => cents + heldCents >= 0) };
-    }
-  }
-  return null;
+    return after.length > 0 && after.every((cents) => cents >= 0);
+  });
+  const [first] = steady;
+  if (!first) return null;
+  const leastCents = Math.min(...left);
+  const enough = pay[Math.ceil(shortCents / first.amountCents) - 1];
+  if (first === pay[0] && enough === first && leastCents + heldCents >= 0) return { day: first.day, kind: 'onePay' };
+  if (leastCents < 0) return { day: first.day, kind: 'shortUntil' };
+  return enough ? { day: enough.day, kind: 'severalPays' } : null;
 }

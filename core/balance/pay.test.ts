@@ -65,3 +65,9 @@ test('pay that does not come is awaited, then not counted on, and is taken howev
 test('a payday from before the pay was set raises no question', () => {
   assert.equal(standing('2027-03-10', []).short, null);
 });
+
+test('a payday that was paid stays paid when a larger client appears, and a new client’s larger pay counts', () => {
+  const deposits = [...HISTORY, deposit('2027-03-19', 1400_00), deposit('2027-04-02', 3000_00, 'birch')];
+  assert.equal(standing('2027-04-02', [...deposits, deposit('2027-03-05', 3000_00, 'birch')]).short, null);
+  assert.equal(standing('2027-04-06', deposits).short, null);
+});

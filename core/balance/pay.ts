@@ -40,6 +40,10 @@ const centsOff = (deposit: Deposit, amountCents: number): number => Math.abs(dep
 const isNearAmount = (deposit: Deposit, { amountCents }: Payday): boolean =>
   amountCents !== undefined && centsOff(deposit, amountCents) * 4 <= amountCents;
 
+/** Someone with several clients may be paid more than they count on, by one who is new. */
+const outdoes = ({ payer, amountCents }: Deposit, payday: Payday): boolean =>
+  payer !== null && amountCents > (payday.amountCents ?? Infinity);
+
 /** Of those who paid around the last paydays, twice or about the right amount, the one who paid most. */
 function payerOf(payday: Payday, deposits: readonly Deposit[], paydays: readonly Day[]): string | null {
   const spans = paydays.map((day) => ({ day, from: shiftDay(day, -DAYS_EARLY), through: shiftDay(day, DAYS_LATE) }));
@@ -71,14 +75,18 @@ export function payStanding({ settings, deposits, payConfirmedOn }: PayFacts, to
   const { payday } = settings;
   if (!payday) return null;
   const newestFirst = paydaysBetween(payday, shiftDay(today, -PAY_HISTORY_DAYS), shiftDay(today, DAYS_EARLY)).reverse();
-  const payer = payerOf(payday, deposits, newestFirst.filter((day) => day <= today).slice(0, PAYDAYS_HEEDED));
 
-  // A deposit, however late, is a payday's until the next one's can come.
-  const recent = newestFirst.slice(0, PAYDAYS_HEEDED).map((day) => {
+  const recent = newestFirst.slice(0, PAYDAYS_HEEDED).map((day, index) => {
+    // Each payday goes by what was known on it, so that one that was paid stays paid when the payer changes.
+    const before = newestFirst.slice(index).filter((each) => each <= today);
+    const payer = payerOf(payday, deposits, before.slice(0, PAYDAYS_HEEDED));
+    // A deposit, however late, is a payday's until the next one's can come.
     const from = shiftDay(day, -DAYS_EARLY);
     const until = shiftDay(paydayFrom(payday, shiftDay(day, 1)), -DAYS_EARLY);
     const inSpan = deposits.filter(({ date }) => date >= from && date < until);
-    return { day, came: payAmong(inSpan, payday, payer), overdue: daysBetween(day, today) >= DAYS_LATE };
+    const pay = payAmong(inSpan, payday, payer);
+    const came = pay.length || day > today ? pay : inSpan.filter((deposit) => outdoes(deposit, payday));
+    return { day, came, overdue: daysBetween(day, today) >= DAYS_LATE };
   });
   const given = recent.filter(({ day }) => day >= payday.date);
   const arrivedThrough = given.find(({ came }) => came.length)?.day ?? today;

@@ -77,6 +77,16 @@ test('a card payment on its way, and interest on a card being paid down, move no
   ]);
 });
 
+test('a payment above a card’s bill is one reason, which costs only what it took off the carried debt', () => {
+  const card = anAccount({ id: 'card', type: 'creditCard', balanceCents: 4200_00, carriedCents: 4000_00 });
+  const bills = [{ ...bill('Card', 120_00, 25), paysCardId: 'card' }];
+  const then = { ...aLedger({ accounts: [anAccount(), card], bills }), today: TODAY };
+  const paidBy = moved('Maple Card Payment', -500_00);
+  const arrived = [paidBy, moved('Payment Received', 500_00, 'card')];
+  const now = { ...holding(then, arrived), occurrences: [{ ...untouched('Card', '2027-03-25'), paidBy }] };
+  assert.deepEqual(explain(then, now, arrived), [['paidDown', -180_00]]);
+});
+
 test('when every transaction is known, the reasons add up with nothing left over', () => {
   const movements = fc.array(fc.tuple(someCents, fc.boolean(), fc.constantFrom('checking', 'a0', 'a1')), {
     maxLength: 6,

@@ -14,13 +14,24 @@ export interface NewMovement extends Movement {
 
 type MovementCause = 'purchases' | 'moneyIn' | 'transfers' | 'cardPayments' | 'interest';
 type BillCause =
-  'paid' | 'partPaid' | 'unpaid' | 'inView' | 'added' | 'removed' | 'price' | 'spread' | 'waiting' | 'dropped';
+  | 'paid'
+  | 'partPaid'
+  | 'paidDown'
+  | 'unpaid'
+  | 'inView'
+  | 'added'
+  | 'removed'
+  | 'price'
+  | 'spread'
+  | 'waiting'
+  | 'dropped';
 
 export interface BillReason {
   cause: BillCause;
   cents: number;
   name: string;
   dueDate: Day;
+  paysCard: boolean;
   /** What was set aside and what was paid or, for a price, the bill's amount then and now. */
   fromCents: number;
   toCents: number;
@@ -66,12 +77,21 @@ function billReasons(then: Look, now: Look, ledger: DatedLedger, untold: Map<str
         ? (entry?.payments ?? []).flatMap(({ id }) => untold.get(id ?? '') ?? [])
         : [];
     const releasedCents = (was?.heldCents ?? 0) - (is?.heldCents ?? 0);
-    if (!releasedCents && (!payments.length || entry?.bill.paysCardId)) continue;
+    const paysCard = Boolean(entry?.bill.paysCardId);
+    if (!releasedCents && (!payments.length || paysCard)) continue;
     for (const { id } of payments) untold.delete(id);
 
     const [fromCents, toCents] =
       cause === 'price' ? [was?.billCents ?? 0, is?.billCents ?? 0] : [releasedCents, 0 - netOf(payments)];
-    const reason = reasons.get(`${billId} ${cause}`) ?? { cause, name, dueDate, cents: 0, fromCents: 0, toCents: 0 };
+    const reason = reasons.get(`${billId} ${cause}`) ?? {
+      cause,
+      name,
+      dueDate,
+      paysCard,
+      cents: 0,
+      fromCents: 0,
+      toCents: 0,
+    };
     const kept = cause === 'price' ? { fromCents: 0, toCents: 0 } : reason;
     reasons.set(`${billId} ${cause}`, {
       ...reason,
@@ -114,6 +134,15 @@ function movementReasons(movements: NewMovement[], ledger: DatedLedger, cardCent
   });
 }
 
+/** A payment above a card's bill also clears new spending. Told apart, the two would be large and opposite. */
+function withCardSideJoined(moves: Reason[], bills: BillReason[]): Reason[] {
+  const cardSide = moves.find(({ cause, cents }) => cause === 'cardPayments' && cents > 0);
+  const bill = bills.find(({ cause, paysCard, cents }) => cause === 'paid' && paysCard && cents < 0);
+  if (!cardSide || !bill) return [...moves, ...bills];
+  const joined: Reason = { ...bill, cause: 'paidDown', cents: bill.cents + cardSide.cents };
+  return [...moves.filter((move) => move !== cardSide), ...bills.map((each) => (each === bill ? joined : each))];
+}
+
 /**
  * `arrived` holds the transactions since then, or is null while they cannot be fetched. What they leave unexplained,
  * such as a tip or a balance that was typed, is a reason of its own.
@@ -150,11 +179,8 @@ export function reasonsSince(
     { cause: 'formula', cents: totalCents - now.totalCents },
   ];
   const cardCents = beyondBalance(now.accounts) - beyondBalance(then.accounts);
-  const told = [
-    ...(arrived ? movementReasons([...untold.values()], ledger, cardCents) : []),
-    ...bills,
-    ...sums.filter(({ cents }) => cents),
-  ];
+  const moves = arrived ? movementReasons([...untold.values()], ledger, cardCents) : [];
+  const told = [...withCardSideJoined(moves, bills), ...sums.filter(({ cents }) => cents)];
   const restCents = totalCents - then.totalCents - sumCents(told, ({ cents }) => cents);
   // Those that moved nothing are a reassurance, and come last.
   const all: Reason[] = restCents ? [...told, { cause: 'balances', cents: restCents }] : told;

@@ -102,7 +102,3 @@ export function smartBalanceOf(ledger: Ledger, today: Day): BalancePicture | nul
 /** Until a bank has given one balance, the number would be made of zeros that are not true. */
 export const hasKnownBalance = (picture: BalancePicture | null): picture is BalancePicture =>
   picture !== null && picture.counted.some(({ balanceKnown }) => balanceKnown);
-
-export function subtractedCards({ subtractCards }: FormulaSettings, counted: readonly Account[]): Account[] {
-  return subtractCards ? counted.filter(({ type }) => type === 'creditCard') : [];
-}

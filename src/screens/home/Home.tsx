@@ -17,6 +17,7 @@ import { useToday } from '../../hooks/data/useSnapshot';
 import { useClock } from '../../hooks/device/useClock';
 import { useAddFile } from '../../hooks/statements/useAddFile';
 import type { HomePageProps } from '../../navigation/types';
+import { deviceTime } from '../../utils/deviceClock';
 import { InstitutionNotice } from '../accounts/InstitutionNotice';
 import { OwedToYou } from '../reminders/OwedToYou';
 import { BalanceCard } from './BalanceCard';
@@ -29,7 +30,7 @@ import { ToReview } from './ToReview';
 export function Home(): ReactElement {
   const ledger = useLedger();
   const today = useToday();
-  const greeting = useClock(() => greetingAt(new Date().getHours()));
+  const greeting = useClock(() => greetingAt(Number(deviceTime(new Date()).slice(0, 2))));
   const { update } = useInstitutionActions();
   const picture = useMemo(() => ledger && smartBalanceOf(ledger, ledger.today), [ledger]);
   const linked = ledger !== null && ledger.institutions.length > 0;

@@ -4,6 +4,7 @@ import { TextLink } from '../../components/common/TextLink';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/look/usePalette';
 import { useAccountQuestions } from '../accounts/useAccountQuestions';
+import { useBillQuestions } from '../bills/useBillQuestions';
 import { useFormulaQuestions } from '../formula/useFormulaQuestions';
 import { useReminderQuestions } from '../reminders/useReminderQuestions';
 import { useStatementQuestions } from '../statements/useStatementQuestions';
@@ -16,6 +17,7 @@ export function Questions(): ReactElement | null {
   const questions = [
     ...useAccountQuestions(),
     ...useStatementQuestions(),
+    ...useBillQuestions(),
     ...useFormulaQuestions(),
     ...useReminderQuestions(),
     ...useNotificationQuestions(),

@@ -36,11 +36,12 @@ function shortfallLine(ledger: DatedLedger, picture: BalancePicture, sure: boole
   if (pay?.awaited === ledger.today) return 'Your pay is due today. It counts once it arrives.';
   if (pay?.awaited) return `We haven’t seen your ${shortDay(pay.awaited)} pay yet. It counts once it arrives.`;
   const heldCents = balance.cardsCents + balance.cushionCents;
-  const relief = sure && left && reliefFrom(-afterWaitingCents, { left, pay: ahead.pay, heldCents }, ledger.today);
-  if (!relief) return TIGHT;
-  const day = shortDay(relief.days.at(-1) ?? ledger.today);
-  if (!relief.lasts) return `Things are tight until your pay on ${day}.`;
-  return `Your pay ${relief.days.length > 1 ? 'through' : 'on'} ${day} covers this.`;
+  const relief = left && reliefFrom(-afterWaitingCents, { left, pay: ahead.pay, heldCents }, ledger.today);
+  if (!relief || !pay) return TIGHT;
+  if (!sure) return `This is before your pay on ${shortDay(pay.next)}.`;
+  const day = shortDay(relief.day);
+  if (relief.kind === 'shortUntil') return `Things are tight until your pay on ${day}.`;
+  return `Your pay ${relief.kind === 'onePay' ? 'on' : 'through'} ${day} covers this.`;
 }
 
 function coveredLine(picture: BalancePicture, today: Day): string {

@@ -2,6 +2,7 @@ import type { BillReason, NewMovement, Reason } from '../../../core/balance/reas
 import { type Day, daysBetween } from '../../../core/days';
 import { longDay, shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
+import { readsAsCash, readsAsFee, readsAsPersonToPerson, readsAsTransfer } from '../../../core/movements/kinds';
 import { payeeName } from '../../../core/movements/payee';
 import { countOf } from '../../../core/text';
 import type { IconName } from '../../constants/icons';
@@ -33,6 +34,12 @@ function whoWords(movements: readonly NewMovement[]): string | undefined {
   return largest && payeeName(largest.merchant) + others;
 }
 
+const isPurchase = (movement: NewMovement): boolean =>
+  ![readsAsFee, readsAsCash, readsAsTransfer, readsAsPersonToPerson].some((readsAs) => readsAs(movement));
+
+const spendingTitle = (movements: readonly NewMovement[]): string =>
+  movements.every(isPurchase) ? countOf(movements.length, 'purchase') : 'Money out';
+
 function paidDetail({ cents, fromCents, toCents }: BillReason): string {
   if (!cents) return 'Already set aside';
   if (!toCents) return 'No longer set aside';
@@ -49,6 +56,10 @@ function billWords(reason: BillReason): ReasonWords {
       return { icon: 'checkmark', tone: 'green', title: `${name} was paid`, detail: paidDetail(reason) };
     case 'partPaid':
       return { icon: 'checkmark', tone: 'green', title: `Part of ${name} was paid`, detail: paidDetail(reason) };
+    case 'paidDown': {
+      const detail = reason.cents < 0 ? 'The extra brought your debt down' : 'Already counted';
+      return { icon: 'checkmark', tone: 'green', title: `${name} was paid`, detail };
+    }
     case 'price': {
       const title = `${name} costs ${toCents > fromCents ? 'more' : 'less'}`;
       return {
@@ -85,7 +96,7 @@ export function reasonWords(reason: Reason, itemised: boolean): ReasonWords {
     case 'purchases':
       return {
         icon: 'bag-outline',
-        title: countOf(reason.movements.length, 'purchase'),
+        title: spendingTitle(reason.movements),
         detail: whoWords(reason.movements),
       };
     case 'moneyIn':
