@@ -40,7 +40,7 @@ export interface Account {
   balanceCents: number;
   /** False until the bank has given a balance; `balanceCents` is then 0 and must not be shown. */
   balanceKnown: boolean;
-  /** When a balance was last given. Transactions may have moved it since. */
+  /** When it was last given, unless that was the bank's latest update. Transactions may have moved it since. */
   balanceAsOf: Instant | null;
   /** The balance is a debt, as on a card or a loan. */
   owed: boolean;

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { ACCOUNT_LIMITS } from '../../core/accounts/limits';
 import { LIMITS_OF_USE } from '../../core/limits';
 import { BankTrouble } from '../providers/bankProvider';
 import { signUp } from '../testing/client';
 import { linkedScene, unlinkedScene } from '../testing/feedScene';
+import { EVERYDAY_ACCOUNTS } from '../testing/scriptedBank';
 import { eventually } from '../testing/time';
+import { inTimeToReply } from './waiting';
 
 const failing = (trouble) => async () => Promise.reject(new BankTrouble(trouble, 'SCRIPTED'));
 
@@ -122,4 +125,52 @@ test('a provider that is down gets a calm refusal, and another member’s link i
   await me.refused(503, 'POST', '/links', {});
   await me.refused(503, 'GET', '/banks?q=pine');
   assert.equal((await me.call('GET', `/links/${id}`)).status, 'waiting');
+});
+
+test('signing in again is not a success while the bank still does not work', async (t) => {
+  const { server, me, pine } = await linkedScene(t);
+  t.mock.method(server.provider, 'readChanges', failing('outage'));
+  assert.equal((await server.link(me, pine, { institutionId: (await me.institution()).id })).status, 'unavailable');
+});
+
+test('a link that succeeds after it was reported unavailable asks for its types to be confirmed', async (t) => {
+  const { server, me, pine, moveTo } = await unlinkedScene(t);
+  pine.trouble = 'outage';
+  assert.equal((await server.link(me, pine)).status, 'unavailable');
+  pine.trouble = null;
+  moveTo('2027-03-10T12:10:00Z');
+  await eventually(async () => assert.equal(await me.total(), 900_00));
+  const { accounts, unconfirmedAccountIds: ids } = await me.snapshot();
+  assert.deepEqual(ids, [accounts[0].id, accounts[1].id]);
+  await me.call('POST', '/accounts/confirm', { ids });
+  assert.deepEqual((await me.snapshot()).unconfirmedAccountIds, []);
+});
+
+test('a provider that hangs is given up on before the app would give up on us', async (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const asking = inTimeToReply(new Promise(() => {}));
+  t.mock.timers.tick(10_000);
+  await assert.rejects(asking, BankTrouble);
+});
+
+test('a login with more accounts than there is room for is refused, with the reason, and revoked', async (t) => {
+  const many = Array.from({ length: ACCOUNT_LIMITS.accounts + 1 }, (_, n) => [`a${n}`, EVERYDAY_ACCOUNTS.checking]);
+  const { server, me, pine } = await unlinkedScene(t, Object.fromEntries(many));
+  const { status, reason } = await server.link(me, pine);
+  assert.deepEqual([status, (await me.snapshot()).accounts], ['unavailable', []]);
+  assert.match(reason, /room for 150 accounts/);
+  await eventually(() => assert.deepEqual(pine.liveConnections, []));
+});
+
+test('refreshing and linking go on after the clock has jumped far ahead and been put right', async (t) => {
+  const { server, me, pine, moveTo } = await linkedScene(t);
+  moveTo('2027-03-30T12:00:00Z');
+  await me.call('POST', '/institutions/refresh');
+  await server.link(me, server.bank('Oak Bank', { card: EVERYDAY_ACCOUNTS.card }));
+  moveTo('2027-03-10T12:30:00Z');
+  pine.add('checking', -10_00, 'Birch Books');
+  await me.call('POST', '/institutions/refresh');
+  assert.equal(await me.total(), 590_00);
+  assert.deepEqual((await server.link(me, pine)).accountIds, []);
+  assert.equal(await me.total(), 590_00);
 });

@@ -60,7 +60,11 @@ export async function readHoldings(db: Db, memberId: string, installation: Insta
   const { logins, accounts: rows, shares } = await readHoldingRows(db, memberId);
   const live = logins.filter((login) => !isRetired(login, logins, installation));
   const { doubts, heldOutIds } = doubtsAmong(live, rows);
-  const accounts = rows.map((row) => ({ ...accountOf(row), awaitsAnswer: heldOutIds.has(row.id) }));
+  const contactWith = new Map(logins.map(({ id, data_as_of, last_sync_at }) => [id, data_as_of ?? last_sync_at]));
+  const accounts = rows.map((row): Account => {
+    const isBehind = !row.closed && (row.balance_at ?? Infinity) < (contactWith.get(row.institution_id) ?? Infinity);
+    return { ...accountOf(row), ...(!isBehind && { balanceAsOf: null }), awaitsAnswer: heldOutIds.has(row.id) };
+  });
   const liveIds = new Set(live.map(({ id }) => id));
   return {
     institutions: logins.map((login) => institutionOf(login, !liveIds.has(login.id), shares)),
@@ -93,7 +97,7 @@ function institutionOf(row: Login, retired: boolean, shares: readonly SharedAcco
   };
 }
 
-/** Only `readHoldings` knows whether it awaits an answer. */
+/** Only `readHoldings` knows whether it awaits an answer, and whether its balance is behind its bank's data. */
 export function accountOf(row: AccountRow): Account {
   return {
     id: row.id,

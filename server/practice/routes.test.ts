@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
+import { addKeptAccount } from '../ledger/keptAccounts';
+import { changeAndFollow } from '../members/following';
 import { signUp } from '../testing/client';
 import { feedOf } from '../testing/feedScene';
 import { linkPracticeBank, submitForm } from '../testing/practicePages';
@@ -158,4 +160,40 @@ test('a page opens only with its own token, and only for a while', async (t) => 
 test('an app on another origin can still tell that the bank’s tab is open', async (t) => {
   const { url } = await practising(t);
   assert.equal((await fetch(url)).headers.get('cross-origin-opener-policy'), 'unsafe-none');
+});
+
+test('a renamed account, a replaced card and a lost connection each leave the same accounts and number', async (t) => {
+  const { server, me, institutionId, press, start } = await practising(t);
+  const held = async () => [
+    (await me.snapshot()).accounts.map(({ id }) => id),
+    await me.total(),
+    await me.transactions(),
+  ];
+  const before = await held();
+  assert.equal((await press({ action: 'rename', account: 'checking', name: ' ' })).status, 400);
+  assert.match((await press({ action: 'rename', account: 'checking', name: 'Bills' })).text, /is now Bills/);
+  for (let presses = 0; presses < 2; presses++) await press({ action: 'replaceCard', name: '7730' });
+  assert.deepEqual([await held(), (await me.account('Maple Card')).mask], [before, '9087']);
+
+  assert.match((await press({ action: 'lose' })).text, /The connection is lost/);
+  assert.equal((await me.institution()).problem, 'linkAgain');
+  await press({ action: 'rename', account: 'checking', name: 'Household' });
+  await press({ action: 'replaceCard', name: '9087' });
+  await submitForm((await me.call('POST', '/links', { institutionId })).url, { action: 'connect' });
+  await eventually(async () => assert.equal((await me.institution()).status, 'active'));
+  await syncsSettled(server);
+  assert.deepEqual([await held(), await me.alerts(), await me.total()], [before, [], start]);
+});
+
+test('practice money retires once the member has an account of their own', async (t) => {
+  const { server, me, press } = await practising(t);
+  await changeAndFollow(server.context, me.id, (change) =>
+    addKeptAccount(change, { name: 'My Checking', type: 'checking', balanceCents: 50_00 }),
+  );
+  await press(SPEND);
+  await me.call('POST', '/institutions/refresh');
+  const { institutions, accountDoubts } = await me.snapshot();
+  assert.deepEqual([institutions.map(({ retired }) => retired), accountDoubts], [[true, false], []]);
+  assert.deepEqual([await me.total(), await me.alerts()], [50_00, []]);
+  await me.refused(409, 'POST', '/links', {});
 });

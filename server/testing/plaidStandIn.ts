@@ -6,12 +6,21 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { BankTrouble, isRemoval } from '../providers/bankProvider';
-import { CODE_FOR, wireAccount, wireError, wireSessions, wireTransaction } from './plaidWire';
+import { BREAKS_CONTRACT, CODE_FOR, wireAccount, wireError, wireSessions, wireTransaction } from './plaidWire';
 import { changesSeenBy, type ScriptedAccounts, type ScriptedBank } from './scriptedBank';
 import { ScriptedProvider } from './scriptedProvider';
 
 const KEY_ID = 'stand-in-key';
 const SECRET = 'stand-in-secret';
+
+const NOT_READY = {
+  added: [],
+  modified: [],
+  removed: [],
+  next_cursor: '',
+  has_more: false,
+  transactions_update_status: 'NOT_READY',
+};
 
 /** `rewrite` changes the reply that would have been given. */
 export type PlaidFault = 'hang' | 'rateLimit' | 'nonsense' | { code: string } | { rewrite(reply: any): unknown };
@@ -31,6 +40,8 @@ export async function startPlaidStandIn() {
     /** Its banks, and the switch that takes it down. */
     provider,
     pageSize: 500,
+    /** Until the operator has chosen one in the dashboard, production opens no link. */
+    hasDataTransparencyUseCase: true,
     /** Asked before each answer. */
     fault: null as ((path: string, body: any) => PlaidFault | null | undefined | false) | null,
     calls: [] as { path: string; body: any }[],
@@ -40,6 +51,7 @@ export async function startPlaidStandIn() {
 
   const routes: Record<string, (body: any) => Promise<object>> = {
     async '/link/token/create'({ access_token, webhook }) {
+      if (!standIn.hasDataTransparencyUseCase) throw new BankTrouble('misconfigured', 'INVALID_LINK_CUSTOMIZATION');
       const { linkToken, url } = await provider.startLink({ accessToken: access_token });
       standIn.webhookUrl = webhook;
       return { link_token: linkToken, hosted_link_url: url };
@@ -63,6 +75,7 @@ export async function startPlaidStandIn() {
     }),
     async '/transactions/sync'({ access_token, cursor = '0', count = 100 }) {
       const connection = provider.connection(access_token);
+      if (connection.bank.notReady) return NOT_READY;
       const end = Math.min(Number(cursor) + Math.min(count, standIn.pageSize), connection.log.length);
       const changes = changesSeenBy(connection, Number(cursor), end);
       const page = {
@@ -79,9 +92,10 @@ export async function startPlaidStandIn() {
     '/institutions/search': async ({ query }) => ({
       institutions: (await provider.searchBanks(query)).map(({ id, name }) => ({ institution_id: id, name })),
     }),
-    '/institutions/get_by_id': async ({ institution_id }) => ({
-      institution: { institution_id, name: provider.banks.find(({ id }) => id === institution_id)?.name },
-    }),
+    '/institutions/get_by_id': async ({ institution_id }) => {
+      const { name, oauth } = provider.banks.find(({ id }) => id === institution_id) ?? {};
+      return { institution: { institution_id, name, oauth } };
+    },
     async '/webhook_verification_key/get'({ key_id }) {
       if (provider.down) throw new BankTrouble('hiccup', CODE_FOR.hiccup);
       if (key_id !== KEY_ID) throw new BankTrouble('gone', 'INVALID_WEBHOOK_VERIFICATION_KEY_ID');
@@ -101,13 +115,14 @@ export async function startPlaidStandIn() {
     if (fault === 'rateLimit') return send(429, wireError('RATE_LIMIT_EXCEEDED'));
     if (fault && 'code' in fault) return send(400, wireError(fault.code));
     if (request.headers['plaid-secret'] !== SECRET) return send(400, wireError(CODE_FOR.misconfigured));
+    if (BREAKS_CONTRACT[path]?.(body)) return send(400, wireError('INVALID_FIELD'));
     try {
       const reply = { ...(await routes[path]?.(body)), request_id: 'request' };
       return send(200, fault ? fault.rewrite(reply) : reply);
     } catch (error) {
       if (!(error instanceof BankTrouble)) throw error;
       const code = error.code === 'SCRIPTED' ? CODE_FOR[error.trouble] : error.code;
-      return send(error.trouble === 'hiccup' ? 500 : 400, wireError(code));
+      return send(error.trouble === 'hiccup' ? 500 : 400, { ...wireError(code), request_id: 'request' });
     }
   }
 

@@ -28,11 +28,11 @@ export const wireError = (code: string) => ({
   display_message: null,
 });
 
-export function wireAccount({ id, name, mask, type, currency, currentCents, availableCents }: BankAccount) {
+export function wireAccount({ id, name, mask, type, currency, currentCents, availableCents, ...rest }: BankAccount) {
   const balances = {
     current: dollars(currentCents),
     available: dollars(availableCents),
-    limit: null,
+    limit: dollars(rest.overdraftCents || null),
     iso_currency_code: currency,
     unofficial_currency_code: null,
   };
@@ -77,6 +77,22 @@ export function wireTransaction(item: BankTransaction) {
     unofficial_currency_code: null,
   };
 }
+
+const MOST_DAYS = 730;
+
+/** Whether Plaid's documentation says that it refuses this request, with INVALID_FIELD. */
+export const BREAKS_CONTRACT: Record<string, (body: any) => boolean> = {
+  '/link/token/create': ({ hosted_link: hosted, user, transactions, products, access_token, ...body }) =>
+    [
+      !(body.client_name && body.language && body.country_codes?.length && body.webhook && hosted),
+      !user?.client_user_id || user.client_user_id.includes('@'),
+      Boolean(products?.length) === Boolean(access_token),
+      transactions?.days_requested > MOST_DAYS,
+      hosted?.is_mobile_app && !(body.redirect_uri && hosted.completion_redirect_uri),
+    ].some(Boolean),
+  '/transactions/sync': ({ cursor, count }) => cursor === null || count > 500,
+  '/institutions/search': ({ query }) => !query,
+};
 
 export function wireSessions({ state, publicTokens }: LinkVisit) {
   if (state === 'open') return [];

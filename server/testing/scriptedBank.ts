@@ -12,6 +12,8 @@ export interface ScriptedAccount {
   currency?: string;
   /** False makes the bank leave out its available balance. */
   givesAvailable?: boolean;
+  /** A line that the bank counts as available. */
+  overdraftCents?: number;
   /** False makes the bank stop listing it. */
   listed?: boolean;
 }
@@ -51,6 +53,10 @@ export class ScriptedBank {
   historyComplete = true;
   /** The bank holds back transactions dated before this day from a new connection, until `sendOlderHistory`. */
   firstWaveFrom: Day | null = null;
+  /** The provider has no transactions to give yet. */
+  notReady = false;
+  /** Its sign-in refuses a web view. */
+  oauth = false;
   /** The zone whose today new transactions are dated. */
   timeZone = 'UTC';
   /** Awaited after a sync's changes are read and before they are given. */
@@ -68,6 +74,10 @@ export class ScriptedBank {
 
   get id() {
     return `ins_${this.name.replace(/\W/g, '').toLowerCase()}`;
+  }
+
+  get entries() {
+    return [...this.ledger.values()];
   }
 
   get liveConnections() {
@@ -115,9 +125,30 @@ export class ScriptedBank {
     const entry = this.ledger.get(id);
     if (!entry) return;
     if (!entry.pending) this.move(entry.accountId, -entry.amountCents);
-    this.ledger.delete(id);
-    this.holds.delete(id);
-    for (const { log } of this.connections) log.push({ removedId: id });
+    this.withdraw(id);
+  }
+
+  /** Takes an entry back and gives it again under a new id. */
+  reissue(entry: BankTransaction, changes: Partial<BankTransaction> = {}) {
+    this.withdraw(entry.id);
+    return this.record({ ...entry, id: `t${++this.serial}`, pendingId: null, ...changes });
+  }
+
+  /** Lists an account under a new id, and gives its new key. Its entries come again under new ids, or only its holds. */
+  reissueAccount(key: string, changes: Partial<ScriptedAccount>, { withHistory = true } = {}) {
+    const newKey = `${key}+`;
+    this.accounts[newKey] = { ...this.accounts[key]!, ...changes };
+    delete this.accounts[key];
+    for (const entry of this.entries.filter(({ accountId }) => accountId === key)) {
+      if (withHistory || entry.pending) this.reissue(entry, { accountId: newKey });
+      else this.ledger.delete(entry.id);
+    }
+    return newKey;
+  }
+
+  /** The provider forgets every connection to this login. */
+  loseConnections() {
+    for (const connection of this.connections) connection.revoked = true;
   }
 
   sendOlderHistory() {
@@ -144,14 +175,22 @@ export class ScriptedBank {
         currency = 'USD',
         givesAvailable = true,
         listed = true,
+        overdraftCents = 0,
       } = account;
       const debt = type === 'creditCard';
-      let free = debt ? CREDIT_LIMIT_CENTS - Number(balanceCents) : Number(balanceCents);
+      let free = debt ? CREDIT_LIMIT_CENTS - Number(balanceCents) : Number(balanceCents) + overdraftCents;
       for (const hold of this.holds.values()) if (hold.accountId === key) free += Math.min(hold.amountCents, 0);
       const availableCents = givesAvailable && balanceCents !== null ? free : null;
       const id = `${itemId}-${key}`;
-      return listed ? [{ id, name, mask, type, debt, currency, currentCents: balanceCents, availableCents }] : [];
+      const balances = { currentCents: balanceCents, availableCents, overdraftCents };
+      return listed ? [{ id, name, mask, type, debt, currency, ...balances }] : [];
     });
+  }
+
+  private withdraw(id: string) {
+    this.ledger.delete(id);
+    this.holds.delete(id);
+    for (const { log } of this.connections) log.push({ removedId: id });
   }
 
   private record(entry: BankTransaction) {

@@ -59,13 +59,13 @@ export class ScriptedProvider implements BankProvider {
     return [...new Map(found.map(({ id, name }) => [id, { id, name }])).values()];
   }
 
-  async startLink({ accessToken }: Partial<LinkOpening>) {
+  async startLink({ accessToken, bankId }: Partial<LinkOpening>) {
     this.answerIfUp();
     const repairs = accessToken ? this.connection(accessToken, { needsBank: false }).bank : undefined;
     const linkToken = `link-${++this.serial}`;
     const url = `about:blank#${linkToken}`;
     this.pages.push({ linkToken, url, repairs, state: 'open', publicTokens: [] });
-    return { linkToken, url };
+    return { linkToken, url, needsBrowser: this.banks.some(({ id, oauth }) => id === bankId && oauth) };
   }
 
   async readLink(linkToken: string): Promise<LinkVisit> {
@@ -96,7 +96,8 @@ export class ScriptedProvider implements BankProvider {
 
   async readChanges(accessToken: string, cursor: string | null) {
     const connection = this.connection(accessToken);
-    const { historyComplete } = connection.bank;
+    const { historyComplete, notReady } = connection.bank;
+    if (notReady) return { changes: [], cursor: null, historyComplete: false };
     const read = { changes: changesSeenBy(connection, Number(cursor)), cursor: String(connection.log.length) };
     await connection.bank.beforeAnswering?.();
     return { ...read, historyComplete };

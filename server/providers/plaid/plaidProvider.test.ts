@@ -40,21 +40,25 @@ async function adapter(t: TestContext, setup = {}) {
   return { standIn, provider, pine, accessToken, withRow, read, hear, callsTo };
 }
 
-test('a link asks for transactions, a repair does not, and only a registered address makes it a mobile link', async (t) => {
+test('a link asks for two years of transactions, a repair for none, and a mobile link has both of its addresses', async (t) => {
   const { provider, accessToken, callsTo } = await adapter(t);
   await provider.startLink({ memberId: 'member' });
   await provider.startLink({ memberId: 'member', accessToken });
   const [fresh, repair] = callsTo('/link/token/create');
   assert.deepEqual(
-    [fresh.products, fresh.hosted_link, fresh.user],
-    [['transactions'], {}, { client_user_id: 'member' }],
+    [fresh.products, fresh.transactions, fresh.hosted_link, fresh.user],
+    [['transactions'], { days_requested: 730 }, {}, { client_user_id: 'member' }],
   );
   assert.deepEqual([repair.products, repair.access_token], [undefined, accessToken]);
   assert.deepEqual([await provider.searchBanks(''), callsTo('/institutions/search')], [[], []]);
 
   const mobile = await adapter(t, { redirectUri: 'https://example.com/back' });
   await mobile.provider.startLink({ memberId: 'member' });
-  assert.deepEqual(mobile.callsTo('/link/token/create')[0].hosted_link, { is_mobile_app: true });
+  await mobile.provider.startLink({ memberId: 'member', onPhone: true });
+  assert.deepEqual(
+    mobile.callsTo('/link/token/create').map(({ hosted_link }) => hosted_link),
+    [{}, { is_mobile_app: true, completion_redirect_uri: 'mindfulbudgeting://linked' }],
+  );
 });
 
 test('a pass that is disturbed starts again from its first cursor', async (t) => {
@@ -84,9 +88,33 @@ test('a bank’s text becomes one bounded line, and its amounts are rounded', as
   const rowWith = async (fields: object) => (await read(withRow(fields))).changes[0] as BankTransaction;
   assert.equal((await rowWith({ merchant_name: 'A\0B\r\nC \ud800' })).merchant, 'A B C');
   assert.equal((await rowWith({ merchant_name: '🙂'.repeat(5000) })).merchant, `${'🙂'.repeat(99)}…`);
-  assert.equal((await rowWith({ merchant_name: ' ' })).merchant, 'CORNER GROCER');
+  assert.equal((await rowWith({ merchant_name: ' ', name: 'CORNER GROCER' })).merchant, 'CORNER GROCER');
   const { amountCents, date } = await rowWith({ amount: 1.005, authorized_date: null, date: '2027-02-28' });
   assert.deepEqual([amountCents, date], [-101, '2027-02-28']);
+});
+
+test('a row in another currency is left out, and an overdraft line is told apart', async (t) => {
+  const { standIn, provider, pine, accessToken, read, withRow } = await adapter(t);
+  assert.deepEqual((await read(withRow({ iso_currency_code: 'JPY' }))).changes, []);
+  assert.deepEqual((await read(withRow({ iso_currency_code: null, unofficial_currency_code: 'BTC' }))).changes, []);
+  standIn.fault = null;
+  pine.accounts.checking.overdraftCents = 500_00;
+  assert.equal((await provider.listAccounts(accessToken))[0].overdraftCents, 500_00);
+});
+
+test('error codes are classed by who can mend them', async (t) => {
+  const { read } = await adapter(t);
+  const classes = {
+    hiccup: ['INTERNAL_SERVER_ERROR', 'PLANNED_MAINTENANCE', 'PRODUCT_NOT_READY'],
+    outage: ['INSTITUTION_DOWN', 'INSTITUTION_NOT_RESPONDING'],
+    loginExpired: ['ITEM_LOGIN_REQUIRED', 'INVALID_CREDENTIALS', 'ADDITIONAL_CONSENT_REQUIRED'],
+    unsupported: ['INSTITUTION_NO_LONGER_SUPPORTED', 'MFA_NOT_SUPPORTED'],
+    gone: ['ITEM_NOT_FOUND'],
+    misconfigured: ['INVALID_ACCESS_TOKEN', 'INVALID_LINK_CUSTOMIZATION', 'INVALID_FIELD', 'INVALID_PRODUCT'],
+  };
+  for (const [trouble, codes] of Object.entries(classes)) {
+    for (const code of codes) await assert.rejects(read({ code }), { trouble, code });
+  }
 });
 
 test('a reply that makes no sense is refused whole', async (t) => {
