@@ -162,15 +162,17 @@ test('a login with more accounts than there is room for is refused, with the rea
   await eventually(() => assert.deepEqual(pine.liveConnections, []));
 });
 
-test('refreshing and linking go on after the clock has jumped far ahead and been put right', async (t) => {
+test('refreshing, alerts and recognising go on after the clock has jumped far ahead and been put right', async (t) => {
   const { server, me, pine, moveTo } = await linkedScene(t);
   moveTo('2027-03-30T12:00:00Z');
   await me.call('POST', '/institutions/refresh');
-  await server.link(me, server.bank('Oak Bank', { card: EVERYDAY_ACCOUNTS.card }));
+  const oak = server.bank('Oak Bank', { card: EVERYDAY_ACCOUNTS.card });
+  await server.link(me, oak);
   moveTo('2027-03-10T12:30:00Z');
   pine.add('checking', -10_00, 'Birch Books');
   await me.call('POST', '/institutions/refresh');
   assert.equal(await me.total(), 590_00);
-  assert.deepEqual((await server.link(me, pine)).accountIds, []);
-  assert.equal(await me.total(), 590_00);
+  oak.add(oak.reissueAccount('card', { mask: '7305' }), -1_00, 'Metro Loop');
+  await server.sync(oak);
+  assert.deepEqual([(await me.snapshot()).accounts.length, (await me.alerts()).length], [3, 2]);
 });

@@ -1,3 +1,4 @@
+import { type Day, shiftDay } from '../../core/days';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { AccountRow, SharedAccountRow } from '../db/tables/ledger';
@@ -21,6 +22,18 @@ export async function saveAccount(tx: Db, stored: AccountRow | undefined, row: A
     await updateColumns(tx, { ...Object.fromEntries(differing), ...stamp });
   }
   return row;
+}
+
+/** An account that came while the server's clock was far ahead would otherwise take all that follows for history. */
+export async function withNothingAhead(tx: Db, accounts: readonly AccountRow[], today: Day): Promise<AccountRow[]> {
+  const latestAnywhere = shiftDay(today, 2);
+  const now = Date.now();
+  const rows: AccountRow[] = [];
+  for (const account of accounts) {
+    const times = { linked_on: today, appeared_at: now, quiet_through: account.quiet_through && today };
+    rows.push(account.linked_on > latestAnywhere ? await saveAccount(tx, account, { ...account, ...times }) : account);
+  }
+  return rows;
 }
 
 /** An account kept by hand is also found under the id that the app chose for it. */

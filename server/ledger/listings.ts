@@ -5,7 +5,7 @@ import type { Row } from '../db/tables';
 import type { AccountRow } from '../db/tables/ledger';
 import type { MemberChange } from '../members/changeMember';
 import { type HoldingRows, isRetired, readHoldingRows } from '../members/holdings';
-import { addShares, makeDue, saveAccount } from './accountStore';
+import { addShares, makeDue, saveAccount, withNothingAhead } from './accountStore';
 import type { FeedBatch } from './batch';
 import type { Report } from './foldChanges';
 import { joinAccounts } from './joinAccounts';
@@ -35,6 +35,7 @@ export async function planListing(
   { isNewLogin = false } = {},
 ): Promise<PlannedListing> {
   const before = await readHoldingRows(tx, member.id);
+  before.accounts = await withNothingAhead(tx, before.accounts, today);
   const room = ACCOUNT_LIMITS.accounts + SPARE_ROOM - (isNewLogin ? 0 : before.accounts.length);
   const plan = planAccounts({ ...before, ...listing, room, today, now: Date.now(), newId });
   if (isNewLogin) for (const row of plan.rows) row.unconfirmed = 1;

@@ -1,29 +1,34 @@
 import { eachInTurns } from './turns';
 
-/**
- * Pairs one to one, in order, those that have a key in common, and takes them out of both sets. Its work grows only
- * with the number of keys, however many are alike.
- */
+/** Each queue is taken from its end, in the items' order. An item whose key is null joins none. */
+export async function queuesOf<Item>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => string | null,
+): Promise<Map<string, Item[]>> {
+  const queues = new Map<string, Item[]>();
+  await eachInTurns([...items].reverse(), (item) => {
+    const key = keyOf(item);
+    if (key !== null && !queues.get(key)?.push(item)) queues.set(key, [item]);
+  });
+  return queues;
+}
+
+/** Pairs one to one, in order, those whose keys are equal, and takes them out of both sets. */
 export async function takePairs<Left, Right>(
   lefts: Set<Left>,
   rights: Set<Right>,
-  leftKeys: (left: Left) => readonly string[],
-  rightKeys: (right: Right) => readonly string[],
+  leftKey: (left: Left) => string,
+  rightKey: (right: Right) => string,
 ): Promise<[Left, Right][]> {
   if (!lefts.size || !rights.size) return [];
-  const waiting = new Map<string, Right[]>();
-  await eachInTurns([...rights].reverse(), (right) => {
-    for (const key of rightKeys(right)) if (!waiting.get(key)?.push(right)) waiting.set(key, [right]);
-  });
-
+  const waiting = await queuesOf(rights, rightKey);
   const pairs: [Left, Right][] = [];
   await eachInTurns(lefts, (left) => {
-    for (const key of leftKeys(left)) {
-      const queue = waiting.get(key) ?? [];
-      for (let right = queue.pop(); right !== undefined; right = queue.pop()) {
-        if (rights.delete(right)) return lefts.delete(left) && pairs.push([left, right]);
-      }
-    }
+    const right = waiting.get(leftKey(left))?.pop();
+    if (right === undefined) return;
+    lefts.delete(left);
+    rights.delete(right);
+    pairs.push([left, right]);
   });
   return pairs;
 }

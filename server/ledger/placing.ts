@@ -89,9 +89,8 @@ export async function placeRetold(placing: Placing): Promise<void> {
 
   /** Pairs those on one account, day and merchant that also agree in some detail. */
   async function pairOn(ofReport: (arrival: Arrival) => unknown, ofRow: (row: Draft['row']) => unknown): Promise<void> {
-    const keyOf = ({ accountId, date, merchant }: Charge, detail: unknown): string[] => [
-      `${accountId} ${date} ${detail} ${merchantKey(merchant)}`,
-    ];
+    const keyOf = ({ accountId, date, merchant }: Charge, detail: unknown): string =>
+      `${accountId} ${date} ${detail} ${merchantKey(merchant)}`;
     const pairs = await takePairs(
       news,
       olds,

@@ -98,7 +98,7 @@ async function planRows(input: JoinInput, account: AccountRow, feeder: AccountRo
     await chargesOf(newerFeeds ? newerRows : olderRows),
   ];
   const firstDay = spanOf(live)?.from ?? '';
-  const idOf = ({ owner }: { owner: FeedRow }): string[] => [owner.provider_txn_id];
+  const idOf = ({ owner }: { owner: FeedRow }): string => owner.provider_txn_id;
   const pairs = [
     (await takePairs(past, live, idOf, idOf)).map(([one, other]) => [one.owner, other.owner] as const),
     await pairRetold(past, live, ({ date }) => date >= firstDay),

@@ -93,7 +93,7 @@ export function recognise(
   });
 
   const listed = listedBy(login, holdings);
-  const others = holdings.logins.filter((each) => each.id !== login.id && each.created_at <= login.created_at);
+  const others = holdings.logins.filter((each) => each.id !== login.id);
   const isRepeated = (old: Login, pairs: readonly AccountPair[]): boolean => {
     const open = listedBy(old, holdings);
     const found = pairs.map(({ older }) => older);

@@ -1,31 +1,60 @@
 // A new connection, a renamed account or a statement tells transactions that are known already, without their ids.
 import { type Day, shiftDay } from '../../core/days';
-import { remembering, tellingWords } from '../../core/text';
+import { remembering, shareWord } from '../../core/text';
 import { type Charge, merchantKey, twinKey } from './charges';
-import { takePairs } from './pairing';
+import { queuesOf, takePairs } from './pairing';
+import { eachInTurns, mapInTurns } from './turns';
 
 /** How far two tellings of one transaction can differ in date. */
 export const DRIFT_DAYS = 3;
-const MOST_WORDS = 6;
-
-/** Two texts are alike when they have one of these in common. */
-const marksOf = remembering((text: string): string[] => [
-  merchantKey(text).replace(/[^\p{L}]/gu, '') || merchantKey(text),
-  ...[...tellingWords(text)].slice(0, MOST_WORDS),
-]);
+/** Among rows of one amount and day, only this many are compared, so that the work stays linear. */
+const MOST_COMPARED = 50;
 
 /** From the day itself outwards. */
 const daysAround = remembering((day: Day): Day[][] =>
   Array.from({ length: DRIFT_DAYS + 1 }, (_, days) => (days ? [shiftDay(day, -days), shiftDay(day, days)] : [day])),
 );
 
-function likeKeys({ accountId, amountCents, merchant, bankText }: Charge, dates: readonly Day[]): string[] {
-  const marks = bankText ? [...marksOf(merchant), ...marksOf(bankText)] : marksOf(merchant);
-  return dates.flatMap((date) => marks.map((mark) => `${accountId} ${amountCents} ${date} ${mark}`));
+const lettersOf = (text: string): string => merchantKey(text).replace(/[^\p{L}]/gu, '') || merchantKey(text);
+
+const isLike = (one: string | null, other: string | null): boolean =>
+  one !== null && other !== null && (one === other || shareWord(one, other) || lettersOf(one) === lettersOf(other));
+
+/** Two bank texts may share no more than a town, so they count only when equal. */
+const hasLikeText = (one: Charge, other: Charge): boolean =>
+  isLike(one.merchant, other.merchant) ||
+  isLike(one.merchant, other.bankText) ||
+  isLike(one.bankText, other.merchant) ||
+  (one.bankText !== null && one.bankText === other.bankText);
+
+/** The nearest in date go first. */
+async function takeDrifted<Old, New>(
+  news: Set<Charge<New>>,
+  olds: Set<Charge<Old>>,
+  mayDrift: (old: Charge<Old>) => boolean,
+): Promise<[Charge<New>, Charge<Old>][]> {
+  const keyOf = ({ accountId, amountCents }: Charge, date: Day): string => `${amountCents} ${date} ${accountId}`;
+  const waiting = await queuesOf(news.size ? olds : [], (old) =>
+    !old.gone && mayDrift(old) ? keyOf(old, old.date) : null,
+  );
+  const pairs: [Charge<New>, Charge<Old>][] = [];
+  for (let days = 0; days <= DRIFT_DAYS && waiting.size; days++) {
+    await eachInTurns(news, (told) => {
+      for (const date of daysAround(told.date)[days] ?? []) {
+        const queue = waiting.get(keyOf(told, date));
+        const old = queue?.slice(-MOST_COMPARED).findLast((each) => hasLikeText(each, told));
+        if (!queue || !old) continue;
+        queue.splice(queue.lastIndexOf(old), 1);
+        olds.delete(old);
+        news.delete(told);
+        return pairs.push([told, old]);
+      }
+    });
+  }
+  return pairs;
 }
 
-const sameStateKey = (charge: Charge): string[] => [`${charge.pending} ${charge.gone} ${twinKey(charge)}`];
-const sameKey = (charge: Charge): string[] => [twinKey(charge)];
+const sameStateKey = (charge: Charge): string => `${charge.pending} ${charge.gone} ${twinKey(charge)}`;
 
 /**
  * Pairs one to one by account and amount: first on equal date and merchant, then within three days and on like text.
@@ -36,23 +65,11 @@ export async function pairRetold<Old, New>(
   news: Set<Charge<New>>,
   mayDrift: (old: Charge<Old>) => boolean,
 ): Promise<[Old, New][]> {
-  // A hold and a like posted charge each find their own first.
   const rounds = [
+    // A hold and a like posted charge each find their own first.
     await takePairs(news, olds, sameStateKey, sameStateKey),
-    await takePairs(news, olds, sameKey, sameKey),
+    await takePairs(news, olds, twinKey, twinKey),
+    await takeDrifted(news, olds, mayDrift),
   ];
-
-  const drifting = new Set([...olds].filter((old) => !old.gone && mayDrift(old)));
-  for (let days = 0; days <= DRIFT_DAYS; days++) {
-    const amounts = new Set([...drifting].map(({ amountCents }) => amountCents));
-    const pairs = await takePairs(
-      news,
-      drifting,
-      (told) => (amounts.has(told.amountCents) ? likeKeys(told, daysAround(told.date)[days] ?? []) : []),
-      (old) => likeKeys(old, [old.date]),
-    );
-    for (const [, old] of pairs) olds.delete(old);
-    rounds.push(pairs);
-  }
-  return rounds.flat().map(([told, old]) => [old.owner, told.owner]);
+  return mapInTurns(rounds.flat(), ([told, old]) => [old.owner, told.owner]);
 }

@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 export interface BrowserTab {
   show(url: string): void;
   close(): void;
-  isClosed(): boolean;
 }
 
 /**
@@ -15,5 +14,5 @@ export function openBrowserTab(): BrowserTab | null {
   if (!tab) return null;
   // The page gets no handle on the app.
   tab.opener = null;
-  return { show: (url) => tab.location.replace(url), close: () => tab.close(), isClosed: () => tab.closed };
+  return { show: (url) => tab.location.replace(url), close: () => tab.close() };
 }

@@ -1,18 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { postPracticePage } from '../../services/api/banks';
-import { SNAPSHOT_KEY } from '../../services/snapshotStore';
 import { openBrowserTab } from '../../utils/browserTab';
 import { useFailureToast } from '../feedback/useFailureToast';
 import { useMemberScope } from '../members/useSession';
 
-/** An expired login or a posted tip sends no alert, so the app has to look for itself. */
-const LOOK_EVERY_MS = 2000;
-
 /** Opens the practice bank's page in a browser tab or, where there is none, on a screen of its own. */
 export function useOpenPracticeBank(institutionId: string): () => void {
-  const { http, queries, signal } = useMemberScope();
+  const { http } = useMemberScope();
   const navigation = useNavigation();
   const showFailure = useFailureToast();
   return () => {
@@ -22,17 +17,11 @@ export function useOpenPracticeBank(institutionId: string): () => void {
       tab.close();
       showFailure(error);
     });
-    const looking = setInterval(() => {
-      if (tab.isClosed() || signal.aborted) clearInterval(looking);
-      void queries.invalidateQueries({ queryKey: SNAPSHOT_KEY }, { cancelRefetch: false });
-    }, LOOK_EVERY_MS);
   };
 }
 
 export function usePracticePageAddress(institutionId: string): UseQueryResult<string> {
-  const { http, refresh } = useMemberScope();
-  // The page may have changed something that sends no alert.
-  useEffect(() => () => void refresh(), [refresh]);
+  const { http } = useMemberScope();
   return useQuery({
     queryKey: ['practicePage', institutionId],
     queryFn: () => postPracticePage(http, institutionId),

@@ -60,7 +60,11 @@ export function InstitutionSection({ institution, accounts, shared }: Institutio
       {accounts.map((account) => (
         <Panel flush key={account.id} style={styles.account}>
           <View style={styles.wording}>
-            <AccountRow account={account} institution={institution} onPress={() => setChosenId(account.id)} />
+            <AccountRow
+              account={account}
+              institution={institution}
+              onPress={() => navigation.navigate('AccountActivity', { accountId: account.id })}
+            />
           </View>
           <View style={styles.manage}>
             <IconButton

@@ -13,6 +13,7 @@ import { SPACE } from '../../constants/tokens';
 import { useAccountActions } from '../../hooks/accounts/useAccountActions';
 import { useSavingAccountTypes } from '../../hooks/accounts/useAccountType';
 import { useSnapshot, useSnapshotView } from '../../hooks/data/useSnapshot';
+import { useShowFoundBills } from '../../hooks/finding/useShowFoundBills';
 import { closedWords } from '../../utils/accountWords';
 import { AccountRow } from './AccountRow';
 import { AccountTypeChoice } from './AccountTypeChoice';
@@ -34,7 +35,7 @@ export function ConfirmAccounts(): ReactElement {
 
 export function NewAccounts({ accountIds, closedIds = [] }: NewAccountsProps): ReactElement {
   const navigation = useNavigation();
-  const showFoundBills = navigation.goBack;
+  const showFoundBills = useShowFoundBills();
   const saving = useSavingAccountTypes();
   const { confirmTypes } = useAccountActions();
   const { institutions = [], accounts = [], unconfirmedAccountIds = [] } = useSnapshotView().snapshot ?? {};
