@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
-import { formatCents, readTypedAmount } from '../../../core/money';
+import { formatCents, MAX_AMOUNT_CENTS, readTypedAmount } from '../../../core/money';
+import { amountWidth } from '../../utils/amountWidth';
 import { TextField, type TextFieldProps } from './TextField';
+
+const LONGEST_AMOUNT = formatCents(MAX_AMOUNT_CENTS).length;
 
 /** Holds text, not cents. On leaving it, a readable amount is tidied and anything else stays as typed. */
 export function AmountField({ onBlur, ...field }: TextFieldProps): ReactElement {
@@ -11,6 +14,7 @@ export function AmountField({ onBlur, ...field }: TextFieldProps): ReactElement 
       placeholder={formatCents(0)}
       autoComplete="off"
       selectTextOnFocus
+      textWidth={amountWidth((field.value ?? '').slice(0, LONGEST_AMOUNT))}
       {...field}
       onBlur={(event) => {
         const { cents } = readTypedAmount(field.value ?? '');

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, type Ref, useId, useState } from 're
 import { TextInput, type TextInputProps, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { SPACE } from '../../constants/tokens';
-import { LARGEST_TEXT_SCALE, sizesOf, WEIGHTS } from '../../constants/typography';
+import { LARGEST_TEXT_SCALE, sizesOf, TEXT_VARIANTS, WEIGHTS } from '../../constants/typography';
 import { themedStyles, usePalette } from '../../hooks/look/usePalette';
 import { useRoom } from '../../hooks/look/useRoom';
 import { Icon } from '../common/Icon';
@@ -15,6 +15,8 @@ export interface TextFieldProps extends FieldWording, Omit<TextInputProps, 'styl
   suffix?: ReactNode;
   /** A narrow box for the right of a `SettingRow`, which shows the label and, beneath it, any `FormError`. */
   small?: boolean;
+  /** How wide the text is, in multiples of its font size. Given this, it shrinks to fit the box. */
+  textWidth?: number;
   ref?: Ref<TextInput>;
 }
 
@@ -29,6 +31,7 @@ export function TextField({
   error,
   icon,
   suffix,
+  textWidth,
   onFocus,
   onBlur,
   ...input
@@ -38,6 +41,11 @@ export function TextField({
   const { textScale } = useRoom();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
+  const [room, setRoom] = useState(0);
+  const shrunk =
+    textWidth && room && room / textWidth < TEXT_VARIANTS.body.fontSize * textScale
+      ? { fontSize: room / textWidth }
+      : null;
   const box = useFieldBox(focused, Boolean(error));
   const shownError = small ? undefined : error;
   const described = { 'aria-invalid': Boolean(error), 'aria-describedby': shownError || hint ? noteId : undefined };
@@ -54,6 +62,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={palette.secondary}
           maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          allowFontScaling={!shrunk}
+          onLayout={textWidth === undefined ? undefined : (event) => setRoom(event.nativeEvent.layout.width)}
           {...described}
           {...input}
           onFocus={(event) => {
@@ -64,7 +74,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, small && styles.smallInput, input.multiline && styles.multiline]}
+          style={[styles.input, small && styles.smallInput, input.multiline && styles.multiline, shrunk]}
         />
         {typeof suffix === 'string' ? (
           <Words variant="small" tone="secondary">
