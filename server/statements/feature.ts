@@ -20,7 +20,7 @@ import { changeMember } from '../members/changeMember';
 import { changeAndFollow } from '../members/following';
 import { accountOf } from '../members/holdings';
 import { readMember } from '../members/readMember';
-import { readInto } from './destination';
+import { type Reading, readInto } from './destination';
 import { previewImport, saveImport } from './importing';
 import { importsInto, pastImportOf, readImports } from './importRows';
 import { OpenQuestion } from './reading/asker';
@@ -59,14 +59,24 @@ export async function addStatements(app: FastifyInstance, context: Context): Pro
     share: workbench.shareOf(member.id),
   }));
 
+  /** A function of its own, so that the file's cells can be freed before its rows are saved. */
+  async function readBytes(
+    memberId: string,
+    bytes: Uint8Array,
+    request: ImportRequest,
+    report: (share: number) => void,
+  ): Promise<Reading> {
+    // Most processes never read a file, so the parsers load on first use.
+    const { openFile } = await import('./reading/openFile');
+    const file = await openFile(bytes);
+    report(SHARES.opened);
+    return readInto(context, memberId, file, request);
+  }
+
   function takeFile({ member, body }: FastifyRequest, request: ImportRequest): Promise<ImportOutcome> {
     const bytes = body instanceof Uint8Array ? body : new Uint8Array();
     return workbench.take(member.id, bytes.length, async (report) => {
-      // Most processes never read a file, so the parsers load on first use.
-      const { openFile } = await import('./reading/openFile');
-      const file = await openFile(bytes);
-      report(SHARES.opened);
-      const reading = await readInto(context, member.id, file, request);
+      const reading = await readBytes(member.id, bytes, request, report);
       report(SHARES.read);
       if (request.preview === 'true') return previewImport(context, member, reading);
       return saveImport(context, member.id, reading, request, (share) =>

@@ -31,17 +31,7 @@ export function outcomeOf(
     outCents: sumCents(added, ({ amountCents }) => Math.max(0, -amountCents)),
     balance: standing && { cents: destination.type === 'creditCard' ? 0 - cents : cents, date: standing.date },
     wantedBalance: wanted,
-    newest: (added.length ? added : rows)
-      .slice(-NEWEST_SHOWN)
-      .reverse()
-      .map(({ date, amountCents, merchant, bankText, category, pending }) => ({
-        date,
-        amountCents,
-        merchant,
-        bankText,
-        category,
-        pending,
-      })),
+    newest: (added.length ? added : rows).slice(-NEWEST_SHOWN).reverse(),
     account: destination,
     cautions: [...cautionsOf(reading), ...(wanted ? [WANTED[wanted]] : [])],
     settled: asker.settled,

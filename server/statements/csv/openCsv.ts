@@ -5,7 +5,7 @@ import { STATEMENT_LIMITS } from '../../../core/statements/limits';
 import { compareText } from '../../../core/text';
 import { digest } from '../../secrets/digest';
 import { cutShort, noRows, tooManyRows, unreadableLine, walletFile } from '../reading/problems';
-import type { OpenFile, ReadingHints, Statement } from '../reading/statement';
+import { bareRows, type OpenFile, type ReadingHints, type Statement } from '../reading/statement';
 import { readsAsCardPaid } from '../reading/vocabulary';
 import { whichAccount } from '../reading/whichAccount';
 import { cleanText, lastFour } from '../reading/wording';
@@ -122,7 +122,7 @@ async function readCsv({ table, delimiter, layout, notes }: Csv, hints: ReadingH
   const date = laterDay((isCurrent && stated.date) || '', lastDay);
   // With no chain to show how a card's balance is signed, only the usual way is trusted.
   const unsure = cents === null || !date || (onCard && !relation && cents > 0);
-  return { rows, closing: unsure ? null : { cents, date }, type, mask: mask ?? maskIn(notes) };
+  return { rows: await bareRows(rows), closing: unsure ? null : { cents, date }, type, mask: mask ?? maskIn(notes) };
 }
 
 function typeShownBy(headings: readonly string[], rows: readonly CsvRow[]): AccountType {

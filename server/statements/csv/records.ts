@@ -18,7 +18,7 @@ const SAMPLE_LENGTH = 16 * 1024;
 const MOST_CELLS = 200;
 /** Room for titles, headings and totals. */
 export const OTHER_RECORDS = 200;
-const INVISIBLE = /[\u200b\u200e\u200f\u2060\ufeff]/g;
+const INVISIBLE = /[\0\u200b\u200e\u200f\u2060\ufeff]/g;
 /** How spreadsheets are told to keep a cell as text, and quotes that a space hid from the parser. */
 const WRAPPED = /^=?"(.*)"$|^'(?=[-+=@\d])(.*)$/s;
 const STARTS_A_ROW = new RegExp(`\\n"?(?:${DATE_IN_TEXT.source})"?[,;\\t|]`, 'i');
@@ -47,7 +47,7 @@ export async function readRecords(file: string, delimiter: string): Promise<CsvR
   let line = 1;
   const keep = (cells: string[], at: number): void => {
     const tidy = cells.map(unwrapped);
-    if (tidy.slice(MOST_CELLS).some(Boolean)) throw unreadableLine(at, 'it has too many columns');
+    if (tidy.findLastIndex(Boolean) >= MOST_CELLS) throw unreadableLine(at, 'it has too many columns');
     if (tidy.some(Boolean))
       records.push({ line: at, cells: tidy.length > MOST_CELLS ? tidy.slice(0, MOST_CELLS) : tidy });
   };

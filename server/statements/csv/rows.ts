@@ -69,6 +69,10 @@ export async function readRows(
   );
   const dayOf = remembering((text): Day | null => readDateCell(text, order));
   const [categoryFor, standingFor] = [remembering(categoryOf), remembering(standingOf)];
+  const wordingFor = remembering((joined) => {
+    const [account, ...texts] = joined.split('\0');
+    return wordingOf(texts, account);
+  });
   const fit = fitter(headings, body.slice(0, ROWS_SAMPLED), columns, delimiter);
   const lastDated = body.findLast(({ cells }) => dayOf(dateTextOf(cells)))?.line ?? 0;
   const statusIsFlag = /^pending$/i.test(cellAt(headings, columns.status));
@@ -82,7 +86,8 @@ export async function readRows(
     const dateText = dateTextOf(cells);
     const amounts = moneyColumns.map((index) => valueAt(cells, index));
     const flagged = statusIsFlag && /^(?:true|yes|y|1)$/i.test(cellAt(cells, columns.status));
-    const datePending = [columns.posted, columns.date].some((index) => PENDING_DATE.test(cellAt(cells, index)));
+    const datePending =
+      PENDING_DATE.test(cellAt(cells, columns.posted)) || PENDING_DATE.test(cellAt(cells, columns.date));
     const date = dayOf(dateText) ?? (datePending && !dateText && amounts.some(Boolean) ? hints.today : null);
     if (!date) {
       const hasAmount = amounts.some((text) => readAmount(text, mark) !== null);
@@ -106,7 +111,7 @@ export async function readRows(
     if (!texts.some(Boolean)) texts.push(Number(check) ? `Check ${check}` : (kinds[0] ?? ''));
     const account = cellAt(cells, columns.account);
     const unposted = columns.posted !== undefined && !valueAt(cells, columns.posted) && !cellAt(cells, columns.status);
-    const { merchant, bankText } = wordingOf(texts, account);
+    const { merchant, bankText } = wordingFor([account, ...texts].join('\0'));
     const balance = valueAt(cells, columns.balance);
     const balanceCents = balance ? readAmount(balance, mark) : null;
     rows.push({

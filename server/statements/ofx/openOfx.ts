@@ -8,7 +8,7 @@ import { decimalMarkOf, readAmount } from '../reading/amounts';
 import { eachInTurns } from '../../ledger/turns';
 import { bankError, noRows, otherCurrency, unreadableValue } from '../reading/problems';
 import { applySigns, type WrittenRow } from '../reading/signs';
-import type { OpenFile, ReadingHints, Statement } from '../reading/statement';
+import { bareRows, type OpenFile, type ReadingHints, type Statement } from '../reading/statement';
 import { categoryOf } from '../reading/vocabulary';
 import { whichAccount } from '../reading/whichAccount';
 import { cleanText, lastFour, wordingOf } from '../reading/wording';
@@ -106,5 +106,5 @@ async function readAccount(account: OfxAccount, { asker }: ReadingHints): Promis
   const cents = readAmount(account.BALAMT ?? account.AVAILCASH ?? '', mark);
   const lastPosted = rows.findLast(({ pending }) => !pending)?.date ?? '';
   const date = laterDay(dayOf(account.DTASOF) ?? '', lastPosted);
-  return { rows, closing: cents === null || !date ? null : { cents, date }, type };
+  return { rows: await bareRows(rows), closing: cents === null || !date ? null : { cents, date }, type };
 }

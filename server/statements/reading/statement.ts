@@ -1,6 +1,7 @@
 import type { AccountType } from '../../../core/accounts/api';
 import type { Day } from '../../../core/days';
 import type { FileRow } from '../../../core/statements/api';
+import { mapInTurns } from '../../ledger/turns';
 import type { Asker } from './asker';
 
 export interface Statement {
@@ -28,4 +29,11 @@ export interface OpenFile {
   /** The last four digits of each account that it names. */
   masks: string[];
   read(hints: ReadingHints): Promise<Statement>;
+}
+
+/** Without what was only needed for reading, which would keep the whole file in memory. */
+export function bareRows(rows: readonly FileRow[]): Promise<FileRow[]> {
+  return mapInTurns(rows, ({ date, amountCents, merchant, bankText, category, pending }) => {
+    return { date, amountCents, merchant, bankText, category, pending };
+  });
 }
