@@ -18,7 +18,7 @@ const SAMPLE_LENGTH = 16 * 1024;
 const MOST_CELLS = 200;
 /** Room for titles, headings and totals. */
 export const OTHER_RECORDS = 200;
-const INVISIBLE = /[\0\u200b\u200e\u200f\u2060\ufeff]/g;
+const INVISIBLE = /[\u200b\u200e\u200f\u2060\ufeff]/g;
 /** How spreadsheets are told to keep a cell as text, and quotes that a space hid from the parser. */
 const WRAPPED = /^=?"(.*)"$|^'(?=[-+=@\d])(.*)$/s;
 const STARTS_A_ROW = new RegExp(`\\n"?(?:${DATE_IN_TEXT.source})"?[,;\\t|]`, 'i');

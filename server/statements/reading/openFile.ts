@@ -10,7 +10,6 @@ const OTHER_KINDS: [RegExp, string][] = [
   [/^PK\x03\x04|^\ufffd{1,2}\x11\ufffd?.{0,3}\x1a/s, 'This is a spreadsheet or a zip file, which we can’t read.'],
   [/^\s*!(?:Type|Account|Option)/i, 'This is a QIF file.'],
   [/^\s*(?:<|[{[]\s*["{])/, 'This is a web page or another program’s file.'],
-  [/\0/, 'This isn’t a text file.'],
 ];
 const OFX_START = /^\s*(?:<\?)?OFX ?(?:OFX)?HEADER|<OFX[\s>]/im;
 const START_LENGTH = 4096;
@@ -22,5 +21,6 @@ export function openFile(bytes: Uint8Array): Promise<OpenFile> {
   if (OFX_START.test(start)) return openOfx(text);
   const [, what] = OTHER_KINDS.find(([shape]) => shape.test(start)) ?? [];
   if (what) throw wrongKind(what);
+  if (text.includes('\0')) throw wrongKind('This isn’t a text file, or it is damaged.');
   return openCsv(text);
 }
