@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { REASON_WORDS } from '../inbox/flagWords';
 import { type Meaning, meaningWords } from './meaning';
 
 const rent = { billName: 'Rent', part: false, price: null, returned: false };
@@ -16,8 +17,8 @@ test('the second line says what a movement was', () => {
     ],
     [{ bill: { ...rent, price: { fromCents: 800_00, toCents: 750_00 } } }, 'That was Rent, down from $800.00.'],
     [{ bill: { ...rent, returned: true }, flag: 'returned' }, 'The payment for Rent came back.'],
-    [{ bill: rent, flag: 'duplicate' }, 'That was Rent. The same charge twice in two days.'],
-    [{ flag: 'duplicate' }, 'The same charge twice in two days.'],
+    [{ bill: rent, flag: 'duplicate' }, `That was Rent. ${REASON_WORDS.duplicate}.`],
+    [{ flag: 'duplicate' }, `${REASON_WORDS.duplicate}.`],
     [{ transferId: 'other' }, 'That was between your own accounts.'],
   ];
   for (const [meaning, words] of cases) assert.equal(meaningWords(meaning, NO_NUMBER), words);

@@ -36,6 +36,9 @@ export function ringWords(reminders: readonly Reminder[], privacy: Privacy): str
 
 export const bothLines = ({ body, detail }: Alert): string => (detail ? `${body}\n${detail}` : body);
 
+/** A line could otherwise break after the minus sign, and show a debt as money. */
+const keepSigns = (words: string): string => words.replaceAll('−$', () => '−\u2060$');
+
 function targetOf({ kind, transactionId, billId }: PushMessage): AlertTarget {
   if (transactionId) return { transactionId };
   if (billId) return { billId };
@@ -45,7 +48,8 @@ function targetOf({ kind, transactionId, billId }: PushMessage): AlertTarget {
 export function alertOf(message: PushMessage, { hideAlertDetails }: Privacy): Alert {
   const { id, kind } = message;
   const { body, detail } = hideAlertDetails ? { body: DISCREET_WORDS[kind], detail: null } : message;
-  return { id, body: kind === 'test' ? `Test: ${body}` : body, detail, target: targetOf(message) };
+  const first = kind === 'test' ? `Test: ${body}` : body;
+  return { id, body: keepSigns(first), detail: detail && keepSigns(detail), target: targetOf(message) };
 }
 
 /** One alert for each message or payer or, for more than three, one summary. */
@@ -81,7 +85,7 @@ function summaryOf(messages: readonly PushMessage[], privacy: Privacy): AlertOfM
   return {
     id: `summary_${messages.at(-1)?.id}`,
     body: `${parts.join(', ').replace(/, (?!.*, )/, ' and ')}, whenever you’re ready.`,
-    detail: privacy.hideAlertDetails ? null : (headsUps.at(-1)?.body ?? null),
+    detail: privacy.hideAlertDetails ? null : keepSigns(headsUps.at(-1)?.body ?? '') || null,
     target: list ? { list } : headsUps.length ? 'home' : null,
     messageIds: messages.map(({ id }) => id),
   };

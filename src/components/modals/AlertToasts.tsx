@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PushReceiver } from '../../../core/alerts/pushChannel';
 import { COLUMN, SPACE } from '../../constants/tokens';
 import { useIncomingAlerts, useListeningForAlerts } from '../../hooks/alerts/useIncomingAlerts';
+import { useCramped, useLowWindow } from '../../hooks/look/useCramped';
 import { openAlertTarget } from '../../navigation/openAlertTarget';
 import type { Alert } from '../../types/alerts';
 import { bothLines } from '../../utils/alertWords';
@@ -24,10 +25,13 @@ export function AlertToastsOnTop(): ReactElement {
 
 function AlertStack({ layer, style }: { layer: string | null; style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { alerts, dismiss } = useIncomingAlerts(layer);
-  if (!alerts.length) return null;
+  const [cramped, low] = [useCramped(), useLowWindow()];
+  // Where there is little room they take turns, so that none runs out of time off the screen.
+  const inView = cramped || low || layer !== null ? alerts.slice(0, 1) : alerts;
+  if (!inView.length) return null;
   return (
     <View role="region" aria-label="New alerts" style={[styles.stack, style]}>
-      {alerts.map((alert) => (
+      {inView.map((alert) => (
         // Opening one would close the sheet, and lose what is typed there.
         <AlertToast key={alert.id} alert={alert} opens={layer === null} onDismiss={dismiss} />
       ))}

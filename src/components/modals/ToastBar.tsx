@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { CORNER, SPACE } from '../../constants/tokens';
+import { useCramped } from '../../hooks/look/useCramped';
 import { useGlide } from '../../hooks/look/useGlide';
 import { themedStyles } from '../../hooks/look/usePalette';
 import type { Offer } from '../common/ActionButton';
@@ -34,6 +35,7 @@ const SECOND_LINE_MS = 2000;
 export function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
   const styles = useStyles();
   const opacity = useGlide(1, 0);
+  const cramped = useCramped();
   const [held, setHeld] = useState(false);
   const { message, detail, icon, action, onPress } = toast;
 
@@ -55,8 +57,12 @@ export function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
 
   return (
     <Animated.View style={[styles.bar, { opacity }]}>
-      <Tappable aria-label={detail ? `${message}\n${detail}` : message} {...control(onPress)} style={styles.message}>
-        <Icon name={icon ?? 'checkmark-circle'} tone={icon ? 'toastLink' : 'toastCheck'} />
+      <Tappable
+        aria-label={detail ? `${message}\n${detail}` : message}
+        {...control(onPress)}
+        style={[styles.message, onPress && styles.beforeControl]}
+      >
+        {!cramped && <Icon name={icon ?? 'checkmark-circle'} tone={icon ? 'toastLink' : 'toastCheck'} />}
         <View style={styles.words}>
           <Words variant="label" tone="onBand">
             {message}
@@ -90,6 +96,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: 14,
   },
+  beforeControl: { paddingRight: 0 },
   // A browser would otherwise keep an unbroken name on one line.
   words: { flex: 1, minWidth: 0, gap: 2 },
   detail: { opacity: 0.8 },

@@ -84,7 +84,7 @@ export function AlertPreferences({ navigation }: SettingsPageProps<'AlertPrefere
         <SwitchRow
           icon="calendar-outline"
           label="Before a bill"
-          hint="Three days ahead, if checking won’t cover it"
+          hint="If checking won’t cover it"
           disabled={disabled}
           value={settings.notifyShortfall}
           onChange={(notifyShortfall) => change({ notifyShortfall })}

@@ -17,7 +17,7 @@ export function LowBalanceRow({ cents, disabled, onChange }: LowBalanceRowProps)
       <SwitchRow
         icon="water-outline"
         label="Below a line"
-        hint="Once, each time your smart balance dips under it"
+        hint="If your smart balance dips under it"
         disabled={disabled}
         value={cents !== null}
         onChange={(on) => {

@@ -217,7 +217,7 @@ describe('a tap on a notification', () => {
     server.moveClock('2027-03-11T17:00:00Z');
     await waitFor(() =>
       expect(centre.rung.map(({ body }) => body)).toEqual([
-        `${GROCER}\nYour smart balance is now −$401.00.`,
+        `${GROCER}\nYour smart balance is now −\u2060$401.00.`,
         'Rent, $1,300.00, is due tomorrow. Everyday Checking has $1,199.00.',
       ]),
     );
