@@ -87,7 +87,8 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
       });
   }, [id, enabled, goesRight, onGrab, onRelease, offset, heading]);
 
-  const slid = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  // A browser gives every transformed row a layer's worth of work in each frame, even at zero.
+  const slid = useAnimatedStyle(() => ({ transform: offset.get() ? [{ translateX: offset.get() }] : [] }));
   const side = uncovered?.id === id ? uncovered.side : null;
   const face = side && props[side];
 
@@ -114,7 +115,7 @@ function Underlay({ label, icon, ground, style }: SwipeFace & { style: StyleProp
 }
 
 const styles = StyleSheet.create({
-  track: { overflow: 'hidden', paddingHorizontal: SPACE.lg },
+  track: { paddingHorizontal: SPACE.lg },
   underlay: {
     position: 'absolute',
     top: 0,
