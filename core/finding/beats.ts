@@ -1,8 +1,16 @@
 // How closely real payments keep to each rhythm.
 import type { FoundRhythm } from './api';
-import type { Mark } from './parties';
 
 const DAY_MS = 86_400_000;
+
+/** A date as plain numbers. */
+export interface Dated {
+  /** Days since 1970. */
+  day: number;
+  /** Months since January 1970. */
+  month: number;
+  dayOfMonth: number;
+}
 
 export interface Beat {
   every: FoundRhythm;
@@ -32,9 +40,12 @@ export const BEATS: readonly Beat[] = [
   { every: 'year', days: 365.25, months: 12, slips: RARE_SLIPS, grace: 25, rarity: 2.8 },
 ];
 
+const MONTH_STARTS = Array.from({ length: 12 * 100 }, (_, month) => Date.UTC(1970, month, 1) / DAY_MS);
+const startOf = (month: number): number => MONTH_STARTS[month] ?? Date.UTC(1970, month, 1) / DAY_MS;
+
 /** A day past the end of a short month falls on its last day. */
 export const dayIn = (month: number, dayOfMonth: number): number =>
-  Math.min(Date.UTC(1970, month, dayOfMonth), Date.UTC(1970, month + 1, 0)) / DAY_MS;
+  Math.min(startOf(month) + dayOfMonth, startOf(month + 1)) - 1;
 
 /** 0 for Sunday. */
 export const weekdayOf = (day: number): number => (day + 4) % 7;
@@ -53,7 +64,7 @@ export function areBanksClosed(day: number): boolean {
 }
 
 /** How many days `earlier` is from where `later` puts it, `turns` periods back. A weekend excuses most of a slip. */
-export function slipBetween(earlier: Mark, later: Mark, turns: number, { days, months }: Beat): number {
+export function slipBetween(earlier: Dated, later: Dated, turns: number, { days, months }: Beat): number {
   if (!months) return Math.abs(later.day - turns * days - earlier.day);
   const expected = dayIn(later.month - turns * months, later.dayOfMonth);
   const slip = earlier.day - expected;

@@ -4,6 +4,7 @@ import { groupBy } from '../groupBy';
 import type { Movement } from '../movements/api';
 import { readsAsCash, readsAsPersonToPerson, readsAsTransfer } from '../movements/kinds';
 import { type PayeeKey, payeeOf, sameKey } from '../movements/payee';
+import { type Dated, dayIn } from './beats';
 
 /** Among names that start alike, a spelling is tried against this many of the most used. */
 const MOST_RIVALS = 60;
@@ -14,13 +15,8 @@ export interface PastMovement extends Movement {
 }
 
 /** A movement with its date and size as plain numbers. */
-export interface Mark {
+export interface Mark extends Dated {
   movement: PastMovement;
-  /** Days since 1970. */
-  day: number;
-  /** Months since January 1970. */
-  month: number;
-  dayOfMonth: number;
   cents: number;
 }
 
@@ -36,7 +32,13 @@ export const dayNumber = (date: string): number => daysBetween('1970-01-01', dat
 function markOf(movement: PastMovement): Mark {
   const { date, amountCents } = movement;
   const month = (Number(date.slice(0, 4)) - 1970) * 12 + monthNumber(date) - 1;
-  return { movement, day: dayNumber(date), month, dayOfMonth: dayOfMonth(date), cents: Math.abs(amountCents) };
+  return {
+    movement,
+    day: dayIn(month, dayOfMonth(date)),
+    month,
+    dayOfMonth: dayOfMonth(date),
+    cents: Math.abs(amountCents),
+  };
 }
 
 /** Nameless movements of one sort share a key that no payee can have. */

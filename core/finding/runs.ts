@@ -32,21 +32,21 @@ export interface Run {
 /** The movements of one party that no run has taken yet. */
 export interface Pool {
   marks: Mark[];
-  byAmount: Map<string, Mark[]>;
+  byAmount: Map<number, Mark[]>;
   /** The last day on which a movement could have been seen. */
   lastDay: number;
 }
 
 export const poolOf = (marks: Mark[], lastDay: number): Pool => ({
   marks,
-  byAmount: groupBy(marks, ({ cents }) => String(cents)),
+  byAmount: groupBy(marks, ({ cents }) => cents),
   lastDay,
 });
 
 /** 0 for equal amounts, 0.5 when one is half as large again. */
 export const apart = (one: number, other: number): number => Math.max(one, other) / Math.min(one, other) - 1;
 
-const equalsOf = (pool: Pool, { cents }: Mark): Mark[] => pool.byAmount.get(String(cents)) ?? [];
+const equalsOf = (pool: Pool, { cents }: Mark): Mark[] => pool.byAmount.get(cents) ?? [];
 
 function countWithin(marks: readonly Mark[], first: number, last: number): number {
   const [start, end] = spanOf(marks, first, last);
@@ -114,7 +114,7 @@ function weigh(pool: Pool, beat: Beat, steps: readonly Step[]): Run {
   const firstDay = steps[steps.length - 1]!.mark.day - beat.days / 2;
   const days = Math.max(pool.lastDay, newest.day + beat.days / 2) - firstDay;
   const total = countWithin(pool.marks, firstDay, Infinity);
-  const ownByAmount = groupBy(steps, ({ mark }) => String(mark.cents));
+  const ownByAmount = groupBy(steps, ({ mark }) => mark.cents);
   let evidence = pool.lastDay - newest.day > beat.days + 4 ? OVERDUE : 0;
   let repeats = 0;
   for (const [index, step] of steps.entries()) {
@@ -124,7 +124,7 @@ function weigh(pool: Pool, beat: Beat, steps: readonly Step[]): Run {
     const likelihood = beat.slips[step.slip]!;
     if (step.mark.cents === later.mark.cents) {
       const equals = countWithin(equalsOf(pool, step.mark), firstDay, Infinity);
-      evidence += timing(likelihood, ownByAmount.get(String(step.mark.cents))!.length, equals, days);
+      evidence += timing(likelihood, ownByAmount.get(step.mark.cents)!.length, equals, days);
       evidence += EQUAL_AMOUNTS[repeats++] ?? 0;
     } else {
       evidence += timing(likelihood, steps.length, total, days) + changeOfAmount(step.mark, later.mark);

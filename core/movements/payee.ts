@@ -86,8 +86,7 @@ function withoutTimeAndPlace(words: string[]): string[] {
   return kept.slice(0, TOWN_STARTS.has(kept.at(-3) ?? '') ? -3 : -2);
 }
 
-/** Null for text that names no one: "CHECK 1042", "Online Transfer", a bare "Venmo", a cash machine. */
-export const payeeKey = remembering((text: string): PayeeKey | null => {
+const keyOfPattern = remembering((text: string): PayeeKey | null => {
   const folded = foldText(singleLine(text));
   if (CASH.test(folded)) return null;
   const bare = closeUp(folded).replace(BANK_PHRASES, ' ').replace(CLOSERS, ' # ').replace(CODES, ' # ');
@@ -98,6 +97,10 @@ export const payeeKey = remembering((text: string): PayeeKey | null => {
   const words = second.length > 0 && GO_BETWEEN.test(first.join(' ')) ? second : first;
   return words.every((word) => PLAIN_WORDS.has(word)) ? null : words.slice(0, MOST_WORDS).join(' ');
 });
+
+/** Null for text that names no one: "CHECK 1042", "Online Transfer", a bare "Venmo", a cash machine. */
+// Texts that differ only in their digits are read once.
+export const payeeKey = remembering((text) => keyOfPattern(text.replace(/[1-9]/g, '0')));
 
 /** By the provider's cleaned name, or by the bank's own text where that name is no one's ("Zelle"). */
 export function payeeOf({ merchant, bankText }: Worded): PayeeKey | null {

@@ -1,4 +1,3 @@
-import type { TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Repeats `check` until it stops throwing. */
@@ -15,7 +14,7 @@ export async function eventually<Result>(check: () => Result | Promise<Result>, 
 }
 
 /** Moves `Date.now` to an instant, from where it runs on. Returns the function that moves it again. */
-export function travel(t: Pick<TestContext, 'after'>, instant: string) {
+export function travel(t: { after(cleanUp: () => unknown): void }, instant: string) {
   const realNow = Date.now;
   let shift = 0;
   const moveTo = (next: string) => void (shift = Date.parse(next) - realNow());

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BillChoice } from '../../../core/finding/choices';
+import { newBill } from '../../../core/bills/newBill';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
@@ -12,15 +12,14 @@ import { StackPage } from '../../components/common/StackPage';
 import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
 import { SaveBar } from '../../components/forms/SaveBar';
-import type { IconLook } from '../../constants/icons';
 import { SPACE } from '../../constants/tokens';
 import { useSnapshot } from '../../hooks/data/useSnapshot';
 import { useShowToast } from '../../hooks/feedback/useShowToast';
 import { useOffers } from '../../hooks/finding/useOffers';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import type { RootPageProps } from '../../navigation/types';
+import { billIcon } from '../../utils/billWords';
 import { failureMessage } from '../../utils/requestFailure';
-import { movementIcon } from '../../utils/transactionLook';
 import { OfferRow } from './OfferRow';
 import { OfferSheet } from './OfferSheet';
 import { answeredWords, billLine, foundWords, payLine } from './offerWords';
@@ -99,7 +98,7 @@ export function FoundBills({ navigation, route }: RootPageProps<'FoundBills'>): 
               <OfferRow
                 key={bill.id}
                 offer={bill}
-                look={lookOf(bill)}
+                look={billIcon({ ...newBill(bill, today), category: bill.category })}
                 line={billLine(bill, today)}
                 {...rowOf(bill.id)}
               />
@@ -138,9 +137,6 @@ export function FoundBills({ navigation, route }: RootPageProps<'FoundBills'>): 
     </StackPage>
   );
 }
-
-const lookOf = ({ name, category }: BillChoice): IconLook =>
-  movementIcon({ merchant: name, amountCents: -1, category: category ?? undefined }, 'checking');
 
 function Heading({ title, remark }: { title: string; remark: string }): ReactElement {
   const aside = (

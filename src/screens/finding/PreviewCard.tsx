@@ -16,7 +16,7 @@ export function PreviewCard({ beforeCents, afterCents }: { beforeCents: number; 
       </View>
       <View accessible style={styles.before}>
         <Words variant="caption" tone="secondary">
-          Before them
+          Before these
         </Words>
         <Amount weight="regular" tone="secondary" cents={beforeCents} />
       </View>
