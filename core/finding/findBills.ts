@@ -34,12 +34,17 @@ export interface History {
 /** The outflows that stayed out. */
 function paymentsIn(movements: readonly PastMovement[]): PastMovement[] {
   const outflows = movements.filter((each) => each.amountCents < 0);
-  const byAmount = groupBy(outflows, ({ accountId, amountCents }) => `${accountId} ${-amountCents}`);
+  const byAmount = groupBy(outflows, ({ amountCents }) => -amountCents);
   const cameBack = new Set<PastMovement>();
   for (const credit of movements) {
     if (credit.amountCents <= 0 || credit.transferAccountId) continue;
-    const returned = byAmount.get(`${credit.accountId} ${credit.amountCents}`)?.find((outflow) => {
-      if (outflow.date > credit.date || daysBetween(outflow.date, credit.date) > RETURN_DAYS) return false;
+    const returned = byAmount.get(credit.amountCents)?.find((outflow) => {
+      if (
+        outflow.accountId !== credit.accountId ||
+        outflow.date > credit.date ||
+        daysBetween(outflow.date, credit.date) > RETURN_DAYS
+      )
+        return false;
       return !cameBack.has(outflow) && (readsAsReturned(credit) || namesPayee(credit, payeeOf(outflow)));
     });
     if (returned) cameBack.add(returned);
@@ -106,13 +111,16 @@ function describe(run: Run, { payee }: Party, lastDay: number, today: number): F
   };
 }
 
-/** Every steady outflow that is still going on and is no habit, largest first. */
-export function findBills(history: History): FoundBill[] {
+/** A payee at a time, so that the caller can pause in a long history. */
+export function* billsByPayee(history: History): Iterable<FoundBill[]> {
   const today = dayNumber(history.today);
-  return partiesOf(paymentsIn(history.movements))
-    .flatMap((party) => {
-      const lastDay = lastDayKnown(party, history);
-      return billsOf(party, lastDay).map((run) => describe(run, party, lastDay, today));
-    })
-    .sort((one, other) => other.amountCents - one.amountCents);
+  for (const party of partiesOf(paymentsIn(history.movements))) {
+    const lastDay = lastDayKnown(party, history);
+    yield billsOf(party, lastDay).map((run) => describe(run, party, lastDay, today));
+  }
 }
+
+export const largestFirst = (one: FoundBill, other: FoundBill): number => other.amountCents - one.amountCents;
+
+/** Every steady outflow that is still going on and is no habit. */
+export const findBills = (history: History): FoundBill[] => [...billsByPayee(history)].flat().sort(largestFirst);

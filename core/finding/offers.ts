@@ -48,7 +48,8 @@ function staysCounted(into: Account | undefined, ledger: Ledger): boolean {
 }
 
 export function billsToOffer({ bills, dismissed }: Findings, ledger: Ledger, today: Day): Suggestion[] {
-  const live = bills.filter(({ lapsesOn }) => today <= lapsesOn);
+  const accountIds = new Set(ledger.accounts.map(({ id }) => id));
+  const live = bills.filter(({ lapsesOn, accountId }) => today <= lapsesOn && accountIds.has(accountId));
   const answered = pairUp([...diariesOf(ledger), ...dismissed], live, (known, found) =>
     'bill' in known ? fitOfBill(known, found) : fitOfLikeness(known, found),
   );

@@ -5,6 +5,7 @@ import type { Db } from '../db/tables';
 
 export interface StoredFindings extends Findings {
   rowsSeen: number;
+  changes: number;
   /** The ledger has changed since. */
   outdated: boolean;
   /** And by a whole history, so that there may be much more to find. */
@@ -23,6 +24,7 @@ export async function readFindings(db: Db, memberId: string): Promise<StoredFind
     dismissed: JSON.parse(row?.dismissed ?? '[]') as Findings['dismissed'],
     dismissedPayer: row?.dismissed_payer ?? null,
     rowsSeen: row?.rows_seen ?? 0,
+    changes: row?.changes ?? 0,
     outdated: typeof row?.due_at === 'number',
     behind: row?.behind === 1,
   };
@@ -50,6 +52,7 @@ export const askForLook = prepared((tx, { memberId, dueAt, behind }: OfMember & 
     .values({ member_id: memberId, due_at: dueAt, behind })
     .onConflict((conflict) =>
       conflict.column('member_id').doUpdateSet((eb) => ({
+        changes: eb('findings.changes', '+', 1),
         due_at: eb
           .case()
           .when('findings.due_at', '<', eb.ref('excluded.due_at'))

@@ -1,16 +1,18 @@
 // Keeps what was found current. A long history is looked through just after a change, so that no sync waits for it.
-import { billsToJoin, type KeptBill } from '../../core/finding/offers';
+import { billsToJoin, type KeptBill, keepingIds } from '../../core/finding/offers';
 import { joinBill } from '../bills/adopting';
 import { readBillsPart } from '../bills/snapshotPart';
 import type { Context } from '../context';
 import { toFlag } from '../db/columns';
+import { newId } from '../db/ids';
 import type { Row } from '../db/tables';
 import { dueRows } from '../jobs/dueRows';
 import type { Job } from '../jobs/runner';
-import { changeIfMember } from '../members/changeMember';
+import { changeIfMember, type MemberChange } from '../members/changeMember';
 import { type ChangeInView, followLedger, type LedgerFollower, type LedgerNews } from '../members/following';
-import { askForLook, readFindings } from './findings';
-import { look } from './looking';
+import { viewWithin } from '../members/readMember';
+import { askForLook, readFindings, saveLook } from './findings';
+import { look, type Look } from './looking';
 
 const LOOK_JOB = 'look for bills';
 /** A look through this many takes a few milliseconds. */
@@ -18,6 +20,7 @@ const ROWS_LOOKED_AT_ONCE = 900;
 /** This many at once are a history, and not a day's news. */
 const ROWS_OF_A_HISTORY = 50;
 const LOOK_AFTER_MS = 2000;
+const MOST_TRIES = 3;
 const LEASE_MS = 60_000;
 
 async function joinTypedBills(change: ChangeInView, found: readonly KeptBill[]): Promise<void> {
@@ -37,19 +40,35 @@ async function putOffLook(change: ChangeInView, { added, reshaped, upgraded }: L
   return putOff;
 }
 
+async function keep({ tx, member }: MemberChange, found: Look, before: readonly KeptBill[]): Promise<KeptBill[]> {
+  const bills = keepingIds(found.bills, before, newId);
+  await saveLook(tx, member.id, { ...found, bills });
+  return bills;
+}
+
 export const findingFollower: LedgerFollower = {
   async follow(change, news) {
     const ledgerChanged = news.added.length + news.changed.length > 0 || news.reshaped;
     if (ledgerChanged && (await putOffLook(change, news))) return;
-    const { bills, outdated } = await readFindings(change.tx, change.member.id);
-    await joinTypedBills(change, outdated ? await look(change, bills) : bills);
+    const { bills } = await readFindings(change.tx, change.member.id);
+    await joinTypedBills(change, ledgerChanged ? await keep(change, await look(change), bills) : bills);
   },
 };
 
-/** Following with no news takes any look that was put off. */
+/** Takes any look that was put off. It holds no lock while it looks, and starts again if the ledger changes meanwhile. */
 export async function catchUp(context: Context, memberId: string): Promise<void> {
-  if ((await readFindings(context.reader.free(), memberId)).outdated)
-    await changeIfMember(context, memberId, followLedger);
+  for (let tries = 0; tries < MOST_TRIES; tries++) {
+    const db = context.reader.free();
+    const { outdated, changes } = await readFindings(db, memberId);
+    if (!outdated) return;
+    const found = await look(await viewWithin(db, context, memberId));
+    await changeIfMember(context, memberId, async (change) => {
+      const now = await readFindings(change.tx, memberId);
+      if (!now.outdated || now.changes !== changes) return;
+      await keep(change, found, now.bills);
+      await followLedger(change);
+    });
+  }
 }
 
 export const lookJob = (context: Context): Job<Row<'findings'>> => ({

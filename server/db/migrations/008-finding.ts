@@ -9,6 +9,7 @@ create table findings (
   dismissed text not null default '[]',
   dismissed_payer text,
   rows_seen integer not null default 0,
+  changes integer not null default 0,
   due_at bigint,
   behind smallint not null default 0
 );

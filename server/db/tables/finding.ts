@@ -11,6 +11,8 @@ interface FindingsTable {
   dismissed_payer: string | null;
   /** How many transactions that look went through. */
   rows_seen: Generated<number>;
+  /** Rises with each change to the ledger, so that a look which one has overtaken is not saved. */
+  changes: Generated<number>;
   /** When to look again. Null while nothing has changed since. */
   due_at: Millis | null;
   /** Set while history has come that no look has seen. */
