@@ -12,10 +12,10 @@ import { nextMorningLook, watchNumber } from './watching';
 export const alertFollower: LedgerFollower = {
   async follow(change, { alerting }) {
     const ledger = await ledgerWithin(change);
-    // A look that is due, or under way, sets the next one itself.
+    // A look that is due or under way sets the next one itself, and a movement changes no zone, bill or setting.
     const lookAt = change.member.morning_look_at;
-    const imminent = lookAt !== null && lookAt <= Date.now() + LOOK_LEASE_MS;
-    const { move, headsUps } = await watchNumber(change, ledger, imminent ? lookAt : nextMorningLook(change, ledger));
+    const stays = lookAt !== null && (alerting.length > 0 || lookAt <= Date.now() + LOOK_LEASE_MS);
+    const { move, headsUps } = await watchNumber(change, ledger, stays ? lookAt : nextMorningLook(change, ledger));
     await enqueueMessages(change, [...(await movementMessages(change, alerting, move)), ...headsUps]);
   },
 
