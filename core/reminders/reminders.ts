@@ -132,7 +132,7 @@ export function newReminder(id: string, transaction: Transaction, request: Remin
   return setAgain(reminderFrom({ id, transaction, terms, state: 'open', notifiedAt: null, repayments: [] }), request);
 }
 
-export const declineKey = ({ depositId, about = '' }: Decline): string => `${depositId} ${about}`;
+const declineKey = ({ depositId, about = '' }: Decline): string => `${depositId} ${about}`;
 
 export function withDecline(reminder: Reminder, { depositId, about }: Decline): Reminder {
   const decline = about ? { depositId, about } : { depositId };
