@@ -217,3 +217,15 @@ test('the inbox’s pages hold in the dark, at 320 wide and with text twice as l
     await checkLayout(page);
   }
 });
+
+test('the notice for a refused note keeps all of its text in a few lines', async (t) => {
+  const { world, page } = await inboxOf(t, 1);
+  world.faults.refuse('PATCH /transactions', 409, { code: 'conflict', message: 'That can’t be kept.' });
+  await row(page, 'Shop 1').tap();
+  await page.getByRole('textbox', { name: 'Note' }).fill(`${'A long story.\n'.repeat(100)}The end.`);
+  await see(page, 'Not saved');
+  const notice = page.getByRole('status').filter({ hasText: 'The end.', visible: true });
+  assert.ok((await notice.boundingBox())!.height < 160);
+  await tap(notice, 'Dismiss');
+  await notice.waitFor({ state: 'hidden' });
+});

@@ -8,9 +8,12 @@ export interface SearchPiece {
   cents?: number;
 }
 
+/** Invisible, apart from the two joiners that emoji and some scripts need. */
+const PASTED_MARKS = /(?!\u200c|\u200d)\p{Cf}/gu;
+
 export function searchPieces(search: string): SearchPiece[] {
   const texts = foldText(search)
-    .replace(/\p{Cf}/gu, '')
+    .replace(PASTED_MARKS, '')
     .replace(/\$\s+(?=\d)/g, '$')
     .split(/\s+/);
   return [...new Set(texts)]

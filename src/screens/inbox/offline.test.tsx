@@ -86,11 +86,11 @@ test('a pending item reviewed offline is reviewed once it has posted, and is sen
   expect(screen.getByText('All caught up.')).toBeOnTheScreen();
 });
 
-test('when the server goes down and returns with the network up, the banner shows and then the queue is sent', async () => {
+test('behind a Wi-Fi sign-in page the banner shows, and the queue is sent once the server answers', async () => {
   const { server, me } = await memberWithShops(2);
   await openInbox(me);
   await findRow('Shop 2');
-  const recover = server.faults.fail('', 503);
+  const recover = server.faults.answerWithPage('');
   await review('Shop 2');
   await screen.findByText(/^1 change will be sent when you’re back online/);
   recover();

@@ -33,7 +33,7 @@ export async function getVisits(http: Http, id: string): Promise<TransactionPage
 }
 
 export async function putNotTransfer(http: Http, id: string, otherId: string): Promise<void> {
-  await http.put(`${pathOf(id)}/not-transfers/${otherId}`);
+  await http.put(`${pathOf(id)}/not-transfers/${otherId}`, {});
 }
 
 export async function deleteNotTransfer(http: Http, id: string, otherId: string): Promise<void> {
