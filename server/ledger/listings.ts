@@ -27,7 +27,11 @@ interface SavedListing extends Pick<FeedBatch, 'accounts' | 'freshIds' | 'reshap
 
 /** An account that comes again under a new id needs a place until it is recognised. */
 const SPARE_ROOM = 10;
-const SHAPE = ['institution_id', 'type', 'closed', 'foreign_currency'] as const;
+const SHAPE = ['id', 'institution_id', 'type', 'closed', 'foreign_currency'] as const;
+
+function differInShape(rows: readonly AccountRow[], before: readonly AccountRow[]): boolean {
+  return rows.some((row) => !before.some((stored) => SHAPE.every((column) => row[column] === stored[column])));
+}
 
 export async function planListing(
   { tx, member, today }: MemberChange,
@@ -51,11 +55,9 @@ export async function saveListing(
 ): Promise<SavedListing> {
   const { tx, member } = change;
   const { before, rows, freshIds } = plan;
-  let reshaped = false;
   for (const row of rows) {
     const stored = before.accounts.find(({ id }) => id === row.id);
     await saveAccount(tx, stored, row);
-    reshaped ||= SHAPE.some((column) => row[column] !== stored?.[column]);
     if (row.institution_id !== login.id) await makeDue(tx, row.institution_id);
   }
   if (before.shares.some(({ institution_id }) => institution_id === login.id)) {
@@ -67,9 +69,10 @@ export async function saveListing(
     accounts.filter((row) => row.institution_id === id && !row.foreign_currency);
   const mayHoldOldOnes = before.logins.length > 1 || rows.some(({ closed }) => closed);
   const survivor = mayHoldOldOnes && (await joinRecognised(change, login, reports, freshIds));
-  if (!survivor) return { login, accounts: fedBy(login, rows), freshIds, reshaped };
+  if (!survivor) return { login, accounts: fedBy(login, rows), freshIds, reshaped: differInShape(rows, before.accounts) };
   const { accounts } = await readHoldingRows(tx, member.id);
-  return { login: survivor, accounts: fedBy(survivor, accounts), freshIds, reshaped: true };
+  const reshaped = accounts.length !== before.accounts.length || differInShape(accounts, before.accounts);
+  return { login: survivor, accounts: fedBy(survivor, accounts), freshIds, reshaped };
 }
 
 /** Gives the login as it then stands, or null when nothing was recognised. */
