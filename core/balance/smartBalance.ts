@@ -3,7 +3,7 @@ import { countedAccounts, makeANumber } from '../accounts/counting';
 import { oldestData } from '../accounts/freshness';
 import type { BillsPart } from '../bills/api';
 import type { CalendarEntry } from '../bills/calendar';
-import { setAsideFor, type SpreadShare, sumOfBills } from '../bills/setAside';
+import { type SetAside, setAsideFor, type SetAsideTerms, type SpreadShare, sumOfBills } from '../bills/setAside';
 import { type Day, daysBetween, laterDay, shiftDay } from '../days';
 import { sumCents } from '../money';
 import type { BalancePart, FormulaSettings, SettlingPayment, SmartBalance } from './api';
@@ -42,7 +42,11 @@ export interface BalancePicture {
 }
 
 /** Null when the counted accounts make no number. */
-export function smartBalanceOf(ledger: Ledger, today: Day): BalancePicture | null {
+export function smartBalanceOf(
+  ledger: Ledger,
+  today: Day,
+  setAsideOn = (terms: SetAsideTerms): SetAside => setAsideFor(ledger, terms),
+): BalancePicture | null {
   const { settings } = ledger;
   const { cushionCents, subtractBills } = settings;
   const counted = countedAccounts(ledger.accounts, ledger.institutions);
@@ -58,11 +62,11 @@ export function smartBalanceOf(ledger: Ledger, today: Day): BalancePicture | nul
   const { end: windowEnd, mentionThrough } = windowDays(settings.billWindow, pay, today);
   const through = laterDay(mentionThrough, payIsKnown ? shiftDay(today, OUTLOOK_DAYS) : today);
   const terms = { ...settings, today, windowEnd, through, wholeCards: wholeCards(cards) };
-  const setAside = setAsideFor(ledger, terms);
+  const setAside = setAsideOn(terms);
   const { subtracted, spreading, waiting, upcoming } = setAside;
 
   // The per-day figure is a promise about every bill, also while bills are not subtracted.
-  const every = subtractBills || !payIsKnown ? setAside : setAsideFor(ledger, { ...terms, subtractBills: true });
+  const every = subtractBills || !payIsKnown ? setAside : setAsideOn({ ...terms, subtractBills: true });
   const ahead = { bills: [...waiting, ...every.upcoming], shares: every.shares, pay: payAhead(pay, through) };
   const left = payIsKnown ? leftByDay(beforeBillsCents, ahead, today) : null;
   const keepsBack = payIsKnown && subtractBills && settings.billWindow === 'untilPayday';

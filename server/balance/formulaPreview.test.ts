@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { BILL_WINDOWS, PAY_RHYTHMS } from '../../core/balance/api';
 import { choicesOf, formulaChange, hasUnsaved, ledgerAfter } from '../../core/balance/formulaChoices';
-import { smartBalanceOf } from '../../core/balance/smartBalance';
+import { previewer } from '../../core/balance/preview';
 import { shiftDay } from '../../core/days';
 import { formatCents } from '../../core/money';
 import { SEEDED } from '../../core/testing/seeded';
@@ -103,7 +103,9 @@ test('the Formula preview equals what the server gives after saving', async (t) 
         );
         const edits = { choices: { ...choices, payday: shiftDay(today, paydayIn), cards }, switches, formId: 'form' };
         const change = formulaChange(before, edits);
-        const preview = smartBalanceOf(ledgerAfter(before, change), today)?.balance ?? null;
+        const pictureOf = previewer();
+        assert.deepEqual(pictureOf(before)?.balance ?? null, before.smartBalance);
+        const preview = pictureOf(ledgerAfter(before, change))?.balance ?? null;
 
         await me.call('PUT', '/settings', change);
         const after = await me.snapshot();

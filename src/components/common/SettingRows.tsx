@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/palettes';
 import { CORNER, SPACE } from '../../constants/tokens';
+import { useCramped } from '../../hooks/look/useCramped';
 import { Icon, IconDisc } from './Icon';
 import { SwitchFace } from './SwitchFace';
 import { Tappable } from './Tappable';
@@ -23,9 +24,10 @@ interface RowExtras {
 }
 
 const Wording = memo(function Wording({ icon, label, hint, disabled, tone }: RowWording) {
+  const cramped = useCramped();
   return (
     <>
-      <IconDisc name={icon} size={32} tone={disabled ? 'secondary' : tone} />
+      {!cramped && <IconDisc name={icon} size={32} tone={disabled ? 'secondary' : tone} />}
       <View style={styles.wording}>
         <Words variant="label" tone={disabled ? 'secondary' : 'text'}>
           {label}

@@ -1,7 +1,8 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countedAccounts } from '../../../core/accounts/counting';
-import { hasKnownBalance, smartBalanceOf } from '../../../core/balance/smartBalance';
+import { previewer } from '../../../core/balance/preview';
+import { hasKnownBalance } from '../../../core/balance/smartBalance';
 import { formatCents } from '../../../core/money';
 import { Amount } from '../../components/common/Amount';
 import { Panel } from '../../components/common/Panel';
@@ -20,9 +21,10 @@ const LABEL_WIDTH = 4.4;
 /** The number as it would be after saving, worked out on the device. */
 export function FormulaPreview({ draft }: { draft: FormulaDraft }): ReactElement {
   const { ledger } = draft;
-  const saved = useMemo(() => smartBalanceOf(ledger, ledger.today), [ledger]);
+  const [preview] = useState(previewer);
+  const saved = useMemo(() => preview(ledger), [preview, ledger]);
   const after = useLedgerAfter(draft);
-  const picture = smartBalanceOf(after, ledger.today);
+  const picture = preview(after);
   const counts = picture !== null || countedAccounts(after.accounts, after.institutions).length > 0;
   const balance = hasKnownBalance(picture) ? picture.balance : null;
   useAnnouncedAmount('With these choices,', balance?.totalCents);
@@ -73,7 +75,7 @@ const Now = memo(function Now({ cents }: { cents: number }) {
   return (
     <View accessible style={cramped ? styles.nowBelow : styles.now}>
       <Caption text="Now" />
-      <Amount weight="regular" tone="secondary" cents={cents} />
+      <Amount variant={cramped ? 'small' : 'body'} weight="regular" tone="secondary" cents={cents} />
     </View>
   );
 });

@@ -14,6 +14,7 @@ import { CORNER, SPACE } from '../../constants/tokens';
 import { useAnnouncedAmount } from '../../hooks/balance/useAnnouncedAmount';
 import type { DatedLedger } from '../../hooks/balance/useLedger';
 import { useClock } from '../../hooks/device/useClock';
+import { useCramped } from '../../hooks/look/useCramped';
 import { themedStyles } from '../../hooks/look/usePalette';
 import { isOverADayOld } from '../../utils/instantWords';
 import { OffersNotice } from '../finding/OffersNotice';
@@ -97,15 +98,16 @@ interface PromptProps {
 }
 
 function Prompt({ icon, text, upshot, onPress }: PromptProps): ReactElement {
+  const cramped = useCramped();
   const styles = useStyles();
   return (
     <Tappable onPress={onPress} style={styles.prompt}>
-      <Icon name={icon} tone="blue" />
+      {!cramped && <Icon name={icon} tone="blue" />}
       <Words variant="small" style={styles.grown}>
         {text}
         {upshot && <Words variant="small" weight="semibold">{`\n${upshot}`}</Words>}
       </Words>
-      <Icon name="chevron-forward" size={16} />
+      {!cramped && <Icon name="chevron-forward" size={16} />}
     </Tappable>
   );
 }
@@ -125,5 +127,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: CORNER.sm,
     backgroundColor: palette.blueTint,
   },
-  grown: { flex: 1 },
+  grown: { flex: 1, minWidth: 0 },
 }));

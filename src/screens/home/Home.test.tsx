@@ -72,3 +72,29 @@ test('Formula previews each choice, takes a payday from the picker and saves the
   await numberIs('$1,187.50');
   expect((await me.snapshot()).settings.payday).toEqual({ date: '2027-03-19', every: 'twoWeeks' });
 });
+
+test('paying a card down is set up in Formula, and the reasons tell that change from spending', async () => {
+  const { server, pine } = await homeWithPhoneBill();
+  await tap('Adjust the formula');
+  await tap('I’m paying it down', 'radio');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Monthly payment'), '40'));
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Due day'), '25th'));
+  await tap('Save');
+  await numberIs('$1,060.00');
+  pine.add('card', -25_00, 'Birch Books');
+  await server.sync(pine);
+  await numberIs('$1,035.00');
+
+  await tap(/^Up \$235.00 since earlier today/);
+  await screen.findByText('You changed the formula');
+  expect(screen.getByLabelText('Up $260.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Down $25.00')).toBeOnTheScreen();
+});
+
+test('touching the chart names the nearest step', async () => {
+  await homeWithPhoneBill();
+  const chart = screen.getByRole('img', { name: /^From \$900.00 now/ });
+  await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } }));
+  await act(async () => fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 100, locationY: 30 } }));
+  expect(screen.getByText(/^Mar 20: Phone, .*\$800.00 left.$/)).toBeOnTheScreen();
+});

@@ -61,7 +61,8 @@ export function gentleLine(ledger: DatedLedger, picture: BalancePicture, stale: 
   if (!countsChecking(picture)) return 'No checking account is counted, so this is only what you owe.';
   if (picture.afterWaitingCents < 0) return shortfallLine(ledger, picture, !stale && !partial);
   if (stale) return 'This is from a while ago, so it may have moved.';
-  if (offers.bills.length) return 'This is what’s there before the bills we found.';
+  if (offers.bills.length)
+    return `This is what’s there before the ${offers.bills.length > 1 ? 'bills' : 'bill'} we found.`;
   if (partial) return 'This is what we can see so far.';
   if (picture.waiting.length) {
     const which = picture.waiting.length === 1 ? 'one bill' : 'some bills';
