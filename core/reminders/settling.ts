@@ -27,7 +27,8 @@ function chosenDebts(reminders: readonly Reminder[], shares: Settlement['shares'
 
 /** Of a split: the shares of those whom the deposit names, or else those that add up to it, or else all. */
 function likeliestDebts(reminders: readonly Reminder[], deposit: Deposit): Debt[] {
-  const [offer] = offersFor(reminders, [deposit]).filter(({ typed }) => !typed);
+  // The member has said that it paid them back, whatever it looks like.
+  const [offer] = offersFor(reminders, [{ ...deposit, source: undefined }]).filter(({ typed }) => !typed);
   return reminders.flatMap((reminder) => {
     const all = debtsIn([reminder]);
     const named = all.filter(({ share }) => partNamed(share.fromWhom ?? '', deposit) > 0);
