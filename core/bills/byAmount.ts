@@ -1,11 +1,13 @@
 // Payments that have only their amount and date to go by, for bills that have no payee yet.
 import type { Day } from '../days';
+import { groupBy } from '../groupBy';
 import { isEverydaySpending } from '../movements/kinds';
 import { sameKey } from '../movements/payee';
-import { compareText } from '../text';
+import { compareText, remembering } from '../text';
 import { byStrength } from './byPayee';
-import type { Claim, Desk, Outflow } from './desk';
+import type { Claim, Desk } from './desk';
 import { isBusy, strangersAmong } from './likeness';
+import { inLedgerOrder, type Outflow } from './outflows';
 import { datesAround, DAYS_ON_TIME, daysApart, type Followed, isClose, isInRange, vacancyOf } from './reach';
 import { isWithinOnePercent } from './records';
 import { dateBefore, dateOfTurn, turnAt } from './schedule';
@@ -17,38 +19,33 @@ const withoutPayee = (desk: Desk): Followed[] => desk.bills.filter(({ lessons })
 
 const takesAPayment = (bill: Followed, dueDate: Day): boolean => ['open', 'marked'].includes(vacancyOf(bill, dueDate));
 
-/** Each outflow of the bill's amount, with each due date in whose range it falls. */
-function claimsOf(desk: Desk, bill: Followed): Claim[] {
+/** Each outflow of the bill's amount that `suits`, with each due date in whose range it falls. */
+function claimsOf(desk: Desk, bill: Followed, suits: (outflow: Outflow) => boolean): Claim[] {
   const { schedule, addedOn } = bill.terms;
   const earliest = dateOfTurn(schedule, turnAt(schedule, addedOn) - TURNS_OF_HISTORY);
+  const datesFor = remembering((day) =>
+    datesAround(bill, day).filter((dueDate) => dueDate >= earliest && isInRange(schedule.every, dueDate, day)),
+  );
   return desk.outflows
-    .filter((outflow) => isWithinOnePercent(outflow.cents, bill.lessons.amountCents) && desk.mayConsider(bill, outflow))
+    .withinOnePercentOf(bill.lessons.amountCents)
+    .filter((outflow) => suits(outflow) && desk.mayConsider(bill, outflow))
+    .sort(inLedgerOrder)
     .flatMap((outflow) =>
-      datesAround(bill, outflow.row.date)
-        .filter((dueDate) => dueDate >= earliest && isInRange(schedule.every, dueDate, outflow.row.date))
-        .map((dueDate): Claim => ({
-          bill,
-          outflow,
-          basis: 'amount',
-          dueDate,
-          shares: [{ dueDate, cents: outflow.cents }],
-          fit: 'exact',
-        })),
+      datesFor(outflow.row.date).map((dueDate): Claim => {
+        return { bill, outflow, basis: 'amount', dueDate, shares: [{ dueDate, cents: outflow.cents }], fit: 'exact' };
+      }),
     );
 }
 
-const strangersTo = (desk: Desk, bill: Followed, outflow: Outflow) =>
-  strangersAmong(bill, outflow.row, desk.toMerchantOf(outflow), (cents) =>
-    isWithinOnePercent(cents, bill.lessons.amountCents),
-  );
+const fitsAmountOf = (bill: Followed) => (cents: number) => isWithinOnePercent(cents, bill.lessons.amountCents);
 
-const looksLikeAHabit = (desk: Desk, { bill, outflow }: Claim): boolean =>
-  isEverydaySpending(outflow.row) || isBusy(strangersTo(desk, bill, outflow), outflow.row.date);
+const looksLikeAHabit = (desk: Desk, { bill, outflow: { row, key } }: Claim): boolean =>
+  isEverydaySpending(row) || isBusy(bill, row, desk.outflows.toPayee(key), fitsAmountOf(bill));
 
 export function tieByAmount(desk: Desk): void {
-  const claims = withoutPayee(desk)
-    .flatMap((bill) => claimsOf(desk, bill))
-    .filter(({ bill, outflow }) => outflow.row.accountId === bill.terms.accountId);
+  const claims = withoutPayee(desk).flatMap((bill) =>
+    claimsOf(desk, bill, ({ row }) => row.accountId === bill.terms.accountId),
+  );
   for (const claim of claims.sort(byStrength)) {
     const { bill, outflow, dueDate } = claim;
     if (bill.lessons.payee || desk.holderOf(outflow) || !takesAPayment(bill, dueDate)) continue;
@@ -78,27 +75,23 @@ function isAvailable(desk: Desk, { bill, outflow, dueDate }: Claim): boolean {
 
 function pairsOf(desk: Desk, bill: Followed): [Claim, Claim][] {
   const { schedule } = bill.terms;
-  const claims = claimsOf(desk, bill).filter(
-    ({ outflow, dueDate }) => outflow.key && outflow.spendable && isClose(schedule.every, dueDate, outflow.row.date),
+  const claims = claimsOf(desk, bill, ({ key, spendable }) => key !== null && spendable).filter(
+    ({ outflow, dueDate }) => isClose(schedule.every, dueDate, outflow.row.date),
   );
-  return claims.flatMap((second) => {
-    const before = dateBefore(schedule, second.dueDate);
-    return claims
-      .filter(
-        ({ dueDate, outflow }) =>
-          dueDate === before && outflow !== second.outflow && sameKey(outflow.key, second.outflow.key),
-      )
-      .map((first): [Claim, Claim] => [first, second]);
-  });
+  const byDueDate = groupBy(claims, ({ dueDate }) => dueDate);
+  return claims.flatMap((second) =>
+    (byDueDate.get(dateBefore(schedule, second.dueDate) ?? '') ?? [])
+      .filter(({ outflow }) => outflow !== second.outflow && sameKey(outflow.key, second.outflow.key))
+      .map((first): [Claim, Claim] => [first, second]),
+  );
 }
 
 /** At a shop, only an amount that comes to the cent, on the day and at no other time is a subscription. */
 function isTelling(desk: Desk, pair: [Claim, Claim]): boolean {
   if (!pair.some((claim) => looksLikeAHabit(desk, claim))) return true;
   const [{ bill, outflow }, second] = pair;
-  return (
-    outflow.cents === second.outflow.cents &&
-    pair.every((claim) => daysApart(claim.dueDate, claim.outflow.row.date) <= DAYS_ON_TIME) &&
-    !strangersTo(desk, bill, outflow).some(({ amountCents }) => amountCents === -outflow.cents)
-  );
+  const onTime = pair.every((claim) => daysApart(claim.dueDate, claim.outflow.row.date) <= DAYS_ON_TIME);
+  if (!onTime || outflow.cents !== second.outflow.cents) return false;
+  const equal = desk.outflows.toPayee(outflow.key).filter(({ cents }) => cents === outflow.cents);
+  return strangersAmong(bill, outflow.row, equal, fitsAmountOf(bill)).length === 0;
 }

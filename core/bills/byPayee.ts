@@ -1,16 +1,19 @@
 // Payments to a bill's payee, or in its name and for its amount.
-import { type Day, daysBetween } from '../days';
-import { sameKey } from '../movements/payee';
+import { type Day, daysBetween, shiftDay } from '../days';
+import { namesPayee, sameKey } from '../movements/payee';
 import { compareText } from '../text';
-import { type Claim, type Desk, goesTo, type Outflow, relearn } from './desk';
+import { MOST_DAYS_WAITING } from './calendar';
+import { type Claim, type Desk, relearn } from './desk';
 import { hasAnotherRhythm, isBusy, isInNameOf, isRoughly, strangersAmong } from './likeness';
 import { BILL_LIMITS } from './limits';
+import { inLedgerOrder, type Outflow } from './outflows';
 import {
   DAYS_ON_TIME,
   daysApart,
   type Followed,
   heldDateFor,
   isClose,
+  isWeak,
   nearestDueDate,
   openDatesFor,
   remainderOf,
@@ -20,47 +23,74 @@ import { isAQuarterOf, isPartOf, isWithinOnePercent, paymentsByDueDate, payments
 const DAYS_EARLY_WHEN_OFF = 5;
 const FITS: Claim['fit'][] = ['exact', 'whole', 'part'];
 
-/** Takes the outflows in the order of their dates, so that each pays what was open when it left. */
+/** The outflows that a bill may claim, and the bills that may claim an outflow. */
+interface Suitors {
+  outflowsOf: Map<Followed, Outflow[]>;
+  billsOf: Map<Outflow, Followed[]>;
+}
+
+function suitorsOn(desk: Desk): Suitors {
+  const suitors: Suitors = { outflowsOf: new Map(), billsOf: new Map() };
+  for (const bill of desk.bills) {
+    const { terms, lessons } = bill;
+    const outflows = new Set([
+      ...desk.outflows.toPayee(lessons.payee?.key),
+      ...desk.outflows.toAccount(terms.paysCardId),
+      ...desk.outflows.withinOnePercentOf(lessons.amountCents).filter(({ row }) => isInNameOf(terms, row)),
+    ]);
+    const claimable = [...outflows].filter((outflow) => desk.canBeClaimed(outflow) && desk.mayConsider(bill, outflow));
+    suitors.outflowsOf.set(bill, claimable);
+    for (const outflow of claimable) suitors.billsOf.set(outflow, [...(suitors.billsOf.get(outflow) ?? []), bill]);
+  }
+  return suitors;
+}
+
+/**
+ * Takes the outflows in the order of their dates, so that each pays what was open when it left.
+ * A bill that learns its payee sits out the rest, to start again with all of that payee's outflows.
+ */
 export function tieByPayee(desk: Desk): void {
-  for (const outflow of desk.outflows) {
-    if (!desk.canBeClaimed(outflow) || firmsUp(desk, outflow)) continue;
-    for (let claim = bestClaim(desk, outflow); claim;) {
-      const rival = rivalOf(desk, claim);
+  for (const bill of desk.bills) firmUp(bill);
+  const { outflowsOf, billsOf } = suitorsOn(desk);
+  const payees = new Map(desk.bills.map((bill) => [bill, bill.lessons.payee?.key]));
+
+  function bestClaim(outflow: Outflow): Claim | undefined {
+    if (!desk.canBeClaimed(outflow)) return undefined;
+    const bills = (billsOf.get(outflow) ?? []).filter((bill) => bill.lessons.payee?.key === payees.get(bill));
+    return bills.flatMap((bill) => claimOf(desk, bill, outflow) ?? []).sort(byStrength)[0];
+  }
+
+  /** Another outflow that is plainly meant for the same occurrence, and fits it better. */
+  function rivalOf(claim: Claim): Claim | undefined {
+    const { bill, outflow, dueDate } = claim;
+    if (desk.returns.has(outflow.row.id)) return undefined;
+    const [first, last] = [shiftDay(dueDate, -MOST_DAYS_WAITING), shiftDay(dueDate, MOST_DAYS_WAITING)];
+    const [best] = (outflowsOf.get(bill) ?? [])
+      .filter(
+        ({ row }) => row.id !== outflow.row.id && row.date >= first && row.date <= last && !desk.returns.has(row.id),
+      )
+      .flatMap((other) => (nearestDueDate(bill.terms.schedule, other.row.date) === dueDate && bestClaim(other)) || [])
+      .filter((rival) => rival.bill === bill && rival.dueDate === dueDate && rival.fit !== 'part')
+      .sort(byStrength);
+    return best && byStrength(best, claim) < 0 ? best : undefined;
+  }
+
+  for (const outflow of [...billsOf.keys()].sort(inLedgerOrder)) {
+    for (let claim = bestClaim(outflow); claim;) {
+      const rival = rivalOf(claim);
       desk.grant(rival ?? claim);
-      claim = rival && bestClaim(desk, outflow);
+      claim = rival && bestClaim(outflow);
     }
   }
 }
 
 /** A payment that a bill holds by amount stays where it is when the bill is given that merchant's name. */
-function firmsUp(desk: Desk, outflow: Outflow): boolean {
-  const holder = desk.holderOf(outflow);
-  if (!holder || !isInNameOf(holder.bill.terms, outflow.row)) return false;
-  holder.tie.basis = 'name';
-  relearn(holder.bill);
-  return true;
-}
-
-function bestClaim(desk: Desk, outflow: Outflow): Claim | undefined {
-  let best: Claim | undefined;
-  for (const bill of desk.bills) {
-    const claim = claimOf(desk, bill, outflow);
-    if (claim && (!best || byStrength(claim, best) < 0)) best = claim;
-  }
-  return best;
-}
-
-/** Another outflow that is plainly meant for the same occurrence, and fits it better. */
-function rivalOf(desk: Desk, claim: Claim): Claim | undefined {
-  const { bill, outflow, dueDate } = claim;
-  const rivals = desk.outflows.flatMap((other) => {
-    if (other === outflow || !basisOf(bill, other) || !desk.canBeClaimed(other) || desk.returns.has(other.row.id))
-      return [];
-    const rival = nearestDueDate(bill.terms.schedule, other.row.date) === dueDate && bestClaim(desk, other);
-    return rival && rival.bill === bill && rival.dueDate === dueDate && rival.fit !== 'part' ? rival : [];
-  });
-  const [best] = rivals.sort(byStrength);
-  return best && !desk.returns.has(outflow.row.id) && byStrength(best, claim) < 0 ? best : undefined;
+function firmUp(bill: Followed): void {
+  const named = bill.ties.filter(
+    (tie) => tie.role === 'pays' && isWeak(bill, tie) && isInNameOf(bill.terms, tie.payment),
+  );
+  for (const tie of named) tie.basis = 'name';
+  if (named.length > 0) relearn(bill);
 }
 
 /** By fit, then name, then date. The rest only makes the result independent of the order of the bills. */
@@ -80,7 +110,7 @@ export function byStrength(one: Claim, other: Claim): number {
 
 function basisOf({ terms, lessons }: Followed, outflow: Outflow): 'name' | 'payee' | null {
   const toItsCard = terms.paysCardId !== null && outflow.row.toAccountId === terms.paysCardId;
-  const toPayee = outflow.spendable && (toItsCard || goesTo(outflow, lessons.payee?.key ?? null));
+  const toPayee = outflow.spendable && (toItsCard || namesPayee(outflow.row, lessons.payee?.key ?? null));
   const onAccount = terms.accountId ? outflow.row.accountId === terms.accountId : outflow.spendable;
   const fits = (toPayee || onAccount) && isWithinOnePercent(outflow.cents, lessons.amountCents);
   if (fits && isInNameOf(terms, outflow.row)) return 'name';
@@ -89,7 +119,7 @@ function basisOf({ terms, lessons }: Followed, outflow: Outflow): 'name' | 'paye
 
 function claimOf(desk: Desk, bill: Followed, outflow: Outflow): Claim | undefined {
   const basis = basisOf(bill, outflow);
-  if (!basis || !desk.mayConsider(bill, outflow)) return undefined;
+  if (!basis) return undefined;
   const { cents } = outflow;
   const { amountCents, varies } = bill.lessons;
   const dates = datesFor(bill, outflow);
@@ -109,6 +139,8 @@ function claimOf(desk: Desk, bill: Followed, outflow: Outflow): Claim | undefine
   if (remainder < amountCents && Math.abs(cents - remainder) * 100 <= amountCents) return claim('part');
   if (isTooEarly(bill, dueDate, outflow.row.date) || isPaidForOtherThings(desk, bill, outflow, dueDate))
     return undefined;
+  // Before the bill began, only what looks like its payment is worth keeping as one.
+  if (dueDate < bill.terms.schedule.from && !isRoughly(bill, cents)) return undefined;
   if (varies) return isAQuarterOf(cents, amountCents) ? claim('whole') : undefined;
 
   const shares = sharesOfMultiple(bill, dates, cents);
@@ -166,8 +198,10 @@ function isPaidForOtherThings(desk: Desk, bill: Followed, outflow: Outflow, dueD
   );
   // Whatever else goes to a card's payee goes to that card too.
   if (bill.terms.paysCardId && otherBills.length === 0) return false;
-  const strangers = strangersAmong(bill, row, desk.toMerchantOf(outflow), (cents) => isRoughly(bill, cents));
-  if (isBusy(strangers, row.date)) return true;
+  const toMerchant = desk.outflows.toPayee(outflow.key);
+  const looksLikeIt = (cents: number): boolean => isRoughly(bill, cents);
+  if (isBusy(bill, row, toMerchant, looksLikeIt)) return true;
+  const strangers = strangersAmong(bill, row, toMerchant, looksLikeIt);
   if (otherBills.length === 0 && !hasAnotherRhythm(strangers, row)) return false;
 
   // A bill that varies has no amount to be told by, so its day has to do.

@@ -2,25 +2,13 @@
 import type { Account } from '../accounts/api';
 import { isSpendingType } from '../accounts/counting';
 import type { Day } from '../days';
-import { groupBy } from '../groupBy';
-import { type PayeeKey, payeeKey, payeeOf, sameKey } from '../movements/payee';
-import { compareText } from '../text';
 import { lessonsOf } from './lessons';
+import { type Outflow, Outflows } from './outflows';
 import { type Followed, isWeak } from './reach';
 import { type Arrived, dropTies, isAQuarterOf, newTie, type Tie, type TieBasis } from './records';
 import { isRarerThanMonthly } from './schedule';
 
 export type DeskAccount = Pick<Account, 'id' | 'type' | 'carriedCents'>;
-
-export interface Outflow {
-  row: Arrived;
-  cents: number;
-  key: PayeeKey | null;
-  /** Who the bank's own text names, where there is one. */
-  textKey: PayeeKey | null;
-  /** From checking or a card. */
-  spendable: boolean;
-}
 
 /** What an outflow would pay, and how well it fits. */
 export interface Claim {
@@ -33,17 +21,12 @@ export interface Claim {
   fit: 'exact' | 'whole' | 'part';
 }
 
-export const goesTo = ({ key, textKey }: Outflow, payee: PayeeKey | null): boolean =>
-  sameKey(key, payee) || sameKey(textKey, payee);
-
 export const isLargerCardPayment = (accounts: readonly DeskAccount[], bill: Followed, cents: number): boolean =>
   cents > bill.lessons.amountCents &&
   accounts.some(({ id, carriedCents }) => id === bill.terms.paysCardId && carriedCents !== null);
 
 export class Desk {
-  /** Oldest first. */
-  readonly outflows: Outflow[];
-  private readonly byInitial: Map<string, Outflow[]>;
+  readonly outflows: Outflows;
   private readonly holders = new Map<string | null, { bill: Followed; tie: Tie }>();
 
   constructor(
@@ -56,26 +39,12 @@ export class Desk {
     private readonly since: Day,
   ) {
     const spendingIds = new Set(accounts.flatMap(({ id, type }) => (isSpendingType(type) ? id : [])));
-    this.outflows = movements
-      .filter(({ amountCents }) => amountCents < 0)
-      .sort((one, other) => compareText(one.date, other.date) || one.arrival - other.arrival)
-      .map((row) => ({
-        row,
-        cents: -row.amountCents,
-        key: payeeOf(row),
-        textKey: row.bankText ? payeeKey(row.bankText) : null,
-        spendable: spendingIds.has(row.accountId),
-      }));
-    this.byInitial = groupBy(this.outflows, ({ key }) => key?.[0] ?? '');
+    this.outflows = new Outflows(movements, spendingIds);
     for (const bill of bills) {
       for (const tie of bill.ties) {
         if (tie.role === 'pays' || tie.role === 'returned') this.holders.set(tie.payment.id, { bill, tie });
       }
     }
-  }
-
-  toMerchantOf({ key }: Outflow): Arrived[] {
-    return (this.byInitial.get(key?.[0] ?? '') ?? []).filter((other) => sameKey(other.key, key)).map(({ row }) => row);
   }
 
   holderOf({ row }: Outflow): { bill: Followed; tie: Tie } | undefined {

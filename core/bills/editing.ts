@@ -18,6 +18,7 @@ import {
 import {
   dateOfTurn,
   dueDates,
+  dueDayOf,
   isRarerThanMonthly,
   isWeekly,
   monthlyOn,
@@ -93,9 +94,11 @@ export function editRecord(before: BillRecord, change: BillChange, now: Moment):
   return record;
 }
 
+/** A program may send a whole bill back, so of `schedule` and `dueDay` the one that differs counts. */
 function scheduleAfter(schedule: Schedule, change: BillChange, today: Day): Schedule {
-  if (change.schedule) return tidySchedule(change.schedule);
-  if (change.dueDay === undefined) return schedule;
+  const given = change.schedule && tidySchedule(change.schedule);
+  if (given && JSON.stringify(given) !== JSON.stringify(tidySchedule(schedule))) return given;
+  if (change.dueDay === undefined || change.dueDay === dueDayOf(schedule)) return schedule;
   return schedule.every === 'month' ? onDueDay(schedule, change.dueDay) : monthlyOn(change.dueDay, today);
 }
 

@@ -1,9 +1,11 @@
 // Likely payments that the rules do not accept. They pay nothing until the member says so.
 import type { Day } from '../days';
 import { categoryOf, isEverydaySpending, readsAsCash } from '../movements/kinds';
-import { compareText, tellingWords } from '../text';
-import { type Desk, goesTo, type Outflow } from './desk';
-import { isBusy, isInNameOf, isRoughly, strangersAmong } from './likeness';
+import { namesPayee } from '../movements/payee';
+import { compareText, remembering, tellingWords } from '../text';
+import type { Desk } from './desk';
+import { isBusy, isInNameOf, isRoughly } from './likeness';
+import { inLedgerOrder, type Outflow } from './outflows';
 import { DAYS_ON_TIME, daysApart, type Followed, nearestFirst, openDatesFor, remainderOf } from './reach';
 import { dropTies, isAQuarterOf, newTie } from './records';
 
@@ -17,14 +19,12 @@ interface Likely {
 
 /** Each open occurrence asks about one outflow at most, and each outflow is asked about once. */
 export function raiseQuestions(desk: Desk): void {
-  const free = desk.outflows.filter((outflow) => !desk.holderOf(outflow) && !desk.returns.has(outflow.row.id));
   for (const bill of desk.bills) dropTies(bill, ({ role }) => role === 'question');
   const likely = desk.bills.flatMap((bill) => {
-    const amounts = new Set([
-      bill.lessons.amountCents,
-      ...bill.ties.flatMap(({ part, dueDate }) => (part ? remainderOf(bill, dueDate) : [])),
-    ]);
-    return free.flatMap((outflow) => likelyFor(desk, bill, outflow, amounts) ?? []);
+    const datesFor = remembering((day) => openDatesFor(bill, day));
+    return resembling(desk, bill).flatMap(
+      (outflow) => likelyFor(desk, bill, outflow, datesFor(outflow.row.date)) ?? [],
+    );
   });
   const asked = new Set<string>();
   for (const { bill, outflow, dueDate } of likely.sort(byLikelihood)) {
@@ -37,13 +37,30 @@ export function raiseQuestions(desk: Desk): void {
   }
 }
 
-function likelyFor(desk: Desk, bill: Followed, outflow: Outflow, amounts: ReadonlySet<number>): Likely | undefined {
+/** The free outflows that have the bill's payee, a word of its name, or just what it asks for. */
+function resembling(desk: Desk, bill: Followed): Outflow[] {
+  const { outflows, returns } = desk;
+  const { terms, ties, lessons } = bill;
+  const amounts = [
+    lessons.amountCents,
+    ...ties.flatMap(({ part, dueDate }) => (part ? remainderOf(bill, dueDate) : [])),
+  ];
+  const alike = new Set([
+    ...outflows.toPayee(lessons.payee?.key),
+    ...outflows.sharingAWordWith(terms.name).filter((outflow) => bearsItsName(bill, outflow)),
+    ...amounts.flatMap((amount) => outflows.withinOnePercentOf(amount).filter(({ cents }) => cents === amount)),
+  ]);
+  return [...alike].filter(
+    (outflow) => !desk.holderOf(outflow) && !returns.has(outflow.row.id) && desk.mayConsider(bill, outflow),
+  );
+}
+
+function likelyFor(desk: Desk, bill: Followed, outflow: Outflow, openDates: readonly Day[]): Likely | undefined {
   const { row, cents } = outflow;
   const { amountCents, payee } = bill.lessons;
-  const toPayee = goesTo(outflow, payee?.key ?? null);
-  const known = toPayee || (isAQuarterOf(cents, amountCents) && bearsItsName(bill, outflow));
-  if (!(known || amounts.has(cents)) || !desk.mayConsider(bill, outflow)) return undefined;
-  const dueDate = nearestFirst(openDatesFor(bill, row.date), row.date)[0];
+  const toPayee = namesPayee(row, payee?.key ?? null);
+  const known = toPayee || bearsItsName(bill, outflow);
+  const [dueDate] = nearestFirst(openDates, row.date);
   if (!dueDate || dueDate < bill.terms.schedule.from) return undefined;
 
   const onTime = daysApart(dueDate, row.date) <= DAYS_ON_TIME;
@@ -55,8 +72,8 @@ function likelyFor(desk: Desk, bill: Followed, outflow: Outflow, amounts: Readon
 }
 
 /** Once its payee is known, one shared word is a coincidence. */
-function bearsItsName({ terms, lessons }: Followed, { row, key }: Outflow): boolean {
-  if (!key || !isInNameOf(terms, row)) return false;
+function bearsItsName({ terms, lessons }: Followed, { row, key, cents }: Outflow): boolean {
+  if (!key || !isAQuarterOf(cents, lessons.amountCents) || !isInNameOf(terms, row)) return false;
   return !lessons.payee || [...tellingWords(terms.name)].every((word) => tellingWords(row.merchant).has(word));
 }
 
@@ -64,8 +81,7 @@ function bearsItsName({ terms, lessons }: Followed, { row, key }: Outflow): bool
 function isShopping(desk: Desk, bill: Followed, outflow: Outflow): boolean {
   const { row } = outflow;
   if (isEverydaySpending({ ...row, category: categoryOf(row) ?? undefined })) return true;
-  const strangers = strangersAmong(bill, row, desk.toMerchantOf(outflow), (cents) => isRoughly(bill, cents));
-  return isBusy(strangers, row.date);
+  return isBusy(bill, row, desk.outflows.toPayee(outflow.key), (cents) => isRoughly(bill, cents));
 }
 
 function byLikelihood(one: Likely, other: Likely): number {
@@ -74,6 +90,7 @@ function byLikelihood(one: Likely, other: Likely): number {
     one.rank - other.rank ||
     daysApart(one.dueDate, one.outflow.row.date) - daysApart(other.dueDate, other.outflow.row.date) ||
     off(one) - off(other) ||
-    compareText(one.bill.terms.id, other.bill.terms.id)
+    compareText(one.bill.terms.id, other.bill.terms.id) ||
+    inLedgerOrder(one.outflow, other.outflow)
   );
 }

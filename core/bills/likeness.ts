@@ -1,15 +1,18 @@
 // How an outflow resembles a bill, and what speaks against it.
-import { type Day, daysBetween } from '../days';
+import { daysBetween, shiftDay } from '../days';
 import { groupBy } from '../groupBy';
 import { sumCents } from '../money';
 import type { Movement } from '../movements/api';
 import { payeeKey } from '../movements/payee';
 import { shareWord } from '../text';
 import type { Bill } from './api';
+import type { Outflow } from './outflows';
 import { daysApart, type Followed, nearestDueDate } from './reach';
 import { isAQuarterOf, isWithinOnePercent, paymentsOn, paysInFull } from './records';
 
 const BUSY = { outflows: 3, days: 60 };
+/** A weekly bill paid in halves has fewer payments than this in twice that time. */
+const MORE_THAN_ANY_BILL = 40;
 /** The days between two payments of a steady rhythm, from weekly to yearly. */
 const STEADY_GAPS = [
   [6, 8],
@@ -21,7 +24,10 @@ const STEADY_GAPS = [
 ] as const;
 
 /** By its merchant, or by the bank's own text where the merchant is no one. */
-export function isInNameOf({ name }: Pick<Bill, 'name'>, { merchant, bankText }: Movement): boolean {
+export function isInNameOf(
+  { name }: Pick<Bill, 'name'>,
+  { merchant, bankText }: Pick<Movement, 'merchant' | 'bankText'>,
+): boolean {
   return shareWord(name, merchant) || (!!bankText && !payeeKey(merchant) && shareWord(name, bankText));
 }
 
@@ -29,14 +35,14 @@ export function isInNameOf({ name }: Pick<Bill, 'name'>, { merchant, bankText }:
 export function strangersAmong(
   bill: Followed,
   outflow: Movement,
-  toMerchant: readonly Movement[],
+  toMerchant: readonly Outflow[],
   looksLikeIt: (cents: number) => boolean,
 ): Movement[] {
   const { schedule } = bill.terms;
   const own = new Set(
     bill.ties.flatMap(({ role, payment }) => (role === 'pays' || role === 'returned' ? payment.id : [])),
   );
-  const untied = toMerchant.filter(({ id }) => !own.has(id));
+  const untied = toMerchant.map(({ row }) => row).filter(({ id }) => !own.has(id));
   if (schedule.every === 'once') return untied.filter(({ id }) => id !== outflow.id);
 
   return [...groupBy(untied, ({ date }) => nearestDueDate(schedule, date))].flatMap(([dueDate, around]) => {
@@ -58,12 +64,21 @@ export function strangersAmong(
 export const isRoughly = ({ lessons: { amountCents, varies } }: Followed, cents: number): boolean =>
   varies ? isAQuarterOf(cents, amountCents) : Math.abs(cents - amountCents) * 2 <= amountCents;
 
-/** Whether three of these fall within 60 days that also hold `day`. */
-export function isBusy(strangers: readonly Movement[], day: Day): boolean {
-  const offsets = strangers.map(({ date }) => daysBetween(day, date)).sort((one, other) => one - other);
-  return offsets.some((first, index) => {
-    const last = offsets[index + BUSY.outflows - 1];
-    return last !== undefined && Math.max(last, 0) - Math.min(first, 0) <= BUSY.days;
+/** Whether its merchant has three other outflows, which are not this bill's, in 60 days that also hold this one. */
+export function isBusy(
+  bill: Followed,
+  outflow: Movement,
+  toMerchant: readonly Outflow[],
+  looksLikeIt: (cents: number) => boolean,
+): boolean {
+  const [first, last] = [shiftDay(outflow.date, -BUSY.days), shiftDay(outflow.date, BUSY.days)];
+  const near = toMerchant.filter(({ row }) => row.date >= first && row.date <= last);
+  if (near.length > MORE_THAN_ANY_BILL) return true;
+  const offsets = strangersAmong(bill, outflow, near, looksLikeIt).map(({ date }) => daysBetween(outflow.date, date));
+  offsets.sort((one, other) => one - other);
+  return offsets.some((earliest, index) => {
+    const latest = offsets[index + BUSY.outflows - 1];
+    return latest !== undefined && Math.max(latest, 0) - Math.min(earliest, 0) <= BUSY.days;
   });
 }
 

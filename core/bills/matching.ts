@@ -14,7 +14,7 @@ import { follow, type Followed } from './reach';
 import { type Arrived, type BillRecord, copyOf, isWithinOnePercent } from './records';
 import { applyReturns, findReturns, reattachTies, refreshTies, type TiedRows } from './upkeep';
 
-const MOST_ROUNDS = 6;
+const MOST_ROUNDS = 8;
 
 export interface MatchingLedger {
   /** Those that count. */

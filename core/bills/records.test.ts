@@ -61,6 +61,13 @@ test('a new schedule keeps what is paid paid, and hands no payment to the next',
   assert.deepEqual(once.edit({ schedule: { every: 'once', from: '2027-05-01' } }).toPay('12-31'), []);
 });
 
+test('a whole bill can be sent back with only its due day changed, or nothing', () => {
+  const monthly = new Scene().add('Rent', 800, 20);
+  const weekly = new Scene().add('Care', 95, { every: 'week', from: '2027-03-12' });
+  assert.equal(monthly.edit({ ...monthly.bill, dueDay: 25 }).bill.dueDay, 25);
+  assert.equal(weekly.edit({ name: 'Acorns', dueDay: 12 }).bill.schedule.every, 'week');
+});
+
 test('what was waiting goes on waiting after a new due day', () => {
   const scene = new Scene().add('Rent', 800, 20).on('04-22').say('paid', '03-20');
   assert.deepEqual(scene.edit({ dueDay: 3 }).toPay('04-30'), ['04-03 waiting 800']);

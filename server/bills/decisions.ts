@@ -9,7 +9,7 @@ import { invalid, limitReached, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
 import type { MemberView } from '../members/readMember';
 import { findTransaction } from '../transactions/transactionRows';
-import { ownRecord, reviseBills, throughHistory, throughNews } from './revising';
+import { ownRecord, reviseBills, throughNews } from './revising';
 
 const NAMING: readonly BillDecision['decision'][] = ['paid', 'part', 'notThisOne', 'auto'];
 
@@ -34,7 +34,7 @@ export async function decideOccurrence(
     }
     return decide(before, { billId, dueDate, decision, row, today: view.today, accounts: view.liveAccounts });
   };
-  await reviseBills(change, revise, named ? throughHistory : throughNews);
+  await reviseBills(change, revise, throughNews);
 }
 
 function isOccurrence({ terms, ties, marks }: BillRecord, dueDate: Day, today: Day): boolean {

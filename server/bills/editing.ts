@@ -39,7 +39,9 @@ export async function addBill(change: MemberChange, request: BillRequest): Promi
 }
 
 export async function editBill(change: MemberChange, id: string, fields: BillChange): Promise<Bill> {
-  const { includedInSmartBalance, spread, ...telling } = fields;
+  const recastsHistory = [fields.name, fields.schedule, fields.dueDay, fields.varies].some(
+    (field) => field !== undefined,
+  );
   const records = await reviseBills(
     change,
     (before, view) => {
@@ -47,7 +49,7 @@ export async function editBill(change: MemberChange, id: string, fields: BillCha
       assertLinks(view, fields, record.terms);
       return before.map((each) => (each === record ? editRecord(record, fields, momentOf(view)) : each));
     },
-    Object.keys(telling).length > 0 ? throughHistory : throughNews,
+    recastsHistory ? throughHistory : throughNews,
   );
   await forgetFormerLinks(change, id, fields);
   return billOf(ownRecord(records, id));

@@ -96,9 +96,9 @@ async function beforeMerger(change: MemberChange, { accounts, transactions }: Me
 async function beforeErasure(change: MemberChange, { accountIds }: Erasure): Promise<void> {
   if (accountIds.length === 0) return;
   const { tx, installation, member } = change;
-  const { liveAccounts } = await viewWithin(tx, installation, member.id);
-  const going = liveAccounts.filter(({ id }) => accountIds.includes(id));
-  await rememberLinks(change, going);
+  const view = await viewWithin(tx, installation, member.id);
+  const going = view.liveAccounts.filter(({ id }) => accountIds.includes(id));
+  await rememberLinks(view, going);
   const retiredIds = accountIds.filter((id) => !going.some((account) => account.id === id));
   await tx
     .deleteFrom('bill_ties')

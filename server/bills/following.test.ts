@@ -162,6 +162,8 @@ test('an upgrade keeps the first release’s ties and amounts, learns payees, an
     me.call('POST', '/bills', { name, amountCents, dueDay, accountId: bank.checking });
   const [fuel, stream] = [await add('Instalment', 31_25, 12), await add('Reel Stream', 15_49, 14)];
   await add('Rent', 800_00, 20);
+  moveTo('2027-03-30T15:00:00Z');
+  await me.snapshot();
   moveTo('2027-04-15T15:00:00Z');
   await bank.add(
     { merchant: 'Ridge Fuel', amountCents: -31_37, date: '2027-04-11', category: 'fuel' },

@@ -10,15 +10,17 @@ const LINKS = [
   { field: 'paysCardId', column: 'pays_card_id', former: 'former_card' },
 ] as const;
 
-const identityOf = ({ type, name, mask }: Account): string => JSON.stringify([type, name, mask]);
+function identityOf({ institutions }: MemberView, { institutionId, type, name, mask }: Account): string {
+  return JSON.stringify([institutions.find(({ id }) => id === institutionId)?.name, type, name, mask]);
+}
 
 const billsOf = ({ tx, member }: Pick<MemberChange, 'tx' | 'member'>) =>
   tx.updateTable('bills').where('member_id', '=', member.id);
 
-export async function rememberLinks(change: MemberChange, going: readonly Account[]): Promise<void> {
+export async function rememberLinks(view: MemberView, going: readonly Account[]): Promise<void> {
   for (const account of going) {
     for (const { column, former } of LINKS) {
-      await billsOf(change).set(former, identityOf(account)).where(column, '=', account.id).execute();
+      await billsOf(view).set(former, identityOf(view, account)).where(column, '=', account.id).execute();
     }
   }
 }
@@ -32,7 +34,9 @@ export async function restoreLinks(view: MemberView, rows: readonly Row<'bills'>
   let restored = false;
   for (const row of rows) {
     for (const { column, former } of LINKS) {
-      const [account, twin] = row[former] ? view.liveAccounts.filter((each) => identityOf(each) === row[former]) : [];
+      const [account, twin] = row[former]
+        ? view.liveAccounts.filter((each) => identityOf(view, each) === row[former])
+        : [];
       if (!account || twin) continue;
       await billsOf(view).set(column, account.id).set(former, null).where('id', '=', row.id).execute();
       restored = true;

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { lessonsOf } from '../../core/bills/lessons';
 import { matchBills } from '../../core/bills/matching';
 import type { BillRecord, Moment } from '../../core/bills/records';
@@ -11,6 +12,7 @@ import { openRecords } from './recordStore';
 /** Enough for half a year of a monthly bill's payments. */
 const DAYS_OF_HISTORY = 190;
 const DAYS_OF_NEWS = 45;
+const ROWS_IN_ONE_TURN = 5000;
 
 export const throughHistory = (today: Day): Reach => ({
   since: shiftDay(today, -DAYS_OF_HISTORY),
@@ -31,7 +33,9 @@ const payeesOf = (records: readonly BillRecord[]): string =>
 /** A bill that has just learned its payee looks back for that payee's earlier payments. */
 export async function rematch(view: MemberView, records: readonly BillRecord[], reach: Reach): Promise<BillRecord[]> {
   if (records.length === 0) return [];
-  const matched = matchBills(records, await readMatchingLedger(view, records, reach));
+  const ledger = await readMatchingLedger(view, records, reach);
+  if (ledger.movements.length > ROWS_IN_ONE_TURN) await nextTurn();
+  const matched = matchBills(records, ledger);
   const learned = !reach.withRareBills && payeesOf(matched) !== payeesOf(records);
   return learned ? rematch(view, matched, throughHistory(view.today)) : matched;
 }

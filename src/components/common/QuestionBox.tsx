@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { CORNER, SPACE } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/look/usePalette';
-import { ActionButton } from './ActionButton';
+import { ActionButton, type Offer } from './ActionButton';
 import { Words } from './Words';
 
 interface QuestionBoxProps {
@@ -12,6 +12,8 @@ interface QuestionBoxProps {
   noLabel?: string;
   onYes: () => unknown;
   onNo: () => unknown;
+  /** A third, quieter answer. */
+  other?: Offer;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +25,7 @@ export function QuestionBox({
   noLabel = 'No',
   onYes,
   onNo,
+  other,
   disabled,
   style,
 }: QuestionBoxProps): ReactElement {
@@ -44,6 +47,7 @@ export function QuestionBox({
           style={styles.answer}
         />
       </View>
+      {other && <ActionButton compact variant="quiet" disabled={disabled} {...other} />}
     </View>
   );
 }

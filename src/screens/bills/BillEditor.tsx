@@ -91,8 +91,8 @@ function BillForm({ ledger, bill, draft }: BillFormProps): ReactElement {
         <RowGroup>
           <LinkRow
             icon="repeat-outline"
-            label="Not monthly, or not always the same?"
-            hint="Weekly, yearly, an amount that varies and more"
+            label="More options"
+            hint="Weekly, yearly, or an amount that varies"
             onPress={() => showAll(true)}
           />
         </RowGroup>

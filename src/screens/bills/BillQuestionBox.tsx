@@ -1,16 +1,15 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { BillQuestion } from '../../../core/bills/questions';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
-import { ActionButton, type Offer } from '../../components/common/ActionButton';
 import { QuestionBox } from '../../components/common/QuestionBox';
 import type { DatedLedger } from '../../hooks/balance/useLedger';
 import { type BillDecisions, useBillDecisions } from '../../hooks/bills/useBillDecisions';
 import { useOnline } from '../../hooks/data/useOnline';
 import { paymentWords } from '../../utils/billWords';
 
-type Wording = Omit<ComponentProps<typeof QuestionBox>, 'disabled' | 'style'> & { other?: Offer };
+type Wording = Omit<ComponentProps<typeof QuestionBox>, 'disabled' | 'style'>;
 
 function wordingOf(
   { kind, entry }: BillQuestion,
@@ -51,7 +50,7 @@ function wordingOf(
   if (kind === 'overdue') {
     return {
       question: `Was ${bill.name} paid?`,
-      detail: `${formatCents(remainingCents || bill.amountCents)} was due ${shortDay(dueDate, today)}, and we haven’t seen it leave.`,
+      detail: `We haven’t seen the ${formatCents(remainingCents || bill.amountCents)} that was due ${shortDay(dueDate, today)}.`,
       yesLabel: 'It’s paid',
       noLabel: 'It has stopped',
       onYes: () => answer.markPaid(),
@@ -93,11 +92,5 @@ interface BillQuestionBoxProps {
 export function BillQuestionBox({ question, ledger, style }: BillQuestionBoxProps): ReactElement | null {
   const wording = wordingOf(question, ledger, useBillDecisions(question.entry));
   const online = useOnline();
-  if (!wording) return null;
-  return (
-    <View style={style}>
-      <QuestionBox {...wording} disabled={!online} />
-      {wording.other && <ActionButton compact variant="quiet" disabled={!online} {...wording.other} />}
-    </View>
-  );
+  return wording && <QuestionBox {...wording} disabled={!online} style={style} />;
 }

@@ -2,13 +2,14 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sumOfBills } from '../../../core/bills/setAside';
 import { shortDay } from '../../../core/dayWords';
-import { formatCents, sumCents } from '../../../core/money';
+import { sumCents } from '../../../core/money';
 import { countOf } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
+import { Amount } from '../../components/common/Amount';
 import { AwaitingSnapshot } from '../../components/common/AwaitingSnapshot';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { EmptyView } from '../../components/common/PageStates';
-import { Panel } from '../../components/common/Panel';
+import { Panel, Rule } from '../../components/common/Panel';
 import { RowGroup } from '../../components/common/RowGroup';
 import { StackPage } from '../../components/common/StackPage';
 import { Total } from '../../components/common/Total';
@@ -62,12 +63,11 @@ function Summary({
 }: OverviewProps): ReactElement {
   const { upcoming, waiting, spreading } = setAside;
   const billCount = new Set(upcoming.map(({ billId }) => billId)).size;
-  const notes = [
-    waiting.length > 0 && `Another ${formatCents(sumOfBills(waiting))} is waiting to leave.`,
-    spreading.length > 0 && `${formatCents(sumCents(spreading, ({ cents }) => cents))} is set aside for later bills.`,
-    monthlyCents > 0 && `Your bills come to ${formatCents(monthlyCents)} in an average month.`,
-    !settings.subtractBills && 'Your formula doesn’t subtract bills right now.',
-  ].filter(Boolean);
+  const sums = Object.entries({
+    'Waiting to leave': sumOfBills(waiting),
+    'Set aside for later bills': sumCents(spreading, ({ cents }) => cents),
+    'In an average month': monthlyCents,
+  }).filter(([, cents]) => cents > 0);
   return (
     <Panel raised role="region" aria-label="Total due" style={styles.summary}>
       <Total
@@ -75,13 +75,20 @@ function Summary({
         cents={sumOfBills(upcoming)}
         aside={[billCount ? countOf(billCount, 'bill') : 'No bills', `through ${shortDay(windowEnd, today)}`]}
       />
-      <View>
-        {notes.map((note) => (
-          <Words key={String(note)} variant="caption" tone="secondary">
-            {note}
+      {sums.length > 0 && <Rule />}
+      {sums.map(([label, cents]) => (
+        <View key={label} accessible style={styles.sum}>
+          <Words variant="small" tone="secondary" style={styles.label}>
+            {label}
           </Words>
-        ))}
-      </View>
+          <Amount variant="small" cents={cents} />
+        </View>
+      ))}
+      {!settings.subtractBills && (
+        <Words variant="caption" tone="secondary">
+          Your formula doesn’t subtract bills right now.
+        </Words>
+      )}
     </Panel>
   );
 }
@@ -107,4 +114,8 @@ function Sections({ ledger, overview: { sections, ended } }: OverviewProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: SPACE.xs, paddingVertical: SPACE.md } });
+const styles = StyleSheet.create({
+  summary: { gap: 6, paddingVertical: SPACE.md },
+  sum: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
+  label: { flexShrink: 1 },
+});

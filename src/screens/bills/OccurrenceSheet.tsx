@@ -42,7 +42,7 @@ function correctionsOf(entry: CalendarEntry, decide: BillDecisions): Correction[
       act: decide.skip,
     },
     ...payments.map((payment): Correction | false => {
-      const hint = `${payment.merchant}, ${formatCents(-payment.amountCents)} on ${shortDay(payment.date)}, paid something else`;
+      const hint = `The ${formatCents(-payment.amountCents)} on ${shortDay(payment.date)} was for something else`;
       return !!payment.id && { icon: 'close', label: 'Not this one', hint, act: () => decide.reject(payment) };
     }),
     state === 'paid' &&

@@ -13,6 +13,7 @@ import { useRoom } from '../../hooks/look/useRoom';
 const TALLEST_BAR = 84;
 const SHORTEST_BAR = 6;
 const WIDEST_BAR = 32;
+const SMALL_BILL_CENTS = 40_00;
 const MOST_BARS = 7;
 const LETTER_WIDTH = 7.2;
 const LARGEST_LABEL_SCALE = 1.3;
@@ -29,9 +30,9 @@ interface Bar {
   look: 'paid' | 'leading' | 'next';
 }
 
-/** Whole dollars, unless the cents are what tells one payment from another. */
-const priceLabel = (cents: number): string =>
-  cents < 100_00 && cents % 100 ? formatCents(cents) : `$${groupDigits(Math.round(cents / 100))}`;
+/** In whole dollars, unless the bill is so small that its cents tell one payment from another. */
+const priceLabel = ({ cents, entry }: Bar): string =>
+  entry.bill.amountCents < SMALL_BILL_CENTS ? formatCents(cents) : `$${groupDigits(Math.round(cents / 100))}`;
 
 function dateLabel({ bill: { schedule }, dueDate }: CalendarEntry): string {
   if (schedule.every === 'year') return dueDate.slice(0, 4);
@@ -61,7 +62,7 @@ export function PaymentChart({
     look: entry === leading ? 'leading' : 'paid',
   }));
   if (next) bars.push({ entry: next, cents: next.bill.amountCents, look: 'next' });
-  const letters = Math.max(...bars.flatMap(({ entry, cents }) => [dateLabel(entry).length, priceLabel(cents).length]));
+  const letters = Math.max(...bars.flatMap((bar) => [dateLabel(bar.entry).length, priceLabel(bar).length]));
   const shown = bars.slice(-Math.max(Math.floor(width / ((letters * LETTER_WIDTH + 4) * scale)), 1));
   const highest = Math.max(...shown.map(({ cents }) => cents));
   const inWords = paid.map(({ dueDate, paidCents }) => `${shortDay(dueDate)}, ${formatCents(paidCents)}`).join('; ');
@@ -86,7 +87,8 @@ export function PaymentChart({
   );
 }
 
-function Column({ bar: { entry, cents, look }, height }: { bar: Bar; height: number }): ReactElement {
+function Column({ bar, height }: { bar: Bar; height: number }): ReactElement {
+  const { entry, look } = bar;
   const { blue } = usePalette();
   const paint = {
     paid: { fill: blue, fillOpacity: 0.35 },
@@ -96,7 +98,7 @@ function Column({ bar: { entry, cents, look }, height }: { bar: Bar; height: num
   return (
     <View style={styles.column}>
       <Words {...CAPTION} tone={look === 'leading' ? 'text' : 'secondary'}>
-        {look === 'next' ? ' ' : priceLabel(cents)}
+        {look === 'next' ? ' ' : priceLabel(bar)}
       </Words>
       <Svg width={WIDEST_BAR} height={height}>
         <Rect x={1} y={1} width={WIDEST_BAR - 2} height={height - 2} rx={6} {...paint} />

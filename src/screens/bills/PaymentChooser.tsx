@@ -20,8 +20,8 @@ interface PaymentChooserProps {
 }
 
 function heldWords({ billName, dueDate, returned }: BillPayment, today: Day): string {
-  if (returned) return 'This payment came back.';
-  return `This pays ${billName}, due ${shortDay(dueDate, today)}. Choosing it moves it here.`;
+  if (returned) return 'This payment came back';
+  return `Already pays ${billName}, due ${shortDay(dueDate, today)}`;
 }
 
 /** Recent money out, saying of each which bill already holds it. */
@@ -42,13 +42,18 @@ export function PaymentChooser({ entry, today, onChoose }: PaymentChooserProps):
         value={search}
         onChangeText={setSearch}
       />
+      {others?.some(({ held }) => held && !held.returned) && (
+        <Words variant="caption" tone="secondary">
+          One that already pays a bill moves here if you choose it.
+        </Words>
+      )}
       <View style={styles.list}>
         {!others && (failed ? <FailedView onRetry={retry} /> : <LoadingView />)}
         {others?.map(({ payment, held }) => (
           <View key={payment.id}>
             <TransactionRow showDate transaction={payment} onPress={() => onChoose(payment)} />
             {held && (
-              <Words variant="caption" tone="amber" style={styles.held}>
+              <Words variant="caption" tone="secondary" style={styles.held}>
                 {heldWords(held, today)}
               </Words>
             )}

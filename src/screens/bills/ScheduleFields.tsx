@@ -9,6 +9,7 @@ import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormField } from '../../components/forms/FormField';
 import { DayField } from '../../components/forms/PickerFields';
 import { type BillFormContext, readDueDay, type TypedBill } from '../../hooks/bills/typedBill';
+import { useCramped } from '../../hooks/look/useCramped';
 
 const SHORTEST_MONTH = 28;
 const LIKELIEST_FIRST: Rhythm[] = ['month', 'week', 'twoWeeks', 'threeMonths', 'sixMonths', 'year', 'once'];
@@ -33,6 +34,7 @@ interface DueFieldProps {
 export function DueField({ control, context: { today }, onDone }: DueFieldProps): ReactElement {
   const [every, dueDay] = useWatch({ control, name: ['every', 'dueDay'] });
   const { field, fieldState } = useController({ control, name: 'dueOn' });
+  const cramped = useCramped();
   if (every === 'month') {
     return (
       <FormField
@@ -41,7 +43,7 @@ export function DueField({ control, context: { today }, onDone }: DueFieldProps)
         label="Due day"
         icon="calendar-clear-outline"
         placeholder="1 to 31"
-        suffix="of each month"
+        suffix={cramped ? undefined : 'of each month'}
         hint={readDueDay(dueDay) > SHORTEST_MONTH ? 'In a shorter month, it’s due on the last day.' : undefined}
         inputMode="numeric"
         autoComplete="off"

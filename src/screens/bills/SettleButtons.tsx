@@ -19,6 +19,6 @@ export function SettleButtons({ entry, style }: { entry: CalendarEntry; style?: 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.xs },
   button: { flexGrow: 1, minWidth: '45%' },
 });
