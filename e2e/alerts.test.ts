@@ -66,7 +66,7 @@ test('check 5, outflow alert, and check 6, pending to posted: each of two device
   }
   await see(onInbox, '−$29.00');
   await see(onInbox, '2 to review');
-  await seeNo(onInbox, 'Pending');
+  await seeNo(onInbox, /Pending/);
   assert.equal((await me.call('GET', '/push/messages')).messages.length, 2);
 });
 

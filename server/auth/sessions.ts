@@ -34,7 +34,7 @@ export async function startSession(tx: Db, memberId: string): Promise<string> {
 }
 
 /** Such a sign-in has not lapsed, and another use of it need not be recorded. */
-export const wasUsedLately = ({ last_used_at }: Pick<Row<'sessions'>, 'last_used_at'>): boolean =>
+const wasUsedLately = ({ last_used_at }: Pick<Row<'sessions'>, 'last_used_at'>): boolean =>
   last_used_at >= Date.now() - HOUR_MS;
 
 const findSession = prepared((db, { tokenHash }: { tokenHash: string }) =>

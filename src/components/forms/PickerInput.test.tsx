@@ -1,4 +1,4 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker/src/DateTimePickerAndroid.android';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker/src/DateTimePickerAndroid';
 import { act, render } from '@testing-library/react-native';
 import { phoneSystem } from '../../testing/phoneSystem';
 import { PickerInput } from './PickerInput';
@@ -7,12 +7,9 @@ import { PickerInput } from './PickerInput';
 jest.mock('@react-native-community/datetimepicker', () =>
   jest.requireActual('@react-native-community/datetimepicker/src/datetimepicker.android'),
 );
-jest.mock('@react-native-community/datetimepicker/src/DateTimePickerAndroid.android', () => ({
+jest.mock('@react-native-community/datetimepicker/src/DateTimePickerAndroid', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-jest.mock('@react-native-community/datetimepicker/src/DateTimePickerAndroid', () =>
-  jest.requireMock('@react-native-community/datetimepicker/src/DateTimePickerAndroid.android'),
-);
 jest.mock('@react-native-community/datetimepicker/src/androidUtils', () => ({ validateAndroidProps() {} }));
 
 const opened = jest.mocked(DateTimePickerAndroid.open);

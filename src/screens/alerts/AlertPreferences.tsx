@@ -35,6 +35,11 @@ export function AlertPreferences({ navigation }: SettingsPageProps<'AlertPrefere
     );
   }
   const { settings, accounts, change, mute, sendTest } = preferences;
+  const switchOf = (name: 'notifyOut' | 'notifyIn' | 'notifyShortfall' | 'hideAlertDetails') => ({
+    disabled,
+    value: settings[name],
+    onChange: (on: boolean) => change({ [name]: on }),
+  });
   return (
     <StackPage
       title="Alerts"
@@ -57,20 +62,8 @@ export function AlertPreferences({ navigation }: SettingsPageProps<'AlertPrefere
     >
       <PermissionHint />
       <RowGroup title="Tell me about">
-        <SwitchRow
-          icon="arrow-up"
-          label="Money out"
-          disabled={disabled}
-          value={settings.notifyOut}
-          onChange={(notifyOut) => change({ notifyOut })}
-        />
-        <SwitchRow
-          icon="arrow-down"
-          label="Money in"
-          disabled={disabled}
-          value={settings.notifyIn}
-          onChange={(notifyIn) => change({ notifyIn })}
-        />
+        <SwitchRow icon="arrow-up" label="Money out" {...switchOf('notifyOut')} />
+        <SwitchRow icon="arrow-down" label="Money in" {...switchOf('notifyIn')} />
         <AmountRow
           icon="funnel-outline"
           label="Minimum amount"
@@ -85,9 +78,7 @@ export function AlertPreferences({ navigation }: SettingsPageProps<'AlertPrefere
           icon="calendar-outline"
           label="Before a bill"
           hint="If checking won’t cover it"
-          disabled={disabled}
-          value={settings.notifyShortfall}
-          onChange={(notifyShortfall) => change({ notifyShortfall })}
+          {...switchOf('notifyShortfall')}
         />
         <LowBalanceRow
           disabled={disabled}
@@ -120,9 +111,7 @@ export function AlertPreferences({ navigation }: SettingsPageProps<'AlertPrefere
           icon="eye-off-outline"
           label="Hide details"
           hint="No amounts or names in alerts"
-          disabled={disabled}
-          value={settings.hideAlertDetails}
-          onChange={(hideAlertDetails) => change({ hideAlertDetails })}
+          {...switchOf('hideAlertDetails')}
         />
       </RowGroup>
       <RowGroup>
