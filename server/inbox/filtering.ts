@@ -3,7 +3,7 @@ import { type Compilable, type Expression, type SelectQueryBuilder, sql, type Sq
 import type { ReviewState } from '../../core/inbox/api';
 import type { ListFilter } from '../../core/inbox/schemas';
 import { searchPieces } from '../../core/inbox/search';
-import { equalsUnindexed, holdsText } from '../db/portable';
+import { equalsUnindexed, holdsText, isPostgres } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 
@@ -47,7 +47,11 @@ function everyPieceIn(db: Db, columns: string[], wanted: Wanted): Expression<Sql
 export function rowsWanted(db: Db, wanted: Wanted): Rows[] {
   const { memberId, state, accountId, text0: searching } = wanted;
   let rows: Rows = db.selectFrom('transactions').where('member_id', '=', memberId);
-  if (accountId) rows = rows.where(equalsUnindexed('account_id', accountId));
+  // SQLite would sort the account's whole history for each page, and PostgreSQL needs the plain column to avoid that.
+  if (accountId)
+    rows = isPostgres(db)
+      ? rows.where('account_id', '=', accountId)
+      : rows.where(equalsUnindexed('account_id', accountId));
   if (state) rows = searching ? rows.where(equalsUnindexed('state', state)) : rows.where('state', '=', state);
   if (!searching) return [rows];
   // Every day passes. It draws SQLite to the index that holds the text, also when no order is asked for.

@@ -23,7 +23,7 @@ import type { MemberChange } from '../members/changeMember';
 import type { LedgerFollower, LedgerNews } from '../members/following';
 import { readTransactions, transactionOf } from '../transactions/transactionRows';
 import { listTransactions } from './listing';
-import { paidUnderThisName, readPurchases, readPurchasesLike } from './purchases';
+import { paidLatelyUnderThisName, readPurchases, readPurchasesLike } from './purchases';
 import { readOpenLooks } from './snapshotPart';
 
 const CHARGES_A_TURN = 100;
@@ -97,7 +97,7 @@ class Judge {
     const { tx, member } = this.change;
     if (-charge.amountCents < LARGE.leastCents || payeeOf(charge) === null) return false;
     if (this.purchases && !standsOut(charge, this.purchases)) return false;
-    if (await paidUnderThisName(tx, member.id, charge)) return false;
+    if (await paidLatelyUnderThisName(tx, member.id, charge)) return false;
     this.purchases ??= await readPurchases(tx, { memberId: member.id });
     if (!standsOut(charge, this.purchases)) return false;
     const there = await readPurchasesLike(tx, charge, { memberId: member.id, through: charge.date });

@@ -1,6 +1,6 @@
 // The member's other purchases, which a charge is held against.
 import { sql } from 'kysely';
-import { type Day, firstDayOf, lastDayOf, monthOf } from '../../core/days';
+import { type Day, firstDayOf, lastDayOf, monthOf, shiftDay } from '../../core/days';
 import type { Transaction } from '../../core/inbox/api';
 import { isPurchase, sameMerchant } from '../../core/inbox/flags';
 import { payeeKey, payeeOf } from '../../core/movements/payee';
@@ -24,6 +24,7 @@ interface Wanted extends OfMember, Partial<Span> {
 /** Longer, and a name that the bank cut short would be missed. */
 const LETTERS_SOUGHT = 5;
 const MOST_READ = 1000;
+const LATELY_DAYS = 200;
 
 const readOutflows = prepared((db, { memberId, from, through, text, amounts }: Wanted) => {
   let rows = db
@@ -44,30 +45,36 @@ export async function readPurchases(db: Db, wanted: Wanted): Promise<Transaction
   return (await readOutflows(db, wanted)).map(transactionOf).filter(isPurchase);
 }
 
-const readEarlierNamesake = prepared(
-  (db, wanted: OfMember & Pick<Transaction, 'date' | 'arrival' | 'merchant'> & { text: string }) =>
-    db
-      .selectFrom('transactions')
-      .select('arrival')
-      .where('member_id', '=', wanted.memberId)
-      .where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'arrival'), '<', tuple(wanted.date, wanted.arrival)))
-      .where(holdsText(db, 'merchant_folded', wanted.text))
-      .where('amount_cents', '<', sql.lit(0))
-      .where('merchant', '=', wanted.merchant)
-      .where('released_from', 'is', null)
-      .orderBy('date', 'desc')
-      .orderBy('arrival', 'desc')
-      .limit(sql.lit(1)),
+interface Namesake extends OfMember, Pick<Transaction, 'date' | 'arrival' | 'merchant'> {
+  from: Day;
+  text: string;
+}
+
+const readEarlierNamesake = prepared((db, { memberId, from, date, arrival, merchant, text }: Namesake) =>
+  db
+    .selectFrom('transactions')
+    .select('arrival')
+    .where('member_id', '=', memberId)
+    .where('date', '>=', from)
+    .where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'arrival'), '<', tuple(date, arrival)))
+    .where(holdsText(db, 'merchant_folded', text))
+    .where('amount_cents', '<', sql.lit(0))
+    .where('merchant', '=', merchant)
+    .where('released_from', 'is', null)
+    .limit(sql.lit(1)),
 );
 
-/** The quick answer for nearly every charge: an earlier one has the very same name. */
-export async function paidUnderThisName(
+/** The quick answer for nearly every charge: a recent one has the very same name. */
+export async function paidLatelyUnderThisName(
   db: Db,
   memberId: string,
   { date, arrival, merchant }: Transaction,
 ): Promise<boolean> {
   if (payeeKey(merchant) === null) return false;
-  return (await readEarlierNamesake(db, { memberId, date, arrival, merchant, text: foldText(merchant) })).length > 0;
+  const from = shiftDay(date, -LATELY_DAYS);
+  return (
+    (await readEarlierNamesake(db, { memberId, from, date, arrival, merchant, text: foldText(merchant) })).length > 0
+  );
 }
 
 /** Letters that any spelling of its merchant has, so that the index can pass over the rest. */
