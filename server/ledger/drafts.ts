@@ -57,6 +57,8 @@ export const isQuiet = ({ quiet_through }: FedAccount, date: Day): boolean =>
 /** Anything dated earlier arrives as reviewed. */
 export const firstDayToReview = ({ linked_on }: FedAccount): Day => shiftDay(linked_on, -DAYS_OF_RECENT_HISTORY);
 
+export const byPosition = (one: Draft, other: Draft): number => one.position - other.position;
+
 export function draftOf(stored: FeedRow, account: FedAccount): Draft {
   return { row: { ...stored }, stored, account, position: Number.MAX_SAFE_INTEGER };
 }

@@ -1,14 +1,13 @@
 // The ways in which a sync's report finds the transaction that it is about, from the surest to the least sure. Pure.
-import { daysBetween } from '../../core/days';
-import { groupBy } from '../../core/groupBy';
-import { type Charge, chargeOfItem, chargeOfRow, merchantKey, spanOf, twinKey } from './charges';
+import { type Day, daysBetween, earlierDay } from '../../core/days';
+import { type Charge, chargeOfItem, chargeOfRow, merchantKey, twinKey } from './charges';
 import { type Arrival, arrivalOf, type Draft, isInherited, newDraft, revise } from './drafts';
 import { namedIds } from './foldChanges';
 import { mayHavePostedAs, pairHolds, POSTING_DAYS } from './holds';
 import { takePairs } from './pairing';
 import type { LedgerPlan } from './plan';
 import { pairRetold } from './retelling';
-import { eachInTurns, mapInTurns } from './turns';
+import { eachInTurns, filterInTurns, setInTurns } from './turns';
 
 export interface Placing {
   arrivals: readonly Arrival[];
@@ -42,8 +41,8 @@ const placeAll = (placing: Placing, pairs: [Draft, Arrival][]): Promise<void> =>
   eachInTurns(pairs, ([draft, arrival]) => place(placing, draft, arrival));
 
 async function unplacedCharges({ unplaced, removedIds }: Placing): Promise<Set<Charge<Arrival>>> {
-  return new Set(
-    await mapInTurns(unplaced, (each) => chargeOfItem(each.item, each, each.account.id, removedIds.has(each.item.id))),
+  return await setInTurns(unplaced, (each) =>
+    chargeOfItem(each.item, each, each.account.id, removedIds.has(each.item.id)),
   );
 }
 
@@ -77,13 +76,15 @@ export async function placeById(placing: Placing): Promise<void> {
 
 /** Rows that are known only under the ids of an earlier connection or account. */
 export async function placeRetold(placing: Placing): Promise<void> {
-  const olds = new Set(await mapInTurns(placing.drafts.filter(isInherited), chargeOfDraft));
+  const olds = await setInTurns(await filterInTurns(placing.drafts, isInherited), chargeOfDraft);
   if (!olds.size) return;
   const news = await unplacedCharges(placing);
 
   // Once history is complete, a like row on another day is another purchase.
-  const retold = groupBy(placing.arrivals, ({ account }) => (account.quiet_through ? account.id : ''));
-  const firstDays = new Map([...retold].map(([id, told]) => [id, spanOf(told.map(({ item }) => item))?.from]));
+  const firstDays = new Map<string, Day>();
+  await eachInTurns(placing.arrivals, ({ account, item: { date } }) => {
+    if (account.quiet_through) firstDays.set(account.id, earlierDay(firstDays.get(account.id) ?? date, date));
+  });
   const mayDrift = ({ accountId, date }: Charge): boolean => date >= (firstDays.get(accountId) ?? 'never');
   await placeAll(placing, await pairRetold(olds, news, mayDrift));
 
@@ -123,7 +124,7 @@ export async function placeReissued(placing: Placing, kind: 'holds' | 'postings'
     if (!vacant.get(key)?.push(draft)) vacant.set(key, [draft]);
   };
   // They are taken from the end: the oldest of those just removed, and only then a released one.
-  const removed = drafts.filter(isVacant).reverse();
+  const removed = (await filterInTurns(drafts, isVacant)).reverse();
   await eachInTurns([...removed.filter(isReleased), ...removed.filter((draft) => !isReleased(draft))], offer);
 
   await eachInTurns(unplaced, (arrival) => {
@@ -144,8 +145,9 @@ export async function placeReissued(placing: Placing, kind: 'holds' | 'postings'
 /** Likeness counts only in the sync that removes a hold. In a later one, a like posting could be a new purchase. */
 export async function placeOnHolds(placing: Placing): Promise<void> {
   const { drafts } = placing;
-  const removed = drafts.filter((draft) => isJustRemovedHold(draft, placing) && !isInherited(draft));
-  const inherited = drafts.filter((draft) => draft.row.pending && isInherited(draft));
+  const holds = await filterInTurns(drafts, ({ row }) => row.pending);
+  const removed = holds.filter((draft) => isJustRemovedHold(draft, placing) && !isInherited(draft));
+  const inherited = holds.filter(isInherited);
   if (!removed.length && !inherited.length) return;
   const postings = await unplacedCharges(placing);
 

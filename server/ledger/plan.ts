@@ -1,6 +1,6 @@
 // From drafts to what must be written. Pure.
-import { groupBy } from '../../core/groupBy';
-import { type Draft, FEED_COLUMNS, type FeedRow } from './drafts';
+import { byPosition, type Draft, FEED_COLUMNS, type FeedRow } from './drafts';
+import { queuesOf } from './pairing';
 import { eachInTurns } from './turns';
 
 export interface Numbering {
@@ -20,18 +20,21 @@ export interface LedgerPlan {
   alerts: FeedRow[];
 }
 
-/** `drafts` are in the order of arrival. */
 export async function planOf(drafts: Iterable<Draft>, { lastArrival, newId, now }: Numbering): Promise<LedgerPlan> {
   const plan: LedgerPlan = { added: [], changed: [], changedColumns: new Set(), merged: [], alerts: [] };
-  const arrived: FeedRow[] = [];
-  await eachInTurns(drafts, ({ row, stored }) => {
-    if (!stored) return void (row.arrival = lastArrival + arrived.push(row));
+  const arrived: Draft[] = [];
+  await eachInTurns(drafts, (draft) => {
+    const { row, stored } = draft;
+    if (!stored) return void arrived.push(draft);
     const differing = FEED_COLUMNS.filter((column) => row[column] !== stored[column]);
     if (differing.length) plan.changed.push({ stored, row });
     for (const column of differing) plan.changedColumns.add(column);
   });
-  const byDay = groupBy(arrived, ({ date }) => date);
-  plan.added = [...byDay.keys()].sort().flatMap((date) => byDay.get(date) ?? []);
+  await eachInTurns(arrived.sort(byPosition), ({ row }, index) => (row.arrival = lastArrival + index + 1));
+  const byDay = await queuesOf(arrived, ({ row }) => row.date);
+  for (const date of [...byDay.keys()].sort()) {
+    await eachInTurns(byDay.get(date)?.reverse() ?? [], ({ row }) => plan.added.push(row));
+  }
   await eachInTurns(plan.added, (row) => {
     row.id = newId();
     row.provider_txn_id ||= row.id;

@@ -4,6 +4,7 @@ import { deservesAlert } from '../../core/alerts/movements';
 import { toFlag } from '../db/columns';
 import {
   type Arrival,
+  byPosition,
   type Draft,
   draftOf,
   type FedAccount,
@@ -42,18 +43,18 @@ export async function planFeed(input: FeedInput): Promise<FeedPlan> {
   await placeReissued(placing, 'postings');
   const merged = mergeLingeringHolds(placing, input.now);
 
-  const alerts: FeedRow[] = [];
+  const alerting: Draft[] = [];
   const heldCents = new Map<string, number>();
-  drafts.sort((one, other) => one.position - other.position);
   await eachInTurns(drafts, (draft) => {
     const { row, account } = draft;
     const vanished = historyComplete && row.pending && isInherited(draft);
     if (vanished || isRemoved(draft, placing)) release(draft);
-    if (spendAlert(draft, settings)) alerts.push(row);
+    if (spendAlert(draft, settings)) alerting.push(draft);
     if (row.pending && row.released_from === null && row.amount_cents < 0) {
       heldCents.set(account.id, (heldCents.get(account.id) ?? 0) - row.amount_cents);
     }
   });
+  const alerts = alerting.sort(byPosition).map(({ row }) => row);
   return { ...(await planOf(drafts, input)), merged, alerts, heldCents };
 }
 

@@ -6,7 +6,7 @@ import { type Arrival, type Draft, draftOf, type FeedRow, newDraft, release, rev
 import { pairHolds, POSTING_DAYS } from './holds';
 import { type LedgerPlan, type Numbering, planOf } from './plan';
 import { pairRetold } from './retelling';
-import { eachInTurns, mapInTurns } from './turns';
+import { eachInTurns, mapInTurns, setInTurns } from './turns';
 
 /** `stored` holds the account's rows from ten days before the file's first to ten days after its last. */
 export async function planFile(
@@ -20,17 +20,16 @@ export async function planFile(
     const item = { id: '', accountId: '', pendingId: null, ...row };
     return { item, hold: null, position: position++, account, reviewFrom };
   });
-  const news = new Set(await mapInTurns(arrivals, (arrival) => chargeOfItem(arrival.item, arrival, account.id)));
-  const olds = new Set(await mapInTurns(stored, (row) => chargeOfRow(row, row)));
+  const news = await setInTurns(arrivals, (arrival) => chargeOfItem(arrival.item, arrival, account.id));
+  const olds = await setInTurns(stored, (row) => chargeOfRow(row, row));
 
-  const pairs = [
-    await pairRetold(olds, news, ({ date }) => date >= from && date <= through),
+  const pairs = (await pairRetold(olds, news, ({ date }) => date >= from && date <= through)).concat(
     await pairHolds(olds, news),
-    (await pairHolds(news, olds)).map(([arrival, row]) => [row, arrival] as const),
-  ].flat();
+    (await pairHolds(news, olds)).map(([arrival, row]): [FeedRow, Arrival] => [row, arrival]),
+  );
 
   const drafts: Draft[] = [];
-  const became: FeedRow[] = Array.from({ length: rows.length });
+  const became: FeedRow[] = new Array<FeedRow>(rows.length);
   await eachInTurns(pairs, ([row, arrival]) => {
     became[arrival.position] = row;
     if (!row.pending || arrival.item.pending) return;
@@ -52,5 +51,8 @@ export async function planFile(
   });
 
   const plan = await planOf(drafts, numbering);
-  return { plan, placed: became.map(({ id, arrival }) => ({ id, arrival, added: arrival > numbering.lastArrival })) };
+  return {
+    plan,
+    placed: await mapInTurns(became, ({ id, arrival }) => ({ id, arrival, added: arrival > numbering.lastArrival })),
+  };
 }

@@ -13,7 +13,7 @@ import { type LedgerPlan, planOf } from './plan';
 import { quietMidStream, shareOf } from './planAccounts';
 import type { AccountPair } from './recognising';
 import { pairRetold } from './retelling';
-import { eachInTurns, mapInTurns } from './turns';
+import { eachInTurns, setInTurns } from './turns';
 
 export interface JoinInput extends AccountPair {
   holdings: HoldingRows;
@@ -91,8 +91,7 @@ export async function planJoin(input: JoinInput): Promise<JoinPlan> {
 async function planRows(input: JoinInput, account: AccountRow, feeder: AccountRow): Promise<LedgerPlan> {
   const { older, newer, olderRows, newerRows } = input;
   const newerFeeds = feeder === newer;
-  const chargesOf = async (rows: readonly FeedRow[]) =>
-    new Set(await mapInTurns(rows, (row) => chargeOfRow(row, row, '')));
+  const chargesOf = async (rows: readonly FeedRow[]) => await setInTurns(rows, (row) => chargeOfRow(row, row, ''));
   const [past, live] = [
     await chargesOf(newerFeeds ? olderRows : newerRows),
     await chargesOf(newerFeeds ? newerRows : olderRows),

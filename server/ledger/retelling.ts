@@ -3,7 +3,7 @@ import { type Day, shiftDay } from '../../core/days';
 import { remembering, shareWord } from '../../core/text';
 import { type Charge, merchantKey, twinKey } from './charges';
 import { queuesOf, takePairs } from './pairing';
-import { eachInTurns, mapInTurns } from './turns';
+import { eachInTurns } from './turns';
 
 /** How far two tellings of one transaction can differ in date. */
 export const DRIFT_DAYS = 3;
@@ -45,7 +45,6 @@ async function takeDrifted<Old, New>(
         const old = queue?.slice(-MOST_COMPARED).findLast((each) => hasLikeText(each, told));
         if (!queue || !old) continue;
         queue.splice(queue.lastIndexOf(old), 1);
-        olds.delete(old);
         news.delete(told);
         return pairs.push([told, old]);
       }
@@ -65,11 +64,21 @@ export async function pairRetold<Old, New>(
   news: Set<Charge<New>>,
   mayDrift: (old: Charge<Old>) => boolean,
 ): Promise<[Old, New][]> {
-  const rounds = [
+  const pairs: [Old, New][] = [];
+  if (!olds.size || !news.size) return pairs;
+  const take = ([told, old]: [Charge<New>, Charge<Old>]): void => {
+    news.delete(told);
+    olds.delete(old);
+    pairs.push([old.owner, told.owner]);
+  };
+
+  // Day by day, so that few keys are held at once.
+  const oldsOn = await queuesOf(olds, ({ date }) => date);
+  for (const [date, told] of await queuesOf(news, (charge) => charge.date)) {
+    const [left, right] = [new Set(told.reverse()), new Set(oldsOn.get(date)?.reverse())];
     // A hold and a like posted charge each find their own first.
-    await takePairs(news, olds, sameStateKey, sameStateKey),
-    await takePairs(news, olds, twinKey, twinKey),
-    await takeDrifted(news, olds, mayDrift),
-  ];
-  return mapInTurns(rounds.flat(), ([told, old]) => [old.owner, told.owner]);
+    for (const keyOf of [sameStateKey, twinKey]) await eachInTurns(await takePairs(left, right, keyOf, keyOf), take);
+  }
+  await eachInTurns(await takeDrifted(news, olds, mayDrift), take);
+  return pairs;
 }

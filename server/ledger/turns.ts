@@ -3,6 +3,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const ITEMS_PER_TURN = 1_000;
 
+// One count for all, since many short lists in a row take as long as one long one.
+let itemsDone = 0;
+
 /** Goes through the items in order, and lets other work run now and then. */
 export async function eachInTurns<Item>(
   items: Iterable<Item>,
@@ -10,14 +13,29 @@ export async function eachInTurns<Item>(
 ): Promise<void> {
   let index = 0;
   for (const item of items) {
-    work(item, index);
-    if (++index % ITEMS_PER_TURN === 0) await nextTurn();
+    work(item, index++);
+    if (++itemsDone % ITEMS_PER_TURN === 0) await nextTurn();
   }
 }
 
 export async function mapInTurns<Item, Result>(items: Iterable<Item>, map: (item: Item) => Result): Promise<Result[]> {
   const results: Result[] = [];
   await eachInTurns(items, (item) => results.push(map(item)));
+  return results;
+}
+
+export async function filterInTurns<Item>(items: Iterable<Item>, keep: (item: Item) => unknown): Promise<Item[]> {
+  const kept: Item[] = [];
+  await eachInTurns(items, (item) => keep(item) && kept.push(item));
+  return kept;
+}
+
+export async function setInTurns<Item, Result>(
+  items: Iterable<Item>,
+  map: (item: Item) => Result,
+): Promise<Set<Result>> {
+  const results = new Set<Result>();
+  await eachInTurns(items, (item) => results.add(map(item)));
   return results;
 }
 

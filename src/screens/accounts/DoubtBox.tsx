@@ -4,7 +4,7 @@ import { QuestionBox } from '../../components/common/QuestionBox';
 import { Sheet } from '../../components/modals/Sheet';
 import { useAccountActions } from '../../hooks/accounts/useAccountActions';
 import { useOnline } from '../../hooks/data/useOnline';
-import { useSnapshot, useSnapshotView } from '../../hooks/data/useSnapshot';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
 import { nameAndMask, namesOf } from '../../utils/accountWords';
 import { JoinPreviewCard } from './JoinPreviewCard';
 
@@ -26,8 +26,8 @@ function heldOutWords(accounts: Account[]): string {
 
 function SameLogin({ doubt }: { doubt: AccountDoubt }): ReactElement {
   const { answer } = useAccountActions();
-  const { institutions = [], accounts = [] } = useSnapshotView().snapshot ?? {};
-  const bank = institutions.find(({ id }) => id === doubt.olderId)?.name;
+  const accounts = useSnapshot((snapshot) => snapshot.accounts) ?? [];
+  const bank = useSnapshot(({ institutions }) => institutions.find(({ id }) => id === doubt.olderId)?.name);
   const old = accounts.filter(({ institutionId, closed }) => institutionId === doubt.olderId && !closed);
   const stake = old.length ? ` If so, old accounts that it doesn’t list are marked closed.${heldOutWords(old)}` : '';
   return (

@@ -1,9 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { BackHandler, Platform } from 'react-native';
 import { openApp, openTab, startServer, tap } from '../../testing/phone';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: jest.fn(async () => ({})),
+  dismissAuthSession: jest.fn(),
+}));
+beforeEach(() => jest.clearAllMocks());
 
 const webView = () => waitFor(() => screen.UNSAFE_getByType('WebView' as never));
 
@@ -20,7 +24,7 @@ test('a bank is linked in the web view, through a lost connection, and its types
 
   const { uri } = (await webView()).props.source;
   await tap('Open in your browser');
-  expect(openURL).toHaveBeenCalledWith(uri);
+  expect(openAuthSessionAsync).toHaveBeenCalledWith(uri, 'mindfulbudgeting://linked', expect.anything());
   await act(() => server.finishLink([pine], uri));
   reconnect();
 
@@ -28,6 +32,28 @@ test('a bank is linked in the web view, through a lost connection, and its types
   expect(screen.getByText('What you owe on it is taken off your smart balance.')).toBeOnTheScreen();
   await tap('Done');
   expect(await screen.findByText('2 accounts at 1 bank')).toBeOnTheScreen();
+});
+
+test('a bank that refuses a web view opens in the browser sheet, once, though the first reply was lost', async () => {
+  const server = await startServer();
+  const bank = Object.assign(server.bank('Big Bank'), { oauth: true });
+  const opened = jest.spyOn(server.provider, 'startLink');
+  await openApp(await server.newMember());
+  await openTab('Accounts');
+  await tap('Link account');
+  fireEvent.changeText(await screen.findByLabelText('Find your bank'), 'big');
+  const hearAgain = server.faults.loseReply('POST /links');
+  await tap('Big Bank');
+  await screen.findByText('That didn’t open.');
+  hearAgain();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled());
+  await tap('Retry');
+
+  await screen.findByText('Carry on in the bank’s page');
+  expect([opened.mock.calls.length, jest.mocked(openAuthSessionAsync).mock.calls.length]).toEqual([1, 1]);
+  await act(() => server.finishLink([bank]));
+  await screen.findByText('2 accounts linked');
+  expect(dismissAuthSession).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
 test('a member can go on without finding their bank, and try again when the provider is away', async () => {

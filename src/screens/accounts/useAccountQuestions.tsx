@@ -6,7 +6,7 @@ import { sumCents } from '../../../core/money';
 import { QuestionBox } from '../../components/common/QuestionBox';
 import { useAccountActions } from '../../hooks/accounts/useAccountActions';
 import { useOnline } from '../../hooks/data/useOnline';
-import { useSnapshotView } from '../../hooks/data/useSnapshot';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
 import type { HomeQuestion } from '../../types/questions';
 import { DoubtBox, doubtKey } from './DoubtBox';
 
@@ -15,7 +15,9 @@ const MOST_NAMED = 5;
 const stakeOf = (accounts: Account[]): number => sumCents(accounts, ({ balanceCents }) => Math.abs(balanceCents));
 
 export function useAccountQuestions(): HomeQuestion[] {
-  const { accounts = [], accountDoubts = [], unconfirmedAccountIds = [] } = useSnapshotView().snapshot ?? {};
+  const accounts = useSnapshot((snapshot) => snapshot.accounts) ?? [];
+  const accountDoubts = useSnapshot((snapshot) => snapshot.accountDoubts) ?? [];
+  const unconfirmedAccountIds = useSnapshot((snapshot) => snapshot.unconfirmedAccountIds) ?? [];
   const questions = accountDoubts.map((doubt): HomeQuestion => {
     const ids = [doubt.olderId, doubt.newerId];
     const atStake = accounts.filter(({ id, institutionId }) => ids.includes(id) || ids.includes(institutionId));
