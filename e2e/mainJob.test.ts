@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatCents } from '../core/money';
+import { formatCents, sumCents } from '../core/money';
 import { PASSWORD, signIn } from '../server/testing/client';
 import { eventually } from '../server/testing/time';
 import { homeShows } from './testing/balance';
@@ -10,7 +10,7 @@ import { swipe } from './testing/swipe';
 
 const ALERT = '$42.10 left Everyday Checking · Corner Grocer';
 
-test('sign up, link the practice bank, see the number, spend, hear of it once and swipe it to reviewed', async (t) => {
+test('sign up, link the practice bank, accept its bills, spend, hear of it once and swipe it to reviewed', async (t) => {
   const world = await practiceWorldFor(t);
   const page = await world.open();
   await tap(page, 'Create an account');
@@ -22,15 +22,20 @@ test('sign up, link the practice bank, see the number, spend, hear of it once an
   await endVisit(await tabOpenedBy(page, 'Pine Bank'), 'Connect');
   await see(page, '3 accounts linked');
   await tap(page, 'Done');
+  await see(page, 'We found 9 bills');
+  await tap(page, 'These look right');
+  await see(page, '9 bills and your pay added');
 
   const me = await signIn(world, 'robin@example.com');
-  const { accounts, inbox } = await eventually(async () => {
+  const { accounts, bills, inbox } = await eventually(async () => {
     const snapshot = await me.snapshot();
     assert.ok(snapshot.inbox.toReviewCount > 0);
     return snapshot;
   });
   const balanceOf = (name: string) => accounts.find((account) => account.name === name)!.balanceCents;
-  const left = balanceOf('Everyday Checking') - balanceOf('Maple Card');
+  // In the next 30 days: one of each monthly bill, the half-yearly insurance and four weeks of child care.
+  const billsCents = sumCents(bills, ({ amountCents, schedule }) => amountCents * (schedule.every === 'week' ? 4 : 1));
+  const left = balanceOf('Everyday Checking') - balanceOf('Maple Card') - billsCents;
   await homeShows(page, formatCents(left));
 
   await openTab(page, 'Accounts');

@@ -48,7 +48,7 @@ export const dayIn = (month: number, dayOfMonth: number): number =>
   Math.min(startOf(month) + dayOfMonth, startOf(month + 1)) - 1;
 
 /** 0 for Sunday. */
-export const weekdayOf = (day: number): number => (day + 4) % 7;
+const weekdayOf = (day: number): number => (day + 4) % 7;
 const isWeekend = (day: number): boolean => weekdayOf(day) % 6 === 0;
 
 const DATED_HOLIDAYS = ['01-01', '06-19', '07-04', '11-11', '12-25'];

@@ -67,6 +67,11 @@ const CASES: [string, PastMovement[][], string[]][] = [
     [past('Glow Energy', [-61, -148, -97], monthly('18'))],
     ['Glow Energy ~148 month 2027-03-18'],
   ],
+  [
+    'a gas bill is not fuel',
+    [past('Valley Gas', [-88, -131.4, -104], monthly('18'))],
+    ['Valley Gas ~131.4 month 2027-03-18'],
+  ],
   ['weekly', [past('Acorns', -95, every(7, 3, '2027-03-08'))], ['Acorns 95 week 2027-03-15']],
   ['weekly, of two payments', [past('Acorns', -95, every(7, 2, '2027-03-08'))], ['Acorns 95 week 2027-03-15']],
   [

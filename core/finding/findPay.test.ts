@@ -62,6 +62,11 @@ const CASES: [string, PastMovement[][], string | null][] = [
     [past('Alder', 1200, FORTNIGHTS), past('Alder', 300, ['2027-02-25'])],
     '1200 twoWeeks 2027-03-19',
   ],
+  [
+    'split between two accounts',
+    [past('Alder', 900, FORTNIGHTS), past('Alder', 300, FORTNIGHTS, { accountId: 'joint' })],
+    '1200 twoWeeks 2027-03-19',
+  ],
   ['not pay that has stopped', [past('Alder Payroll', 1200, every(14, 9, '2027-01-22'))], null],
   ['not a move from savings', [past('Transfer from Savings', 500, monthly('20'))], null],
   ['not a small gift', [past('Transfer from Sam', 30, monthly('20'))], null],

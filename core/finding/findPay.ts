@@ -1,16 +1,18 @@
 import { paydayFrom } from '../balance/paydays';
 import { type Day, dayOfMonth, laterDay, shiftDay } from '../days';
+import { groupBy } from '../groupBy';
+import { sumCents } from '../money';
 import { readsAsInterest, readsAsOwnTransfer, readsAsPay, readsAsReturned } from '../movements/kinds';
 import type { FoundPay } from './api';
 import { BEATS, MONTHLY } from './beats';
 import { dateOf, monthlyHalves, scheduleAfter } from './dueDates';
 import { type History, lastDayKnown } from './findBills';
-import { dayNumber, partiesOf, type Party, type PastMovement } from './parties';
+import { dayNumber, type Mark, partiesOf, type Party, type PastMovement } from './parties';
 import { lastDayDue, poolOf, type Run, runsIn } from './runs';
 
 const SMALLEST_PAY_CENTS = 50_00;
 const PAY_BEATS = BEATS.filter(({ months }) => months <= 1);
-const ENOUGH = 2.2;
+const ENOUGH = 1.5;
 const CALLED_PAY = 3.5;
 
 export interface SteadyPay extends FoundPay {
@@ -25,14 +27,23 @@ const couldBePay = (movement: PastMovement): boolean =>
   !readsAsReturned(movement) &&
   !readsAsOwnTransfer(movement);
 
+/** Pay can be split between accounts. */
+const summedByDay = (marks: readonly Mark[]): Mark[] =>
+  [...groupBy(marks, ({ day }) => day).values()].map((parts) => ({
+    ...parts[0]!,
+    cents: sumCents(parts, ({ cents }) => cents),
+  }));
+
 /** The quickest rhythm that takes in most of the payer's deposits. Every other one of them would look steady too. */
 function payRun(party: Party, lastDay: number): Run | undefined {
+  const deposits = party.payee === null ? party.marks : summedByDay(party.marks);
   const named = party.marks.some(({ movement }) => readsAsPay(movement));
-  const runs = runsIn(poolOf(party.marks, lastDay), PAY_BEATS).filter((run) => {
+  const runs = runsIn(poolOf(deposits, lastDay), PAY_BEATS).filter((run) => {
     const { evidence, marks, strays, turns } = run;
     const missed = turns[turns.length - 1]! + 1 - marks.length;
-    const steady = strays <= marks.length / 2 && missed * 3 <= marks.length;
-    const spansAll = marks.length > 5 || marks.length * 2 > party.marks.length || marks[0]!.cents === marks[1]!.cents;
+    const onTime = run.slips.filter((slip) => slip > 4).length * 5 <= marks.length;
+    const steady = onTime && strays * 3 <= marks.length && missed * 3 <= marks.length;
+    const spansAll = marks.length > 5 || marks.length * 2 > deposits.length || marks[0]!.cents === marks[1]!.cents;
     return lastDay <= lastDayDue(run) && steady && spansAll && evidence + (named ? CALLED_PAY : 0) >= ENOUGH;
   });
   return runs.sort((one, other) => other.marks.length - one.marks.length)[0];

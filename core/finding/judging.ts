@@ -1,13 +1,6 @@
 // Whether a run is a bill or a habit, by what is known of the payee besides dates and amounts.
 import type { Movement, MovementCategory } from '../movements/api';
-import {
-  categoryOf,
-  isEverydaySpending,
-  readsAsCardPayment,
-  readsAsCash,
-  readsAsFee,
-  readsAsInterest,
-} from '../movements/kinds';
+import { categoryOf, readsAsCardPayment, readsAsCash, readsAsFee, readsAsInterest } from '../movements/kinds';
 import { wordingOf } from '../movements/wording';
 import { MONTHLY } from './beats';
 import type { Mark, Party } from './parties';
@@ -28,11 +21,14 @@ const STANDING_FEE = /month|maint|annual|service/;
 
 type Sort = 'billed' | 'consumed' | 'shop' | 'unknown';
 
-function sortOf({ marks }: Run): Sort {
-  const { movement } = marks[0]!;
+function sortOf({ marks, beat, strays }: Run): Sort {
+  const { movement, cents } = marks[0]!;
   const category = categoryOf(movement);
-  if (category && CONSUMED.has(category)) return 'consumed';
-  if (isEverydaySpending(movement) || category === 'shops') return 'shop';
+  // "Valley Gas" reads like fuel, but no one fills up only on the same day of each month.
+  const textMisleads =
+    !movement.category && beat.months > 0 && strays === 0 && (marks.length > 2 || cents === marks[1]!.cents);
+  if (category && CONSUMED.has(category) && !textMisleads) return 'consumed';
+  if (category === 'shops' && !textMisleads) return 'shop';
   const billed = (category && BILLED.has(category)) || readsAsCardPayment(movement);
   return billed || COLLECTED.test(wordingOf(movement)) ? 'billed' : 'unknown';
 }
@@ -129,8 +125,9 @@ function couldBeBill(run: Run, sort: Sort, named: boolean): boolean {
 function evidenceOfAmounts(run: Run, sort: Sort): number {
   const unpricedShop = sort === 'shop' && !hasSetPrice(run) ? -3 : 0;
   if (repeatsIn(run) > 0) return unpricedShop + (isLarge(run) ? 1.5 : 0);
+  const nearlyEqual = Math.max(...changesIn(run, 3)) <= 0.04;
   const listPrices = run.marks.every(isListPrice) && !isVarying({ marks: run.marks.slice(1) });
-  return unpricedShop + (listPrices ? 1.2 : 0) + (isPriceRise(run) ? 1.2 : 0);
+  return unpricedShop + (listPrices ? 1.2 : 0) + (isPriceRise(run) || nearlyEqual ? 1.2 : 0);
 }
 
 /** The more there is to choose from, the likelier it is that some of it lines up by chance. */

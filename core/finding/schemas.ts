@@ -13,7 +13,6 @@ const offerChangeSchema = object({
   name: billFields.name.optional(),
   amountCents: billFields.amountCents.optional(),
 });
-export type OfferChange = InferType<typeof offerChangeSchema>;
 
 export const dismissalSchema = object({ ids });
 

@@ -29,7 +29,7 @@ const REFERENCE_WORDS = wordSet(
 const PLAIN_WORDS = wordSet(
   'card credit visa mastercard savings saving sav checking ck account share my bank no number',
 );
-const MONTHS = wordSet(
+const MONTH_WORDS = wordSet(
   `jan feb mar apr may jun jul aug sep sept oct nov dec january february march april june july august september
    october november december`,
 );
@@ -79,7 +79,7 @@ function leadingWords(text: string): string[] {
 
 /** Without the month that was paid for, or the town and state that a card terminal adds. */
 function withoutTimeAndPlace(words: string[]): string[] {
-  const undated = words.filter((word) => !MONTHS.has(word));
+  const undated = words.filter((word) => !MONTH_WORDS.has(word));
   const kept = undated.length > 0 ? undated : words;
   if (!STATES.has(kept.at(-1) ?? '')) return kept;
   if (kept.length <= 3) return kept.slice(0, -1);

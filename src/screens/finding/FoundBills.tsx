@@ -7,7 +7,6 @@ import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { IconDisc } from '../../components/common/Icon';
 import { EmptyView } from '../../components/common/PageStates';
 import { RowGroup } from '../../components/common/RowGroup';
-import { SectionHeading } from '../../components/common/SectionHeading';
 import { StackPage } from '../../components/common/StackPage';
 import { Tappable } from '../../components/common/Tappable';
 import { Words } from '../../components/common/Words';
@@ -139,12 +138,16 @@ export function FoundBills({ navigation, route }: RootPageProps<'FoundBills'>): 
 }
 
 function Heading({ title, remark }: { title: string; remark: string }): ReactElement {
-  const aside = (
-    <Words variant="small" tone="secondary" align="right" style={styles.remark}>
-      {remark}
-    </Words>
+  return (
+    <View style={styles.heading}>
+      <Words level={2} variant="label" weight="semibold" tone="secondary" style={styles.shrinks}>
+        {title}
+      </Words>
+      <Words variant="small" tone="secondary" style={styles.shrinks}>
+        {remark}
+      </Words>
+    </View>
   );
-  return <SectionHeading quiet title={title} trailing={aside} />;
 }
 
 function NothingYet({ looking, onLeave }: { looking: boolean; onLeave(): void }): ReactElement {
@@ -177,5 +180,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   rest: { flex: 1 },
-  remark: { flexShrink: 1, maxWidth: '60%' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+    paddingTop: SPACE.xs,
+  },
+  shrinks: { flexShrink: 1 },
 });
