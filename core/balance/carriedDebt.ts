@@ -92,6 +92,13 @@ function cameAfter({ since, sinceArrival }: PayDown, { dueDate, seen }: PlannedP
   return seen ? seen.arrival > sinceArrival && seen.date >= shiftDay(since, -SETTLING_DAYS) : dueDate >= since;
 }
 
+/** The occurrences whose payments have changed since the debt last followed them. */
+export function newlyPaid({ lowerings }: PayDown, planned: readonly PlannedPayment[], today: Day): PlannedPayment[] {
+  const known = new Map(lowerings.map((lowering) => [keyOf(lowering), lowering.paidCents]));
+  const earliest = shiftDay(today, -MEMORY_DAYS);
+  return planned.filter((payment) => payment.dueDate >= earliest && payment.paidCents !== known.get(keyOf(payment)));
+}
+
 export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFacts): CarriedDebt {
   const { today, lastArrival, owedCents, chargedCents, billIds, planned } = facts;
   const forgetBefore = shiftDay(today, -MEMORY_DAYS);
@@ -106,10 +113,9 @@ export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFa
     lowerings.delete(key);
   }
 
-  for (const payment of planned) {
+  for (const payment of newlyPaid(payDown, planned, today)) {
     const { billId, dueDate, paidCents, billCents } = payment;
-    const before = lowerings.get(keyOf(payment)) ?? { paidCents: 0, earlierCents: 0, cents: 0 };
-    if (paidCents === before.paidCents || dueDate < forgetBefore) continue;
+    const before = lowerings.get(keyOf(payment)) ?? { earlierCents: 0, cents: 0 };
     const earlierCents = cameAfter(payDown, payment) ? Math.min(before.earlierCents, paidCents) : paidCents;
     const lowers = Math.max(Math.min(paidCents, billCents) - earlierCents, 0);
     const more = lowers - before.cents;

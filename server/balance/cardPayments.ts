@@ -63,7 +63,9 @@ export async function readSettlingPayments({ tx, member, today }: MemberView): P
 /** Whether any of these could be one side of a card payment. Most news is purchases, and needs no tracing. */
 export async function touchesCardPayments(view: MemberView, entries: readonly LedgerEntry[]): Promise<boolean> {
   const [checking, cards] = [idsOf(view, 'checking'), idsOf(view, 'creditCard')];
-  if (entries.some(({ accountId, amountCents }) => amountCents > 0 && cards.has(accountId))) return true;
+  const credits = entries.filter(({ accountId, amountCents }) => amountCents > 0 && cards.has(accountId));
+  if (credits.some(readsAsCardPayment)) return true;
+  if (credits.length && (await readSettlingPayments(view)).length) return true;
   const outflows = entries.filter(({ accountId, amountCents }) => amountCents < 0 && checking.has(accountId));
   if (outflows.some(readsAsCardPayment)) return true;
   const unclear = outflows.filter((outflow) => !isEverydaySpending(outflow) && stillSettling(outflow, view.today));

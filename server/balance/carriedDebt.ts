@@ -5,6 +5,7 @@ import { owedOn } from '../../core/balance/cards';
 import {
   type CarriedDebt,
   followDebt,
+  newlyPaid,
   type PayDown,
   type PlannedPayment,
   startPayingDown,
@@ -90,23 +91,24 @@ export async function followCarriedDebts(
   change: ChangeInView,
   news: LedgerNews,
   billed: readonly CardBillPayment[],
-  trace?: CardTrace,
+  trace: () => Promise<CardTrace>,
 ): Promise<void> {
   const { tx, member, today } = change;
   const carrying = change.accounts.filter(({ carriedCents }) => carriedCents !== null);
   if (!carrying.length) return;
   const rows = await readRows(tx, { memberId: member.id });
-  const settling = await readSettlingPayments(change);
   const bills = await readBills(tx, member.id);
   for (const card of carrying) {
     const carriedCents = card.carriedCents ?? 0;
-    const facts = { today, lastArrival: member.last_arrival, planned: plannedFor(card.id, billed, trace) };
+    const facts = { today, lastArrival: member.last_arrival, planned: plannedFor(card.id, billed) };
     const stored = payDownOf(rows.find(({ account_id }) => account_id === card.id)?.pay_down);
     const before = stored ? { carriedCents, payDown: stored } : startPayingDown(carriedCents, facts);
+    const paidAnew = newlyPaid(before.payDown, facts.planned, today).length > 0;
     const after = followDebt(before, {
       ...facts,
+      ...(paidAnew && { planned: plannedFor(card.id, billed, await trace()) }),
       billIds: bills.filter(({ paysCardId }) => paysCardId === card.id).map(({ id }) => id),
-      owedCents: card.balanceKnown ? owedOn(card, settling, today) : null,
+      owedCents: card.balanceKnown ? owedOn(card, await readSettlingPayments(change), today) : null,
       chargedCents: chargesIn(news, card, before.payDown),
     });
     if (card.type !== 'creditCard') await save(tx, member.id, card.id, null);

@@ -1,6 +1,6 @@
 import { readCardBillPayments } from '../bills/reading';
 import type { LedgerFollower } from '../members/following';
-import { readSettlingPayments, touchesCardPayments, traceCards } from './cardPayments';
+import { type CardTrace, readSettlingPayments, touchesCardPayments, traceCards } from './cardPayments';
 import { followCarriedDebts, mergeCardDebts } from './carriedDebt';
 import { noteInterest } from './interestOffers';
 
@@ -16,8 +16,10 @@ export const balanceFollower: LedgerFollower = {
     const mayHaveMoved = entries.length
       ? entries.some(({ id }) => tiedIds.has(id)) || (await touchesCardPayments(change, entries))
       : billed.length > 0 || (await readSettlingPayments(change)).length > 0;
-    const trace = news.reshaped || mayHaveMoved ? await traceCards(change, billed) : undefined;
+    let tracing: Promise<CardTrace> | undefined;
+    const trace = (): Promise<CardTrace> => (tracing ??= traceCards(change, billed));
+    const movements = news.reshaped || mayHaveMoved ? (await trace()).movements : news.added;
     await followCarriedDebts(change, news, billed, trace);
-    await noteInterest(change, trace?.movements ?? news.added);
+    await noteInterest(change, movements);
   },
 };

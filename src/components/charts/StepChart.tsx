@@ -45,7 +45,7 @@ export function StepChart({ path, label, touched, onTouch }: StepChartProps): Re
     >
       {width > 0 && (
         <View aria-hidden style={styles.untouchable}>
-          <Plot {...{ layout, width, touched }} lowest={path.lowest} />
+          <Plot {...{ layout, width, touched }} />
           <Labels {...{ path, layout, width, scale }} />
         </View>
       )}
@@ -56,11 +56,10 @@ export function StepChart({ path, label, touched, onTouch }: StepChartProps): Re
 interface PlotProps {
   layout: StepLayout;
   width: number;
-  lowest: CashStep | null;
   touched: CashStep | undefined;
 }
 
-function Plot({ layout: { above, below, zeroY, dots }, width, lowest, touched }: PlotProps): ReactElement {
+function Plot({ layout: { above, below, zeroY, dots, low }, width, touched }: PlotProps): ReactElement {
   const { blue, card, green, secondary } = usePalette();
   const stroke = { fill: 'none', strokeWidth: 2, strokeLinejoin: 'round' } as const;
   const ring = dots.find(({ step }) => step === touched);
@@ -74,7 +73,7 @@ function Plot({ layout: { above, below, zeroY, dots }, width, lowest, touched }:
       {ring && <Circle cx={ring.x} cy={ring.y} r={10} fill={blue} opacity={0.25} />}
       {dots.map(({ x, y, step }, index) => {
         const colour = step.kind === 'pay' ? green : step.leftCents < 0 ? secondary : blue;
-        const filled = step.kind === 'pay' || step === lowest;
+        const filled = step.kind === 'pay' || (x === low.x && y === low.y);
         return <Circle key={index} cx={x} cy={y} r={3} fill={filled ? colour : card} stroke={colour} strokeWidth={2} />;
       })}
     </Svg>
@@ -88,19 +87,17 @@ interface LabelsProps {
   scale: number;
 }
 
-function Labels({ path, layout: { dots, days, zeroY }, width, scale }: LabelsProps): ReactElement {
+function Labels({ path, layout: { dots, days, zeroY, low }, width, scale }: LabelsProps): ReactElement {
   const height = TEXT_VARIANTS.caption.lineHeight * scale;
   const centred = (text: string, x: number, top: number): { left: number; top: number; width: number } => {
     const needed = (text.length + 1) * LETTER_WIDTH * scale;
     return { left: Math.min(Math.max(x - needed / 2, 0), width - needed), top, width: needed };
   };
-  const low = dots.find(({ step }) => step === path.lowest);
-  const lowText = `Lowest ${formatCents(path.lowest?.leftCents ?? 0)}`;
+  const lowText = `Lowest ${formatCents(path.lowest?.leftCents ?? path.startCents)}`;
   // Nothing is drawn under the lowest step. With no room there, its label goes to the top, which is kept free.
-  const lowTop = low && low.y + DOT_CLEARANCE + height <= PLOT_HEIGHT ? low.y + DOT_CLEARANCE : null;
-  const lowBox = low && centred(lowText, low.x, lowTop ?? 0);
-  const isClear = (box: ReturnType<typeof centred>): boolean =>
-    !lowBox ||
+  const under = low.y + DOT_CLEARANCE;
+  const lowBox = centred(lowText, low.x, under + height <= PLOT_HEIGHT ? under : 0);
+  const isClear = (box: typeof lowBox): boolean =>
     Math.abs(box.top - lowBox.top) >= height ||
     box.left >= lowBox.left + lowBox.width ||
     box.left + box.width <= lowBox.left;
@@ -116,11 +113,9 @@ function Labels({ path, layout: { dots, days, zeroY }, width, scale }: LabelsPro
           Pay
         </Label>
       ))}
-      {lowBox && (
-        <Label tone="text" weight="medium" style={lowBox}>
-          {lowText}
-        </Label>
-      )}
+      <Label tone="text" weight="medium" style={lowBox}>
+        {lowText}
+      </Label>
       {days.map(({ day, left }) => (
         <Label
           key={day}

@@ -26,6 +26,8 @@ export interface StepLayout {
   above: Drawing;
   below: Drawing;
   zeroY: number;
+  /** The lowest step, or the start if none is lower. */
+  low: { x: number; y: number };
   dots: Dot[];
   days: Label[];
 }
@@ -85,6 +87,7 @@ export function stepLayout(path: CashPath, room: Room): StepLayout {
     above: side(corners, zeroY, Math.min),
     below: side(corners, zeroY, Math.max),
     zeroY,
+    low: dots.find(({ step }) => step === path.lowest) ?? { x: MARGIN, y: yOf(startCents) },
     dots,
     days: dayLabels(path, xOf, room),
   };
