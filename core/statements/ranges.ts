@@ -12,7 +12,13 @@ export function joinRanges(ranges: Readonly<Ranges>): Ranges {
 }
 
 export function rangesOf(numbers: readonly number[]): Ranges {
-  return joinRanges(numbers.map((number) => [number, number]));
+  const runs: Ranges = [];
+  for (const number of numbers) {
+    const run = runs[runs.length - 1];
+    if (run?.[1] === number - 1) run[1] = number;
+    else runs.push([number, number]);
+  }
+  return joinRanges(runs);
 }
 
 export function isInRanges(ranges: Readonly<Ranges>, number: number): boolean {

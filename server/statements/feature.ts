@@ -24,6 +24,7 @@ import { type Reading, readInto } from './destination';
 import { previewImport, saveImport } from './importing';
 import { importsInto, pastImportOf, readImports } from './importRows';
 import { OpenQuestion } from './reading/asker';
+import { openFile } from './reading/openFile';
 import { undoImport } from './undoing';
 import { Workbench } from './workbench';
 
@@ -66,8 +67,6 @@ export async function addStatements(app: FastifyInstance, context: Context): Pro
     request: ImportRequest,
     report: (share: number) => void,
   ): Promise<Reading> {
-    // Most processes never read a file, so the parsers load on first use.
-    const { openFile } = await import('./reading/openFile');
     const file = await openFile(bytes);
     report(SHARES.opened);
     return readInto(context, memberId, file, request);

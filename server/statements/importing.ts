@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type Day, earlierDay, laterDay, shiftDay } from '../../core/days';
 import type { ImportOutcome } from '../../core/statements/api';
 import { STATEMENT_LIMITS } from '../../core/statements/limits';
@@ -141,11 +142,14 @@ export function saveImport(
         await foldOldest(tx, all);
       },
     });
-    return outcomeOf(
+    const outcome = outcomeOf(
       placedIn,
       placed.map(({ added }) => added),
       balance,
     );
+    // Committing a long file is a pause in itself.
+    await nextTurn();
+    return outcome;
   });
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { AccountType } from '../../../core/accounts/api';
 import { laterDay } from '../../../core/days';
 import { groupBy } from '../../../core/groupBy';
@@ -96,6 +97,7 @@ async function readCsv({ table, delimiter, layout, notes }: Csv, hints: ReadingH
   const { rows, mask } = whichAccount(accounts, hints) ?? {};
   if (!rows) throw noRows();
 
+  await nextTurn();
   const posted = rows.filter(({ pending }) => !pending);
   const dateOrder = dateOrderOf(posted.map(({ date }) => date));
   const shownType = hints.type ?? layout?.type ?? typeShownBy(table.headings, rows);
@@ -106,6 +108,7 @@ async function readCsv({ table, delimiter, layout, notes }: Csv, hints: ReadingH
   const type = typeGuessed && spending === 'positive' ? 'creditCard' : shownType;
   const onCard = type === 'creditCard';
 
+  await nextTurn();
   const { relation, order } = linksOf(posted.slice(0, ROWS_SAMPLED), dateOrder);
   const balanceSign = relation || (onCard ? -1 : 1);
   if (balanceSign < 0) for (const row of posted) row.balanceCents &&= -row.balanceCents;

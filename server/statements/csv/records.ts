@@ -53,7 +53,7 @@ export async function readRecords(file: string, delimiter: string): Promise<CsvR
   };
 
   for (let start = 0; start < text.length;) {
-    if (start) await nextTurn();
+    await nextTurn();
     const window = text.slice(start, start + WINDOW);
     const isLast = start + WINDOW >= text.length;
     let taken = 0;

@@ -1,5 +1,4 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { Tokenizer } from 'htmlparser2';
 
 const CHARACTERS_PER_TURN = 256 * 1024;
 /** A "<" that opens no tag, as in a note that says "<3". */
@@ -13,6 +12,8 @@ export interface TagListener {
 
 /** Walks the tags in order. It keeps no tree, since OFX leaves tags unclosed or closes them late. */
 export async function walkTags(file: string, listener: TagListener): Promise<void> {
+  // Its tables take memory that a server with no OFX files to read can do without.
+  const { Tokenizer } = await import('htmlparser2');
   const text = file.replace(BARE_BRACKET, '&lt;');
   let open: { name: string; at: number } | null = null;
   let value = '';

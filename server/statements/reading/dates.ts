@@ -4,8 +4,8 @@ import { type Day, dayFromParts, isDay, shiftDay } from '../../../core/days';
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}`;
+const MONTH_STEMS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH = `(?:${MONTH_STEMS.join('|')})[a-z]{0,6}`;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const TIME = /(?:T|,?\s+(?:at\s+)?)\d{1,2}:\d\d.*$/i;
 const NUMBERS = /^(\d{1,4})([-/.])\s?(\d{1,2})\2\s?(\d{1,4})$/;
@@ -25,7 +25,7 @@ export const DATE_IN_TEXT = new RegExp(
 
 function dayOf(year = '', month = '', day = ''): Day | null {
   const century = year.length === 2 ? (Number(year) < 70 ? 2000 : 1900) : 0;
-  const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || Number(month);
+  const monthNumber = MONTH_STEMS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || Number(month);
   const made = dayFromParts(century + Number(year), monthNumber, Number(day));
   return isDay(made) ? made : null;
 }

@@ -8,6 +8,8 @@ import { keptAccountSchema } from '../../../core/statements/schemas';
 import { patchBalance, postKeptAccount } from '../../services/api/statements';
 import { newId } from '../../utils/newId';
 import { useServerAction } from '../data/useServerAction';
+import { useShowToast } from '../feedback/useShowToast';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { type Submission, useSubmit } from '../forms/useSubmit';
 
 /** A typed amount has no minus sign, so a switch says that an account is overdrawn or a card overpaid. */
@@ -30,16 +32,19 @@ function centsOf({ balance, belowZero }: BalanceValues): number {
   return belowZero ? 0 - cents : cents;
 }
 
+/** Once saved it goes back, or on to `goOn`. */
 export function useBalanceForm(
   accountId: string,
-  onSaved: () => void,
+  goOn?: () => void,
 ): Submission & { form: UseFormReturn<BalanceValues> } {
   const setBalance = useServerAction(patchBalance);
   const form = useForm({ defaultValues: NO_BALANCE, resolver: yupResolver(balanceSchema) });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const showToast = useShowToast();
   const submission = useSubmit(form, async (values) => {
     await setBalance(accountId, centsOf(values));
-    form.reset();
-    onSaved();
+    showToast({ message: 'Balance saved.' });
+    leave(goOn);
   });
   return { form, ...submission };
 }
@@ -47,16 +52,19 @@ export function useBalanceForm(
 export const useNamingForm = (defaultValues: NamingValues): UseFormReturn<NamingValues> =>
   useForm({ defaultValues, resolver: yupResolver(namingSchema) });
 
-export function useNewAccountForm(onSaved: () => void): Submission & { form: UseFormReturn<NewAccountValues> } {
+export function useNewAccountForm(): Submission & { form: UseFormReturn<NewAccountValues> } {
   const add = useServerAction(postKeptAccount);
   const [id] = useState(newId);
   const form = useForm<NewAccountValues>({
     defaultValues: { name: '', type: 'checking', ...NO_BALANCE },
     resolver: yupResolver(newAccountSchema),
   });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const showToast = useShowToast();
   const submission = useSubmit(form, async (values) => {
     await add({ id, name: values.name, type: values.type, balanceCents: centsOf(values) });
-    onSaved();
+    showToast({ message: 'Added. Update its balance or add a file any time.' });
+    leave();
   });
   return { form, ...submission };
 }

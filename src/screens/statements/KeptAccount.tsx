@@ -14,8 +14,6 @@ import { SaveBar } from '../../components/forms/SaveBar';
 import { ACCOUNT_ICONS } from '../../constants/icons';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useSnapshot, useToday } from '../../hooks/data/useSnapshot';
-import { useShowToast } from '../../hooks/feedback/useShowToast';
-import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useAddFile } from '../../hooks/statements/useAddFile';
 import { useBalanceForm } from '../../hooks/statements/useBalanceForms';
 import type { RootPageProps } from '../../navigation/types';
@@ -46,15 +44,10 @@ function Upkeep({ account }: { account: Account }): ReactElement {
   const today = useToday();
   const online = useOnline();
   const addFile = useAddFile();
-  const showToast = useShowToast();
   const wanted = useSnapshot(
     ({ wantedBalances }) => wantedBalances.find(({ accountId }) => accountId === account.id)?.reason,
   );
-  const { form, ...submission } = useBalanceForm(account.id, () => {
-    showToast({ message: 'Balance saved.' });
-    leave();
-  });
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const { form, ...submission } = useBalanceForm(account.id);
 
   return (
     <StackPage title={account.name} banner={<ConnectionBanner />}>

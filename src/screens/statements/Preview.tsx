@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ACCOUNT_TYPE_NAMES } from '../../../core/accounts/counting';
 import { shortDay } from '../../../core/dayWords';
 import type { Destination, FileQuestion, ImportOutcome } from '../../../core/statements/api';
@@ -40,7 +40,7 @@ export function Preview({ outcome, locked, onAnswer, onSendTo }: PreviewProps): 
   const [sheet, setSheet] = useState<'destination' | 'reading'>();
   const cramped = useCramped();
   const doubt = { label: 'Something looks wrong', onPress: () => setSheet('reading') };
-  const close = useCallback(() => setSheet(undefined), []);
+  const close = (): void => setSheet(undefined);
 
   return (
     <>

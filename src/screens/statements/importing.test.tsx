@@ -6,7 +6,7 @@ const mockCopies = new Map<string, { text: string; size?: number }>();
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
-  Paths: {},
+  Paths: { cache: { uri: 'file:///cache' } },
   Directory: class {},
   File: function File(uri: string) {
     const { text, size = text.length } = mockCopies.get(uri)!;
