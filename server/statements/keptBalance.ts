@@ -6,7 +6,7 @@ import type { FileRow, WantedBalance } from '../../core/statements/api';
 import { hasGapSince, holdsCountAfter, type KnownBalance, newestBalance } from '../../core/statements/balance';
 import type { Millis } from '../db/columns';
 import { equalsUnindexed } from '../db/portable';
-import type { Db, Row } from '../db/tables';
+import type { Row } from '../db/tables';
 import { setKeptBalance } from '../ledger/keptAccounts';
 import type { MemberChange } from '../members/changeMember';
 import { hourOnDay } from '../members/clock';

@@ -20,7 +20,7 @@ import type { RootPageProps } from '../../navigation/types';
 import { DetailRow } from './DetailRow';
 import { BalanceFields } from './AccountFields';
 import { PastImports } from './PastImports';
-import { keptWords, WHY_BALANCE_IS_WANTED } from './statementWords';
+import { ageWords, balanceWord, WHY_BALANCE_IS_WANTED } from './statementWords';
 
 export function KeptAccount({ route }: RootPageProps<'KeptAccount'>): ReactElement {
   const accounts = useSnapshot((snapshot) => snapshot.accounts);
@@ -54,8 +54,8 @@ function Upkeep({ account }: { account: Account }): ReactElement {
       <Panel flush>
         <DetailRow
           icon={ACCOUNT_ICONS[account.type]}
-          title={account.name}
-          subtitle={keptWords(account, today)}
+          title={balanceWord(account.type)}
+          subtitle={ageWords(account, today)}
           trailing={account.balanceKnown && <Amount cents={account.balanceCents} />}
         />
       </Panel>

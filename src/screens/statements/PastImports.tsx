@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { countOf } from '../../../core/text';
+import { groupDigits } from '../../../core/text';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AwaitingQuery } from '../../components/common/AwaitingQuery';
 import { RowGroup } from '../../components/common/RowGroup';
@@ -24,7 +24,7 @@ export function PastImports({ accountId }: { accountId: string }): ReactElement 
             key={past.id}
             icon="document-text-outline"
             title={title}
-            subtitle={`${countOf(past.added, 'new transaction')} · ${spanWords(past, today)}`}
+            subtitle={`${groupDigits(past.added)} added · ${spanWords(past, today)}`}
             trailing={
               past.canUndo && (
                 <ActionButton

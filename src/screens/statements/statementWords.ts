@@ -8,8 +8,12 @@ export function spanWords({ from, through }: { from: Day; through: Day }, today:
   return from === through ? shortDay(from, today) : `${shortDay(from, today)} to ${shortDay(through, today)}`;
 }
 
-export function keptWords({ balanceAsOf }: Account, today: Day): string {
-  return `Kept by hand · ${balanceAsOf ? `last updated ${shortDay(deviceDay(new Date(balanceAsOf)), today)}` : 'no balance yet'}`;
+export function ageWords({ balanceAsOf }: Account, today: Day): string {
+  return balanceAsOf ? `Last updated ${shortDay(deviceDay(new Date(balanceAsOf)), today)}` : 'Not known yet';
+}
+
+export function keptWords(account: Account, today: Day): string {
+  return `Kept by hand · ${account.balanceAsOf ? ageWords(account, today).replace('Last', 'last') : 'no balance yet'}`;
 }
 
 export const balanceWord = (type: AccountType): string => (type === 'creditCard' ? 'Owed' : 'Balance');
