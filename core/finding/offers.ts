@@ -54,13 +54,16 @@ export function billsToOffer({ bills, dismissed }: Findings, ledger: Ledger, tod
     'bill' in known ? fitOfBill(known, found) : fitOfLikeness(known, found),
   );
   return live
-    .filter((found) => !answered.has(found) && !ledger.bills.some(({ id }) => id === found.id))
+    .filter((found) => !answered.has(found))
     .flatMap((found) => {
       const card = cardPaidBy(found, ledger.accounts);
       const into = card ?? ledger.accounts.find(({ id }) => id === found.intoAccountId);
       const cardHasABill = card && ledger.bills.some(({ paysCardId }) => paysCardId === card.id);
       if (staysCounted(into, ledger) || cardHasABill) return [];
-      const { id, name, amountCents, varies, schedule, accountId, category, payments } = found;
+      // A bill that was said to have stopped keeps its id, so its payments are offered again under another.
+      const earlier = ledger.bills.filter((bill) => bill.id.startsWith(found.id)).length;
+      const id = earlier ? `${found.id}-${earlier}` : found.id;
+      const { name, amountCents, varies, schedule, accountId, category, payments } = found;
       return [{ id, name, amountCents, varies, schedule, accountId, category, paysCardId: card?.id ?? null, payments }];
     })
     .slice(0, FINDING_LIMITS.offers);
@@ -73,7 +76,7 @@ export function payToOffer({ pay, dismissedPayer }: Findings, today: Day): Found
 }
 
 /** The typed bills that a found one fits, with the payments that can teach each its payee. */
-export function billsToJoin(found: readonly FoundBill[], book: BillBook): { billId: string; paymentIds: string[] }[] {
+export function billsToJoin(found: readonly KeptBill[], book: BillBook): { billId: string; paymentIds: string[] }[] {
   return [...pairUp(diariesOf(book), found, fitOfBill)]
     .filter(([{ payee }, { bill }]) => payee !== null && bill.payee === null && bill.schedule.every !== 'once')
     .map(([{ payments }, { bill }]) => ({ billId: bill.id, paymentIds: payments.map(({ id }) => id) }));

@@ -57,9 +57,10 @@ function fitsByWords(bill: Bill, found: FoundBill): boolean {
 }
 
 /** 0 when the found bill is not this one. Any fit outranks a likeness. */
-export function fitOfBill({ bill, known }: BillDiary, found: FoundBill): number {
+export function fitOfBill({ bill, known }: BillDiary, found: FoundBill & { id: string }): number {
   const { every, from, through = every === 'once' ? from : undefined } = bill.schedule;
   if (through && found.payments[0]!.date > shiftDay(through, LATE_DAYS)) return 0;
+  if (bill.id.startsWith(found.id)) return 12;
   const latestIds = found.payments.slice(0, 3).map(({ id }) => id);
   const isLatest = (id: string | null | undefined): boolean => latestIds.includes(id ?? '');
   if (known.some((occurrence) => paymentIds(occurrence).some(isLatest))) return 9 + closeness(bill, found);

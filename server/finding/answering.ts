@@ -45,7 +45,7 @@ export async function acceptOffers(change: MemberChange, { ids, changes = [] }: 
 export async function dismissOffers(change: MemberChange, ids: readonly string[]): Promise<void> {
   const { findings, bills, pay } = await readChosen(change, ids);
   const likenesses = findings.bills
-    .filter((found) => bills.some(({ id }) => id === found.id))
+    .filter((found) => bills.some(({ id }) => id.startsWith(found.id)))
     .map(({ payee, amountCents, varies, schedule }) => ({ payee, amountCents, varies, schedule }));
   await saveDismissals(change.tx, change.member.id, {
     dismissed: [...findings.dismissed, ...likenesses].slice(-FINDING_LIMITS.dismissed),

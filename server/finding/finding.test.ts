@@ -119,6 +119,22 @@ test('an offer lapses when its payments stop, with no sync to say so', async (t)
   assert.deepEqual((await me.snapshot()).offers.bills, []);
 });
 
+test('a bill that was said to have stopped is offered again only if it is paid again', async (t) => {
+  const { server, me, pine, idOf, offered, answer, on } = await scene(t, (bank) =>
+    repeat(bank, 'card', -29_00, 'Fern Gym', monthly('02')),
+  );
+  const id = await idOf('Fern Gym');
+  await answer('accept', [id]);
+  await me.call('PUT', `/bills/${id}/occurrences/2027-03-02`, { decision: 'stopped' });
+  assert.deepEqual(await offered(), []);
+
+  on('2027-04-02');
+  pine.add('card', -29_00, 'Fern Gym');
+  await server.sync(pine);
+  await answer('accept', [await idOf('Fern Gym')]);
+  assert.deepEqual([await offered(), (await me.snapshot()).smartBalance?.billsCents], [[], 29_00]);
+});
+
 test('a typed bill that fits is joined to its payee, and one that only shares a day is not', async (t) => {
   const { me, offered } = await scene(t);
   await me.call('POST', '/bills', { name: 'Power', amountCents: 140_00, dueDay: 17 });
