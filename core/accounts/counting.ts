@@ -19,7 +19,7 @@ export function whyNotCountable(
   if (institution?.retired) return institution.practice ? 'Practice money no longer counts' : 'No longer connected';
   if (account.closed) return 'Closed accounts stay out';
   if (account.foreign) return 'Only US dollars are counted';
-  if (account.awaitsAnswer) return 'Not counted until you say whether you’ve just linked it';
+  if (account.awaitsAnswer) return 'Left out until you say if you’ve just linked it';
   if (account.type === 'savings') return 'Savings always stay out';
   if (account.type === 'investment') return 'Investments always stay out';
   return isSpendingType(account.type) ? null : 'Only checking and cards are counted';

@@ -58,10 +58,11 @@ export async function addShares(tx: Db, shares: readonly SharedAccountRow[]): Pr
     .execute();
 }
 
+export const dueNow = () => ({ next_sync_at: Date.now(), sync_again: 1 }) as const;
+
 /** For a login that has been handed an account, and so has its history to fetch. */
 export async function makeDue(tx: Db, institutionId: string): Promise<void> {
-  const due = { next_sync_at: Date.now(), sync_again: 1 } as const;
-  await tx.updateTable('institutions').set(due).where('id', '=', institutionId).execute();
+  await tx.updateTable('institutions').set(dueNow()).where('id', '=', institutionId).execute();
 }
 
 /** Deletes the row that holds the accounts kept by hand once it holds none. */

@@ -47,6 +47,8 @@ export async function changeAccount(change: MemberChange, id: string, wanted: Ac
     included: toFlag(includedInSmartBalance && isSpendingType(type)),
     alerts_muted: toFlag(alertsMuted),
   });
+  // What was typed as a balance is a debt once the account is a card, also when a statement builds on it.
+  if (type === 'creditCard' && !row.debt && row.typed_cents) row.typed_cents = -Math.abs(row.typed_cents);
   await saveAccount(tx, stored, balanceCents === undefined ? row : withTypedBalance(change, row, balanceCents));
   if (carriedCents !== undefined) await setCarriedDebt(change, stored.id, carriedCents);
   await followLedger(change, { reshaped: type !== stored.type });

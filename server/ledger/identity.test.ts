@@ -134,6 +134,18 @@ test('the same three transactions make an account the same, and its login with i
   assert.deepEqual([(await me.transactions()).length, (await me.alerts()).length], [4, 1]);
 });
 
+test('under another name for the bank, the same transactions join, and a mere likeness is asked about', async (t) => {
+  const beforeLinking = (bank: ScriptedBank) => addHabits(bank, 'checking');
+  const { server, me } = await linkedScene(t, { beforeLinking });
+  const twin = server.bank('Pine Bank (Online)');
+  addHabits(twin, 'checking');
+  await server.link(me, twin);
+  const { accountDoubts } = await me.snapshot();
+  assert.deepEqual([await me.total(), (await me.transactions()).length, accountDoubts.length], [600_00, 3, 1]);
+  await answer(me, true);
+  assert.equal(await me.total(), 900_00);
+});
+
 test('two people’s accounts with some like habits, or with no money, are two', async (t) => {
   const empty = { ...CHECKING, balanceCents: 0 };
   const habits = ['Birch Books', 'Metro Loop', 'Ridge Fuel', 'Wren Mobile'];

@@ -3,7 +3,7 @@ import { newId } from '../db/ids';
 import type { Db, Row } from '../db/tables';
 import type { MemberChange } from '../members/changeMember';
 import { readHoldingRows } from '../members/holdings';
-import { makeDue, saveAccount } from './accountStore';
+import { dueNow, makeDue, saveAccount } from './accountStore';
 import { eraseAccounts } from './erasing';
 import { asClosed, handedOver } from './planAccounts';
 
@@ -40,7 +40,10 @@ export async function removeLogin(change: MemberChange, login: Login): Promise<v
   await queueRevocation(change.tx, login);
 }
 
-/** The old login keeps its id and takes the new one's connection. What it still feeds is closed. */
+/**
+ * The old login keeps its id and takes the new one's connection. What it still feeds is closed. It syncs once more,
+ * as a webhook may have looked for it in between.
+ */
 export async function replaceLogin(change: MemberChange, old: Login, newerId: string): Promise<Login> {
   const { tx } = change;
   await queueRevocation(tx, old);
@@ -56,7 +59,7 @@ export async function replaceLogin(change: MemberChange, old: Login, newerId: st
   const { id: _id, ...connection } = await leaving.returningAll().executeTakeFirstOrThrow();
   return tx
     .updateTable('institutions')
-    .set({ ...connection, created_at: old.created_at, may_replace: '' })
+    .set({ ...connection, created_at: old.created_at, may_replace: '', ...dueNow() })
     .where('id', '=', old.id)
     .returningAll()
     .executeTakeFirstOrThrow();

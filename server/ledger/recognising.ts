@@ -32,16 +32,27 @@ function listedBy(login: Login, { accounts, shares }: HoldingRows): AccountRow[]
   return accounts.filter((each) => !each.closed && (each.institution_id === login.id || sharedIds.has(each.id)));
 }
 
-/** Every pairing of an account that has lately appeared in this login with an earlier one at its bank. */
+const loginOf = (account: AccountRow, { logins }: HoldingRows): Login | undefined =>
+  logins.find(({ id, provider }) => id === account.institution_id && provider !== 'member');
+
+/**
+ * Every pairing of an account that has lately appeared in this login with an earlier one at its bank. A provider can
+ * list one bank under several names, so during a first download those at other banks are weighed too.
+ */
 export function candidatePairs(login: Login, holdings: HoldingRows, now: Millis): AccountPair[] {
   const listed = listedBy(login, holdings);
-  const atBank = holdings.logins.filter((each) => bankOf(each) === bankOf(login));
   const earlier = holdings.accounts
-    .filter((each) => !listed.includes(each) && atBank.some(({ id }) => id === each.institution_id))
+    .filter((each) => !listed.includes(each))
     .sort((one, other) => one.closed - other.closed);
+  const isInReach: Fits = (older, newer) => {
+    const home = loginOf(older, holdings);
+    return home !== undefined && (newer.quiet_through !== null || bankOf(home) === bankOf(login));
+  };
   return listed
     .filter((newer) => newer.institution_id === login.id && now - newer.appeared_at <= SUCCESSION_MS)
-    .flatMap((newer) => earlier.filter((older) => mayBeOne(older, newer)).map((older) => ({ older, newer })));
+    .flatMap((newer) =>
+      earlier.filter((older) => mayBeOne(older, newer) && isInReach(older, newer)).map((older) => ({ older, newer })),
+    );
 }
 
 const sameName: Fits = (one, other) => one.name.toLowerCase() === other.name.toLowerCase();
@@ -78,7 +89,8 @@ export function recognise(
   overlapOf: (older: AccountRow, newer: AccountRow) => Overlap,
 ): Recognition {
   const sure = createPairer(candidates);
-  const sameLabel: Fits = (older, newer) => sameName(older, newer) && sameMask(older, newer);
+  const isAtThisBank = (account: AccountRow): boolean => bankOf(loginOf(account, holdings) ?? login) === bankOf(login);
+  const sameLabel: Fits = (older, newer) => isAtThisBank(older) && sameName(older, newer) && sameMask(older, newer);
   sure.inOrder((older, newer) => sameLabel(older, newer) && areOfOneType(older, newer) && sameBalance(older, newer));
   sure.inOrder((older, newer) => sameLabel(older, newer) && areOfOneType(older, newer));
   sure.inOrder(sameLabel);
@@ -88,8 +100,12 @@ export function recognise(
   );
   sure.inOrder((older, newer) => areOfOneType(older, newer) && overlapOf(older, newer).same);
   sure.inOrder((older, newer) => {
-    const alike = sameName(older, newer) && areOfOneType(older, newer) && !(older.mask && newer.mask);
-    return alike && sameBalance(older, newer) && Boolean(newer.current_cents ?? newer.available_cents);
+    // Joining revokes a connection, so while one at another bank still works the member is asked instead.
+    const mayHaveMoved = isAtThisBank(older) || loginOf(older, holdings)?.status !== 'active';
+    const hasMoney = Boolean(newer.current_cents ?? newer.available_cents);
+    const masksAgree = sameMask(older, newer) || !older.mask || !newer.mask;
+    const alike = sameName(older, newer) && areOfOneType(older, newer) && masksAgree;
+    return mayHaveMoved && alike && hasMoney && sameBalance(older, newer);
   });
 
   const listed = listedBy(login, holdings);

@@ -9,7 +9,7 @@ import { areOfOneType, isInList, mayReplace } from '../members/doubts';
 import { followLedger } from '../members/following';
 import { accountOf, readHoldingRows } from '../members/holdings';
 import { type MemberView, viewWithin } from '../members/readMember';
-import { findAccount, makeDue, ownAccount, saveAccount } from './accountStore';
+import { findAccount, ownAccount, saveAccount } from './accountStore';
 import { joinAccounts, readAndPlanJoin } from './joinAccounts';
 import { replaceLogin } from './logins';
 import type { AccountPair } from './recognising';
@@ -80,7 +80,6 @@ export async function answerAboutLogins(change: MemberChange, ids: [string, stri
       .set({ lease_id: null, leased_until: null })
       .where('id', '=', older.id)
       .execute();
-    await makeDue(tx, older.id);
   } else {
     const others = newer.may_replace.split(' ').filter((id) => id !== older.id);
     await tx

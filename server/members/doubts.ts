@@ -31,6 +31,13 @@ export const isSucceededBy = (older: AccountRow, newer: AccountRow): boolean =>
   older.closed_at !== null &&
   Math.abs(older.closed_at - newer.appeared_at) <= SUCCESSION_MS;
 
+/** Under two logins: with one name and nothing to tell them apart at one bank, or with the same digits too at two. */
+function looksAlike(older: AccountRow, newer: AccountRow, olderLogin: Login, login: Login): boolean {
+  if (login === olderLogin || older.closed || older.name !== newer.name) return false;
+  if (bankOf(login) === bankOf(olderLogin)) return !older.mask || !newer.mask;
+  return older.mask === newer.mask && (older.mask !== null || older.balance_cents === newer.balance_cents);
+}
+
 interface Doubts {
   doubts: AccountDoubt[];
   /** Checking that would count twice if the answer is yes. */
@@ -54,9 +61,7 @@ export function doubtsAmong(logins: readonly Login[], accounts: readonly Account
       if (!olderLogin || older.type !== newer.type || older.foreign_currency || !mayBeOne(older, newer)) continue;
       const awaitsLoginAnswer = mayReplace(login, olderLogin);
       if ((awaitsLoginAnswer || isKeptByHand(older)) && older.type === 'checking') heldOutIds.add(older.id);
-      const namesakes =
-        login !== olderLogin && bankOf(login) === bankOf(olderLogin) && older.name === newer.name && !older.closed;
-      const unclear = isKeptByHand(older) || isSucceededBy(older, newer) || (namesakes && !(older.mask && newer.mask));
+      const unclear = isKeptByHand(older) || isSucceededBy(older, newer) || looksAlike(older, newer, olderLogin, login);
       if (unclear && !awaitsLoginAnswer) doubts.push({ about: 'account', newerId: newer.id, olderId: older.id });
     }
   }

@@ -8,15 +8,17 @@ import { deviceDay } from './deviceClock';
 
 type Held = Pick<Snapshot, 'accounts' | 'institutions' | 'reminders' | 'bills'>;
 
+const digitsOf = (mask: string | null): string => (mask ? ` ••${mask}` : '');
+
 /** "Checking ••4821". */
-export const typeAndMask = ({ type, mask }: Account): string => ACCOUNT_TYPE_NAMES[type] + (mask ? ` ••${mask}` : '');
+export const typeAndMask = ({ type, mask }: Account): string => ACCOUNT_TYPE_NAMES[type] + digitsOf(mask);
 
 /** "Everyday Checking ••4821". */
-export const nameAndMask = ({ name, mask }: Account): string => name + (mask ? ` ••${mask}` : '');
+export const nameAndMask = ({ name, mask }: Account): string => name + digitsOf(mask);
 
-/** "Pine Bank, closed". */
-export const whereWords = ({ institutionId, closed }: Account, institutions: readonly Institution[]): string =>
-  `${institutions.find(({ id }) => id === institutionId)?.name}${closed ? ', closed' : ''}`;
+/** "Pine Bank ••4821, closed". */
+export const whereWords = ({ institutionId, mask, closed }: Account, institutions: readonly Institution[]): string =>
+  `${institutions.find(({ id }) => id === institutionId)?.name}${digitsOf(mask)}${closed ? ', closed' : ''}`;
 
 /** The figure at the right of an account's row, if there is a true one to show, and the words under it. */
 export function balanceWords(account: Account, institution: Institution): { cents?: number; caption: string } {

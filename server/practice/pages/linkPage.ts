@@ -55,7 +55,7 @@ function connectForm(bank: PracticeBank | undefined): Markup {
     <section class="panel">
       ${offer}
       <p class="soft">
-        The accounts and their three months of history are invented. No password is needed, and only you can see them.
+        The accounts and their two years of history are invented. No password is needed, and only you can see them.
       </p>
     </section>
     ${buttons('Connect')}

@@ -12,7 +12,7 @@ import { ACCOUNT_ICONS } from '../../constants/icons';
 import { useAccountActions } from '../../hooks/accounts/useAccountActions';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useSnapshotView } from '../../hooks/data/useSnapshot';
-import { nameAndMask, whereWords } from '../../utils/accountWords';
+import { whereWords } from '../../utils/accountWords';
 import { AccountTypeChoice } from './AccountTypeChoice';
 import { JoinPreviewCard } from './JoinPreviewCard';
 import { RenameForm } from './RenameForm';
@@ -107,7 +107,7 @@ function OtherAccounts({ account, onChoose }: { account: Account; onChoose: (oth
           <ListRow
             key={other.id}
             icon={ACCOUNT_ICONS[other.type]}
-            title={nameAndMask(other)}
+            title={other.name}
             subtitle={whereWords(other, institutions)}
             onPress={() => onChoose(other)}
           />

@@ -20,7 +20,11 @@ export function AccountRow({ account, institution, onPress }: AccountRowProps): 
       icon={ACCOUNT_ICONS[account.type]}
       iconTone={account.closed || institution.retired ? 'secondary' : 'blue'}
       title={account.name}
-      subtitle={`${typeAndMask(account)}${age ? `\n${age}` : ''}`}
+      subtitle={
+        <Words variant="small" tone="secondary">
+          {age ? `${typeAndMask(account)}\n${age}` : typeAndMask(account)}
+        </Words>
+      }
       onPress={onPress}
       trailing={
         <>

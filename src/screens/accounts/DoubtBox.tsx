@@ -29,11 +29,10 @@ function SameLogin({ doubt }: { doubt: AccountDoubt }): ReactElement {
   const accounts = useSnapshot((snapshot) => snapshot.accounts) ?? [];
   const bank = useSnapshot(({ institutions }) => institutions.find(({ id }) => id === doubt.olderId)?.name);
   const old = accounts.filter(({ institutionId, closed }) => institutionId === doubt.olderId && !closed);
-  const stake = old.length ? ` If so, old accounts that it doesn’t list are marked closed.${heldOutWords(old)}` : '';
   return (
     <QuestionBox
       question={`Is this the same ${bank} login as before?`}
-      detail={`Its accounts look different from the last time.${stake}`}
+      detail={`If so, we’ll mark the accounts it no longer lists as closed.${heldOutWords(old)}`}
       yesLabel="Yes, the same"
       noLabel="No, another"
       onYes={() => answer(doubt, true)}

@@ -4,6 +4,7 @@ import type { Institution, InstitutionProblem } from '../../../core/accounts/api
 import { Notice } from '../../components/common/Notice';
 import type { IconName } from '../../constants/icons';
 import { useOnline } from '../../hooks/data/useOnline';
+import { useSnapshot } from '../../hooks/data/useSnapshot';
 
 type Remedy = 'Reconnect' | 'Link it again' | 'Ask us for help';
 
@@ -53,7 +54,9 @@ export function InstitutionNotice({ institution }: { institution: Institution })
   const navigation = useNavigation();
   const online = useOnline();
   const { id, name, problem, retired } = institution;
-  if (!problem || retired) return null;
+  // Its new link may be here already, and the member is being asked.
+  const inDoubt = useSnapshot(({ accountDoubts }) => accountDoubts?.some(({ olderId }) => olderId === id));
+  if (!problem || retired || inDoubt) return null;
 
   const { icon, title, message, remedy } = NOTICES[problem];
   const remedies: Record<Remedy, () => void> = {
