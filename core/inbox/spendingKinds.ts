@@ -45,7 +45,7 @@ const KIND_OF: Record<MovementCategory, SpendingKind | null> = {
   cardPayment: null,
 };
 
-export const kindOfCategory = (category: MovementCategory | null | undefined): SpendingKind | null =>
-  category ? KIND_OF[category] : null;
-
-export const spendingKindOf = (movement: Worded): SpendingKind | null => kindOfCategory(categoryOf(movement));
+export function spendingKindOf(movement: Worded): SpendingKind | null {
+  const category = categoryOf(movement);
+  return category && KIND_OF[category];
+}

@@ -17,6 +17,8 @@ const FAR_ENOUGH = 96;
 const LEAST_FLICK = 40;
 /** How far ahead, in seconds, the finger's speed is counted. */
 const THROW_S = 0.08;
+/** A browser does work for every transformed row in each frame, even at zero. */
+const PLAIN_AT_REST = Platform.OS === 'web';
 
 export type Side = 'right' | 'left';
 
@@ -87,8 +89,9 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
       });
   }, [id, enabled, goesRight, onGrab, onRelease, offset, heading]);
 
-  // A browser gives every transformed row a layer's worth of work in each frame, even at zero.
-  const slid = useAnimatedStyle(() => ({ transform: offset.get() ? [{ translateX: offset.get() }] : [] }));
+  const slid = useAnimatedStyle(() => ({
+    transform: offset.get() || !PLAIN_AT_REST ? [{ translateX: offset.get() }] : [],
+  }));
   const side = uncovered?.id === id ? uncovered.side : null;
   const face = side && props[side];
 
