@@ -78,6 +78,7 @@ test('the sign of spending comes from what the file shows, and is otherwise aske
   assert.deepEqual(await centsOf(open, 'creditCard', { spending: 'positive' }), [-60_00, 20_00]);
   assert.deepEqual(await centsOf(open, 'checking'), [60_00, -20_00]);
   assert.equal((await refusal(table(PLAIN, bought))).asks, 'spending');
+  assert.deepEqual(await centsOf(table(`${PLAIN},Balance`, '03/01/2027,SAM,40.00,140.00'), 'checking'), [40_00]);
   assert.equal(
     (await refusal(table(PLAIN, '03/01/2027,CORNER GROCER,42.10', '03/02/2027,ALDER PAYROLL,-900.00'))).asks,
     'spending',
@@ -231,6 +232,8 @@ test('bad input is refused with its cause', async () => {
     [Buffer.from('d0cf11e0a1b11ae10000', 'hex'), /spreadsheet/],
     ['<!doctype html><p>Sign in', /web page/],
     ['', /no transactions/],
+    [`<OFX>${'<'.repeat(30_000)}`, /damaged/],
+    [csv.replace('-6.75', '-6\0\0.75'), /damaged/],
     [table(PLAIN), /no transactions/],
     ['Dear member,\nthank you.\n', /column of dates/],
     [ofx.replace('USD', 'CAD'), /another currency \(CAD\)/],

@@ -35,6 +35,9 @@ export function signByClues(rows: readonly CsvRow[], order: number, clues: Clues
   }
   const steps = (order ? [order] : [1, -1]).map((each) => stepsOf(rows, each));
   const [directions = []] = steps.sort((one, other) => other.filter(Boolean).length - one.filter(Boolean).length);
+  // One row has no chain to go by, but banks that give a balance nearly all sign their amounts.
+  const hasBalances = !clues.typeGuessed && rows.some(({ balanceCents }) => balanceCents !== null);
+  if (rows.length === 1 && hasBalances) return applySigns(rows, { ...clues, usual: 'negative' });
   if (!directions.includes(-1))
     return applySigns(rows, { ...clues, proven: relation > 0 && !rows.some(readsAsOut) ? 'negative' : undefined });
   rows.forEach((row, index) =>

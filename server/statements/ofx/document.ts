@@ -1,9 +1,10 @@
 // Gathers what an OFX file says, still as text.
 import { STATEMENT_LIMITS } from '../../../core/statements/limits';
-import { cutShort, tooManyRows, unreadableLine } from '../reading/problems';
+import { cutShort, tooManyAccounts, tooManyRows, unreadableLine } from '../reading/problems';
 import { walkTags } from './tags';
 
 const STATEMENT_TAGS = new Set(['STMTRS', 'CCSTMTRS', 'INVSTMTRS']);
+const MOST_STATEMENTS = 1_000;
 const ENTRY_TAGS = new Set(['STMTTRN', 'STMTTRNP']);
 const ENTRY_FIELDS = [
   'TRNTYPE',
@@ -54,7 +55,7 @@ export async function readOfxDocument(text: string): Promise<OfxDocument> {
     opened(name, value, line) {
       ended = false;
       if (STATEMENT_TAGS.has(name)) {
-        document.accounts.push((account = { tag: name, entries: [] }));
+        if (document.accounts.push((account = { tag: name, entries: [] })) > MOST_STATEMENTS) throw tooManyAccounts();
         entry = aside = undefined;
       } else if (ENTRY_TAGS.has(name)) {
         if (!account) throw unreadableLine(line(), 'its transaction belongs to no account');

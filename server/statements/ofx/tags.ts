@@ -1,8 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { occursOver } from '../reading/counting';
+import { wrongKind } from '../reading/problems';
 
 const CHARACTERS_PER_TURN = 256 * 1024;
 /** A "<" that opens no tag, as in a note that says "<3". */
 const BARE_BRACKET = /<(?!!)(?=[^<>]*<)/g;
+const MOST_BARE_BRACKETS = 20_000;
 
 export interface TagListener {
   /** `value` is the text that follows it, and `line` works out where it is. */
@@ -14,12 +17,13 @@ export interface TagListener {
 export async function walkTags(file: string, listener: TagListener): Promise<void> {
   // Its tables take memory that a server with no OFX files to read can do without.
   const { Tokenizer } = await import('htmlparser2');
+  if (occursOver(MOST_BARE_BRACKETS, BARE_BRACKET, file)) throw wrongKind('This file is damaged.');
   const text = file.replace(BARE_BRACKET, '&lt;');
   let open: { name: string; at: number } | null = null;
   let value = '';
   const finishOpen = (): void => {
     const at = open?.at;
-    if (open) listener.opened(open.name, value.trim(), () => text.slice(0, at).split('\n').length);
+    if (open) listener.opened(open.name, value.trim(), () => text.slice(0, at).split(/\r\n?|\n/).length);
     open = null;
     value = '';
   };

@@ -34,6 +34,9 @@ export const noDirections = (): Refused =>
     'This file doesn’t show which rows are money in and which are money out. Try the OFX or QFX download.',
   );
 
+export const tooManyAccounts = (): Refused =>
+  refuse('wrongKind', 'This file holds too many accounts. Download them one at a time.');
+
 export const tooManyRows = (): Refused =>
   tooLarge(`This file has over ${groupDigits(STATEMENT_LIMITS.rowsPerFile)} rows. Download a shorter range of dates.`);
 

@@ -88,7 +88,7 @@ function weigh(rows: readonly WrittenRow[], { onCard, typeGuessed, usual }: Clue
   if (!onCard) {
     if (support('positive') > support('negative')) return {};
     // One deposit among rows with no sign says nothing of the others.
-    if (unsigned) return 2 * said.negative >= rows.length ? { likely: 'negative' } : {};
+    if (unsigned) return usual === 'negative' || 2 * said.negative >= rows.length ? { likely: 'negative' } : {};
     const mostlyIn = count.positive >= (typeGuessed ? 1 : 4) * count.negative && !support('negative');
     return mostlyIn ? {} : { plain: said.negative > said.positive ? 'negative' : undefined, likely: 'negative' };
   }

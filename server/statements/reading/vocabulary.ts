@@ -26,7 +26,7 @@ const TEXTS = {
   givenBack: anyOf('refund, reversal, cash ?back (?:bonus|reward|redemption), statement credit'),
   cardPaid: /\b(?:payment|pymt|pmt)\b.{0,12}\bthank|\bpayment received\b/i,
   cardPaidTersely:
-    /^(?:\w+ )?(?:online|mobile|internet|automatic|electronic|ach|autopay) ?(?:payment|pymt|pmt)\b|\bepayment\b/i,
+    /^(?:\w+ )?(?:online|mobile|internet|automatic|electronic|ach|autopay) ?(?:payment|pymt|pmt)\b|\bepayment\b|^(?:card )?(?:payment|autopay)$/i,
   paidIn:
     anyOf(`payroll, salary, paycheck, dir(?:ect)? ?dep, deposit, interest (?:paid|earned|payment|credit), dividend,
     (?:zelle|venmo|transfer|payment) from, cash ?out, ach credit`),

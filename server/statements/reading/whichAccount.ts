@@ -1,5 +1,5 @@
 import { countOf } from '../../../core/text';
-import { wrongKind } from './problems';
+import { tooManyAccounts } from './problems';
 import type { ReadingHints } from './statement';
 
 const MOST_ACCOUNTS = 30;
@@ -17,8 +17,7 @@ export function whichAccount<One extends AccountInFile>(
   { asker, mask }: ReadingHints,
 ): One | undefined {
   if (accounts.length < 2) return accounts[0];
-  if (accounts.length > MOST_ACCOUNTS)
-    throw wrongKind('This file holds too many accounts. Download them one at a time.');
+  if (accounts.length > MOST_ACCOUNTS) throw tooManyAccounts();
   const options = accounts.map(({ label, rowCount }, index) => {
     const namesakes = accounts.slice(0, index).filter((other) => other.label === label).length;
     const value = namesakes ? `${label} (${namesakes + 1})` : label;

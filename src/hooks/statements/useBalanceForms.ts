@@ -1,11 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { boolean, type InferType, object } from 'yup';
+import { isSpendingType } from '../../../core/accounts/counting';
 import { centsOrZero, typedAmount } from '../../../core/fields';
 import { readTypedAmount } from '../../../core/money';
 import { keptAccountSchema } from '../../../core/statements/schemas';
-import { patchBalance, postKeptAccount } from '../../services/api/statements';
+import { patchAccount } from '../../services/api/accounts';
+import { postKeptAccount } from '../../services/api/statements';
 import { newId } from '../../utils/newId';
 import { useServerAction } from '../data/useServerAction';
 import { useShowToast } from '../feedback/useShowToast';
@@ -37,12 +39,12 @@ export function useBalanceForm(
   accountId: string,
   goOn?: () => void,
 ): Submission & { form: UseFormReturn<BalanceValues> } {
-  const setBalance = useServerAction(patchBalance);
+  const change = useServerAction(patchAccount);
   const form = useForm({ defaultValues: NO_BALANCE, resolver: yupResolver(balanceSchema) });
   const leave = useLeaveGuard(form.formState.isDirty);
   const showToast = useShowToast();
   const submission = useSubmit(form, async (values) => {
-    await setBalance(accountId, centsOf(values));
+    await change(accountId, { balanceCents: centsOf(values) });
     showToast({ message: 'Balance saved.' });
     leave(goOn);
   });
@@ -54,7 +56,9 @@ export const useNamingForm = (defaultValues: NamingValues): UseFormReturn<Naming
 
 export function useNewAccountForm(): Submission & { form: UseFormReturn<NewAccountValues> } {
   const add = useServerAction(postKeptAccount);
+  const change = useServerAction(patchAccount);
   const [id] = useState(newId);
+  const sent = useRef(new Set<string>());
   const form = useForm<NewAccountValues>({
     defaultValues: { name: '', type: 'checking', ...NO_BALANCE },
     resolver: yupResolver(newAccountSchema),
@@ -62,7 +66,11 @@ export function useNewAccountForm(): Submission & { form: UseFormReturn<NewAccou
   const leave = useLeaveGuard(form.formState.isDirty);
   const showToast = useShowToast();
   const submission = useSubmit(form, async (values) => {
-    await add({ id, name: values.name, type: values.type, balanceCents: centsOf(values) });
+    const fields = { name: values.name, type: values.type, balanceCents: centsOf(values) };
+    sent.current.add(JSON.stringify(fields));
+    await add({ id, ...fields });
+    // An earlier try may have arrived, and sending its id again changes nothing.
+    if (sent.current.size > 1) await change(id, { ...fields, includedInSmartBalance: isSpendingType(fields.type) });
     showToast({ message: 'Added. Update its balance or add a file any time.' });
     leave();
   });

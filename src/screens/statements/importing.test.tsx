@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { openApp, openTab, pauseBetweenTaps, startServer, tap } from '../../testing/phone';
+import { openApp, openTab, startServer, tap } from '../../testing/phone';
 
 const mockCopies = new Map<string, { text: string; size?: number }>();
 
@@ -30,21 +30,17 @@ test('a file from the phone’s picker is previewed and added, and no copy of it
   const me = await server.newMember();
   await openApp(me);
   await openTab('Accounts');
-  pauseBetweenTaps();
   await tap(/file/);
 
   willPick('huge.csv', '', 11 * 1024 * 1024);
-  pauseBetweenTaps();
   await tap('Choose a file');
   await screen.findByText(/over 10 MB/);
 
   willPick('march.csv', 'Date,Description,Amount,Balance\n03/08/2027,WREN MOBILE,-45.00,955.00\n');
-  pauseBetweenTaps();
   await tap('Choose another file');
   await screen.findByText('$955.00');
   expect([mockCopies.size, (await me.snapshot()).accounts]).toEqual([0, []]);
 
-  pauseBetweenTaps();
   await tap('Add 1 transaction');
   await screen.findByText('Added 1 transaction.');
   expect((await me.snapshot()).smartBalance?.totalCents).toBe(955_00);

@@ -48,7 +48,3 @@ export async function deleteImport(http: Http, accountId: string, importId: stri
 export async function postKeptAccount(http: Http, fields: KeptAccountFields): Promise<void> {
   await http.post('/accounts', fields);
 }
-
-export async function patchBalance(http: Http, accountId: string, balanceCents: number): Promise<void> {
-  await http.patch(`/accounts/${accountId}`, { balanceCents });
-}
