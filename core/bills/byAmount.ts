@@ -6,7 +6,7 @@ import { sameKey } from '../movements/payee';
 import { compareText, remembering } from '../text';
 import { byStrength } from './byPayee';
 import type { Claim, Desk } from './desk';
-import { isBusy, strangersAmong } from './likeness';
+import { isBusy, strangersAmong } from './strangers';
 import { inLedgerOrder, type Outflow } from './outflows';
 import { datesAround, DAYS_ON_TIME, daysApart, type Followed, isClose, isInRange, vacancyOf } from './reach';
 import { isWithinOnePercent } from './records';

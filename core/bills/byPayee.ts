@@ -4,8 +4,9 @@ import { namesPayee, sameKey } from '../movements/payee';
 import { compareText } from '../text';
 import { MOST_DAYS_WAITING } from './calendar';
 import { type Claim, type Desk, relearn } from './desk';
-import { hasAnotherRhythm, isBusy, isInNameOf, isRoughly, strangersAmong } from './likeness';
+import { hasAnotherRhythm, isBusy, isRoughly, strangersAmong } from './strangers';
 import { BILL_LIMITS } from './limits';
+import { isInNameOf } from './naming';
 import { inLedgerOrder, type Outflow } from './outflows';
 import {
   DAYS_ON_TIME,

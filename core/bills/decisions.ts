@@ -29,6 +29,9 @@ export interface Ruling {
   accounts: readonly DeskAccount[];
 }
 
+/** Each of these says that the member knows it is still to pay, so Home leaves it alone for a while. */
+const STILL_TO_PAY: readonly Ruling['decision'][] = ['notYet', 'part', 'returnSeen'];
+
 export function decide(before: readonly BillRecord[], ruling: Ruling): BillRecord[] {
   const records = before.map(copyOf);
   const record = records.find(({ terms }) => terms.id === ruling.billId);
@@ -64,9 +67,6 @@ export function decide(before: readonly BillRecord[], ruling: Ruling): BillRecor
       if (!row) record.marks.delete(dueDate);
       break;
     }
-    case 'notYet':
-      record.terms = { ...record.terms, notYetOn: today };
-      break;
     case 'stopped':
       record.terms = { ...record.terms, schedule: { ...record.terms.schedule, through: lastPaid(record) } };
       break;
@@ -79,6 +79,7 @@ export function decide(before: readonly BillRecord[], ruling: Ruling): BillRecor
     case 'returnSeen':
       for (const tie of record.ties) if (here(tie) && tie.role === 'returned') tie.answered = true;
   }
+  if (STILL_TO_PAY.includes(decision)) record.terms = { ...record.terms, notYetOn: today };
   if (decision !== 'paid' && decision !== 'part') forgetLostPayee(record, payee);
   return records;
 }

@@ -4,7 +4,8 @@ import { categoryOf, isEverydaySpending, readsAsCash } from '../movements/kinds'
 import { namesPayee } from '../movements/payee';
 import { compareText, remembering, tellingWords } from '../text';
 import type { Desk } from './desk';
-import { isBusy, isInNameOf, isRoughly } from './likeness';
+import { isBusy, isRoughly } from './strangers';
+import { isInNameOf } from './naming';
 import { inLedgerOrder, type Outflow } from './outflows';
 import { DAYS_ON_TIME, daysApart, type Followed, nearestFirst, openDatesFor, remainderOf } from './reach';
 import { dropTies, isAQuarterOf, newTie } from './records';

@@ -1,17 +1,11 @@
 // Which transaction pays which occurrence. What is tied stays tied, and the rest is judged as of its own date.
 import type { Day } from '../days';
-import type { Movement } from '../movements/api';
-import { readsAsCardPayment, readsAsReturned } from '../movements/kinds';
-import { namesPayee, payeeKey } from '../movements/payee';
-import type { Bill } from './api';
 import { tieByAmount, tieTwoInARow } from './byAmount';
 import { tieByPayee } from './byPayee';
-import type { BillBook } from './calendar';
 import { Desk, type DeskAccount, relearn } from './desk';
 import { raiseQuestions } from './likely';
-import { isInNameOf } from './likeness';
 import { follow, type Followed } from './reach';
-import { type Arrived, type BillRecord, copyOf, isWithinOnePercent } from './records';
+import { type Arrived, type BillRecord, copyOf } from './records';
 import { applyReturns, findReturns, reattachTies, refreshTies, type TiedRows } from './upkeep';
 
 const MOST_ROUNDS = 8;
@@ -57,26 +51,3 @@ export function matchBills(
 
 const whatIsKnown = (bills: readonly Followed[]): string =>
   bills.map(({ lessons }) => `${lessons.payee?.key} ${lessons.varies}`).join();
-
-export const isToPayeeOf = ({ payee }: Bill, movement: Movement): boolean =>
-  payee !== null && namesPayee(movement, payeeKey(payee));
-
-/** False only where a transaction can neither pay the bill, raise a question about it nor bring a payment back. */
-export function mayConcern(bill: Bill, movement: Movement): boolean {
-  return (
-    isWithinOnePercent(Math.abs(movement.amountCents), bill.amountCents) ||
-    isToPayeeOf(bill, movement) ||
-    isInNameOf(bill, movement) ||
-    readsAsReturned(movement) ||
-    (movement.amountCents > 0 && movement.accountId === bill.paysCardId) ||
-    (bill.paysCardId !== null && readsAsCardPayment(movement))
-  );
-}
-
-/** The bill that an outflow belongs to by its amount and its payee or name, whatever its date. */
-export function billBehind(outflow: Movement, { bills }: Pick<BillBook, 'bills'>): Bill | undefined {
-  return bills.find((bill) => {
-    const fits = isWithinOnePercent(-outflow.amountCents, bill.amountCents);
-    return isToPayeeOf(bill, outflow) ? fits || bill.varies : fits && isInNameOf(bill, outflow);
-  });
-}

@@ -1,6 +1,6 @@
 import type { Bill } from '../../core/bills/api';
 import { earliestPayment, upgradeRecords } from '../../core/bills/firstRelease';
-import { isToPayeeOf, mayConcern } from '../../core/bills/matching';
+import { isToPayeeOf, mayConcern } from '../../core/bills/naming';
 import { isWithinOnePercent } from '../../core/bills/records';
 import { isAnyOf } from '../db/portable';
 import type { MemberChange } from '../members/changeMember';

@@ -92,7 +92,7 @@ function BillForm({ ledger, bill, draft }: BillFormProps): ReactElement {
           <LinkRow
             icon="repeat-outline"
             label="More options"
-            hint="Weekly, yearly, or an amount that varies"
+            hint="Weekly, yearly, or one that varies"
             onPress={() => showAll(true)}
           />
         </RowGroup>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { isSpendingType } from '../../../core/accounts/counting';
-import { billBehind } from '../../../core/bills/matching';
+import { billBehind } from '../../../core/bills/naming';
 import { dayOfMonth } from '../../../core/days';
 import type { Transaction } from '../../../core/inbox/api';
 import { LIMITS_OF_USE } from '../../../core/limits';
@@ -42,7 +42,7 @@ export function MakeBillRow({ transaction, paidBillId }: MakeBillRowProps): Reac
   const bill =
     bills.find(({ id }) => id === knownId) ??
     bills.find(({ paysCardId }) => paysCardId === transaction.transferAccountId) ??
-    billBehind(transaction, ledger);
+    billBehind(transaction, bills);
   return (
     <RowGroup>
       <LinkRow

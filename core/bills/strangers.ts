@@ -1,11 +1,8 @@
-// How an outflow resembles a bill, and what speaks against it.
+// What else a merchant is paid for, which speaks against an outflow being a bill's payment.
 import { daysBetween, shiftDay } from '../days';
 import { groupBy } from '../groupBy';
 import { sumCents } from '../money';
 import type { Movement } from '../movements/api';
-import { payeeKey } from '../movements/payee';
-import { shareWord } from '../text';
-import type { Bill } from './api';
 import type { Outflow } from './outflows';
 import { daysApart, type Followed, nearestDueDate } from './reach';
 import { isAQuarterOf, isWithinOnePercent, paymentsOn, paysInFull } from './records';
@@ -22,14 +19,6 @@ const STEADY_GAPS = [
   [176, 189],
   [358, 372],
 ] as const;
-
-/** By its merchant, or by the bank's own text where the merchant is no one. */
-export function isInNameOf(
-  { name }: Pick<Bill, 'name'>,
-  { merchant, bankText }: Pick<Movement, 'merchant' | 'bankText'>,
-): boolean {
-  return shareWord(name, merchant) || (!!bankText && !payeeKey(merchant) && shareWord(name, bankText));
-}
 
 /** Of the other outflows to a merchant, those that are neither this bill's payments nor look like one. */
 export function strangersAmong(
