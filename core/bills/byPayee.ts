@@ -120,7 +120,7 @@ function basisOf({ terms, lessons }: Followed, outflow: Outflow): 'name' | 'paye
 
 function claimOf(desk: Desk, bill: Followed, outflow: Outflow): Claim | undefined {
   const basis = basisOf(bill, outflow);
-  if (!basis) return undefined;
+  if (!basis || (basis === 'payee' && desk.holderOf(outflow)?.tie.basis === 'kept')) return undefined;
   const { cents } = outflow;
   const { amountCents, varies } = bill.lessons;
   const dates = datesFor(bill, outflow);
@@ -154,7 +154,7 @@ function claimOf(desk: Desk, bill: Followed, outflow: Outflow): Claim | undefine
 }
 
 /** The occurrences that it could pay, the likeliest first. */
-function datesFor(bill: Followed, { row: { date }, cents }: Outflow): Day[] {
+function datesFor(bill: Followed, { row: { date, arrival }, cents }: Outflow): Day[] {
   const { amountCents } = bill.lessons;
   const open = openDatesFor(bill, date);
   // More than is left of an old part payment, close to another due date, is that one's payment.
@@ -163,7 +163,11 @@ function datesFor(bill: Followed, { row: { date }, cents }: Outflow): Day[] {
   const elsewhere = open.some((dueDate) => !overpays(dueDate) && isClose(bill.terms.schedule.every, dueDate, date));
   const dates = elsewhere && !sharesOfMultiple(bill, open, cents) ? open.filter((dueDate) => !overpays(dueDate)) : open;
   const held = heldDateFor(bill, date);
-  return held && dates.every((dueDate) => daysApart(held, date) < daysApart(dueDate, date)) ? [held, ...dates] : dates;
+  const isKept =
+    arrival <= bill.terms.typed.arrival && paymentsOn(bill.ties, held ?? '').some(({ basis }) => basis === 'kept');
+  return held && !isKept && dates.every((dueDate) => daysApart(held, date) < daysApart(dueDate, date))
+    ? [held, ...dates]
+    : dates;
 }
 
 /** How a payment divides, if it is what the first few of these occurrences come to. */

@@ -58,7 +58,7 @@ export function upgradeRecords(
     if (taken.has(row.id) || paymentsOn(record.ties, dueDate).some(({ payment }) => present.has(payment.id ?? '')))
       continue;
     taken.add(row.id);
-    record.ties.push(newTie(row, { dueDate, basis: byName ? 'name' : 'amount', dueCents: record.terms.typed.cents }));
+    record.ties.push(newTie(row, { dueDate, basis: byName ? 'name' : 'kept', dueCents: record.terms.typed.cents }));
   }
   return records;
 }

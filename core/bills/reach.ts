@@ -48,7 +48,7 @@ const isJustAhead = (every: Rhythm, dueDate: Day, day: Day): boolean =>
 
 /** A tie by amount alone, which gives way to one by name or payee. */
 export const isWeak = ({ lessons }: Followed, tie: Tie): boolean =>
-  tie.basis === 'amount' && !sameKey(payeeOf(tie.payment), lessons.payee?.key ?? null);
+  (tie.basis === 'amount' || tie.basis === 'kept') && !sameKey(payeeOf(tie.payment), lessons.payee?.key ?? null);
 
 /** `marked` is paid on the member's word or by a removed bank's payment, and still takes its payment. */
 export type Vacancy = 'open' | 'marked' | 'weak' | 'closed';

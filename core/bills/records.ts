@@ -26,8 +26,11 @@ export interface BillTerms extends Omit<Bill, 'amountCents' | 'dueDay' | 'payee'
 
 /** A `released` tie is one that the member made, kept in case its transaction comes back. */
 export type TieRole = 'pays' | 'question' | 'rejected' | 'returned' | 'released';
-/** `found` came with the bill, `name` is name and amount, and `amount` is amount alone. */
-export type TieBasis = 'member' | 'found' | 'name' | 'payee' | 'amount';
+/**
+ * `found` came with the bill, `name` is name and amount, and `amount` is amount alone.
+ * `kept` is an `amount` of the first release's, which nothing that the ledger already held then displaces.
+ */
+export type TieBasis = 'member' | 'found' | 'name' | 'payee' | 'amount' | 'kept';
 
 export interface Tie {
   dueDate: Day;
