@@ -193,3 +193,17 @@ test('Formula previews each choice, keeps them through a mistake or a failure, a
   await tap(page, 'Save');
   await see(page, 'No account is counted yet.');
 });
+
+test('the empty state, and the age of a balance that is kept by hand, each open the file picker', async (t) => {
+  const world = await worldFor(t);
+  const me = await world.newMember();
+  const page = await world.open(me);
+  const picks = (name: string | RegExp) => Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
+  await picks('Use a file from your bank');
+  await me.call('POST', '/accounts', { name: 'Town Checking', type: 'checking', balanceCents: 900_00 });
+  await world.travel('2027-03-14T18:00:00Z');
+  await page.goto('/');
+  await homeShows(page, '$900.00');
+  await checkAccess(page);
+  await picks(/^Last updated Mar 10.*Add a file$/);
+});

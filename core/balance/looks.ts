@@ -85,6 +85,12 @@ export function lookAt(ledger: DatedLedger, picture: BalancePicture, lastArrival
   };
 }
 
+/** Whether a bill that was set aside then has been paid, which is news even when the number has not moved. */
+export function billPaidSince({ bills }: Look, { occurrences }: DatedLedger): boolean {
+  const held = new Set(bills.filter(({ heldCents }) => heldCents).map(({ billId, dueDate }) => `${billId} ${dueDate}`));
+  return occurrences.some(({ billId, dueDate, paidBy, part }) => paidBy && !part && held.has(`${billId} ${dueDate}`));
+}
+
 /** Today's ledger under the formula that the member had then. */
 export function underFormulaOf({ settings, switches, carried }: Look, ledger: DatedLedger): DatedLedger {
   const asThen = <Item extends { id: string; includedInSmartBalance: boolean }>(item: Item): Item => ({

@@ -116,7 +116,7 @@ export async function followCarriedDebts(
   }
 }
 
-/** The card that stays keeps its own choice, and otherwise takes the other's. */
+/** The card that stays keeps its own choice, and otherwise takes the other's, as it does its carried debt. */
 export async function mergeCardDebts({ tx, member }: MemberChange, { accounts }: Merger): Promise<void> {
   if (!accounts.size) return;
   const rows = await readRows(tx, { memberId: member.id });
@@ -126,10 +126,5 @@ export async function mergeCardDebts({ tx, member }: MemberChange, { accounts }:
     if (!keptId || kept?.pay_down || (kept && !going.pay_down)) continue;
     await tx.deleteFrom('card_debts').where('account_id', '=', keptId).execute();
     await tx.updateTable('card_debts').set({ account_id: keptId }).where('account_id', '=', going.account_id).execute();
-    await tx
-      .updateTable('accounts')
-      .set({ carried_cents: tx.selectFrom('accounts').select('carried_cents').where('id', '=', going.account_id) })
-      .where('id', '=', keptId)
-      .execute();
   }
 }

@@ -12,6 +12,7 @@ import { Panel, Rule } from '../../components/common/Panel';
 import { TextLink } from '../../components/common/TextLink';
 import { Words } from '../../components/common/Words';
 import { SPACE } from '../../constants/tokens';
+import { useIsStale } from '../../hooks/balance/useIsStale';
 import type { DatedLedger } from '../../hooks/balance/useLedger';
 import { useCramped } from '../../hooks/look/useCramped';
 import { isStillFinding, needsPayAmount, perDayWords } from './homeWords';
@@ -45,7 +46,8 @@ export function DaysAheadCard({ ledger, picture }: DaysAheadProps): ReactElement
   const cramped = useCramped();
   const path = useMemo(() => daysAhead(picture, today), [picture, today]);
   const hasSteps = path.steps.length > 0;
-  if (!hasSteps && !perDayWords(ledger, picture)) return null;
+  const perDay = perDayWords(ledger, picture, useIsStale(picture.balance));
+  if (!hasSteps && !perDay) return null;
 
   const { balance } = picture;
   const next = picture.ahead.bills.find(({ state, dueDate }) => state === 'due' && dueDate <= path.through);
@@ -76,7 +78,7 @@ export function DaysAheadCard({ ledger, picture }: DaysAheadProps): ReactElement
       )}
       <View style={cramped ? styles.stacked : styles.row}>
         <View style={!cramped && styles.grown}>
-          <PerDay ledger={ledger} picture={picture} />
+          <PerDay ledger={ledger} picture={picture} words={perDay} />
         </View>
         {hasSteps && <TextLink inline label={listed ? 'Hide list' : 'List'} onPress={() => setListed(!listed)} />}
       </View>
@@ -85,9 +87,8 @@ export function DaysAheadCard({ ledger, picture }: DaysAheadProps): ReactElement
   );
 }
 
-function PerDay({ ledger, picture }: DaysAheadProps): ReactElement {
+function PerDay({ ledger, picture, words }: DaysAheadProps & { words: string | null }): ReactElement {
   const navigation = useNavigation();
-  const words = perDayWords(ledger, picture);
   if (needsPayAmount(ledger, picture) && !isStillFinding(ledger)) {
     const addPay = (): void => navigation.navigate('Formula', { part: 'pay' });
     return <TextLink label="Add your pay to see a daily amount" onPress={addPay} style={styles.start} />;

@@ -91,6 +91,15 @@ test('paying a card down is set up in Formula, and the reasons tell that change 
   expect(screen.getByLabelText('Down $25.00')).toBeOnTheScreen();
 });
 
+test('a bill that was paid as planned is told as moving nothing', async () => {
+  const { server, pine } = await homeWithPhoneBill();
+  pine.add('checking', -100_00, 'Wren Phone');
+  await server.sync(pine);
+  await tap(/^No change since earlier today/);
+  await screen.findByText('Phone was paid');
+  expect(screen.getByText('Already set aside')).toBeOnTheScreen();
+});
+
 test('touching the chart names the nearest step', async () => {
   await homeWithPhoneBill();
   const chart = screen.getByRole('img', { name: /^From \$900.00 now/ });

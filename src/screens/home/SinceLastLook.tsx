@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import type { Look } from '../../../core/balance/looks';
+import { billPaidSince, type Look } from '../../../core/balance/looks';
 import type { Reason } from '../../../core/balance/reasons';
 import type { BalancePicture } from '../../../core/balance/smartBalance';
 import { Amount } from '../../components/common/Amount';
@@ -34,7 +34,7 @@ export function SinceLastLook({ ledger, picture }: SinceProps): ReactElement | n
   const { totalCents } = picture.balance;
   return (
     <>
-      {earlier && earlier.totalCents !== totalCents && (
+      {earlier && (earlier.totalCents !== totalCents || billPaidSince(earlier, ledger)) && (
         <Tappable onPress={() => setOpened(earlier)} style={styles.target}>
           <View style={styles.pill}>
             <Words variant="caption" weight="medium" style={styles.shrinking}>

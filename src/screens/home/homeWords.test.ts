@@ -18,7 +18,7 @@ function home(parts: Partial<DatedLedger> = {}, stale = false) {
   expect(sumCents(lines, ({ value }) => Number(value) || 0)).toBe(picture.balance.totalCents);
   return {
     line: gentleLine(ledger, picture, stale),
-    perDay: perDayWords(ledger, picture),
+    perDay: perDayWords(ledger, picture, stale),
     waiting: waitingWords(picture).join(' '),
     notes: footnotes(ledger, picture).map(({ text }) => text),
     lines: lines.slice(1).map(({ label, value, beneath }) => [label, value, beneath].filter(Boolean)),
@@ -71,6 +71,7 @@ test.each([
 test('there is a per-day figure only where it is a promise that holds', () => {
   const untilPayday = formulaSettings({ billWindow: 'untilPayday', payday: { date: '2027-03-19', every: 'twoWeeks' } });
   expect(home({ settings: withPay }).perDay).toBe('a day keeps every bill covered.');
+  expect(home({ settings: withPay }, true).perDay).toBe('a day, going by the last update.');
   expect(home().perDay).toBe('a day through Apr 9.');
   expect(home({ settings: restOfMonth }).perDay).toBe('a day through Mar 31, before later bills.');
   for (const parts of [{ offers: offered }, { bills: [] }, { settings: untilPayday }]) {

@@ -76,11 +76,12 @@ export function gentleLine(ledger: DatedLedger, picture: BalancePicture, stale: 
 }
 
 /** What follows the per-day figure, or null when there is no figure that Home can stand by. */
-export function perDayWords(ledger: DatedLedger, picture: BalancePicture): string | null {
+export function perDayWords(ledger: DatedLedger, picture: BalancePicture, stale: boolean): string | null {
   const { settings, bills, today } = ledger;
   const { balance, left, windowEnd, justPastWindow, afterWaitingCents } = picture;
   const unknown = isStillFinding(ledger) || withoutBalance(picture.counted).length > 0;
   if (!balance.perDayCents || unknown || !bills.length || needsPayAmount(ledger, picture)) return null;
+  if (stale) return 'a day, going by the last update.';
   if (left) return `a day keeps ${countsEveryBill(ledger) ? 'every bill' : 'the bills you count'} covered.`;
   const span = windowEnd === today ? 'for today' : `a day through ${shortDay(windowEnd, today)}`;
   if (!settings.subtractBills) return `${span}, before bills.`;
