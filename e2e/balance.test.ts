@@ -33,7 +33,7 @@ test('check 3, bills in the window: a bill of 100 later this month makes it 800'
   await homeShows(page, '$900.00');
   await tap(page, /Add your bills/);
   await page.getByLabel('Name').fill('Phone');
-  await page.getByLabel('Amount').fill('100');
+  await page.getByLabel('Amount', { exact: true }).fill('100');
   await page.getByLabel('Due day').fill('20');
   await tap(page, 'Add bill');
   await tap(page, 'Formula');
