@@ -1,6 +1,9 @@
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../../constants/tokens';
+
+/** A scroll or the keyboard can move the part that is kept clear, and neither tells the stage. */
+const MEASURE_EVERY_MS = 200;
 
 interface ToastStageProps {
   /** How much of the screen's foot to keep clear. */
@@ -14,24 +17,27 @@ interface ToastStageProps {
 export function ToastStage({ clearance, keptClear, children }: ToastStageProps): ReactElement {
   const room = useRef<View>(null);
   const [stackHeight, setStackHeight] = useState(0);
-  const [raised, setRaised] = useState<{ over: View; bottom: number } | null>(null);
+  const [raisedTo, setRaisedTo] = useState<number | null>(null);
 
-  const place = useCallback(() => {
+  useEffect(() => {
     if (!keptClear || !stackHeight) return;
-    room.current?.measureInWindow((_x, roomTop, _width, roomHeight) =>
-      keptClear.measureInWindow((_x, top, _width, height) => {
-        const [near, far] = [roomTop + roomHeight - top - height, roomTop + roomHeight - top];
-        const covered = far > clearance && near < clearance + SPACE.sm + stackHeight;
-        setRaised(covered ? { over: keptClear, bottom: Math.min(far, roomHeight - stackHeight - SPACE.lg) } : null);
-      }),
-    );
+    const place = (): void =>
+      room.current?.measureInWindow((_x, roomTop, _width, roomHeight) =>
+        keptClear.measureInWindow((_x, top, _width, height) => {
+          const topFromFoot = roomTop + roomHeight - top;
+          const covered = topFromFoot > clearance && topFromFoot - height < clearance + SPACE.sm + stackHeight;
+          setRaisedTo(covered ? Math.min(topFromFoot, roomHeight - stackHeight - SPACE.lg) : null);
+        }),
+      );
+    place();
+    const timer = setInterval(place, MEASURE_EVERY_MS);
+    return () => clearInterval(timer);
   }, [clearance, keptClear, stackHeight]);
-  useEffect(place, [place]);
 
-  const bottom = (raised && raised.over === keptClear ? raised.bottom : clearance) + SPACE.sm;
+  const bottom = ((keptClear && raisedTo) ?? clearance) + SPACE.sm;
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.clear]}>
-      <View ref={room} onLayout={place} style={[styles.room, styles.clear]}>
+      <View ref={room} style={[styles.room, styles.clear]}>
         <View
           onLayout={({ nativeEvent }) => setStackHeight(nativeEvent.layout.height)}
           style={[COLUMN, styles.stack, { bottom }]}
