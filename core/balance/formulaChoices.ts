@@ -86,7 +86,7 @@ export function choicesOf(ledger: DatedLedger): FormulaChoices {
 }
 
 /** What is half typed leaves the saved value in place. */
-export function paydayChosen(choices: FormulaChoices, saved: Payday | null): Payday | null {
+function paydayChosen(choices: FormulaChoices, saved: Payday | null): Payday | null {
   if (!needsPayday(choices)) return null;
   if (!isDay(choices.payday)) return saved;
   const amountCents = centsIn(choices.payAmount) ?? saved?.amountCents;

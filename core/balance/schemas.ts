@@ -18,7 +18,7 @@ export const paydayDate = day
     return !today || typeof date !== 'string' || !isDay(date) || daysBetween(today, date) <= 366;
   });
 
-export const paydaySchema = object({
+const paydaySchema = object({
   date: paydayDate,
   every: choiceOf(PAY_RHYTHMS).required('Choose how often you’re paid.'),
   amountCents: positiveCents,

@@ -22,11 +22,11 @@ export function windowDays(billWindow: BillWindow, pay: PayStanding | null, toda
   return { end, mentionThrough: end };
 }
 
-/** The window's last day. Without the deposits, pay that has come early goes unseen. */
+/** The window's last day. The deposits show whether pay has come early. */
 export function windowEnd(
   settings: Pick<FormulaSettings, 'billWindow' | 'payday'>,
   today: Day,
-  deposits: BalancePart['deposits'] = [],
+  deposits: BalancePart['deposits'],
 ): Day {
   return windowDays(settings.billWindow, payStanding({ settings, deposits, payConfirmedOn: null }, today), today).end;
 }

@@ -13,7 +13,7 @@ export const formulaSettings = (fields: Partial<FormulaSettings> = {}): FormulaS
   ...fields,
 });
 
-export const aBalancePart = (fields: Partial<BalancePart> = {}): BalancePart => ({
+const aBalancePart = (fields: Partial<BalancePart> = {}): BalancePart => ({
   settlingPayments: [],
   deposits: [],
   payConfirmedOn: null,
