@@ -69,6 +69,7 @@ test('a question and a match can each be answered, and every answer taken back',
   await checkAccess(page);
 
   await tap(glow, 'Yes, it’s paid');
+  await tap(lineOf(page, 'Glow Electric costs more'), 'Got it');
   await see(glow, 'Paid by Glow Electric Co');
   await totalDueIs(page, '$0.00');
   await tap(glow, 'Undo');

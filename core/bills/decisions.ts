@@ -6,7 +6,6 @@ import { sharesOfMultiple } from './byPayee';
 import { type DeskAccount, isLargerCardPayment } from './desk';
 import { lessonsOf, type Payee } from './lessons';
 import { BILL_LIMITS } from './limits';
-import { isPriceJump } from './questions';
 import { follow, openDatesFor } from './reach';
 import {
   type Arrived,
@@ -115,7 +114,7 @@ function namePayment(
     dueCents,
     part,
     arrival: same?.arrival ?? row.arrival,
-    answered: part || !isPriceJump({ fromCents: dueCents, toCents: cents }),
+    answered: part,
     onlyOnce: same?.onlyOnce ?? isLargerCardPayment(accounts, bill, cents),
     returnId: known.find(({ returnId }) => returnId)?.returnId ?? null,
   } as const;

@@ -158,7 +158,7 @@ test('another amount is only a question when it is over five days early', () => 
   const scene = Scene.paying('Cedar Rent', 800, 16);
   const early = scene.pay('Cedar Rent', 850);
   assert.deepEqual([scene.toPay(), scene.asks], [['03-16 due 800'], ['likely']]);
-  assert.deepEqual([scene.say('paid', '03-16', early).toPay('04-30'), scene.asks], [['04-16 due 850'], []]);
+  assert.deepEqual([scene.say('paid', '03-16', early).toPay('04-30'), scene.asks], [['04-16 due 850'], ['newPrice']]);
 });
 
 test('another amount pays nothing where the payee is also paid for other things', () => {

@@ -27,7 +27,7 @@ export interface BillQuestion {
 }
 
 /** Over 150%, which may well have been only this once. */
-export const isPriceJump = ({ fromCents, toCents }: PriceChange): boolean => toCents * 2 > fromCents * 3;
+const isPriceJump = ({ fromCents, toCents }: PriceChange): boolean => toCents * 2 > fromCents * 3;
 
 export const billQuestions = (book: BillBook, today: Day): BillQuestion[] =>
   diariesOf(book).flatMap((diary) => questionsOf(diary, today));

@@ -47,7 +47,7 @@ export const RHYTHM_NAMES: Record<Rhythm, string> = {
   year: 'Yearly',
 };
 
-const WEEKDAYS = ['Sundays', 'Mondays', 'Tuesdays', 'Wednesdays', 'Thursdays', 'Fridays', 'Saturdays'];
+const EVERY_WEEKDAY = ['Sundays', 'Mondays', 'Tuesdays', 'Wednesdays', 'Thursdays', 'Fridays', 'Saturdays'];
 
 export const isWeekly = (every: Rhythm): boolean => PERIODS[every].days > 0;
 export const isRarerThanMonthly = (every: Rhythm): boolean => PERIODS[every].months > 1;
@@ -121,7 +121,7 @@ export function dueDateAfter(schedule: Schedule, day: Day): Day | null {
 export const dateBefore = (schedule: Schedule, dueDate: Day): Day | null =>
   schedule.every === 'once' ? null : dateOfTurn(schedule, turnAt(schedule, shiftDay(dueDate, -1)));
 
-const weekdays = ({ from }: Schedule): string => WEEKDAYS[weekdayNumber(from)] ?? '';
+const weekdays = ({ from }: Schedule): string => EVERY_WEEKDAY[weekdayNumber(from)] ?? '';
 
 /** "Monthly", "Mondays" or "Every 6 months". */
 export const rhythmWords = (schedule: Schedule): string =>

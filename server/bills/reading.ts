@@ -58,13 +58,6 @@ export async function readBillPayments(
   return payments;
 }
 
-/** The bill that each paying transaction pays, by the transaction's id. */
-export async function readTiedIds(db: Db, memberId: string): Promise<Map<string, string>> {
-  const ties = db.selectFrom('bill_ties').select(['transaction_id', 'bill_id']).where('member_id', '=', memberId);
-  const rows = await ties.where('role', '=', 'pays').execute();
-  return new Map(rows.flatMap(({ transaction_id: id, bill_id }) => (id ? [[id, bill_id]] : [])));
-}
-
 export interface CardBillPayment {
   cardId: string;
   billId: string;

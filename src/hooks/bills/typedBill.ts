@@ -73,7 +73,7 @@ export function typedBillOf({ start, today }: BillFormContext): TypedBill {
 }
 
 /** Null while its day or date cannot be read. A schedule keeps its first date unless the member gives another. */
-export function scheduleOf(typed: TypedBill, context: BillFormContext): Schedule | null {
+function scheduleOf(typed: TypedBill, context: BillFormContext): Schedule | null {
   const { every, dueDay, dueOn, ends, lastDate } = typed;
   const { schedule: old } = context.start;
   const kept = old?.every === every ? { ...old, through: undefined } : null;

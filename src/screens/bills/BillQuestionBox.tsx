@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { BillQuestion } from '../../../core/bills/questions';
+import { isPartOf } from '../../../core/bills/records';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { QuestionBox } from '../../components/common/QuestionBox';
@@ -24,6 +25,9 @@ function wordingOf(
       yesLabel: 'Yes, it’s paid',
       onYes: () => answer.markPaid(question),
       onNo: () => answer.reject(question),
+      other: isPartOf(-question.amountCents, remainingCents)
+        ? { label: 'It was a part of it', onPress: () => answer.markPart(question) }
+        : undefined,
     };
   }
   if (kind === 'part' && part && paidBy) {
