@@ -4,6 +4,7 @@ import { object, string } from 'yup';
 import type { MessagePage, PushMessage } from '../../core/alerts/api';
 import { sampleAlert } from '../../core/alerts/movements';
 import type { Listing } from '../../core/api';
+import { id as chosenId } from '../../core/fields';
 import { LIMITS_OF_USE, MESSAGES_PER_PAGE, PAGE_SIZE } from '../../core/limits';
 import type { Context } from '../context';
 import { type OfMember, prepared } from '../db/prepared';
@@ -21,6 +22,8 @@ const pollSchema = object({
   revision: string().matches(/^\d{1,15}$/, 'This should be the revision of an earlier reply.'),
   wait: string().matches(/^\d+(\.\d+)?$/, 'This should be a number of seconds.'),
 });
+
+const testSchema = object({ id: chosenId });
 
 /** What stands between `reminder_` and the date in a reminder's message id. */
 const REMINDER_ID = sql<string>`substr(outbox.id, 10, length(outbox.id) - 20)`;
@@ -76,10 +79,16 @@ export function pushRoutes(app: FastifyInstance, context: Context, channel: Outb
     return { items: rows.map(messageOf) };
   });
 
-  app.post('/push/test', async ({ member }): Promise<PushMessage | undefined> => {
-    const [message] = await changeMember(context, member.id, (change) =>
-      enqueueMessages(change, [{ ...sampleAlert(settingsOf(change.member)), kind: 'test' }]),
-    );
-    return message;
+  app.post('/push/test', async ({ member, body }): Promise<PushMessage | undefined> => {
+    const { id: named } = validate(testSchema, body ?? {});
+    const id = named && `test_${named}`;
+    return changeMember(context, member.id, async (change) => {
+      const sent = id && (await outboxOf(change.tx, member.id).where('id', '=', id).executeTakeFirst());
+      if (sent) return messageOf(sent);
+      const [message] = await enqueueMessages(change, [
+        { ...sampleAlert(settingsOf(change.member)), kind: 'test', id },
+      ]);
+      return message;
+    });
   });
 }

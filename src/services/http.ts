@@ -1,4 +1,4 @@
-import axios, { type AxiosError, type AxiosInstance, type AxiosResponse, isCancel } from 'axios';
+import axios, { AxiosError, type AxiosInstance, type AxiosResponse, isCancel } from 'axios';
 import type { Refusal } from '../../core/api';
 import { checkConnection, noteServerReplied } from './connection';
 import { RequestFailure } from '../utils/requestFailure';
@@ -32,10 +32,23 @@ function noReply(): RequestFailure {
   return new RequestFailure(null);
 }
 
+/**
+ * A member's write is safe to repeat, and one whose connection broke may have been made. Asking again at once tells
+ * them what really happened. A 401 then is no answer, since the first try may be what ended the sign-in.
+ */
+function repeatBrokenWrite(error: AxiosError): Promise<AxiosResponse> {
+  const { code, config } = error;
+  if (code !== AxiosError.ERR_NETWORK || !config || config.method === 'get') throw error;
+  return axios.request(config).catch((again: AxiosError) => Promise.reject(again.status === 401 ? error : again));
+}
+
 /** The one way to the server. Every failure comes out as a `RequestFailure`. */
 export function createHttp(credentials?: Credentials): Http {
   const http = axios.create({ baseURL: serverAddress(), timeout: TIMEOUT_MS, signal: credentials?.signal });
-  if (credentials) http.defaults.headers.common.Authorization = `Bearer ${credentials.token}`;
+  if (credentials) {
+    http.defaults.headers.common.Authorization = `Bearer ${credentials.token}`;
+    http.interceptors.response.use(undefined, repeatBrokenWrite);
+  }
 
   http.interceptors.response.use(
     (response) => {

@@ -4,7 +4,8 @@ import type { AlertSettings } from '../../../core/alerts/api';
 import { patchAccount } from '../../services/api/accounts';
 import { postTestMessage } from '../../services/api/push';
 import { putSettings } from '../../services/api/settings';
-import { failureMessage } from '../../utils/requestFailure';
+import { newId } from '../../utils/newId';
+import { failureMessage, RequestFailure } from '../../utils/requestFailure';
 import { useSnapshotView } from '../data/useSnapshot';
 import { useShowToast } from '../feedback/useShowToast';
 import { useMemberScope } from '../members/useSession';
@@ -31,12 +32,16 @@ export function useAlertPreferences(): AlertPreferenceControl | null {
   const showToast = useShowToast();
   const [edits, setEdits] = useState<Edit[]>([]);
   const lastRequest = useRef<Promise<void>>(Promise.resolve());
+  const testId = useRef<string>(null);
   if (!snapshot || !fetchedAt) return null;
 
   function send(request: () => Promise<void>, whenFailed: string, undo?: () => void): Promise<void> {
     lastRequest.current = lastRequest.current.then(request).catch((error: unknown) => {
       undo?.();
-      showToast({ icon: 'information-circle-outline', message: `${whenFailed} ${failureMessage(error)}` });
+      // With no reply, it may have worked.
+      const unanswered = error instanceof RequestFailure && error.status === null;
+      const message = unanswered ? error.message : `${whenFailed} ${failureMessage(error)}`;
+      showToast({ icon: 'information-circle-outline', message });
     });
     return lastRequest.current;
   }
@@ -54,6 +59,11 @@ export function useAlertPreferences(): AlertPreferenceControl | null {
     );
   }
 
+  async function postTest(): Promise<void> {
+    await postTestMessage(http, (testId.current ??= newId()));
+    testId.current = null;
+  }
+
   const ahead = edits.filter(({ savedAt = Infinity }) => savedAt >= Date.parse(fetchedAt));
   const muted: Record<string, boolean> = Object.assign({}, ...ahead.map((edit) => edit.muted));
   const retired = new Set(snapshot.institutions.flatMap(({ id, retired }) => (retired ? id : [])));
@@ -64,6 +74,6 @@ export function useAlertPreferences(): AlertPreferenceControl | null {
       .map((account) => ({ ...account, alertsMuted: muted[account.id] ?? account.alertsMuted })),
     change: (settings) => save({ settings }, () => putSettings(http, settings)),
     mute: (id, alertsMuted) => save({ muted: { [id]: alertsMuted } }, () => patchAccount(http, id, { alertsMuted })),
-    sendTest: () => send(() => postTestMessage(http), 'The test wasn’t sent.'),
+    sendTest: () => send(postTest, 'The test wasn’t sent.'),
   };
 }

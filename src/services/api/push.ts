@@ -24,6 +24,6 @@ export async function getRecentMessages(http: Http): Promise<PushMessage[]> {
   return (await http.get<Listing<PushMessage>>('/push/recent')).data.items;
 }
 
-export async function postTestMessage(http: Http): Promise<void> {
-  await http.post('/push/test', {});
+export async function postTestMessage(http: Http, id: string): Promise<void> {
+  await http.post('/push/test', { id });
 }
