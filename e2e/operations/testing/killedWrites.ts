@@ -9,12 +9,12 @@ import { type Installation, installation, type ServerProcess } from './installat
 const SEED = process.env.FAULT_SEED || '1';
 const ROUNDS = 3;
 const MEMBER_LOCK = 'update "members" set "revision"';
-const MONTHS = ['2026-10', '2026-11', '2026-12', '2027-01', '2027-02'];
+const PAST_MONTHS = ['2026-10', '2026-11', '2026-12', '2027-01', '2027-02'];
 
 /** Three bills, and a trip of three charges that one deposit repays. */
 const STATEMENT = [
   'Date,Description,Amount',
-  ...MONTHS.flatMap((month) => [
+  ...PAST_MONTHS.flatMap((month) => [
     `${month}-14,Cedar Court Rent,-800.00`,
     `${month}-18,Glow Electric,-90.00`,
     `${month}-22,Tern Mobile,-45.00`,
