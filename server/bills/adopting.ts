@@ -30,11 +30,15 @@ export async function adoptBills(change: MemberChange, found: readonly FoundBill
   });
 }
 
-/** Teaches a typed bill its payee, unless it has one. */
+/** Teaches a typed bill its payee, unless it has one or the member has ruled out one of these payments. */
 export async function joinBill(change: MemberChange, billId: string, paymentIds: readonly string[]): Promise<void> {
-  await reviseBills(change, async (before, view) =>
-    lessonsOf(ownRecord(before, billId)).payee
+  await reviseBills(change, async (before, view) => {
+    const record = ownRecord(before, billId);
+    const ruledOut = record.ties.some(
+      ({ role, payment }) => role === 'rejected' && paymentIds.includes(payment.id ?? ''),
+    );
+    return ruledOut || lessonsOf(record).payee
       ? before
-      : withPayments(before, billId, await readArrived(view, paymentIds)),
-  );
+      : withPayments(before, billId, await readArrived(view, paymentIds));
+  });
 }

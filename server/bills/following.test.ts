@@ -81,6 +81,41 @@ test('a hold keeps its tie when it posts under a new id, and a new price shows o
   assert.deepEqual(await (await signUp(server)).call('GET', `/bills/payments?ids=${id}`), {});
 });
 
+test('ruling out one of the two payments that taught a payee undoes it, though they look like a bill', async (t) => {
+  const { me, addBill } = await sceneWith(t, (bank) => past(bank, -800_00, 'Oakwood', '2027-02-10', '2027-03-10'));
+  const rent = await addBill('Rent', 800_00, 12);
+  const transactionId = (await me.transactions())[0]!.id;
+  await me.call('PUT', `/bills/${rent.id}/occurrences/2027-03-12`, { decision: 'notThisOne', transactionId });
+  assert.deepEqual([rent.payee, (await me.snapshot()).bills[0]!.payee], ['Oakwood', null]);
+});
+
+test('a hold and its posting that turn out to be one pay once', async (t) => {
+  const { server, me, pine, addBill } = await sceneWith(t);
+  await addBill('Little Acorns', 95_00, 1, { schedule: { every: 'twoWeeks', from: '2027-03-03' } });
+  const paidDates = async () =>
+    (await me.snapshot()).occurrences.flatMap(({ dueDate, paidBy }) => (paidBy?.id ? dueDate : []));
+  const hold = pine.add('checking', -95_00, 'Little Acorns', { pending: true });
+  await server.sync(pine);
+  pine.add('checking', -95_00, 'Little Acorns');
+  await server.sync(pine);
+  assert.equal((await paidDates()).length, 2);
+  pine.remove(hold);
+  await server.sync(pine);
+  assert.deepEqual([(await me.transactions()).length, (await paidDates()).length], [1, 1]);
+});
+
+test('a payment that is erased, as when an import is undone, no longer pays', async (t) => {
+  const { server, me, bank } = await everyday(t);
+  await me.call('POST', '/bills', { name: 'Cedar Rent', amountCents: 800_00, dueDay: 15 });
+  const id = await bank.addOne('Cedar Rent', -800_00);
+  await changeMember(server.context, me.id, async (change) => {
+    await change.tx.deleteFrom('transactions').where('id', '=', id).execute();
+    await followLedger(change, { reshaped: true });
+  });
+  const { bills, smartBalance } = await me.snapshot();
+  assert.deepEqual([bills[0]!.payee, smartBalance!.billsCents], [null, 800_00]);
+});
+
 test('a returned payment and its credit both name the bill', async (t) => {
   const { server, me, pine, addBill, setAside } = await sceneWith(t);
   await addBill('Cedar Rent', 800_00, 15);

@@ -7,8 +7,6 @@ import type { Db } from '../db/tables';
 import { billOfRow, readBillRows } from './billRows';
 import { readTiesAndMarks } from './tieRows';
 
-export type { BillPayment };
-
 export async function readBills(db: Db, memberId: string): Promise<Bill[]> {
   return (await readBillRows(db, { memberId })).map(billOfRow);
 }

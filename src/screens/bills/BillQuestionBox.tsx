@@ -54,7 +54,7 @@ function wordingOf(
   if (kind === 'overdue') {
     return {
       question: `Was ${bill.name} paid?`,
-      detail: `We haven’t seen the ${formatCents(remainingCents || bill.amountCents)} that was due ${shortDay(dueDate, today)}.`,
+      detail: `We haven’t seen the ${formatCents(remainingCents || bill.amountCents)} due ${shortDay(dueDate, today)}.`,
       yesLabel: 'It’s paid',
       noLabel: 'It has stopped',
       onYes: () => answer.markPaid(),
