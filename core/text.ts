@@ -1,5 +1,6 @@
 const ACCENTS = /[\u0300-\u036f]/g;
 const CARD_TERMINAL_PHRASES = /\b(?:debit|check) ?card\b/g;
+const INITIAL_WITH_HYPHEN = /\b(\p{L})-(?=\p{L})/gu;
 
 /** Words that banks and people add to any name, so sharing one says nothing. */
 const FILLERS = new Set(
@@ -35,10 +36,10 @@ export function singleLine(text: string): string {
 /** "AT&T" and "Sam's" as banks write them: "att" and "sams". */
 export const closeUp = (folded: string): string => folded.replace(/(?<=\b\p{L}{1,2}) ?& ?(?=\p{L}{1,2}\b)|'/gu, '');
 
-/** The words that can tell one name from another. "Sam's" gives both "sam" and "sams", as banks drop apostrophes. */
+/** The words that can tell one name from another. "Sam's" and "T-Mobile" also give "sams" and "tmobile", as banks write them. */
 export const tellingWords = remembering((name: string): ReadonlySet<string> => {
   const folded = foldText(name).replace(CARD_TERMINAL_PHRASES, ' ');
-  const words = `${folded} ${closeUp(folded)}`.match(/\p{L}{3,}/gu) ?? [];
+  const words = `${folded} ${closeUp(folded).replace(INITIAL_WITH_HYPHEN, '$1')}`.match(/\p{L}{3,}/gu) ?? [];
   return new Set(words.filter((word) => !FILLERS.has(word)));
 });
 

@@ -28,12 +28,14 @@ export interface Inclusion {
   includedInSmartBalance: boolean;
 }
 
-/** A card payment that has left checking and that no card shows yet. */
+/** A card payment of which only one side shows yet. */
 export interface SettlingPayment {
   amountCents: number;
   date: Day;
   /** The card that it is on its way to, if that is known. */
   cardId: string | null;
+  /** A card shows it, and it has not left checking. */
+  cardFirst?: true;
 }
 
 export interface SmartBalance {

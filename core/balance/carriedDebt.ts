@@ -55,6 +55,8 @@ export interface CardFacts {
   owedCents: number | null;
   /** Interest and fees since the last time, less any that were taken back. */
   chargedCents: number;
+  /** The payments that the card has taken back since the last time, each with its credit's arrival. */
+  reversed: readonly { arrival: number; cents: number }[];
   /** The bills that pay the card now. What a deleted one paid stays paid. */
   billIds: readonly string[];
   planned: readonly PlannedPayment[];
@@ -75,11 +77,14 @@ export function startPayingDown(
   };
 }
 
-/** Takes up to `cents` out of the falls that this payment can have caused, and gives how much that was. */
-function claimFalls(falls: Fall[], { dueDate, seen }: PlannedPayment, cents: number): number {
+/** The falls that this payment can have caused. */
+const fallsSince = (falls: readonly Fall[], { dueDate, seen }: PlannedPayment): Fall[] =>
+  falls.filter((fall) => (seen ? fall.arrival >= seen.arrival : fall.day >= shiftDay(dueDate, -DAYS_EARLY)));
+
+/** Takes up to `cents` out of these falls, and gives how much that was. */
+function claimFalls(falls: readonly Fall[], cents: number): number {
   let claimed = 0;
   for (const fall of falls) {
-    if (seen ? fall.arrival < seen.arrival : fall.day < shiftDay(dueDate, -DAYS_EARLY)) continue;
     const share = Math.min(fall.cents, cents - claimed);
     fall.cents -= share;
     claimed += share;
@@ -100,7 +105,7 @@ export function newlyPaid({ lowerings }: PayDown, planned: readonly PlannedPayme
 }
 
 export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFacts): CarriedDebt {
-  const { today, lastArrival, owedCents, chargedCents, billIds, planned } = facts;
+  const { today, lastArrival, owedCents, chargedCents, reversed, billIds, planned } = facts;
   const forgetBefore = shiftDay(today, -MEMORY_DAYS);
   const lowerings = new Map(payDown.lowerings.map((lowering) => [keyOf(lowering), lowering]));
   const falls = payDown.falls.map((fall) => ({ ...fall }));
@@ -113,6 +118,13 @@ export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFa
     lowerings.delete(key);
   }
 
+  // A payment that the card takes back is no spending, so the debt returns to where it was before that payment.
+  for (const payment of reversed) {
+    const putBackCents = cents - carriedCents - chargedCents;
+    const since = falls.filter(({ arrival }) => arrival >= payment.arrival);
+    cents += claimFalls(since, Math.max(payment.cents - putBackCents, 0));
+  }
+
   for (const payment of newlyPaid(payDown, planned, today)) {
     const { billId, dueDate, paidCents, billCents } = payment;
     const before = lowerings.get(keyOf(payment)) ?? { earlierCents: 0, cents: 0 };
@@ -120,7 +132,7 @@ export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFa
     const lowers = Math.max(Math.min(paidCents, billCents) - earlierCents, 0);
     const more = lowers - before.cents;
     // The card can show a payment before its bill does, and one payment must not lower the debt twice.
-    cents -= more - (more > 0 ? claimFalls(falls, payment, more) : 0);
+    cents -= more - (more > 0 ? claimFalls(fallsSince(falls, payment), more) : 0);
     lowerings.set(keyOf(payment), { billId, dueDate, paidCents, earlierCents, cents: lowers });
   }
 

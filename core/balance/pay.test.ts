@@ -71,3 +71,8 @@ test('a payday that was paid stays paid when a larger client appears, and a new 
   assert.equal(standing('2027-04-02', [...deposits, deposit('2027-03-05', 3000_00, 'birch')]).short, null);
   assert.equal(standing('2027-04-06', deposits).short, null);
 });
+
+test('a payroll that is new and short is what came, and a friend’s money is not', () => {
+  const came = (payer: string) => standing('2027-03-22', [deposit('2027-03-19', 600_00, payer)]).amountCents;
+  assert.deepEqual([came('alder payroll'), came('sam')], [600_00, 0]);
+});

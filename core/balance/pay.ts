@@ -2,6 +2,7 @@
 import { type Day, daysBetween, laterDay, shiftDay } from '../days';
 import { groupBy } from '../groupBy';
 import { sumCents } from '../money';
+import { readsAsPay } from '../movements/kinds';
 import type { BalancePart, Deposit, FormulaSettings, Payday } from './api';
 import { paydayFrom, paydaysBetween } from './paydays';
 
@@ -40,9 +41,9 @@ const centsOff = (deposit: Deposit, amountCents: number): number => Math.abs(dep
 const isNearAmount = (deposit: Deposit, { amountCents }: Payday): boolean =>
   amountCents !== undefined && centsOff(deposit, amountCents) * 4 <= amountCents;
 
-/** Someone with several clients may be paid more than they count on, by one who is new. */
-const outdoes = ({ payer, amountCents }: Deposit, payday: Payday): boolean =>
-  payer !== null && amountCents > (payday.amountCents ?? Infinity);
+/** A new client may pay more than is counted on, and a new employer's payroll may bring less. */
+const couldBeNewPay = ({ payer, amountCents }: Deposit, payday: Payday): boolean =>
+  payer !== null && (amountCents > (payday.amountCents ?? Infinity) || readsAsPay({ merchant: payer, amountCents }));
 
 /** Of those who paid around the last paydays, twice or about the right amount, the one who paid most. */
 function payerOf(payday: Payday, deposits: readonly Deposit[], paydays: readonly Day[]): string | null {
@@ -85,7 +86,7 @@ export function payStanding({ settings, deposits, payConfirmedOn }: PayFacts, to
     const until = shiftDay(paydayFrom(payday, shiftDay(day, 1)), -DAYS_EARLY);
     const inSpan = deposits.filter(({ date }) => date >= from && date < until);
     const pay = payAmong(inSpan, payday, payer);
-    const came = pay.length || day > today ? pay : inSpan.filter((deposit) => outdoes(deposit, payday));
+    const came = pay.length || day > today ? pay : inSpan.filter((deposit) => couldBeNewPay(deposit, payday));
     return { day, came, overdue: daysBetween(day, today) >= DAYS_LATE };
   });
   const given = recent.filter(({ day }) => day >= payday.date);

@@ -6,12 +6,13 @@ import {
   type CardPayments,
   type CardSide,
   PAYEE_HISTORY_DAYS,
+  readsAsReversal,
   SETTLING_DAYS,
   stillSettling,
   traceCardPayments,
 } from '../../core/balance/cardPayments';
 import { type Day, shiftDay } from '../../core/days';
-import { isEverydaySpending, readsAsCardPayment } from '../../core/movements/kinds';
+import { isEverydaySpending, readsAsCardPayment, readsAsReturned } from '../../core/movements/kinds';
 import type { CardBillPayment } from '../bills/reading';
 import { insertMany } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
@@ -20,12 +21,8 @@ import type { MemberView } from '../members/readMember';
 import { readCardPayees } from '../transactions/cardPayees';
 import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
 
-export interface StoredSide extends CardSide {
-  arrival: number;
-}
-
-export interface CardTrace extends CardPayments<StoredSide> {
-  movements: StoredSide[];
+export interface CardTrace extends CardPayments {
+  movements: CardSide[];
 }
 
 const MOST_SETTLING = 50;
@@ -57,21 +54,26 @@ const idsOf = ({ liveAccounts }: MemberView, type: 'checking' | 'creditCard'): S
 
 export async function readSettlingPayments({ tx, member, today }: MemberView): Promise<SettlingPayment[]> {
   const rows = await readSettling(tx, { memberId: member.id, since: shiftDay(today, -SETTLING_DAYS) });
-  return rows.map((row) => ({ amountCents: -row.amount_cents, date: row.date, cardId: row.card_id }));
+  return rows.map(({ amount_cents, date, card_id }) => {
+    return { amountCents: Math.abs(amount_cents), date, cardId: card_id, ...(amount_cents > 0 && { cardFirst: true }) };
+  });
 }
 
 /** Whether any of these could be one side of a card payment. Most news is purchases, and needs no tracing. */
 export async function touchesCardPayments(view: MemberView, entries: readonly LedgerEntry[]): Promise<boolean> {
   const [checking, cards] = [idsOf(view, 'checking'), idsOf(view, 'creditCard')];
-  const credits = entries.filter(({ accountId, amountCents }) => amountCents > 0 && cards.has(accountId));
-  if (credits.some(readsAsCardPayment)) return true;
-  if (credits.length && (await readSettlingPayments(view)).length) return true;
-  const outflows = entries.filter(({ accountId, amountCents }) => amountCents < 0 && checking.has(accountId));
-  if (outflows.some(readsAsCardPayment)) return true;
-  const unclear = outflows.filter((outflow) => !isEverydaySpending(outflow) && stillSettling(outflow, view.today));
+  const sides = entries.filter((entry) =>
+    cards.has(entry.accountId) ? entry.amountCents > 0 || readsAsReversal(entry) : checking.has(entry.accountId),
+  );
+  if (sides.some((side) => readsAsCardPayment(side) || readsAsReturned(side) || readsAsReversal(side))) return true;
+  const unclear = sides.filter((side) => side.amountCents > 0 || !isEverydaySpending(side));
   if (!unclear.length) return false;
+  const settling = new Set((await readSettlingPayments(view)).map(({ amountCents }) => amountCents));
+  if (unclear.some(({ amountCents }) => settling.has(Math.abs(amountCents)))) return true;
+  const recent = unclear.filter((side) => checking.has(side.accountId) && stillSettling(side, view.today));
+  if (!recent.length) return false;
   const cardPayees = await readCardPayees(view.tx, view.member.id);
-  return unclear.some((outflow) => cardOfPayee(cardPayees, outflow));
+  return recent.some((side) => cardOfPayee(cardPayees, side));
 }
 
 export async function traceCards(change: ChangeInView, billed: readonly CardBillPayment[]): Promise<CardTrace> {
@@ -83,8 +85,8 @@ export async function traceCards(change: ChangeInView, billed: readonly CardBill
   );
   const traced = traceCardPayments(
     {
-      outflows: movements.filter(({ accountId, amountCents }) => amountCents < 0 && checking.has(accountId)),
-      credits: movements.filter(({ accountId, amountCents }) => amountCents > 0 && cards.has(accountId)),
+      inChecking: movements.filter(({ accountId }) => checking.has(accountId)),
+      onCards: movements.filter(({ accountId }) => cards.has(accountId)),
       billedCards: new Map(billed.flatMap(({ cardId, transactionIds }) => transactionIds.map((id) => [id, cardId]))),
     },
     today,
@@ -93,14 +95,14 @@ export async function traceCards(change: ChangeInView, billed: readonly CardBill
   return { ...traced, movements };
 }
 
-async function store({ tx, member }: ChangeInView, { settling, cardPayees }: CardPayments<StoredSide>): Promise<void> {
+async function store({ tx, member }: ChangeInView, { settling, cardFirst, cardPayees }: CardPayments): Promise<void> {
   const member_id = member.id;
   await tx.deleteFrom('settling_payments').where('member_id', '=', member_id).execute();
   await tx.deleteFrom('card_payees').where('member_id', '=', member_id).execute();
   await insertMany(
     tx,
     'settling_payments',
-    settling
+    [...settling, ...cardFirst.map((payment) => ({ payment, cardId: null }))]
       .slice(0, MOST_SETTLING)
       .map(({ payment, cardId }) => ({ transaction_id: payment.id, member_id, card_id: cardId })),
   );

@@ -67,6 +67,55 @@ test('a payment whose card is not known is only mentioned, for five days', async
   assert.deepEqual((await after(() => server.moveClock('2027-03-16T18:00:00Z'))).settling, []);
 });
 
+test('a payment that comes back to checking is no longer on its way, and the second try is', async (t) => {
+  const server = await standIn(t);
+  for (const text of ['RETURNED ITEM', 'MAPLE BANK WEB 0311']) {
+    const { pine, after, arrive } = await withCard(server, 300_00, paidBefore('MAPLE BANK WEB 0210'));
+    const leave = () => pine.add('checking', -250_00, 'MAPLE BANK WEB 0310');
+    await after(leave);
+    const { total, settling } = await after(() => pine.add('checking', 250_00, text));
+    assert.deepEqual([total, settling], [900_00, []], text);
+    assert.equal((await after(leave)).total, 900_00);
+    assert.equal((await after(() => arrive(250_00))).total, 900_00);
+  }
+});
+
+test('a payment that a card shows first is mentioned until it leaves checking, unless checking never pays it', async (t) => {
+  const server = await standIn(t);
+  const { pine, after, arrive } = await withCard(server, 300_00);
+  const mentioned = [{ amountCents: 250_00, date: TODAY, cardId: null, cardFirst: true }];
+  assert.deepEqual((await after(() => arrive(250_00))).settling, mentioned);
+  const { total, settling } = await after(() => pine.add('checking', -250_00, 'MAPLE BANK WEB 0310'));
+  assert.deepEqual([total, settling], [900_00, []]);
+
+  const elsewhere = await withCard(server, 300_00, (bank) =>
+    bank.add('card', 200_00, 'Payment Received', { date: '2027-02-12', past: true }),
+  );
+  assert.deepEqual((await elsewhere.after(() => elsewhere.arrive(250_00))).settling, []);
+});
+
+test('a returned payment puts the carried debt back, whichever side shows it first', async (t) => {
+  const server = await standIn(t);
+  for (const [spent, paid] of [
+    [0, 120_00],
+    [50_00, 120_00],
+    [200_00, 120_00],
+    [50_00, 500_00],
+  ] as const) {
+    for (const order of ['checking first', 'card first', 'together']) {
+      const { pine, after, payDown, leave, arrive } = await withCard(server, 4000_00);
+      await payDown();
+      const before = await after(() => pine.add('card', -spent, 'Birch Books'));
+      await after(() => [leave(paid), arrive(paid)]);
+      const comeBack = () => pine.add('checking', paid, 'RETURNED ITEM');
+      const reverse = () => pine.add('card', -paid, 'Returned Payment');
+      const [first, second] = order === 'card first' ? [reverse, comeBack] : [comeBack, reverse];
+      await (order === 'together' ? first() : after(first));
+      assert.deepEqual(await after(second), before, `${paid} after spending ${spent}, ${order}`);
+    }
+  }
+});
+
 test('a purchase that equals a refund on its way to the card is no card payment', async (t) => {
   const { pine, after } = await withCard(await standIn(t), 300_00);
   pine.add('card', 25_00, 'Birch Books', { pending: true });

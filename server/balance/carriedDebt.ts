@@ -1,8 +1,10 @@
 // The debt that is carried on a card that is being paid down.
 import type { Account } from '../../core/accounts/api';
 import type { CardDebt } from '../../core/balance/api';
+import { readsAsReversal } from '../../core/balance/cardPayments';
 import { owedOn } from '../../core/balance/cards';
 import {
+  type CardFacts,
   type CarriedDebt,
   followDebt,
   newlyPaid,
@@ -87,6 +89,19 @@ function chargesIn({ added, changed, alerting }: LedgerNews, card: Account, { si
   );
 }
 
+async function reversedIn(
+  { added }: LedgerNews,
+  card: Account,
+  trace: () => Promise<CardTrace>,
+): Promise<CardFacts['reversed']> {
+  const charges = added.filter((entry) => entry.accountId === card.id && readsAsReversal(entry));
+  if (!charges.length) return [];
+  const { reversed } = await trace();
+  return charges
+    .flatMap(({ id }) => reversed.get(id) ?? [])
+    .map(({ arrival, amountCents }) => ({ arrival, cents: amountCents }));
+}
+
 export async function followCarriedDebts(
   change: ChangeInView,
   news: LedgerNews,
@@ -110,6 +125,7 @@ export async function followCarriedDebts(
       billIds: bills.filter(({ paysCardId }) => paysCardId === card.id).map(({ id }) => id),
       owedCents: card.balanceKnown ? owedOn(card, await readSettlingPayments(change), today) : null,
       chargedCents: chargesIn(news, card, before.payDown),
+      reversed: await reversedIn(news, card, trace),
     });
     if (card.type !== 'creditCard') await save(tx, member.id, card.id, null);
     else if (!stored || JSON.stringify(after) !== JSON.stringify(before)) await save(tx, member.id, card.id, after);

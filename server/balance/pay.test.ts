@@ -31,3 +31,16 @@ test('short pay from the usual payer moves the window, and is the amount until t
   await me.call('PUT', '/settings', { payday });
   assert.deepEqual(await held(), [100_00, 500_00]);
 });
+
+test('many small deposits do not hide the pay, and a returned payment does not pass for it', async (t) => {
+  const { me, bank, moveTo } = await everyday(t);
+  await me.call('PUT', '/settings', { billWindow: 'untilPayday', payday });
+  await me.call('POST', '/bills', { name: 'Rent', amountCents: 1500_00, dueDay: 9 });
+  const keptBack = async () => (await me.snapshot()).smartBalance!.keptBackCents;
+  moveTo('2027-03-22T15:00:00Z');
+  await bank.addOne('RETURNED ITEM', 1000_00, { date: '2027-03-19' });
+  assert.equal(await keptBack(), 1500_00);
+  await bank.addOne('Alder Works', 1000_00, { date: '2027-03-19' });
+  for (let tips = 0; tips < 61; tips++) await bank.addOne('Tip Jar', 1_00);
+  assert.equal(await keptBack(), 500_00);
+});

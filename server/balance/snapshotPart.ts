@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import type { BalancePart, Deposit } from '../../core/balance/api';
 import { PAY_HISTORY_DAYS } from '../../core/balance/pay';
 import { type Day, shiftDay } from '../../core/days';
+import { readsAsReturned } from '../../core/movements/kinds';
 import { payeeOf, sameKey } from '../../core/movements/payee';
+import { compareText } from '../../core/text';
 import { isAnyOf } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
 import type { MemberView } from '../members/readMember';
@@ -21,7 +23,8 @@ const readInflows = prepared((db, { memberId, since, accountIds }: OfMember & { 
     .where('amount_cents', '>', sql.lit(0))
     .where('released_from', 'is', null)
     .where(isAnyOf(db, 'account_id', accountIds))
-    .orderBy('date', 'desc')
+    // Small deposits, however many, must not push the pay out.
+    .orderBy('amount_cents', 'desc')
     .orderBy('arrival', 'desc')
     .limit(sql.lit(MOST_DEPOSITS)),
 );
@@ -30,7 +33,9 @@ async function readDeposits({ tx, member, today, liveAccounts }: MemberView): Pr
   const accountIds = liveAccounts.filter(({ type }) => type === 'checking').map(({ id }) => id);
   const rows = await readInflows(tx, { memberId: member.id, since: shiftDay(today, -PAY_HISTORY_DAYS), accountIds });
   const payers: string[] = [];
-  return rows.map(movementOf).map((movement) => {
+  const deposits = rows.map(movementOf).filter((movement) => !readsAsReturned(movement));
+  deposits.sort((one, other) => compareText(other.date, one.date));
+  return deposits.map((movement) => {
     const { accountId, date, amountCents, category } = movement;
     const key = category === 'transfer' ? null : payeeOf(movement);
     // One payer keeps one key, however the bank cuts its name.

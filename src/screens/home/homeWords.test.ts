@@ -97,12 +97,16 @@ test('notes say what the number does not hold', () => {
   const { line, notes } = home({
     settings: restOfMonth,
     bills: [bill(800_00, 1, { name: 'Rent' })],
-    settlingPayments: [{ amountCents: 300_00, date: '2027-03-08', cardId: null }],
+    settlingPayments: [
+      { amountCents: 300_00, date: '2027-03-08', cardId: null },
+      { amountCents: 90_00, date: '2027-03-09', cardId: null, cardFirst: true },
+    ],
   });
   expect(line).toBe('Bills through Mar 31 are covered. This is what’s left.');
   expect(notes).toEqual([
     'Not counted yet: Rent, $800.00, due Apr 1.',
     'A $300.00 card payment may still be settling.',
+    'A $90.00 card payment may still have to leave checking.',
   ]);
 });
 

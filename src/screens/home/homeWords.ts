@@ -133,8 +133,9 @@ export function footnotes({ institutions, settings }: DatedLedger, picture: Bala
   if (picture.justPastWindow.length) {
     note('calendar-outline', justPastWords(picture, settings.billWindow === 'untilPayday'));
   }
-  for (const { amountCents } of picture.settling) {
-    note('swap-horizontal-outline', `A ${formatCents(amountCents)} card payment may still be settling.`);
+  for (const { amountCents, cardFirst } of picture.settling) {
+    const doubt = cardFirst ? 'may still have to leave checking' : 'may still be settling';
+    note('swap-horizontal-outline', `A ${formatCents(amountCents)} card payment ${doubt}.`);
   }
   for (const { name } of withoutBalance(picture.counted)) {
     note('help-circle-outline', `We don’t have a balance for ${name} yet, so it isn’t in this number.`);
