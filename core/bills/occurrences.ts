@@ -2,6 +2,7 @@
 import { type Day, earlierDay, laterDay } from '../days';
 import { groupBy } from '../groupBy';
 import type { Movement } from '../movements/api';
+import { compareText } from '../text';
 import type { Bill, BillsPart, Occurrence } from './api';
 import { diariesOf, nextToPay, untouched } from './calendar';
 import { BILL_LIMITS } from './limits';
@@ -49,7 +50,10 @@ function occurrenceOf(bill: Bill, dueDate: Day, ties: readonly Tie[]): Occurrenc
   return occurrence;
 }
 
-/** With very many occurrences, leaves out each bill's from before the first that is still to pay. */
+/**
+ * With very many occurrences, leaves out each bill's from before the first that is still to pay, and then the furthest
+ * ahead. Those count as unpaid until they come nearer, so the number errs low.
+ */
 export function withinLimit(part: BillsPart, today: Day): BillsPart {
   if (part.occurrences.length <= BILL_LIMITS.occurrencesInSnapshot) return part;
   const trimmed = diariesOf(part).map((diary) => {
@@ -57,5 +61,6 @@ export function withinLimit(part: BillsPart, today: Day): BillsPart {
     const bill = { ...diary.bill, waitsFrom: laterDay(diary.bill.waitsFrom, from) };
     return { bill, known: diary.known.filter(({ dueDate }) => dueDate >= from) };
   });
-  return { bills: trimmed.map(({ bill }) => bill), occurrences: trimmed.flatMap(({ known }) => known) };
+  const soonest = trimmed.flatMap(({ known }) => known).sort((one, other) => compareText(one.dueDate, other.dueDate));
+  return { bills: trimmed.map(({ bill }) => bill), occurrences: soonest.slice(0, BILL_LIMITS.occurrencesInSnapshot) };
 }

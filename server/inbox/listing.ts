@@ -50,7 +50,7 @@ export async function listTransactions(db: Db, memberId: string, request: PageRe
   return pageOf(wanted.text0 ? found.sort(newestFirst) : found, sizeOf(wanted));
 }
 
-function pageOf(found: Transaction[], pageSize: number): TransactionPage {
+export function pageOf(found: Transaction[], pageSize: number): TransactionPage {
   const last = found.length > pageSize ? found[pageSize - 1] : undefined;
   return { items: found.slice(0, pageSize), nextCursor: last ? `${last.date}_${last.arrival}` : null };
 }

@@ -1,3 +1,3 @@
 import { hash } from 'node:crypto';
 
-export const digest = (text: string): string => hash('sha256', text, 'base64url');
+export const digest = (text: string | Buffer): string => hash('sha256', text, 'base64url');

@@ -13,6 +13,7 @@ import { readRemindersPart } from '../reminders/snapshotPart';
 import { digest } from '../secrets/digest';
 import { readStatementsPart } from '../statements/snapshotPart';
 import { readSupportPart } from '../support/reading';
+import { snapshotJson } from './fitting';
 
 const MOST_BYTES_KEPT = 16 * 1024 * 1024;
 
@@ -45,9 +46,9 @@ export function snapshotRoutes(app: FastifyInstance, context: Context): void {
     const stamp = `${member.revision} ${todayOf(member)}`;
     let latest = kept.get(member.id);
     if (latest?.stamp !== stamp) {
-      const text = JSON.stringify(await readMember(context, member.id, snapshotOf));
+      const json = snapshotJson(await readMember(context, member.id, snapshotOf));
       // The tag is of the content, since a restored backup can use a revision number again.
-      latest = { stamp, json: Buffer.from(text), etag: `W/"${digest(text)}"` };
+      latest = { stamp, json, etag: `W/"${digest(json)}"` };
       kept.set(member.id, latest);
     }
     reply.header('etag', latest.etag);
