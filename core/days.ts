@@ -6,13 +6,16 @@ export type Month = string;
 const DAY_MS = 86_400_000;
 const DAY_SHAPE = /^(19|20|21)\d\d-\d\d-\d\d$/;
 
-export const twoDigits = (value: number): string => String(value).padStart(2, '0');
-const epochMs = (day: Day): number => Date.UTC(Number(day.slice(0, 4)), monthNumber(day) - 1, dayOfMonth(day));
+export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+// By character code, since matching bills reads thousands of days and cutting each one up is slow.
+const digitsAt = (text: string, at: number): number => (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
+const yearOf = (day: Day | Month): number => digitsAt(day, 0) * 100 + digitsAt(day, 2);
+const epochMs = (day: Day): number => Date.UTC(yearOf(day), monthNumber(day) - 1, dayOfMonth(day));
 
 export const monthOf = (day: Day): Month => day.slice(0, 7);
-export const dayOfMonth = (day: Day): number => Number(day.slice(8, 10));
+export const dayOfMonth = (day: Day): number => digitsAt(day, 8);
 /** 1 for January. */
-export const monthNumber = (day: Day | Month): number => Number(day.slice(5, 7));
+export const monthNumber = (day: Day | Month): number => digitsAt(day, 5);
 /** 0 for Sunday. */
 export const weekdayNumber = (day: Day): number => new Date(epochMs(day)).getUTCDay();
 
@@ -34,7 +37,7 @@ export const earlierDay = (one: Day, other: Day): Day => (one < other ? one : ot
 export const laterDay = (one: Day, other: Day): Day => (one > other ? one : other);
 
 export function shiftMonth(month: Month, months: number): Month {
-  const index = Number(month.slice(0, 4)) * 12 + monthNumber(month) - 1 + months;
+  const index = yearOf(month) * 12 + monthNumber(month) - 1 + months;
   return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
 }
 

@@ -16,6 +16,8 @@ interface Likely {
   dueDate: Day;
   /** Lower is likelier. */
   rank: number;
+  /** It is asked about only if it is not a purchase, which takes longer to tell than all the rest. */
+  mayBeShopping: boolean;
 }
 
 /** Each open occurrence asks about one outflow at most, and each outflow is asked about once. */
@@ -23,14 +25,12 @@ export function raiseQuestions(desk: Desk): void {
   for (const bill of desk.bills) dropTies(bill, ({ role }) => role === 'question');
   const likely = desk.bills.flatMap((bill) => {
     const datesFor = remembering((day) => openDatesFor(bill, day));
-    return resembling(desk, bill).flatMap(
-      (outflow) => likelyFor(desk, bill, outflow, datesFor(outflow.row.date)) ?? [],
-    );
+    return resembling(desk, bill).flatMap((outflow) => likelyFor(bill, outflow, datesFor(outflow.row.date)) ?? []);
   });
   const asked = new Set<string>();
-  for (const { bill, outflow, dueDate } of likely.sort(byLikelihood)) {
+  for (const { bill, outflow, dueDate, mayBeShopping } of likely.sort(byLikelihood)) {
     const keys = [outflow.row.id, `${bill.terms.id} ${dueDate}`];
-    if (keys.some((key) => asked.has(key))) continue;
+    if (keys.some((key) => asked.has(key)) || (mayBeShopping && isShopping(desk, bill, outflow))) continue;
     for (const key of keys) asked.add(key);
     bill.ties.push(
       newTie(outflow.row, { dueDate, role: 'question', basis: 'amount', dueCents: bill.lessons.amountCents }),
@@ -46,17 +46,20 @@ function resembling(desk: Desk, bill: Followed): Outflow[] {
     lessons.amountCents,
     ...ties.flatMap(({ part, dueDate }) => (part ? remainderOf(bill, dueDate) : [])),
   ];
-  const alike = new Set([
-    ...outflows.toPayee(lessons.payee?.key),
-    ...outflows.sharingAWordWith(terms.name).filter((outflow) => bearsItsName(bill, outflow)),
-    ...amounts.flatMap((amount) => outflows.withinOnePercentOf(amount).filter(({ cents }) => cents === amount)),
-  ]);
-  return [...alike].filter(
-    (outflow) => !desk.holderOf(outflow) && !returns.has(outflow.row.id) && desk.mayConsider(bill, outflow),
+  const isFree = (outflow: Outflow): boolean =>
+    desk.mayConsider(bill, outflow) && !desk.holderOf(outflow) && !returns.has(outflow.row.id);
+  const exact = amounts.flatMap((amount) =>
+    outflows.withinOnePercentOf(amount).filter(({ cents }) => cents === amount),
   );
+  const alike = new Set([
+    ...outflows.toPayee(lessons.payee?.key).filter(isFree),
+    ...outflows.sharingAWordWith(terms.name).filter((outflow) => isFree(outflow) && bearsItsName(bill, outflow)),
+    ...exact.filter(isFree),
+  ]);
+  return [...alike];
 }
 
-function likelyFor(desk: Desk, bill: Followed, outflow: Outflow, openDates: readonly Day[]): Likely | undefined {
+function likelyFor(bill: Followed, outflow: Outflow, openDates: readonly Day[]): Likely | undefined {
   const { row, cents } = outflow;
   const { amountCents, payee } = bill.lessons;
   const toPayee = namesPayee(row, payee?.key ?? null);
@@ -66,10 +69,10 @@ function likelyFor(desk: Desk, bill: Followed, outflow: Outflow, openDates: read
 
   const onTime = daysApart(dueDate, row.date) <= DAYS_ON_TIME;
   if (onTime && cents === remainderOf(bill, dueDate) && !(payee && readsAsCash(row))) {
-    return { bill, outflow, dueDate, rank: known ? 0 : 2 };
+    return { bill, outflow, dueDate, rank: known ? 0 : 2, mayBeShopping: false };
   }
   const mayBeARise = toPayee && onTime && cents > amountCents && cents * 4 <= amountCents * 5;
-  return known && (mayBeARise || !isShopping(desk, bill, outflow)) ? { bill, outflow, dueDate, rank: 1 } : undefined;
+  return known ? { bill, outflow, dueDate, rank: 1, mayBeShopping: !mayBeARise } : undefined;
 }
 
 /** Once its payee is known, one shared word is a coincidence. */

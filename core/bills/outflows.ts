@@ -60,7 +60,7 @@ export class Outflows {
   }
 
   sharingAWordWith(name: string): Outflow[] {
-    return [...tellingWords(name)].flatMap((word) => this.byWord.get(word) ?? []);
+    return ([] as Outflow[]).concat(...[...tellingWords(name)].map((word) => this.byWord.get(word) ?? []));
   }
 
   withinOnePercentOf(cents: number): Outflow[] {

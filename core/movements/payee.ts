@@ -125,10 +125,12 @@ const cutAlike = (word: string, other = ''): boolean =>
   word === other ||
   (Math.min(word.length, other.length) >= SHORTEST_CUT.word && (word.startsWith(other) || other.startsWith(word)));
 
+const wordsOfKey = remembering((key) => key.split(' '));
+
 export function sameKey(one: PayeeKey | null, other: PayeeKey | null): boolean {
   if (one === null || other === null || one[0] !== other[0]) return false;
   if (one === other) return true;
-  const [words, others] = [one.split(' '), other.split(' ')];
+  const [words, others] = [wordsOfKey(one), wordsOfKey(other)];
   if (opens(words, others) || opens(others, words)) return true;
   const [few, many] = words.length <= others.length ? [words, others] : [others, words];
   return few.length > 1 && few[0] === many[0] && few.every((word, index) => cutAlike(word, many[index]));

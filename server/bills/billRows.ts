@@ -21,21 +21,21 @@ const sharedOf = (row: Row<'bills'>): Omit<BillTerms, 'typed' | 'varies'> => ({
   notYetOn: row.not_yet_on,
 });
 
-export const billOfRow = (row: Row<'bills'>): Bill => ({
-  ...sharedOf(row),
-  amountCents: row.amount_cents,
-  dueDay: row.due_day,
-  varies: row.varies === 1,
-  payee: row.payee,
-  category: row.category,
-  lastSettled: row.last_settled,
-});
+export const billOfRow = (row: Row<'bills'>): Bill =>
+  Object.assign(sharedOf(row), {
+    amountCents: row.amount_cents,
+    dueDay: row.due_day,
+    varies: row.varies === 1,
+    payee: row.payee,
+    category: row.category,
+    lastSettled: row.last_settled,
+  });
 
-export const termsOfRow = (row: Row<'bills'>): BillTerms => ({
-  ...sharedOf(row),
-  varies: row.said_to_vary === 1,
-  typed: { cents: row.typed_cents, today: row.typed_on, arrival: row.typed_arrival },
-});
+export const termsOfRow = (row: Row<'bills'>): BillTerms =>
+  Object.assign(sharedOf(row), {
+    varies: row.said_to_vary === 1,
+    typed: { cents: row.typed_cents, today: row.typed_on, arrival: row.typed_arrival },
+  });
 
 export const missedOfRow = ({ missed }: Row<'bills'>): Day[] => (missed ? missed.split(' ') : []);
 

@@ -4,7 +4,6 @@ import {
   type Expression,
   type Insertable,
   PostgresAdapter,
-  type RawBuilder,
   type SelectQueryBuilder,
   sql,
   type SqlBool,
@@ -25,14 +24,6 @@ export function isAnyOf(db: Db, column: string, values: readonly string[] | read
 /** Whether a column holds this plain text. No character in it is a wildcard. */
 export function holdsText(db: Db, column: string, text: string): Expression<SqlBool> {
   return sql`${sql.raw(isPostgres(db) ? 'strpos' : 'instr')}(${sql.ref(column)}, ${text}) > 0`;
-}
-
-/** All the rows of a query as one JSON text, a list of lists. For thousands of rows it is twice as quick to read. */
-export function rowsAsJson(db: Db, columns: readonly string[]): RawBuilder<string | null> {
-  const values = sql.raw(`"${columns.join('", "')}"`);
-  return isPostgres(db)
-    ? sql`json_agg(json_build_array(${values}))::text`
-    : sql`json_group_array(json_array(${values}))`;
 }
 
 /** Passes over the rows that another process is claiming. SQLite has one writer at a time and needs nothing. */

@@ -59,22 +59,42 @@ class WriteLockingDriver extends SqliteDriver {
 const bindable = (values: readonly unknown[]): readonly unknown[] =>
   values.some(Array.isArray) ? values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value)) : values;
 
+/** Rows are read as lists and named here, which takes less than half as long as the library takes to make objects. */
+function namingColumns(statement: BetterSqlite.Statement): (values: unknown) => object {
+  let names: string[] = [];
+  let blank: Record<string, unknown> = {};
+  return (row) => {
+    const values = row as unknown[];
+    // For the first row, and again if a migration has changed what `*` stands for.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const named = { ...blank };
+    for (let index = 0; index < names.length; index++) named[names[index]!] = values[index];
+    return named;
+  };
+}
+
+function statementOf(statement: BetterSqlite.Statement): SqliteStatement {
+  const named = namingColumns(statement.reader ? statement.raw() : statement);
+  return {
+    reader: statement.reader,
+    all: (values) => statement.all(bindable(values)).map(named),
+    run: (values) => statement.run(bindable(values)),
+    *iterate(values) {
+      for (const row of statement.iterate(bindable(values))) yield named(row);
+    },
+  };
+}
+
 function withCachedStatements(file: BetterSqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, BetterSqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     maxSize: 400_000,
     sizeCalculation: (_statement, text) => text.length,
-    memoMethod: (text) => file.prepare(text),
+    memoMethod: (text) => statementOf(file.prepare(text)),
   });
-  function prepare(text: string): SqliteStatement {
-    const statement = statements.memo(text);
-    return {
-      reader: statement.reader,
-      all: (values) => statement.all(bindable(values)),
-      run: (values) => statement.run(bindable(values)),
-      iterate: (values) => statement.iterate(bindable(values)),
-    };
-  }
-  return { prepare, close: () => file.close() };
+  return { prepare: (text) => statements.memo(text), close: () => file.close() };
 }
 
 /** Changing the journal mode does not wait its turn as other statements do, so processes that start together retry. */

@@ -75,7 +75,10 @@ export function pushRoutes(app: FastifyInstance, context: Context, channel: Outb
   });
 
   app.get('/push/recent', async ({ member }): Promise<Listing<PushMessage>> => {
-    const rows = await outboxOf(context.db, member.id).orderBy('position', 'desc').limit(PAGE_SIZE).execute();
+    const rows = await outboxOf(context.reader.free(), member.id)
+      .orderBy('position', 'desc')
+      .limit(PAGE_SIZE)
+      .execute();
     return { items: rows.map(messageOf) };
   });
 
