@@ -41,10 +41,8 @@ export function countedAccounts(accounts: readonly Account[], institutions: read
 export const withoutBalance = (counted: readonly Account[]): Account[] =>
   counted.filter(({ balanceKnown }) => !balanceKnown);
 
-export function whyNoNumber(counted: readonly Account[]): 'noAccount' | 'noCheckingBalance' | null {
-  if (!counted.length) return 'noAccount';
+/** Cards alone make a number only when no checking is included. */
+export function makeANumber(counted: readonly Account[]): boolean {
   const checking = counted.filter(({ type }) => type === 'checking');
-  return checking.length && !checking.some(({ balanceKnown }) => balanceKnown) ? 'noCheckingBalance' : null;
+  return checking.length ? checking.some(({ balanceKnown }) => balanceKnown) : counted.length > 0;
 }
-
-export const makeANumber = (counted: readonly Account[]): boolean => whyNoNumber(counted) === null;

@@ -57,6 +57,8 @@ export function candidatePairs(login: Login, holdings: HoldingRows, now: Millis)
 
 const sameName: Fits = (one, other) => one.name.toLowerCase() === other.name.toLowerCase();
 const sameMask: Fits = (one, other) => one.mask !== null && one.mask === other.mask;
+const shareMaskOrName: Fits = (one, other) =>
+  areOfOneType(one, other) && (sameMask(one, other) || sameName(one, other));
 const sameBalance: Fits = (one, other) =>
   (one.current_cents !== null && one.current_cents === other.current_cents) ||
   (!one.debt && one.available_cents !== null && one.available_cents === other.available_cents);
@@ -94,10 +96,7 @@ export function recognise(
   sure.inOrder((older, newer) => sameLabel(older, newer) && areOfOneType(older, newer) && sameBalance(older, newer));
   sure.inOrder((older, newer) => sameLabel(older, newer) && areOfOneType(older, newer));
   sure.inOrder(sameLabel);
-  sure.ifAlone(
-    (older, newer) =>
-      isSucceededBy(older, newer) && areOfOneType(older, newer) && (sameMask(older, newer) || sameName(older, newer)),
-  );
+  sure.ifAlone((older, newer) => isSucceededBy(older, newer) && shareMaskOrName(older, newer));
   sure.inOrder((older, newer) => areOfOneType(older, newer) && overlapOf(older, newer).same);
   sure.inOrder((older, newer) => {
     // Joining revokes a connection, so while one at another bank still works the member is asked instead.
@@ -147,4 +146,12 @@ function pairWithLost(
   likely.inOrder((older, newer) => sameMask(older, newer) && hasProof(older, newer));
   likely.inOrder((older, newer) => sameName(older, newer) && hasProof(older, newer));
   return likely.pairs;
+}
+
+/** For two logins that the member says are one. */
+export function pairsWithinOneLogin(accounts: readonly AccountRow[], olderId: string, newerId: string): AccountPair[] {
+  const openIn = (id: string): AccountRow[] => accounts.filter((each) => each.institution_id === id && !each.closed);
+  const pairer = createPairer(openIn(olderId).flatMap((older) => openIn(newerId).map((newer) => ({ older, newer }))));
+  pairer.ifAlone((older, newer) => mayBeOne(older, newer) && shareMaskOrName(older, newer));
+  return pairer.pairs;
 }

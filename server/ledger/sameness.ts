@@ -5,14 +5,14 @@ import { isAnyOf } from '../db/portable';
 import type { AccountRow } from '../db/tables/ledger';
 import { conflict, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
-import { areOfOneType, isInList, mayReplace } from '../members/doubts';
+import { isInList, mayReplace } from '../members/doubts';
 import { followLedger } from '../members/following';
 import { accountOf, readHoldingRows } from '../members/holdings';
 import { type MemberView, viewWithin } from '../members/readMember';
 import { findAccount, ownAccount, saveAccount } from './accountStore';
 import { joinAccounts, readAndPlanJoin } from './joinAccounts';
 import { replaceLogin } from './logins';
-import type { AccountPair } from './recognising';
+import { type AccountPair, pairsWithinOneLogin } from './recognising';
 
 function byAge(one: AccountRow, other: AccountRow): AccountPair {
   const isOlder = one.appeared_at === other.appeared_at ? one.id < other.id : one.appeared_at < other.appeared_at;
@@ -63,16 +63,7 @@ export async function answerAboutLogins(change: MemberChange, ids: [string, stri
   if (!newer || !older || !mayReplace(newer, older)) return;
 
   if (same) {
-    const openIn = (id: string): AccountRow[] => accounts.filter((each) => each.institution_id === id && !each.closed);
-    const pairs = openIn(older.id).flatMap((one) =>
-      openIn(newer.id)
-        .filter((other) => other.appeared_at > one.appeared_at && areOfOneType(one, other))
-        .filter((other) => one.name === other.name || (one.mask !== null && one.mask === other.mask))
-        .map((other) => ({ older: one, newer: other })),
-    );
-    const isAlone = (pair: AccountPair): boolean =>
-      pairs.every((each) => each === pair || (each.older !== pair.older && each.newer !== pair.newer));
-    for (const pair of pairs.filter(isAlone)) await joinAccounts(change, pair, true);
+    for (const pair of pairsWithinOneLogin(accounts, older.id, newer.id)) await joinAccounts(change, pair, true);
     await replaceLogin(change, older, newer.id);
     // A sync under the id that has gone can no longer save.
     await tx

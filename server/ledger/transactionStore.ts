@@ -9,6 +9,8 @@ import { mergeRecords } from './merging';
 import type { LedgerPlan } from './plan';
 import { mapInTurns, slicesInTurns } from './turns';
 
+const ROWS_PER_WRITE = 500;
+
 const searchable = remembering(foldText);
 
 const noteArrivals = prepared((tx, { memberId, last }: OfMember & { last: number }) =>
@@ -29,10 +31,14 @@ export async function savePlan(
   };
   let written = 0;
   const write = (rows: FeedRow[], overwriting: (keyof ReturnType<typeof complete>)[]): Promise<void> =>
-    slicesInTurns(rows, async (some) => {
-      await insertMany(tx, 'transactions', some.map(complete), overwriting);
-      onProgress?.((written += some.length));
-    });
+    slicesInTurns(
+      rows,
+      async (some) => {
+        await insertMany(tx, 'transactions', some.map(complete), overwriting);
+        onProgress?.((written += some.length));
+      },
+      ROWS_PER_WRITE,
+    );
 
   if (merged.length) await mergeRecords(change, new Map(), merged);
   // Writing a column rewrites its indexes, even when its value stays.
