@@ -30,6 +30,33 @@ const CASES: [string, PastMovement[][], string[]][] = [
     [past('Quill', -29, ['2027-01-19', '2027-02-16'])],
     ['Quill 29 month 2027-03-16'],
   ],
+  [
+    'so are two that are a quarter apart',
+    [past('Heron', [-84, -84.4], ['2026-10-20', '2027-01-20'])],
+    ['Heron 84.4 threeMonths 2027-04-20'],
+  ],
+  [
+    'three that keep their day may differ widely',
+    [past('Heron', [-62.1, -127.4, -89.8], ['2026-12-18', '2027-01-19', '2027-02-17'])],
+    ['Heron ~127.4 month 2027-03-17'],
+  ],
+  [
+    'a yearly price stands out among purchases',
+    [
+      past('Amazon', -139, ['2025-06-18', '2026-06-18']),
+      past(
+        'Amazon',
+        [-33, -71, -8, -15.4, -22, -64],
+        ['2025-12-20', '2026-03-03', '2026-08-20', '2027-02-03', '2027-02-16', '2027-03-01'],
+      ),
+    ],
+    ['Amazon 139 year 2027-06-18'],
+  ],
+  [
+    'a small weekly subscription is no treat',
+    [past('Quill', -6.99, every(7, 6, '2027-03-09')), past('Juniper', -4.75, every(7, 6, '2027-03-09'))],
+    ['Quill 6.99 week 2027-03-16'],
+  ],
   ['two unlike payments are not', [past('Harbor', [-61, -24], ['2027-01-22', '2027-02-22'])], []],
   [
     'payments slip across the end of a month',

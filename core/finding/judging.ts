@@ -7,6 +7,7 @@ import type { Mark, Party } from './parties';
 import { apart, lastDayDue, type Run } from './runs';
 
 const ENOUGH = 3.4;
+const PLAIN_SLIP_DAYS = 2;
 const LARGE_CENTS = 150_00;
 /** Bills that vary are seldom for less. */
 const SMALLEST_VARYING_CENTS = 30_00;
@@ -49,12 +50,19 @@ export function isVarying(run: Pick<Run, 'marks'>): boolean {
 
 const repeatsIn = (run: Run): number => changesIn(run, 12).filter((change) => change === 0).length;
 
+/** A subscription's price, taken on the very day, and nothing else. */
+const isLikeClockwork = ({ marks, slips, turns, strays }: Run): boolean =>
+  marks.length > 3 &&
+  strays === 0 &&
+  marks.every(({ cents }, index) => cents % 100 === 99 && slips[index] === 0 && turns[index] === index);
+
 /** Groceries, fuel and Friday's pizza keep a weekly rhythm too. A weekly bill has a set price or a bill's name. */
 export function isHabit(run: Run): boolean {
   if (run.beat.months > 0) return false;
   const sort = sortOf(run);
   if (sort === 'billed') return false;
-  if (sort !== 'unknown' || run.marks[0]!.cents < SMALLEST_WEEKLY_CENTS) return true;
+  if (sort !== 'unknown') return true;
+  if (run.marks[0]!.cents < SMALLEST_WEEKLY_CENTS) return !isLikeClockwork(run);
   const changes = changesIn(run, 12);
   const missedTurns = run.turns[changes.length]! - changes.length;
   const loose = missedTurns * 4 > changes.length || run.strays * 2 > run.marks.length;
@@ -145,11 +153,23 @@ function evidenceOfOthers(run: Run, sort: Sort, others: number, named: boolean):
   return chance - untidy * blame - (named || isLarge(run) ? 0 : 1.5);
 }
 
+/** Nothing about it needs weighing: it keeps every date, and has its payee to itself or a sizeable price of its own. */
+function isPlain(run: Run, sort: Sort, others: number): boolean {
+  const { marks, turns, slips, beat, equalStrays } = run;
+  const keepsItsDates = turns.at(-1) === marks.length - 1 && Math.max(...slips) <= PLAIN_SLIP_DAYS;
+  if (!keepsItsDates || beat.months === 0 || sort === 'consumed') return false;
+  const sizeable = marks[0]!.cents >= SMALLEST_VARYING_CENTS;
+  const mostChange = Math.max(...changesIn(run, 12));
+  if (others > 0) return beat.months === 12 && sizeable && mostChange === 0 && equalStrays === 0 && slips[1]! <= 1;
+  return sort !== 'shop' && (mostChange <= 0.01 || (sizeable && marks.length > 2));
+}
+
 /** `others` counts the party's movements, at any time, that belong to no bill found so far nor to this run. */
 export function isBill(run: Run, { payee }: Party, others: number): boolean {
   const sort = sortOf(run);
   const named = payee !== null;
   if (!couldBeBill(run, sort, named)) return false;
+  if (named && isPlain(run, sort, others)) return true;
   // A small bill is collected by a machine, on time. A haircut is only roughly monthly.
   const lateness = sort === 'billed' || isLarge(run) ? 0 : run.slips.filter((slip) => slip >= 3).length * 0.9;
   const known = LEANING[sort] + evidenceOfAmounts(run, sort) + evidenceOfOthers(run, sort, others, named);
