@@ -55,7 +55,7 @@ export async function applyBatch(change: MemberChange, batch: Batch, hooks: Batc
       : { plan: await planAndBalanceFeed(change, batch), placed: [] };
   await savePlan(change, plan, hooks.onProgress);
   await hooks.beforeFollowing?.(placed);
-  const news = await newsOf(plan);
+  const news = await newsOf(plan, change.today);
   await followLedger(change, { ...news, reshaped: news.reshaped || (batch.source === 'feed' && batch.reshaped) });
   return placed;
 }

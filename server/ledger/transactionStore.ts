@@ -1,3 +1,4 @@
+import { type Day, shiftDay } from '../../core/days';
 import { foldText, remembering } from '../../core/text';
 import { insertMany } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
@@ -7,7 +8,7 @@ import { movementOf } from '../transactions/transactionRows';
 import type { FeedRow } from './drafts';
 import { mergeRecords } from './merging';
 import type { LedgerPlan } from './plan';
-import { mapInTurns, slicesInTurns } from './turns';
+import { filterInTurns, mapInTurns, slicesInTurns } from './turns';
 
 const ROWS_PER_WRITE = 500;
 
@@ -60,11 +61,20 @@ const entryOf = (row: FeedRow): LedgerEntry =>
     state: row.state,
   });
 
-const TOLD_COLUMNS = ['amount_cents', 'merchant', 'bank_text', 'category', 'date', 'pending', 'released_from'] as const;
+const MONEY_COLUMNS = ['amount_cents', 'pending', 'released_from'] as const;
+const WORDING_COLUMNS = ['merchant', 'bank_text', 'category', 'date'] as const;
+/** Bills and flags for anything older were settled long ago. */
+const DAYS_OF_INTEREST = 120;
 
-/** A row that only got a new id is no news. */
-export async function newsOf({ added, changed, alerts, merged }: LedgerPlan): Promise<Omit<LedgerNews, 'upgraded'>> {
-  const told = changed.filter(({ stored, row }) => TOLD_COLUMNS.some((column) => stored[column] !== row[column]));
+/** A row that only got a new id is no news, and nor is old history that a new connection words a little differently. */
+export async function newsOf(plan: LedgerPlan, today: Day): Promise<Omit<LedgerNews, 'upgraded'>> {
+  const { added, changed, alerts, merged } = plan;
+  const recentFrom = shiftDay(today, -DAYS_OF_INTEREST);
+  const told = await filterInTurns(changed, ({ stored, row }) => {
+    const differs = (column: keyof FeedRow): boolean => stored[column] !== row[column];
+    const isRetoldHistory = differs('generation') && row.date < recentFrom;
+    return MONEY_COLUMNS.some(differs) || (!isRetoldHistory && WORDING_COLUMNS.some(differs));
+  });
   return {
     added: await mapInTurns(added, entryOf),
     changed: await mapInTurns(told, ({ stored, row }) => ({ before: entryOf(stored), after: entryOf(row) })),
