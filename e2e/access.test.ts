@@ -42,7 +42,8 @@ test('every screen and sheet passes axe in light and dark, fits 320 points and h
     ['home', 'Days ahead'],
     ['formula', 'Accounts to count'],
     ['bills', 'Coming up'],
-    [{ press: /^Phone/ }, 'Edit bill'],
+    [{ press: /^Phone/ }, 'To pay'],
+    [{ press: /^March/ }, /^Choose the payment/],
     [{ press: /^Choose the payment/ }, 'What paid Phone?'],
     ['bill', 'Due day'],
     ['inbox', 'Corner Grocer'],
@@ -54,7 +55,7 @@ test('every screen and sheet passes axe in light and dark, fits 320 points and h
     [{ press: 'Close' }, 'From Sam'],
     [{ press: 'Edit' }, 'Edit reminder'],
     ['accounts', 'Rainy Day'],
-    [{ press: /^Rainy Day/ }, 'What type of account is this?'],
+    [{ press: 'Manage Rainy Day' }, 'What type of account is this?'],
     ['accounts', 'Rainy Day'],
     [{ press: 'Manage Pine Bank' }, 'Remove this bank'],
     ['link', 'Find your bank'],
@@ -126,8 +127,12 @@ test('the focus follows the keyboard into a page or a sheet, and back out', asyn
   await button('Bills').press('Enter');
   await focusIsOn(title('Bills'));
   await button(/^Phone/).press('Enter');
+  await focusIsOn(title('Phone'));
+  await button(/^March/).press('Enter');
   await focusIsOn(page.getByRole('dialog').getByRole('button', { name: 'Close' }));
   await page.keyboard.press('Escape');
+  await focusIsOn(button(/^March/));
+  await button('Back').press('Enter');
   await focusIsOn(button(/^Phone/));
   await button('Back').press('Enter');
   await focusIsOn(button('Bills'));

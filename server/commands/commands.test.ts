@@ -41,6 +41,7 @@ async function memberWithHistory(server: TestServer) {
   );
   await me.call('POST', `/transactions/${id}/reminder`, { dueDate: '2199-01-01', fromWhom: 'Sam' });
   await me.call('POST', '/bills', { name: 'Phone', amountCents: 100, dueDay: 20, accountId: bank.checking });
+  await eventually(async () => assert.equal((await me.snapshot()).offers.looking, false));
   return { token: me.token, snapshot: await me.snapshot() };
 }
 
@@ -113,7 +114,11 @@ test('while sign-ups are by invite, a code lets its own email in, once', async (
   const [, code = ''] = /Invite code: (\S+)/.exec((await run(['invite', 'Guest@example.com'])).output)!;
   const signUpAs = (email: string, inviteCode?: string) =>
     visitor.attempt('POST', '/auth/signup', { email, password: PASSWORD, inviteCode });
-  for (const refused of [signUpAs('guest@example.com'), signUpAs('other@example.com', code), signUpAs('guest@example.com', 'abcd')]) {
+  for (const refused of [
+    signUpAs('guest@example.com'),
+    signUpAs('other@example.com', code),
+    signUpAs('guest@example.com', 'abcd'),
+  ]) {
     const { status, body } = await refused;
     assert.deepEqual([status, Object.keys(body.error.fields)], [403, ['inviteCode']]);
   }
@@ -137,7 +142,10 @@ test('the doctor passes a sound installation, and names what is wrong with anoth
   );
   const wrong = { PUBLIC_URL: server.url, ...plaid.env, PLAID_SECRET: 'mistyped', ENCRYPTION_KEY: 'x'.repeat(32) };
   const { code, output } = await run(['doctor'], wrong);
-  assert.deepEqual([code, output.match(/(?<=^FIX +)\w[^:]+/gm)], [1, ['Key', 'Syncs', 'Public address', 'Bank provider']]);
+  assert.deepEqual(
+    [code, output.match(/(?<=^FIX +)\w[^:]+/gm)],
+    [1, ['Key', 'Syncs', 'Public address', 'Bank provider']],
+  );
   assert.match(output, /1 of 1 bank overdue/);
 });
 

@@ -10,6 +10,9 @@ import {
 import { skipLocked } from '../db/portable';
 import type { Db, Row, Tables } from '../db/tables';
 
+/** The time of a row that is never to come due. */
+export const NEVER = Number.MAX_SAFE_INTEGER;
+
 /** Between the machines that share a database. */
 const CLOCKS_DIFFER_MS = 5 * 60_000;
 
@@ -47,7 +50,7 @@ export function dueRows<Table extends keyof Tables>(db: Db, rows: DueRows<Table>
   async function recallBeyond(column: string | undefined, longestMs: number | undefined): Promise<void> {
     if (!column || !longestMs) return;
     const now = Date.now();
-    const astray = sql<SqlBool>`${sql.ref(column)} > ${now + longestMs + CLOCKS_DIFFER_MS}`;
+    const astray = sql<SqlBool>`${sql.ref(column)} between ${now + longestMs + CLOCKS_DIFFER_MS} and ${NEVER - 1}`;
     // Read first, so that an idle server takes no write lock.
     if (
       !(await waiting

@@ -8,6 +8,7 @@ import { newId } from '../db/ids';
 import type { Db } from '../db/tables';
 import type { AccountRow } from '../db/tables/ledger';
 import { conflict, limitReached } from '../http/refusals';
+import { NEVER } from '../jobs/dueRows';
 import type { MemberChange } from '../members/changeMember';
 import { isKeptByHand, keptByHandId } from '../members/doubts';
 import { accountOf, readHoldingRows } from '../members/holdings';
@@ -77,7 +78,7 @@ async function holderOfKeptAccounts({ tx, member }: MemberChange): Promise<strin
       sealed_token: '',
       name: 'Kept by hand',
       status: 'active',
-      next_sync_at: Number.MAX_SAFE_INTEGER,
+      next_sync_at: NEVER,
       failures: 0,
       created_at: Date.now(),
     })

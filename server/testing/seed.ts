@@ -9,6 +9,7 @@ import { toFlag } from '../db/columns';
 import { newId } from '../db/ids';
 import { insertMany, isAnyOf } from '../db/portable';
 import type { Db, Row } from '../db/tables';
+import { NEVER } from '../jobs/dueRows';
 import { changeMember } from '../members/changeMember';
 import { followLedger } from '../members/following';
 import { transactionOf } from '../transactions/transactionRows';
@@ -26,8 +27,6 @@ interface SeededTransaction {
   bankText?: string;
   category?: MovementCategory;
 }
-
-const NEVER = Number.MAX_SAFE_INTEGER;
 
 async function readEntries(tx: Db, ids: string[]) {
   const rows = tx
