@@ -5,6 +5,7 @@ import {
   ACCOUNT_NAMED,
   BANK_FEE,
   BANKING_WORD,
+  BILL_AS_A_THING,
   CARD_WAS_PAID,
   CASH,
   INTEREST,
@@ -77,6 +78,7 @@ export const readsAsOwnTransfer = (movement: Worded): boolean =>
 /** The merchant's words, apart from numbers and what banks put on any move of money. */
 export function wordsThatName({ merchant }: Pick<Worded, 'merchant'>): string[] {
   return wordingOf({ merchant })
+    .replace(BILL_AS_A_THING, '')
     .split(' ')
     .filter((word) => word && !BANKING_WORD.test(word));
 }

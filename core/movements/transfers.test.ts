@@ -27,6 +27,10 @@ test('two sides that read as a transfer or a card payment are one', () => {
     [out('Pine', { category: 'transfer' }), into('savings', 'Alder', { category: 'transfer' })],
     [out('PINE BANK EPAY'), into('card', 'PAYMENT - THANK YOU')],
     [out('Online Transfer'), into('card', 'Payment Received')],
+    [out('Withdrawal to Rainy Day XXXX0917'), into('savings', 'Deposit from Everyday Checking XXXX4821')],
+    [out('CARDMEMBER SERV WEB PYMT'), into('card', 'AUTO PAYMENT - THANKS')],
+    [out('BARCLAYCARD US DES:CREDITCARD ID:1'), into('card', 'Payment Received')],
+    [out('APPLECARD GSBANK PAYMENT'), into('card', 'ACH DEPOSIT INTERNET TRANSFER FROM ACCOUNT ENDING IN 4821')],
   ];
   assert.deepEqual(
     transfers.filter((sides) => pairs(...sides).length !== 1),
@@ -39,6 +43,7 @@ test('equal amounts alone, a friend, a refund, one account or six days are not',
     [out('Lantern Noodles', { accountId: 'card' }), into('checking', 'Transfer from Sam')],
     [out('Pine Street Deli'), into('savings', 'Transfer in')],
     [out('Transfer to Sam'), into('savings', 'Transfer from Jo')],
+    [out('Transfer to Sam'), into('savings', 'Transfer from Bill')],
     [out('Zelle Transfer'), into('savings', 'Transfer in')],
     [out('Withdrawal'), into('savings', 'Deposit')],
     [out('ATM withdrawal'), into('savings', 'Transfer in')],

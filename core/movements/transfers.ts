@@ -57,7 +57,9 @@ export function possibleSides<Side extends Movement>(movements: readonly Side[],
 function fitOf(side: Movement, here: OwnAccount, there: OwnAccount, toACard: boolean): number {
   const ownNames = [...namesOf(here), ...namesOf(there)];
   if (!couldBeASide(side, ownNames)) return 0;
-  if (!saysSo(side)) return POSSIBLE;
+  // "Deposit from Everyday Checking" says where from, though not that it is a transfer.
+  const points = /\b(?:to|from)\b/.test(wordingOf(side)) && wordsThatName(side).length > 0;
+  if (!saysSo(side) && !points) return POSSIBLE;
   if (!toACard && readsAsCardPayment(side)) return 0;
   const hasDigits = there.mask !== null && wordingOf(side).includes(there.mask.toLowerCase());
   if (hasDigits || (namesOnly(side, ownNames) && wordsThatName(side).length > 0)) return SAID_WHERE;

@@ -45,18 +45,21 @@ export const TRANSFER = wholeWords(`${MOVE}, (?:to|from|frm)(?: my)? ${OWN_ACCOU
 export const ACCOUNT_NAMED = wholeWords(`${OWN_ACCOUNT}, (?:to|from|frm) x*\\d+`);
 export const PAYS_A_CARD = wholeWords(`(?<!(?:debit|check|recurring|^) ?)${CARD}(?: \\w+){0,2} ${PAYMENT},
   ^${CARD}(?: \\d+)? ${PAYMENT}(?= ?$| \\|| \\d), ${PAYMENT} to(?: \\w+){0,3} ${CARD}, crcardpmt, ccpymt,
-  ${CARD_ISSUER}(?: (?:des|ach|online|mobile|bank|e|web))* ${PAYMENT}`);
-export const CARD_WAS_PAID = wholeWords(`${PAYMENT} (?:received|thank|thankyou), thank you, ^${PAYMENT}(?= ?$| \\|),
+  storecrd, cardmember serv\\w*, ${CARD_ISSUER}(?: \\w+){0,2} credit ?card(?= ?$| \\|| id),
+  ${CARD_ISSUER}(?: (?:des|ach|online|mobile|bank|gsbank|e|web))* ${PAYMENT}`);
+export const CARD_WAS_PAID = wholeWords(`${PAYMENT} (?:received|thanks?|thankyou), thank you, ^${PAYMENT}(?= ?$| \\|),
   (?:automatic|online|internet|mobile|electronic|ach|autopay|card|phone) ${PAYMENT}, auto ?pay, directpay`);
 export const CASH = wholeWords('atm, cash e?withdrawal, (?:teller|branch|counter) withdrawal, cash advance');
 export const PAY = wholeWords('payroll, paycheck, salary, wages, direct dep\\w*, dir dep, dirdep, net pay');
 export const RETURNED = wholeWords(`returned, reversed, reversal, unpaid item, bounced, paymentret,
   (?:ach|check|item|nsf|${PAYMENT}) (?:return|rtn|ret), (?:return|rtn) (?:of|ach|check|item|${PAYMENT})`);
+/** "From Bill" names someone. */
+export const BILL_AS_A_THING = /(?<!\b(?:to|from) )\bbill\b|\bbill(?= pay)/g;
 /** Words that banks put on any move of money, and that name no one. */
 export const BANKING_WORD = new RegExp(
   `^${oneOf(`${PAYMENT}, ${MOVE}, ${OWN_ACCOUNT}, ${CARD}, deposit, withdrawal, credit, debit, online, mobile, internet,
-    electronic, automatic, recurring, scheduled, external, internal, ach, web, ppd, funds?, bank, banking, bill, to, from,
-    in, out, my, ref, id, x+, .*\d.*`)}$`,
+    electronic, automatic, recurring, scheduled, external, internal, ach, web, ppd, funds?, bank, banking, to, from,
+    in, out, my, ref, id, dda, ccd, ending, received, standard, direct, x+, .*\\d.*`)}$`,
 );
 
 /** The first that fits wins, so "Uber Eats" comes before "Uber" and "Gas & Electric" before "Gas". */

@@ -18,10 +18,18 @@ test('pay, interest, the member’s own transfers and a shop’s refund are neve
     'ALDER PAYROLL',
     'Interest paid',
     'Transfer from Savings',
+    'Online Transfer 0310',
     'Transfer from Rainy Day',
     'Wren Shoes',
   ];
-  const fromPeople = ['Zelle from Jo', 'Venmo', 'Zelle from Lee', 'Transfer from Lee', 'ACME PAYROLL EXPENSE REIMB'];
+  const fromPeople = [
+    'Zelle from Jo',
+    'Venmo',
+    'Zelle from Lee',
+    'Transfer from Bill',
+    'Transfer from David',
+    'ACME PAYROLL EXPENSE REIMB',
+  ];
   await bank.add(
     ...[...never, ...fromPeople].map((merchant) => ({ merchant, amountCents: 900_00 })),
     { merchant: 'Payment thank you', amountCents: 900_00, accountId: bank.card },
