@@ -1,11 +1,13 @@
 const ACCENTS = /[\u0300-\u036f]/g;
-const CARD_TERMINAL_PHRASES = /\b(?:debit|check) ?card\b/g;
 const INITIAL_WITH_HYPHEN = /\b(\p{L})-(?=\p{L})/gu;
+const CARD_TERMINAL_PHRASES =
+  /\b(?:(?:visa )?(?:debit|check) ?card|(?:pos|point of sale)(?: withdrawal)?|visa (?=dda|pur|debit))\b/g;
 
 /** Words that banks and people add to any name, so sharing one says nothing. */
 const FILLERS = new Set(
   `the and for from with payment payments pay paid pmt pymt autopay bill bills billpay monthly recurring online
-   purchase debit pos ach ppd web inc llc ltd corp com www card pending hold authorized preauth ref eft`.split(/\s+/),
+   purchase debit pos ach ppd web inc llc ltd corp com www card pending hold authorized preauth ref eft
+   authorization preauthorized temporary processing transaction dbt crd chkcard ckcd dda pur pin`.split(/\s+/),
 );
 
 const MOST_TEXTS_KEPT = 20_000;

@@ -77,4 +77,8 @@ test('names share a word unless it is a filler, and a short name counts whole', 
   assert.ok(!shareWord('AT&T', 'Lunch at T Bar'));
   assert.ok(!shareWord('Maple Card payment', 'JUNIPER CAFE CARD 4821 PAYMENT'));
   assert.ok(!shareWord('POS PENDING 4410', 'POS 4410 BIRCH BOOKS'));
+  for (const words of ['POINT OF SALE WITHDRAWAL', 'DBT CRD', 'VISA DDA PUR', 'TEMPORARY AUTHORIZATION']) {
+    assert.ok(!shareWord(`${words} FERN GYM`, `${words} BIRCH BOOKS`), words);
+  }
+  assert.ok(shareWord('Visa', 'PINE BANK VISA PAYMENT'));
 });
