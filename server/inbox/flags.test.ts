@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { shiftDay } from '../../core/days';
+import { table } from '../statements/testing/files';
+import { keptAccount } from '../statements/testing/keeper';
 import type { TestMember } from '../testing/client';
+import { linkedScene } from '../testing/feedScene';
 import { everyday } from '../testing/seed';
 import { listAll } from './testing/lists';
 
@@ -149,4 +152,14 @@ test('history is never flagged, and "Review all" leaves what is, however far dow
     [fee],
   );
   assert.deepEqual(await flagged(me), ['fee MONTHLY SERVICE FEE']);
+});
+
+test('an account kept by hand and the link that may be the same account do not make doubles of each other', async (t) => {
+  const { server, me } = await linkedScene(t);
+  const kept = await keptAccount(server, me);
+  await kept.take(table('Date,Description,Debit,Credit', '03/08/2027,WREN SHOES,45.00,'));
+  const oak = server.bank('Oak Bank', { checking: { name: 'Oak Checking', type: 'checking', balanceCents: 50_00 } });
+  oak.add('checking', -45_00, 'Wren Shoes', { date: '2027-03-08', past: true });
+  await server.link(me, oak);
+  assert.deepEqual([(await listAll(me)).length, await flagged(me)], [2, []]);
 });

@@ -20,7 +20,7 @@ import { readBillPayments } from '../bills/reading';
 import { isAnyOf } from '../db/portable';
 import type { Tables } from '../db/tables';
 import type { MemberChange } from '../members/changeMember';
-import type { LedgerFollower, LedgerNews } from '../members/following';
+import type { ChangeInView, LedgerFollower, LedgerNews } from '../members/following';
 import { readTransactions, transactionOf } from '../transactions/transactionRows';
 import { listTransactions } from './listing';
 import { paidLatelyUnderThisName, readPurchases, readPurchasesLike } from './purchases';
@@ -41,7 +41,7 @@ class Judge {
   private readonly judged: ReadonlySet<string>;
 
   constructor(
-    private readonly change: MemberChange,
+    private readonly change: ChangeInView,
     private readonly batch: Transaction[],
   ) {
     this.judged = new Set(batch.map(({ id }) => id));
@@ -72,8 +72,19 @@ class Judge {
   private async isDouble(charge: Transaction): Promise<boolean> {
     const first = this.nearby
       .get(String(charge.amountCents))
-      ?.find((other) => this.cameBefore(other, charge) && looksTheSame(charge, other));
+      ?.find(
+        (other) => this.cameBefore(other, charge) && looksTheSame(charge, other) && !this.mayBeRetold(charge, other),
+      );
     return first !== undefined && !(await this.isExpected(charge, first));
+  }
+
+  /** While the member has yet to say whether two accounts are one, both may be telling of one charge. */
+  private mayBeRetold(one: Transaction, other: Transaction): boolean {
+    const { accounts, accountDoubts = [] } = this.change;
+    const ids = accounts
+      .filter(({ id }) => id === one.accountId || id === other.accountId)
+      .flatMap(({ id, institutionId }) => [id, institutionId]);
+    return accountDoubts.some(({ olderId, newerId }) => ids.includes(olderId) && ids.includes(newerId));
   }
 
   private cameBefore(other: Transaction, charge: Transaction): boolean {
@@ -105,7 +116,7 @@ class Judge {
   }
 }
 
-async function judge(change: MemberChange, batch: Transaction[]): Promise<void> {
+async function judge(change: ChangeInView, batch: Transaction[]): Promise<void> {
   if (!batch.length) return;
   const judging = new Judge(change, batch);
   await judging.prepare();
