@@ -134,6 +134,29 @@ test('a card’s running balance is what is owed, whichever sign it has', async 
   }
 });
 
+test('a card is taken to be overpaid only where that cannot be its unused credit or its debt', async () => {
+  const closingOf = async (...rows: string[]) =>
+    (await read(table('Date,Description,Debit,Credit,Balance', ...rows), 'creditCard')).closing?.cents;
+  assert.equal(await closingOf('03/01/2027,A,5.00,,4500.00', '03/02/2027,B,50.00,,4450.00'), undefined);
+  assert.equal(await closingOf('03/01/2027,A,5.00,,105.00', '03/02/2027,B,,125.00,-20.00'), 20_00);
+  const unsigned = sample('checking.ofx')
+    .replaceAll('STMTRS', 'CCSTMTRS')
+    .replace(/<TRNAMT>(-?)/g, (_, sign) => `<TRNAMT>${sign ? '' : '-'}`);
+  assert.equal((await read(unsigned, 'creditCard', { spending: 'positive' })).closing, null);
+});
+
+test('Windows’ letters, headings in angle brackets and a weekday after the date are read', async () => {
+  const file = table(
+    '<Date>,<Description>,<Withdrawal Amount>,<Deposit Amount>',
+    '03/01/2027  Mon,JO\x92S CAF\xc9,-5.00,',
+  );
+  const { rows } = await read(Buffer.from(file, 'latin1'));
+  assert.deepEqual(
+    rows.map(({ date, merchant, amountCents }) => [date, merchant, amountCents]),
+    [['2027-03-01', 'JO’S CAFÉ', -5_00]],
+  );
+});
+
 test('the closing balance is found in any order of rows, and past rows that have none', async () => {
   const [headings, ...rows] = sample('checking.csv').trim().split('\n');
   await fc.assert(

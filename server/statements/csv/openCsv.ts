@@ -123,10 +123,14 @@ async function readCsv({ table, delimiter, layout, notes }: Csv, hints: ReadingH
   const isCurrent = stated && (stated.date ?? lastDay) >= lastDay;
   const cents = isCurrent ? stated.cents * balanceSign || 0 : closingCents(posted, order !== 0);
   const date = laterDay((isCurrent && stated.date) || '', lastDay);
-  // With no chain to show how a card's balance is signed, only the usual way is trusted.
-  const unsure = cents === null || !date || (onCard && !relation && cents > 0);
+  // Unused credit moves as an overpaid card's balance would, so that is believed only of a chain that also shows debt.
+  const showsDebt = relation !== 0 && posted.some(startsInDebt);
+  const unsure = cents === null || !date || (onCard && cents > 0 && !showsDebt);
   return { rows: await bareRows(rows), closing: unsure ? null : { cents, date }, type, mask: mask ?? maskIn(notes) };
 }
+
+const startsInDebt = ({ balanceCents, amountCents }: CsvRow): boolean =>
+  balanceCents !== null && balanceCents < amountCents;
 
 function typeShownBy(headings: readonly string[], rows: readonly CsvRow[]): AccountType {
   const roles = headings.map((heading) => meaningOf(heading)?.role);

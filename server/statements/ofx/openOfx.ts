@@ -95,7 +95,7 @@ async function readAccount(account: OfxAccount, { asker }: ReadingHints): Promis
   const isBackward = rows.some(
     ({ amountCents, kinds: [kind = ''] }) => amountCents > 0 && /^(?:DEBIT|CHECK)$/i.test(kind),
   );
-  applySigns(rows, {
+  const spending = applySigns(rows, {
     onCard: type === 'creditCard',
     usual: 'negative',
     proven: isBackward ? undefined : 'negative',
@@ -106,5 +106,7 @@ async function readAccount(account: OfxAccount, { asker }: ReadingHints): Promis
   const cents = readAmount(account.BALAMT ?? account.AVAILCASH ?? '', mark);
   const lastPosted = rows.findLast(({ pending }) => !pending)?.date ?? '';
   const date = laterDay(dayOf(account.DTASOF) ?? '', lastPosted);
-  return { rows: await bareRows(rows), closing: cents === null || !date ? null : { cents, date }, type };
+  // A card that signs its amounts in its own way may write what is owed either way.
+  const unsure = cents === null || !date || (type === 'creditCard' && spending !== 'negative' && cents > 0);
+  return { rows: await bareRows(rows), closing: unsure ? null : { cents, date }, type };
 }

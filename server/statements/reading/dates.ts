@@ -6,7 +6,8 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const MONTH_STEMS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH = `(?:${MONTH_STEMS.join('|')})[a-z]{0,6}`;
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
+const WEEKDAY_NAME = '(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*';
+const WEEKDAY = new RegExp(`^${WEEKDAY_NAME}\\.?,?\\s+|\\s${WEEKDAY_NAME}$`, 'i');
 const TIME = /(?:T|,?\s+(?:at\s+)?)\d{1,2}:\d\d.*$/i;
 const NUMBERS = /^(\d{1,4})([-/.])\s?(\d{1,2})\2\s?(\d{1,4})$/;
 const PACKED = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:\d{4}(?:\d\d)?(?:\.\d+)?)?(?:\s*\[.*\])?$/;
@@ -33,7 +34,7 @@ function dayOf(year = '', month = '', day = ''): Day | null {
 /** `order` matters only for a date that is all numbers and does not start with a whole year. */
 export function readDate(text: string, order: DateOrder = 'monthFirst'): Day | null {
   if (text.length > LONGEST) return null;
-  const bare = text.replace(WEEKDAY, '').replace(TIME, '');
+  const bare = text.replace(WEEKDAY, '').replace(TIME, '').trimEnd();
   const [, first = '', , second, third] = NUMBERS.exec(bare) ?? [];
   if (first.length === 4 || (first && order === 'yearFirst')) return dayOf(first, second, third);
   if (first) return order === 'dayFirst' ? dayOf(third, second, first) : dayOf(third, first, second);

@@ -19,7 +19,7 @@ export function directionOfKind(kind: string, onCard: boolean): number {
   const [comesIn, goesOut] = [KINDS.in.test(words), KINDS.out.test(words)];
   if (comesIn || goesOut) return Number(comesIn) - Number(goesOut);
   if (/^(?:bill )?payment$/i.test(kind)) return onCard ? 1 : -1;
-  return /^(?:pos|atm|debit.card)$/i.test(kind) ? -1 : 0;
+  return /^(?:pos|atm|debit.card|bill ?pay)$/i.test(kind) ? -1 : 0;
 }
 
 const TEXTS = {
