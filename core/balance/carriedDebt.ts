@@ -10,6 +10,7 @@ const DAYS_EARLY = 14;
 interface Lowering {
   billId: string;
   dueDate: Day;
+  paymentId: string | null;
   paidCents: number;
   /** The part that was paid before paying down began, and so takes nothing off. */
   earlierCents: number;
@@ -42,6 +43,8 @@ export interface CarriedDebt {
 export interface PlannedPayment {
   billId: string;
   dueDate: Day;
+  /** Its latest payment. */
+  paymentId: string | null;
   billCents: number;
   paidCents: number;
   /** The first side of its latest payment to arrive, in checking or on the card. Null if it was only marked paid. */
@@ -68,8 +71,8 @@ export function startPayingDown(
   carriedCents: number,
   { today, lastArrival, planned }: Pick<CardFacts, 'today' | 'lastArrival' | 'planned'>,
 ): CarriedDebt {
-  const lowerings = planned.map(({ billId, dueDate, paidCents }) => {
-    return { billId, dueDate, paidCents, earlierCents: paidCents, cents: 0 };
+  const lowerings = planned.map(({ billId, dueDate, paymentId, paidCents }) => {
+    return { billId, dueDate, paymentId, paidCents, earlierCents: paidCents, cents: 0 };
   });
   return {
     carriedCents,
@@ -104,10 +107,22 @@ export function newlyPaid({ lowerings }: PayDown, planned: readonly PlannedPayme
   return planned.filter((payment) => payment.dueDate >= earliest && payment.paidCents !== known.get(keyOf(payment)));
 }
 
+/** A payment lowers the debt once, also when its due date moves or another bill takes it. */
+function withPaymentsMoved(lowerings: readonly Lowering[], planned: readonly PlannedPayment[]): Lowering[] {
+  const taken = new Set(lowerings.map(keyOf));
+  return lowerings.map((lowering) => {
+    const moved = planned.find((payment) => payment.paymentId === lowering.paymentId && !taken.has(keyOf(payment)));
+    if (!moved?.paymentId || planned.some((payment) => keyOf(payment) === keyOf(lowering))) return lowering;
+    taken.add(keyOf(moved));
+    return { ...lowering, billId: moved.billId, dueDate: moved.dueDate };
+  });
+}
+
 export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFacts): CarriedDebt {
   const { today, lastArrival, owedCents, chargedCents, reversed, billIds, planned } = facts;
   const forgetBefore = shiftDay(today, -MEMORY_DAYS);
-  const lowerings = new Map(payDown.lowerings.map((lowering) => [keyOf(lowering), lowering]));
+  const known = withPaymentsMoved(payDown.lowerings, planned);
+  const lowerings = new Map(known.map((lowering) => [keyOf(lowering), lowering]));
   const falls = payDown.falls.map((fall) => ({ ...fall }));
   let cents = carriedCents + chargedCents;
 
@@ -125,15 +140,15 @@ export function followDebt({ carriedCents, payDown }: CarriedDebt, facts: CardFa
     cents += claimFalls(since, Math.max(payment.cents - putBackCents, 0));
   }
 
-  for (const payment of newlyPaid(payDown, planned, today)) {
-    const { billId, dueDate, paidCents, billCents } = payment;
+  for (const payment of newlyPaid({ ...payDown, lowerings: known }, planned, today)) {
+    const { billId, dueDate, paymentId, paidCents, billCents } = payment;
     const before = lowerings.get(keyOf(payment)) ?? { earlierCents: 0, cents: 0 };
     const earlierCents = cameAfter(payDown, payment) ? Math.min(before.earlierCents, paidCents) : paidCents;
     const lowers = Math.max(Math.min(paidCents, billCents) - earlierCents, 0);
     const more = lowers - before.cents;
     // The card can show a payment before its bill does, and one payment must not lower the debt twice.
     cents -= more - (more > 0 ? claimFalls(fallsSince(falls, payment), more) : 0);
-    lowerings.set(keyOf(payment), { billId, dueDate, paidCents, earlierCents, cents: lowers });
+    lowerings.set(keyOf(payment), { billId, dueDate, paymentId, paidCents, earlierCents, cents: lowers });
   }
 
   const fallCents = owedCents === null ? 0 : cents - Math.max(owedCents, 0);

@@ -6,6 +6,7 @@ import { MOST_DAYS_WAITING } from './calendar';
 import { type Claim, type Desk, relearn } from './desk';
 import { hasAnotherRhythm, isBusy, isRoughly, strangersAmong } from './strangers';
 import { BILL_LIMITS } from './limits';
+import { mayBeANamesake } from './namesakes';
 import { isInNameOf } from './naming';
 import { inLedgerOrder, type Outflow } from './outflows';
 import {
@@ -140,6 +141,7 @@ function claimOf(desk: Desk, bill: Followed, outflow: Outflow): Claim | undefine
   if (remainder < amountCents && Math.abs(cents - remainder) * 100 <= amountCents) return claim('part');
   if (isTooEarly(bill, dueDate, outflow.row.date) || isPaidForOtherThings(desk, bill, outflow, dueDate))
     return undefined;
+  if (mayBeANamesake(bill, outflow, dueDate)) return undefined;
   // Before the bill began, only what looks like its payment is worth keeping as one.
   if (dueDate < bill.terms.schedule.from && !isRoughly(bill, cents)) return undefined;
   if (varies) return isAQuarterOf(cents, amountCents) ? claim('whole') : undefined;

@@ -159,6 +159,20 @@ test('interest and fees join the carried debt, spending does not, and untying a 
   assert.deepEqual(await seen(decide('paid')), [780_00, 3980_00]);
 });
 
+test('a payment lowers the carried debt once, also when its bill gets a new day or is made again', async (t) => {
+  const server = await standIn(t);
+  for (const paid of [120_00, 500_00]) {
+    const { me, pine, id, after, payDown, leave, arrive } = await withCard(server, 4000_00);
+    await payDown();
+    await after(() => [leave(paid), arrive(paid)]);
+    const before = await after(() => pine.add('card', -100_00, 'Birch Books'));
+    assert.deepEqual(await after(() => me.call('PATCH', '/bills/plan', { dueDay: 14 })), before);
+    await me.call('DELETE', '/bills/plan');
+    const payment = { billId: 'again', amountCents: 120_00, dueDay: 13 };
+    assert.deepEqual(await after(() => me.call('PUT', '/settings', { cards: [{ id, payment }] })), before);
+  }
+});
+
 test('a payment from before paying down began is not taken off the debt again', async (t) => {
   const { after, payDown } = await withCard(await standIn(t), 4000_00, (pine) => {
     pine.add('checking', -120_00, 'Maple Card Payment', { date: '2027-03-08', past: true });

@@ -59,7 +59,8 @@ function plannedFor(cardId: string, billed: readonly CardBillPayment[], trace?: 
   return billed
     .filter((payment) => payment.cardId === cardId)
     .map(({ billId, dueDate, billCents, paidCents, transactionIds }) => {
-      return { billId, dueDate, billCents, paidCents, seen: firstSideOf(transactionIds.at(-1) ?? '') };
+      const paymentId = transactionIds.at(-1) ?? null;
+      return { billId, dueDate, paymentId, billCents, paidCents, seen: firstSideOf(paymentId ?? '') };
     });
 }
 
