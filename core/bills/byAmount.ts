@@ -5,7 +5,7 @@ import { isEverydaySpending } from '../movements/kinds';
 import { sameKey } from '../movements/payee';
 import { compareText, remembering } from '../text';
 import { byStrength } from './byPayee';
-import type { Claim, Desk } from './desk';
+import { type Claim, type Desk, fromEach } from './desk';
 import { isBusy, strangersAmong } from './strangers';
 import { inLedgerOrder, type Outflow } from './outflows';
 import { datesAround, DAYS_ON_TIME, daysApart, type Followed, isClose, isInRange, vacancyOf } from './reach';
@@ -42,25 +42,27 @@ const fitsAmountOf = (bill: Followed) => (cents: number) => isWithinOnePercent(c
 const looksLikeAHabit = (desk: Desk, { bill, outflow: { row, key } }: Claim): boolean =>
   isEverydaySpending(row) || isBusy(bill, row, desk.outflows.toPayee(key), fitsAmountOf(bill));
 
-export function tieByAmount(desk: Desk): void {
-  const claims = withoutPayee(desk).flatMap((bill) =>
+export function* tieByAmount(desk: Desk): Generator<void> {
+  const claims = yield* fromEach(withoutPayee(desk), (bill) =>
     claimsOf(desk, bill, ({ row }) => row.accountId === bill.terms.accountId),
   );
   for (const claim of claims.sort(byStrength)) {
     const { bill, outflow, dueDate } = claim;
     if (bill.lessons.payee || desk.holderOf(outflow) || !takesAPayment(bill, dueDate)) continue;
     if (!looksLikeAHabit(desk, claim)) desk.grant(claim);
+    yield;
   }
 }
 
 /** Two in a row to one merchant teach a bill its payee, from whichever account they left. */
-export function tieTwoInARow(desk: Desk): void {
-  const pairs = withoutPayee(desk).flatMap((bill) => pairsOf(desk, bill));
+export function* tieTwoInARow(desk: Desk): Generator<void> {
+  const pairs = yield* fromEach(withoutPayee(desk), (bill) => pairsOf(desk, bill));
   pairs.sort(
     ([, one], [, other]) =>
       (one.bill === other.bill && compareText(other.dueDate, one.dueDate)) || byStrength(one, other),
   );
   for (const pair of pairs) {
+    yield;
     if (pair[0].bill.lessons.payee || !pair.every((claim) => isAvailable(desk, claim)) || !isTelling(desk, pair))
       continue;
     for (const claim of pair) if (!desk.holderOf(claim.outflow)) desk.grant(claim);

@@ -31,7 +31,7 @@ interface Suitors {
   billsOf: Map<Outflow, Followed[]>;
 }
 
-function suitorsOn(desk: Desk): Suitors {
+function* suitorsOn(desk: Desk): Generator<void, Suitors> {
   const suitors: Suitors = { outflowsOf: new Map(), billsOf: new Map() };
   for (const bill of desk.bills) {
     const { terms, lessons } = bill;
@@ -42,7 +42,9 @@ function suitorsOn(desk: Desk): Suitors {
     ]);
     const claimable = [...outflows].filter((outflow) => desk.canBeClaimed(outflow) && desk.mayConsider(bill, outflow));
     suitors.outflowsOf.set(bill, claimable);
-    for (const outflow of claimable) suitors.billsOf.set(outflow, [...(suitors.billsOf.get(outflow) ?? []), bill]);
+    for (const outflow of claimable)
+      if (!suitors.billsOf.get(outflow)?.push(bill)) suitors.billsOf.set(outflow, [bill]);
+    yield;
   }
   return suitors;
 }
@@ -51,9 +53,9 @@ function suitorsOn(desk: Desk): Suitors {
  * Takes the outflows in the order of their dates, so that each pays what was open when it left.
  * A bill that learns its payee sits out the rest, to start again with all of that payee's outflows.
  */
-export function tieByPayee(desk: Desk): void {
+export function* tieByPayee(desk: Desk): Generator<void> {
   for (const bill of desk.bills) firmUp(bill);
-  const { outflowsOf, billsOf } = suitorsOn(desk);
+  const { outflowsOf, billsOf } = yield* suitorsOn(desk);
   const payees = new Map(desk.bills.map((bill) => [bill, bill.lessons.payee?.key]));
 
   function bestClaim(outflow: Outflow): Claim | undefined {
@@ -67,14 +69,18 @@ export function tieByPayee(desk: Desk): void {
     const { bill, outflow, dueDate } = claim;
     if (desk.returns.has(outflow.row.id)) return undefined;
     const [first, last] = [shiftDay(dueDate, -MOST_DAYS_WAITING), shiftDay(dueDate, MOST_DAYS_WAITING)];
-    const [best] = (outflowsOf.get(bill) ?? [])
-      .filter(
-        ({ row }) => row.id !== outflow.row.id && row.date >= first && row.date <= last && !desk.returns.has(row.id),
-      )
-      .flatMap((other) => (nearestDueDate(bill.terms.schedule, other.row.date) === dueDate && bestClaim(other)) || [])
-      .filter((rival) => rival.bill === bill && rival.dueDate === dueDate && rival.fit !== 'part')
-      .sort(byStrength);
-    return best && byStrength(best, claim) < 0 ? best : undefined;
+    const isMeantForIt = ({ row }: Outflow): boolean =>
+      row.date >= first &&
+      row.date <= last &&
+      !desk.returns.has(row.id) &&
+      nearestDueDate(bill.terms.schedule, row.date) === dueDate;
+    // Whether another bill has a better claim to a rival is asked last, as that goes through every bill.
+    return (outflowsOf.get(bill) ?? [])
+      .filter((other) => other !== outflow && desk.canBeClaimed(other) && isMeantForIt(other))
+      .flatMap((other) => claimOf(desk, bill, other) ?? [])
+      .filter((rival) => rival.dueDate === dueDate && rival.fit !== 'part' && byStrength(rival, claim) < 0)
+      .sort(byStrength)
+      .find((rival) => bestClaim(rival.outflow)?.bill === bill);
   }
 
   for (const outflow of [...billsOf.keys()].sort(inLedgerOrder)) {
@@ -82,7 +88,9 @@ export function tieByPayee(desk: Desk): void {
       const rival = rivalOf(claim);
       desk.grant(rival ?? claim);
       claim = rival && bestClaim(outflow);
+      yield;
     }
+    yield;
   }
 }
 

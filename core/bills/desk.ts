@@ -25,6 +25,19 @@ export const isLargerCardPayment = (accounts: readonly DeskAccount[], bill: Foll
   cents > bill.lessons.amountCents &&
   accounts.some(({ id, carriedCents }) => id === bill.terms.paysCardId && carriedCents !== null);
 
+/** `flatMap`, with a pause after each bill. */
+export function* fromEach<Item>(
+  bills: readonly Followed[],
+  itemsOf: (bill: Followed) => Item[],
+): Generator<void, Item[]> {
+  const items: Item[] = [];
+  for (const bill of bills) {
+    for (const item of itemsOf(bill)) items.push(item);
+    yield;
+  }
+  return items;
+}
+
 export class Desk {
   readonly outflows: Outflows;
   private readonly holders = new Map<string | null, { bill: Followed; tie: Tie }>();

@@ -3,7 +3,7 @@ import type { Day } from '../days';
 import { categoryOf, isEverydaySpending, readsAsCash } from '../movements/kinds';
 import { namesPayee } from '../movements/payee';
 import { compareText, remembering, tellingWords } from '../text';
-import type { Desk } from './desk';
+import { type Desk, fromEach } from './desk';
 import { isBusy, isRoughly } from './strangers';
 import { isInNameOf } from './naming';
 import { inLedgerOrder, type Outflow } from './outflows';
@@ -21,9 +21,9 @@ interface Likely {
 }
 
 /** Each open occurrence asks about one outflow at most, and each outflow is asked about once. */
-export function raiseQuestions(desk: Desk): void {
+export function* raiseQuestions(desk: Desk): Generator<void> {
   for (const bill of desk.bills) dropTies(bill, ({ role }) => role === 'question');
-  const likely = desk.bills.flatMap((bill) => {
+  const likely = yield* fromEach(desk.bills, (bill) => {
     const datesFor = remembering((day) => openDatesFor(bill, day));
     return resembling(desk, bill).flatMap((outflow) => likelyFor(bill, outflow, datesFor(outflow.row.date)) ?? []);
   });

@@ -19,10 +19,11 @@ export interface MatchingLedger {
   since: Day;
 }
 
-export function matchBills(
+/** It pauses often, so that a server can answer others while a member with very many bills is matched. */
+export function* matchBills(
   before: readonly BillRecord[],
   { accounts, movements, tied, since }: MatchingLedger,
-): BillRecord[] {
+): Generator<void, BillRecord[]> {
   const records = before.map(copyOf);
   const accountIds = new Set(accounts.map(({ id }) => id));
   for (const record of records) refreshTies(record, tied, accountIds);
@@ -32,17 +33,18 @@ export function matchBills(
 
   const bills = records.map(follow);
   bills.forEach(relearn);
+  yield;
   const desk = new Desk(bills, accounts, movements, returns, since);
   // What one step teaches a bill can let a stronger step tie more, so that goes again first.
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    const taught = [tieByPayee, tieTwoInARow, tieByAmount].some((step) => {
-      const known = whatIsKnown(bills);
-      step(desk);
-      return whatIsKnown(bills) !== known;
-    });
-    if (!taught) break;
+    const known = whatIsKnown(bills);
+    for (const step of [tieByPayee, tieTwoInARow, tieByAmount]) {
+      yield* step(desk);
+      if (whatIsKnown(bills) !== known) break;
+    }
+    if (whatIsKnown(bills) === known) break;
   }
-  raiseQuestions(desk);
+  yield* raiseQuestions(desk);
 
   for (const { ties, lessons } of bills)
     for (const tie of ties) tie.formerCents = lessons.formerPrices.get(tie) ?? null;

@@ -1,6 +1,7 @@
 // Which occurrences of a bill a payment of a given day can reach.
 import { type Day, daysBetween, firstDayOf, monthOf, shiftDay } from '../days';
 import { payeeOf, sameKey } from '../movements/payee';
+import { remembering } from '../text';
 import { MOST_DAYS_WAITING } from './calendar';
 import { followsAPayment, type Lessons, lessonsOf } from './lessons';
 import { type BillRecord, paidCentsOf, paymentsOn, paysInFull, type Tie } from './records';
@@ -17,9 +18,17 @@ export const DAYS_ON_TIME = 3;
 /** A bill while it is being matched: its record, and what that has taught so far. */
 export interface Followed extends BillRecord {
   lessons: Lessons;
+  /** The dates of its rhythm that a payment of this day could be for. */
+  datesInReach(day: Day): readonly Day[];
 }
 
-export const follow = (record: BillRecord): Followed => ({ ...record, lessons: lessonsOf(record) });
+export const follow = (record: BillRecord): Followed => ({
+  ...record,
+  lessons: lessonsOf(record),
+  datesInReach: remembering((day) =>
+    rhythmDates(record.terms.schedule, shiftDay(day, -MOST_DAYS_WAITING), shiftDay(day, LONGEST_MONTH)),
+  ),
+});
 
 export const daysApart = (one: Day, other: Day): number => Math.abs(daysBetween(one, other));
 
@@ -79,9 +88,9 @@ function isAwaited(bill: Followed, dueDate: Day): boolean {
 }
 
 /** The due dates around `day`. Those from before the bill began only take payments from before it was added. */
-export function datesAround(bill: Followed, day: Day): Day[] {
+export function datesAround(bill: Followed, day: Day): readonly Day[] {
   const { schedule, addedOn } = bill.terms;
-  const dates = rhythmDates(schedule, shiftDay(day, -MOST_DAYS_WAITING), shiftDay(day, LONGEST_MONTH));
+  const dates = bill.datesInReach(day);
   const isEarlierMonth = (dueDate: Day): boolean =>
     schedule.every === 'month' && monthOf(dueDate) < monthOf(addedOn) && !isAwaited(bill, dueDate);
   return day < addedOn ? dates : dates.filter((dueDate) => dueDate >= schedule.from && !isEarlierMonth(dueDate));
@@ -91,6 +100,7 @@ export function datesAround(bill: Followed, day: Day): Day[] {
 export function openDatesFor(bill: Followed, day: Day): Day[] {
   const { schedule, addedOn } = bill.terms;
   const open = datesAround(bill, day).filter((dueDate) => vacancyOf(bill, dueDate) === 'open');
+  if (open.length === 0) return open;
   // Nobody was asked about a gap in the history, so it must not shift every later payment back by one.
   const onTime = day < addedOn ? open.filter((dueDate) => daysApart(dueDate, day) <= DAYS_ON_TIME) : [];
   const waiting = open.filter((dueDate) => dueDate <= day && isAwaited(bill, dueDate));
@@ -105,5 +115,8 @@ export function heldDateFor(bill: Followed, day: Day): Day | undefined {
   const reached = datesAround(bill, day).filter(
     (dueDate) => dueDate <= day || isJustAhead(every, dueDate, day) || isInRange(every, dueDate, day),
   );
-  return nearestFirst(reached, day).find((dueDate) => ['marked', 'weak'].includes(vacancyOf(bill, dueDate)));
+  return nearestFirst(
+    reached.filter((dueDate) => ['marked', 'weak'].includes(vacancyOf(bill, dueDate))),
+    day,
+  )[0];
 }

@@ -112,7 +112,7 @@ function describe(run: Run, { payee }: Party, lastDay: number, today: number): F
 }
 
 /** A payee at a time, so that the caller can pause in a long history. */
-export function* billsByPayee(history: History): Iterable<FoundBill[]> {
+export function* billsByPayee(history: History): Generator<FoundBill[]> {
   const today = dayNumber(history.today);
   for (const party of partiesOf(paymentsIn(history.movements))) {
     const lastDay = lastDayKnown(party, history);

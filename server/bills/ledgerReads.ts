@@ -1,4 +1,6 @@
 // The part of the ledger that matching looks at.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { lessonsOf } from '../../core/bills/lessons';
 import type { MatchingLedger } from '../../core/bills/matching';
 import type { Arrived, BillRecord } from '../../core/bills/records';
@@ -15,6 +17,7 @@ const DAYS_OF_CONTEXT = 60;
 const DAYS_OF_YEARLY_CONTEXT = 380;
 const RARE_TURNS_BACK = [0, 1, 2];
 const DAYS_AROUND_A_RARE_DATE = 14;
+const ROWS_PER_PAGE = 4000;
 
 const COLUMNS = [...MOVEMENT_COLUMNS, 'arrival', 'transfer_account_id'] as const;
 
@@ -30,8 +33,12 @@ interface Span extends OfMember {
   through: Day;
 }
 
-const readFrom = prepared((db, { memberId, from }: OfMember & { from: Day }) =>
-  rowsOf(db, memberId).where('date', '>=', from),
+const readPageAfter = prepared((db, { memberId, date, arrival }: OfMember & Pick<Arrived, 'date' | 'arrival'>) =>
+  rowsOf(db, memberId)
+    .where((eb) => eb(eb.refTuple('date', 'arrival'), '>', eb.tuple(date, arrival)))
+    .orderBy('date')
+    .orderBy('arrival')
+    .limit(sql.lit(ROWS_PER_PAGE)),
 );
 
 const inSpan = (db: Db, { memberId, from, through }: Span) =>
@@ -50,7 +57,14 @@ export async function readArrived({ tx, member }: MemberView, ids: readonly stri
 }
 
 export async function readMovementsFrom(view: MemberView, from: Day): Promise<Arrived[]> {
-  return live(view, await readFrom(view.tx, { memberId: view.member.id, from }));
+  const movements: Arrived[] = [];
+  for (let last: StoredRow | undefined; ; await nextTurn()) {
+    const { date = from, arrival = 0 } = last ?? {};
+    const rows = await readPageAfter(view.tx, { memberId: view.member.id, date, arrival });
+    movements.push(...live(view, rows));
+    last = rows[ROWS_PER_PAGE - 1];
+    if (!last) return movements;
+  }
 }
 
 function live({ liveAccounts }: MemberView, rows: readonly StoredRow[]): Arrived[] {
@@ -99,8 +113,9 @@ export async function readMatchingLedger(
   const earlier = new Map(rows.flatMap((row) => (row.date < from ? [[row.id, row]] : [])));
   const movements = [...live(view, [...earlier.values()]), ...(await readMovementsFrom(view, from))];
 
-  const tied = new Map(movements.map((row) => [row.id, row]));
-  const others = records.flatMap(({ ties }) => ties.flatMap(({ payment: { id } }) => (id && !tied.has(id) ? id : [])));
+  const tiedIds = new Set(records.flatMap(({ ties }) => ties.flatMap(({ payment }) => payment.id ?? [])));
+  const tied = new Map(movements.filter(({ id }) => tiedIds.has(id)).map((row) => [row.id, row]));
+  const others = [...tiedIds].filter((id) => !tied.has(id));
   for (const row of await readArrived(view, others)) tied.set(row.id, row);
   return { accounts: view.liveAccounts, movements, tied, since: reach.since };
 }

@@ -1,9 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { lessonsOf } from '../../core/bills/lessons';
 import { matchBills } from '../../core/bills/matching';
 import type { BillRecord, Moment } from '../../core/bills/records';
 import { type Day, shiftDay } from '../../core/days';
 import { notFound } from '../http/refusals';
+import { inTurns } from '../jobs/inTurns';
 import type { MemberChange } from '../members/changeMember';
 import { type MemberView, viewWithin } from '../members/readMember';
 import { type Reach, readMatchingLedger } from './ledgerReads';
@@ -12,7 +12,6 @@ import { openRecords } from './recordStore';
 /** Enough for half a year of a monthly bill's payments. */
 const DAYS_OF_HISTORY = 190;
 const DAYS_OF_NEWS = 45;
-const ROWS_IN_ONE_TURN = 5000;
 
 export const throughHistory = (today: Day): Reach => ({
   since: shiftDay(today, -DAYS_OF_HISTORY),
@@ -34,8 +33,7 @@ const payeesOf = (records: readonly BillRecord[]): string =>
 export async function rematch(view: MemberView, records: readonly BillRecord[], reach: Reach): Promise<BillRecord[]> {
   if (records.length === 0) return [];
   const ledger = await readMatchingLedger(view, records, reach);
-  if (ledger.movements.length > ROWS_IN_ONE_TURN) await nextTurn();
-  const matched = matchBills(records, ledger);
+  const matched = await inTurns(matchBills(records, ledger));
   const learned = !reach.withRareBills && payeesOf(matched) !== payeesOf(records);
   return learned ? rematch(view, matched, throughHistory(view.today)) : matched;
 }

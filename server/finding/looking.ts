@@ -8,11 +8,11 @@ import { FINDING_LIMITS } from '../../core/finding/limits';
 import type { PastMovement } from '../../core/finding/parties';
 import { payeeOf } from '../../core/movements/payee';
 import { type OfMember, prepared } from '../db/prepared';
+import { inTurns } from '../jobs/inTurns';
 import type { MemberView } from '../members/readMember';
 import { MOVEMENT_COLUMNS, movementOf } from '../transactions/transactionRows';
 
 const ROWS_PER_PAGE = 1000;
-const MS_PER_TURN = 10;
 
 export interface Look {
   bills: FoundBill[];
@@ -77,12 +77,6 @@ export async function look(view: MemberView): Promise<Look> {
   const checkingIds = new Set(view.liveAccounts.filter(({ type }) => type === 'checking').map(({ id }) => id));
   const pay = findPay({ ...history, movements: movements.filter(({ accountId }) => checkingIds.has(accountId)) });
   const bills: FoundBill[] = [];
-  let turnStart = performance.now();
-  for (const found of billsByPayee(history)) {
-    bills.push(...found);
-    if (performance.now() - turnStart < MS_PER_TURN) continue;
-    await nextTurn();
-    turnStart = performance.now();
-  }
+  await inTurns(billsByPayee(history), (found) => bills.push(...found));
   return { bills: bills.sort(largestFirst), pay, rowsSeen: movements.length };
 }

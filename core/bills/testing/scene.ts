@@ -50,12 +50,15 @@ export class Scene {
 
   match(records = this.records) {
     const tied = new Map(this.rows.map((row) => [row.id, row]));
-    this.records = matchBills(records, {
+    const matching = matchBills(records, {
       accounts: this.accounts,
       movements: this.rows,
       tied,
       since: shiftDay(this.today, -190),
     });
+    let step = matching.next();
+    while (!step.done) step = matching.next();
+    this.records = step.value;
     return this;
   }
 
