@@ -34,6 +34,36 @@
       #root {
         display: flex;
       }
+      /* Stands where the first screen's band will, until the script has come. A quick start never shows its words. */
+      #opening {
+        flex: 1;
+        height: 58px;
+        padding: 24px 16px 0;
+        background: #2563eb;
+        color: #fff;
+        font:
+          600 24px/30px system-ui,
+          sans-serif;
+      }
+      #opening p {
+        margin: 0;
+        animation: unseen 0.6s step-end;
+      }
+      #opening small {
+        display: block;
+        font-size: 14px;
+        font-weight: 400;
+      }
+      @keyframes unseen {
+        from {
+          opacity: 0;
+        }
+      }
+      @media (prefers-color-scheme: dark) {
+        #opening {
+          background: #1e3a8a;
+        }
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: #8b919e transparent;
@@ -73,7 +103,11 @@
   </head>
   <body>
     <noscript>Mindful Budgeting needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="opening">
+        <p>Mindful Budgeting <small>Opening…</small></p>
+      </div>
+    </div>
     <div id="announcements" aria-live="polite"></div>
   </body>
 </html>

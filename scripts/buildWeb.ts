@@ -7,7 +7,17 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { exportApp } from './exportApp';
 import { writeServiceWorker } from './writeServiceWorker';
 
-const SOURCES = ['App.tsx', 'index.ts', 'app.config.ts', 'package-lock.json', 'assets', 'core', 'public', 'src'];
+const SOURCES = [
+  'App.tsx',
+  'index.ts',
+  'app.config.ts',
+  'metro.config.ts',
+  'package-lock.json',
+  'assets',
+  'core',
+  'public',
+  'src',
+];
 const BUILD = 'dist/web';
 // Built aside and then moved, so that an interrupted build is never served or taken for fresh.
 const DRAFT = 'dist/web-draft';

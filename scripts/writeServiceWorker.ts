@@ -18,8 +18,9 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     swDest: join(folder, WORKER_FILE),
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
-    // By default it leaves out node_modules, and the fonts are exported under that name.
-    globIgnores: [WORKER_FILE, OWN_PART],
+    // By default it leaves out node_modules, and the fonts are exported under that name. The navigator's
+    // pictures are for a header that no page has.
+    globIgnores: [WORKER_FILE, OWN_PART, '**/@react-navigation/**'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     dontCacheBustURLsMatching: HASHED_NAME,
     navigateFallback: '/index.html',

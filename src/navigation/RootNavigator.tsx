@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { type ReactElement, useMemo } from 'react';
+import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { APP_NAME } from '../constants/tokens';
 import { usePalette } from '../hooks/look/usePalette';
 import { Welcome } from '../screens/welcome/Welcome';
@@ -50,7 +50,7 @@ export function RootNavigator({ stage }: { stage: 'welcome' | 'onboarding' | 'ta
               <Root.Screen
                 key={name}
                 name={name}
-                component={laterScreen(name)}
+                component={laterScreen(name) as ComponentType}
                 options={{ title: PAGES[name].title, ...(PAGES[name].rises && RISING) }}
               />
             ))}

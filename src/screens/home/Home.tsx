@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { hasKnownBalance, smartBalanceOf } from '../../../core/balance/smartBalance';
 import { longDay } from '../../../core/dayWords';
@@ -35,6 +35,8 @@ export function Home(): ReactElement {
   const picture = useMemo(() => ledger && smartBalanceOf(ledger, ledger.today), [ledger]);
   const linked = ledger !== null && ledger.institutions.length > 0;
   const known = hasKnownBalance(picture);
+  // The number is drawn first, and what is under it a moment later.
+  const numberDrawn = useDeferredValue(true, false);
 
   return (
     <TabPage
@@ -48,7 +50,7 @@ export function Home(): ReactElement {
     >
       {!ledger && <AwaitingSnapshot />}
       {ledger && !linked && <NothingLinked hasBills={ledger.bills.length > 0} />}
-      {linked && (
+      {linked && numberDrawn && (
         <>
           {ledger.institutions.map((institution) => (
             <InstitutionNotice key={institution.id} institution={institution} />

@@ -1,7 +1,5 @@
 import { WORKER_FILE } from './appPages';
 
-/** The first screen is drawn before the rest of the app is fetched for keeping. */
-const REGISTER_AFTER_MS = 1000;
 const TAB_ROOTS = /^\/(app\/?(home|inbox|accounts|settings)?)?$/;
 
 /** Unsent changes are in storage, and outlast a reload. Typed text, a sheet or an unread alert would not. */
@@ -31,7 +29,7 @@ function reloadForNewReleases({ serviceWorker }: Navigator): void {
 }
 
 /** Keeps the app's files in the browser, so that it opens with no network. It needs HTTPS or localhost. */
-export function keepOnDevice(): void {
+export function keepOnDevice(after: Promise<void>): void {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   reloadForNewReleases(navigator);
   // Offline, both fail, and are tried again when the app is next shown or hidden.
@@ -41,6 +39,6 @@ export function keepOnDevice(): void {
       .then((registration) => registration.update())
       .catch(() => undefined);
   };
-  setTimeout(lookForRelease, REGISTER_AFTER_MS);
+  void after.then(lookForRelease);
   document.addEventListener('visibilitychange', lookForRelease);
 }
