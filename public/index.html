@@ -37,8 +37,8 @@
       /* Stands where the first screen's band will, until the script has come. A quick start never shows its words. */
       #opening {
         flex: 1;
-        height: 58px;
-        padding: 24px 16px 0;
+        height: 65px;
+        padding: 17px 16px 0;
         background: #2563eb;
         color: #fff;
         font:
