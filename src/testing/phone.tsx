@@ -43,22 +43,12 @@ export async function tap(name: string | RegExp, role = 'button') {
   await act(async () => void fireEvent.press(control));
 }
 
-const realNow = performance.now.bind(performance);
-let skippedMs = 0;
-
-/** Puts a second between the last tap and the next, so that they are not taken for a double tap. */
-export function pauseBetweenTaps() {
-  skippedMs += 1000;
-  performance.now = () => realNow() + skippedMs;
-}
-
 export const openTab = (name: string) => tap(new RegExp(`^${name}`), 'tab');
 
 // A whole app updates on replies and timers, at moments that no `act` can wrap.
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 afterEach(async () => {
-  pauseBetweenTaps();
   await closeApp();
   await running?.stop();
   running = undefined;

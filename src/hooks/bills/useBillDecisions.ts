@@ -44,7 +44,7 @@ export function useBillDecisions(entry: CalendarEntry): BillDecisions {
       await step();
       showToast({ message, action: undo && { label: 'Undo', onPress: () => run(undo, 'Undone') } });
     } catch (error) {
-      showFailure(error);
+      showFailure(error, () => run(step, message, undo));
     }
   }
 

@@ -10,7 +10,8 @@ export function useNotATransfer(): (id: string, otherId: string) => Promise<void
   const showToast = useShowToast();
   const showFailure = useFailureToast();
   return (id, otherId) => {
-    const action = { label: 'Undo', onPress: () => rejoin(id, otherId).catch(showFailure) };
+    const undo = (): Promise<void> => rejoin(id, otherId).catch((error: unknown) => showFailure(error, undo));
+    const action = { label: 'Undo', onPress: undo };
     return part(id, otherId).then(() => showToast({ message: 'They’re two transactions now', action }), showFailure);
   };
 }

@@ -1,40 +1,35 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { openApp, pauseBetweenTaps, startServer, tap } from '../../testing/phone';
+import { openApp, startServer, tap } from '../../testing/phone';
 
 const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-async function step(name: string | RegExp, role?: string) {
-  pauseBetweenTaps();
-  await tap(name, role);
-}
 
 async function onBills(bill?: object) {
   const server = await startServer();
   const { me } = await server.linkedMember();
   if (bill) await me.call('POST', '/bills', bill);
   await openApp(me);
-  await step('Bills');
+  await tap('Bills');
   return { server, me };
 }
 
 test('a weekly bill takes its date from the phone’s picker, and a lost reply makes no second bill', async () => {
   const { server, me } = await onBills();
-  await step('Add a bill');
-  await step(/^More options/);
+  await tap('Add a bill');
+  await tap(/^More options/);
   type('Name', 'Little Acorns');
   type('Amount', '90');
-  await step('Weekly', 'radio');
-  await step(/^Due date/);
+  await tap('Weekly', 'radio');
+  await tap(/^Due date/);
   await act(async () =>
     fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, new Date('2027-03-15T20:00:00Z')),
   );
   server.faults.loseReply('POST /bills');
-  await step('Add bill');
+  await tap('Add bill');
   await screen.findByText(/couldn’t reach the server/);
 
   server.faults.clear();
   type('Amount', '95');
-  await step('Add bill');
+  await tap('Add bill');
   await screen.findByText('4 times by Apr 9, $380.00 in all');
   expect((await me.snapshot()).bills).toMatchObject([
     { amountCents: 95_00, schedule: { every: 'week', from: '2027-03-15' } },
@@ -43,11 +38,11 @@ test('a weekly bill takes its date from the phone’s picker, and a lost reply m
 
 test('saving sends only what was changed, so an amount changed elsewhere stays', async () => {
   const { me } = await onBills({ id: 'rent', name: 'Rent', amountCents: 800_00, dueDay: 20 });
-  await step(/^Rent/);
-  await step('Edit bill');
+  await tap(/^Rent/);
+  await tap('Edit bill');
   await me.call('PATCH', '/bills/rent', { amountCents: 850_00 });
   type('Due day', '22');
-  await step('Save');
+  await tap('Save');
   await screen.findByText('Monthly, on the 22nd');
   expect((await me.snapshot()).bills).toMatchObject([{ amountCents: 850_00, dueDay: 22 }]);
 });
