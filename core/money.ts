@@ -31,12 +31,17 @@ export type TypedAmount = { cents: number; problem?: undefined } | { cents?: und
 
 export const AMOUNT_TOO_LARGE = `Amounts can go up to ${formatCents(MAX_AMOUNT_CENTS)}.`;
 
+/** Text that is copied from a page or a message often carries these. */
+const INVISIBLE_MARKS = /\p{Cf}/gu;
 const WITH_POINT = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/;
 const WITH_DECIMAL_COMMA = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+),(\d{1,2})$/;
 
 /** Reads an amount as people type it. Anything that could mean two amounts is refused, with the reason. */
 export function readTypedAmount(text: string): TypedAmount {
-  const bare = text.trim().replace(/^\$\s*/, '');
+  const bare = text
+    .replace(INVISIBLE_MARKS, '')
+    .trim()
+    .replace(/^\+?\$?\s*/, '');
   const [, dollars = '', fraction = ''] = WITH_POINT.exec(bare) ?? WITH_DECIMAL_COMMA.exec(bare) ?? [];
   if (!dollars && !fraction) return { problem: whyUnreadable(bare) };
   const cents = Number(dollars.replaceAll(',', '') + fraction.padEnd(2, '0'));
