@@ -119,3 +119,10 @@ test('bills added together stop at the limit', async (t) => {
   const replies = await Promise.all([add(), add(), add(), add()]);
   assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 200, 409, 409]);
 });
+
+test('saying again that a bill has stopped succeeds, though that date is now past its end', async (t) => {
+  const { me, bill, setAside } = await withPhoneBill(t);
+  const path = `/bills/${bill.id}/occurrences/${bill.schedule.from}`;
+  for (let sent = 0; sent < 2; sent++) await me.call('PUT', path, { decision: 'stopped' });
+  assert.equal(await setAside(), 0);
+});

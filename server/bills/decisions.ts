@@ -24,7 +24,10 @@ export async function decideOccurrence(
     const record = ownRecord(before, billId);
     const paying = decision === 'paid' || decision === 'part';
     const isTied = !paying && record.ties.some(({ payment }) => !!named && payment.id === named);
-    if (!isDay(dueDate) || !(isTied || isOccurrence(record, dueDate, view.today))) throw notFound('due date');
+    // The first try, whose reply was lost, ended the bill before this date.
+    const hasStopped = decision === 'stopped' && (record.terms.schedule.through ?? dueDate) < dueDate;
+    if (!isDay(dueDate) || !(isTied || hasStopped || isOccurrence(record, dueDate, view.today)))
+      throw notFound('due date');
     const row = named ? await (paying ? ownPayment : ownTransaction)(view, named) : null;
     const others = paymentsOn(record.ties, dueDate).filter(({ payment }) => payment.id !== named);
     if (decision === 'part' && others.length >= BILL_LIMITS.paymentsPerOccurrence) {

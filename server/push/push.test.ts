@@ -201,3 +201,9 @@ test('waiting keeps a sign-in alive, and is refused once it has lapsed', async (
   await phone.call('POST', '/push/test');
   assert.deepEqual(new Set((await replies).map(({ status }) => status)), new Set([200]));
 });
+
+test('a test alert that is asked for twice under one id is sent once', async (t) => {
+  const me = await signUp(await serverFor(t));
+  for (const id of ['first', 'first', 'second']) await me.call('POST', '/push/test', { id });
+  assert.equal((await me.call('GET', '/push/recent')).items.length, 2);
+});

@@ -1,4 +1,4 @@
-import { failureMessage } from '../../utils/requestFailure';
+import { failedWith, failureMessage } from '../../utils/requestFailure';
 import { useShowToast } from './useShowToast';
 
 /** For the `catch` of an action that has no form to show its failure in. `retry` is for one whose button may be gone. */
@@ -8,6 +8,6 @@ export function useFailureToast(): (error: unknown, retry?: () => unknown) => vo
     showToast({
       icon: 'information-circle-outline',
       message: failureMessage(error),
-      action: retry && { label: 'Try again', onPress: retry },
+      action: retry && !failedWith(error, 400, 404, 409) ? { label: 'Try again', onPress: retry } : undefined,
     });
 }
