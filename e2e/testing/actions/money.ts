@@ -1,4 +1,5 @@
 // Bills, found bills, the formula and Home.
+import { billQuestions } from '../../../core/bills/questions';
 import { every, monthly } from '../../../core/finding/testing/builders';
 import type { Snapshot } from '../../../core/snapshot';
 import { addBill } from '../balance';
@@ -132,6 +133,43 @@ export const MONEY: Journey[] = [
       { tap: /more to check/, shows: 'Was Paper paid?' },
       { tap: 'It has stopped', sends: DECIDE, shows: 'Paper has ended', leaves: 'Glow Electric paid; Paper 12 ended' },
       undo({ sends: ['PATCH /bills/:id'], shows: 'Undone', leaves: 'Glow Electric paid' }),
+    ],
+  },
+  {
+    name: 'Home’s questions about a part payment, a returned one and a price are answered',
+    async arrange(world) {
+      const usual = { 'Cedar Rent': 800_00, 'Fern Gym': 200_00, 'Wren Mobile': 45_00 };
+      const { me, pine } = await world.linkedMember({
+        history: (bank) =>
+          Object.entries(usual).forEach(([name, cents]) =>
+            bank.add('checking', -cents, name, { date: '2027-02-10', past: true }),
+          ),
+      });
+      for (const { id: transactionId, merchant } of (await me.call('GET', '/transactions')).items) {
+        await addBill(me, merchant, usual[merchant], 10, { transactionId } as object);
+      }
+      pine.add('checking', -400_00, 'Cedar Rent');
+      pine.add('checking', -200_00, 'Fern Gym');
+      pine.add('checking', -80_00, 'Wren Mobile');
+      await world.sync(pine);
+      pine.add('checking', 200_00, 'Returned Item Fern Gym');
+      await world.sync(pine);
+      return { me, path: '/' };
+    },
+    look: (snapshot) =>
+      billQuestions(snapshot, snapshot.today)
+        .map(({ kind }) => kind)
+        .sort()
+        .join(' '),
+    actions: [
+      {
+        tap: 'More to pay',
+        sends: DECIDE,
+        shows: 'The rest of Cedar Rent stays set aside',
+        leaves: 'priceJump returned',
+      },
+      { tap: 'Got it', sends: DECIDE, shows: /^We’ll watch for the next payment/, leaves: 'priceJump' },
+      { tap: 'Only this once', sends: DECIDE, shows: 'Wren Mobile stays at $45.00', leaves: '' },
     ],
   },
   {

@@ -12,8 +12,7 @@ const SCRIPTED = [...MONEY, ...INBOX, ...ACCOUNTS, ...MEMBERSHIP];
 export const EVERY_ACTION = [...SCRIPTED, ...PRACTICE].flatMap(({ actions }) => actions);
 
 export function testEveryAction(claim: string, manner: Manner) {
-  const only = (all) => all.filter(({ name }) => new RegExp(process.env.ONLY ?? '').test(name)); //TMP
-  test(claim, { concurrency: true }, async (t) => walk(t, await worldFor(t), only(SCRIPTED), manner));
+  test(claim, { concurrency: true }, async (t) => walk(t, await worldFor(t), SCRIPTED, manner));
   test(`${claim}, with the practice bank`, async (t) =>
-    walk(t, (await practiceWorldFor(t)) as World, only(PRACTICE), manner));
+    walk(t, (await practiceWorldFor(t)) as World, PRACTICE, manner));
 }
