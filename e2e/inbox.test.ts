@@ -147,6 +147,9 @@ test('a swipe with a mouse opens nothing, and keys clear the inbox without one',
 
 test('quick swipes all count', async (t) => {
   const { page, serverHasReviewed } = await inboxOf(t, 6, { quickThumbs: true });
+  // The tip would go after the first swipe, and move the rows.
+  await tap(page, 'Hide this tip');
+  await page.getByText('Swipe right to review').waitFor({ state: 'hidden' });
   const boxes = await Promise.all([6, 5, 4].map(async (shop) => (await row(page, `Shop ${shop}`).boundingBox())!));
   for (const { x, y } of boxes.reverse()) {
     await page.mouse.move(x + 80, y + 25);
