@@ -1,2 +1,2 @@
 /** A phone's app is installed already. */
-export function keepOnDevice(_after: Promise<void>): void {}
+export function keepOnDevice(_firstScreen: Promise<void>): void {}

@@ -1,5 +1,7 @@
 import { WORKER_FILE } from './appPages';
 
+/** The first screen is painted, and its data asked for, before the rest of the app is fetched for keeping. */
+const REGISTER_AFTER_MS = 100;
 const TAB_ROOTS = /^\/(app\/?(home|inbox|accounts|settings)?)?$/;
 
 /** Unsent changes are in storage, and outlast a reload. Typed text, a sheet or an unread alert would not. */
@@ -29,7 +31,7 @@ function reloadForNewReleases({ serviceWorker }: Navigator): void {
 }
 
 /** Keeps the app's files in the browser, so that it opens with no network. It needs HTTPS or localhost. */
-export function keepOnDevice(after: Promise<void>): void {
+export function keepOnDevice(firstScreen: Promise<void>): void {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   reloadForNewReleases(navigator);
   // Offline, both fail, and are tried again when the app is next shown or hidden.
@@ -39,6 +41,6 @@ export function keepOnDevice(after: Promise<void>): void {
       .then((registration) => registration.update())
       .catch(() => undefined);
   };
-  void after.then(lookForRelease);
+  void firstScreen.then(() => setTimeout(lookForRelease, REGISTER_AFTER_MS));
   document.addEventListener('visibilitychange', lookForRelease);
 }
