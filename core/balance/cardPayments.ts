@@ -6,9 +6,8 @@ import type { Movement } from '../movements/api';
 import { isEverydaySpending, readsAsCardPayment, readsAsReturned } from '../movements/kinds';
 import { type PayeeKey, payeeOf, sameKey } from '../movements/payee';
 import { compareText } from '../text';
-import type { SettlingPayment } from './api';
+import { SETTLING_DAYS, stillSettling } from './settling';
 
-export const SETTLING_DAYS = 5;
 export const PAYEE_HISTORY_DAYS = 90;
 
 export interface CardSide extends Arrived {
@@ -34,9 +33,6 @@ export interface CardPayments {
   /** The payment that a card took back, by the charge that did so. */
   reversed: Map<string, CardSide>;
 }
-
-export const stillSettling = ({ date }: Pick<SettlingPayment, 'date'>, today: Day): boolean =>
-  daysBetween(date, today) <= SETTLING_DAYS;
 
 const byDate = (one: Movement, other: Movement): number => compareText(one.date, other.date);
 

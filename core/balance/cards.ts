@@ -6,7 +6,7 @@ import { diariesOf, nextToPay } from '../bills/calendar';
 import type { Day } from '../days';
 import { sumCents } from '../money';
 import type { BalancePart, FormulaSettings, SettlingPayment } from './api';
-import { stillSettling } from './cardPayments';
+import { stillSettling } from './settling';
 
 interface CardBook extends AccountsPart, BillsPart, BalancePart {
   settings: Pick<FormulaSettings, 'subtractCards'>;

@@ -1,6 +1,6 @@
 // How the debt that is carried on a card follows what happens to the card.
 import { type Day, shiftDay } from '../days';
-import { SETTLING_DAYS } from './cardPayments';
+import { SETTLING_DAYS } from './settling';
 
 /** A payment can be untied, or tied late, for this long and still move the debt. */
 const MEMORY_DAYS = 80;

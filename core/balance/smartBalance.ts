@@ -7,7 +7,7 @@ import { type SetAside, setAsideFor, type SetAsideTerms, type SpreadShare, sumOf
 import { type Day, daysBetween, laterDay, shiftDay } from '../days';
 import { sumCents } from '../money';
 import type { BalancePart, FormulaSettings, SettlingPayment, SmartBalance } from './api';
-import { stillSettling } from './cardPayments';
+import { stillSettling } from './settling';
 import { type CardStanding, cardStandings, wholeCards } from './cards';
 import { keptBackFor, leftByDay, type Obligations, OUTLOOK_DAYS, perDayWithin } from './outlook';
 import { payAhead, type PayStanding, payStanding } from './pay';

@@ -7,10 +7,9 @@ import {
   type CardSide,
   PAYEE_HISTORY_DAYS,
   readsAsReversal,
-  SETTLING_DAYS,
-  stillSettling,
   traceCardPayments,
 } from '../../core/balance/cardPayments';
+import { SETTLING_DAYS, stillSettling } from '../../core/balance/settling';
 import { type Day, shiftDay } from '../../core/days';
 import { isEverydaySpending, readsAsCardPayment, readsAsReturned } from '../../core/movements/kinds';
 import type { CardBillPayment } from '../bills/reading';
