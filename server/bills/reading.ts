@@ -3,6 +3,7 @@ import type { Bill, BillPayment } from '../../core/bills/api';
 import { paidCentsOf, paymentsByDueDate } from '../../core/bills/records';
 import type { Day } from '../../core/days';
 import { isAnyOf } from '../db/portable';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { billOfRow, readBillRows } from './billRows';
 import { readTiesAndMarks } from './tieRows';
@@ -11,14 +12,7 @@ export async function readBills(db: Db, memberId: string): Promise<Bill[]> {
   return (await readBillRows(db, { memberId })).map(billOfRow);
 }
 
-/** The bill that each of these paid. A payment that came back, and the credit that brought it, are `returned`. */
-export async function readBillPayments(
-  db: Db,
-  memberId: string,
-  ids: readonly string[],
-): Promise<Map<string, BillPayment>> {
-  const payments = new Map<string, BillPayment>();
-  if (ids.length === 0) return payments;
+const readTiesOf = prepared((db, { ids }: { ids: readonly string[] }) => {
   const tiesBy = (column: 'transaction_id' | 'return_id', roles: ('pays' | 'returned')[]) =>
     db
       .selectFrom('bill_ties')
@@ -39,9 +33,18 @@ export async function readBillPayments(
       .where(isAnyOf(db, column, ids))
       .where(column, 'is not', null)
       .where('role', 'in', roles);
-  for (const row of await tiesBy('transaction_id', ['pays', 'returned'])
-    .unionAll(tiesBy('return_id', ['returned']))
-    .execute()) {
+  return tiesBy('transaction_id', ['pays', 'returned']).unionAll(tiesBy('return_id', ['returned']));
+});
+
+/** The bill that each of these paid. A payment that came back, and the credit that brought it, are `returned`. */
+export async function readBillPayments(
+  db: Db,
+  memberId: string,
+  ids: readonly string[],
+): Promise<Map<string, BillPayment>> {
+  const payments = new Map<string, BillPayment>();
+  if (ids.length === 0) return payments;
+  for (const row of await readTiesOf(db, { ids })) {
     const known = payments.get(row.id ?? '');
     if (!row.id || row.member_id !== memberId || (known && known.dueDate < row.due_date)) continue;
     payments.set(row.id, {
