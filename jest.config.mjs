@@ -28,4 +28,5 @@ const project = (platform) => ({
   moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 180_000, maxWorkers: '100%' };
+// Each further worker would compile the same libraries again.
+export default { projects: ['ios', 'android'].map(project), testTimeout: 180_000, maxWorkers: '50%' };

@@ -9,7 +9,7 @@ import { upgradeRemindersPart } from './reminders';
 /** For how long format 1 let an unpaid bill wait. One that had stopped does not wait again. */
 const FIRST_WAIT_DAYS = 10;
 
-/** Format 1 had no number, and only a part of today's fields. */
+/** A snapshot with no `format` is of the first, which had only some of these fields. */
 function fromFirstFormat(old: Snapshot): Snapshot {
   return {
     ...old,
