@@ -5,6 +5,8 @@ export const REMINDER_LIMITS = {
   peopleInSplits: 200,
   repayments: 500,
   declinesPerReminder: 100,
+  /** Done ones included. */
+  perTransaction: 20,
   /** The latest are in the snapshot, and each stays on its transaction's page. */
   doneListed: 20,
   depositsListed: 100,

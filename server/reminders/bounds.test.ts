@@ -44,3 +44,12 @@ test('a member at every limit is refused calmly, and their part of the snapshot 
   assert.ok(reminders.every(({ transaction, noteLeftOut }) => Boolean(transaction.note) !== Boolean(noteLeftOut)));
   assert.ok(JSON.stringify([reminders, doneReminders, reminderDeposits, knownPayers]).length < 560_000);
 });
+
+test('done reminders cannot pile up on one transaction', async (t) => {
+  const { me, meal } = await dinner(t);
+  const remind = ['POST', `/transactions/${meal}/reminder`, { dueDate: '2027-03-14' }] as const;
+  for (let n = 0; n < REMINDER_LIMITS.perTransaction; n++) {
+    await me.call('PATCH', `/reminders/${(await me.call(...remind)).id}`, { state: 'done' });
+  }
+  assert.match((await me.refused(409, ...remind)).message, /Reopen an earlier one/);
+});

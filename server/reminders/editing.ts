@@ -1,10 +1,11 @@
 import type { Reminder } from '../../core/reminders/api';
+import { REMINDER_LIMITS } from '../../core/reminders/limits';
 import { idFrom } from '../../core/reminders/names';
 import { newReminder, setAgain, whyNothingOwed, withChange } from '../../core/reminders/reminders';
 import { reminderChangeSchema, type ReminderRequest, reminderSchema } from '../../core/reminders/schemas';
 import { toInstant } from '../db/columns';
 import { newId } from '../db/ids';
-import { conflict, invalid, notFound } from '../http/refusals';
+import { conflict, invalid, limitReached, notFound } from '../http/refusals';
 import { validate } from '../http/validate';
 import type { MemberChange } from '../members/changeMember';
 import { findTransaction } from '../transactions/transactionRows';
@@ -47,6 +48,11 @@ export async function setReminder(change: MemberChange, transactionId: string, b
   const lastSet = id ? `${id} ${idFrom(JSON.stringify(terms))}` : null;
   const unchanged = closed ?? here.find((row) => lastSet && row.last_set === lastSet);
   if (unchanged) return unchanged.id;
+  if (!open && here.length >= REMINDER_LIMITS.perTransaction) {
+    throw limitReached(
+      `A transaction can have up to ${REMINDER_LIMITS.perTransaction} reminders. Reopen an earlier one.`,
+    );
+  }
 
   const after = open ? setAgain(open, terms) : newReminder(id ?? newId(), transaction, terms);
   assertOwed(open, after);

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Listing } from '../../core/api';
 import { chosenIdSchema } from '../../core/fields';
 import type { Deposit, Reminder } from '../../core/reminders/api';
+import { REMINDER_LIMITS } from '../../core/reminders/limits';
 import { declineSchema, repaymentSchema, settlementSchema } from '../../core/reminders/schemas';
 import type { Context } from '../context';
 import type { WithParams } from '../http/params';
@@ -18,8 +19,6 @@ import { withOffers } from './snapshotPart';
 
 type RepaymentParams = WithParams<'id' | 'repaymentId'>;
 type DeclineParams = WithParams<'id' | 'transactionId'>;
-
-const MOST_ON_A_CHARGE = 20;
 
 export function reminderRoutes(app: FastifyInstance, context: Context): void {
   const reminderReply = (memberId: string, id: string): Promise<Reminder> =>
@@ -38,7 +37,7 @@ export function reminderRoutes(app: FastifyInstance, context: Context): void {
   });
 
   app.get<WithParams>('/transactions/:id/reminders', async ({ member, params }): Promise<Listing<Reminder>> => {
-    return { items: (await remindersAbout(member.id, params.id, 'on')).slice(-MOST_ON_A_CHARGE) };
+    return { items: (await remindersAbout(member.id, params.id, 'on')).slice(-REMINDER_LIMITS.perTransaction) };
   });
 
   app.patch<WithParams>('/reminders/:id', async ({ member, params, body }) => {
