@@ -39,6 +39,8 @@ test('a fee is the bank’s own, or its interest', () => {
     'RETURNED ITEM FEE',
     'OVERDRAFT FEE FOR FERN GYM',
     'Fee',
+    'Non-Sufficient Funds',
+    'EXTENDED OVERDRAFT',
   ];
   const others = [
     'Toffee Shop',

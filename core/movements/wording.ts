@@ -31,13 +31,14 @@ const FEE_CAUSE = oneOf(`overdraft, od, odp, nsf, insufficient, atm, monthly, se
   inactivity, dormant, excess, withdrawal, replacement, check`);
 
 export const BANK_FEE = wholeWords(`${FEE_CAUSE}(?: \\w+){0,2} fees?, ^fees?(?= ?$| \\|| for | ${FEE_CAUSE}),
-  (?:overdraft|od|nsf|funds|service|svc|maintenance|late|atm|item) (?:charge|chg|surcharge), overdraft item,
-  insufficient funds, ^overdraft(?= ?$)`);
+  (?:overdraft|od|nsf|funds|service|svc|maintenance|late|atm|item|analysis) (?:charge|chg|surcharge), overdraft item,
+  (?:in|non ?)sufficient funds, ^(?:extended )?overdraft(?= ?$| \\|)`);
 /** Others charge fees too. One of these before the fee's words means that it is not the bank's. */
 export const NOT_A_BANK = wholeWords(`hoa, condo, association, gym, fit, fitness, club, school, tuition, college,
   university, parking, dmv, library, storage, daycare, apartments?, property, hotel, resort, air\\w*, ticket\\w*`);
 export const INTEREST = wholeWords(`interest (?:charged?s?|paid|earned|payment|credit|deposit|on), finance charges?,
-  (?:purchases?|advance|credit|monthly|savings|overdraft|minimum|card) interest, ^interest(?= ?$| \\|), intrst`);
+  (?:purchases?|advance|credit|monthly|savings|overdraft|minimum|card) interest, ^(?:interest|dividends?)(?= ?$| \\|),
+  (?:int|dividends?) (?:paid|earned), intrst`);
 
 export const PERSON_TO_PERSON = wholeWords('venmo, zelle, cash ?app, square cash, apple cash, pay ?pal, quickpay');
 export const TRANSFER = wholeWords(`${MOVE}, (?:to|from|frm)(?: my)? ${OWN_ACCOUNT}, keep the change, round ?up,

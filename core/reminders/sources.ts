@@ -15,7 +15,7 @@ import {
   readsAsTransfer,
 } from '../movements/kinds';
 import { namesPayee, type PayeeKey, payeeOf } from '../movements/payee';
-import { type Worded, wordingOf } from '../movements/wording';
+import { TRANSFER, type Worded, wordingOf } from '../movements/wording';
 import type { Deposit, DepositSource } from './api';
 import { partNamed, payerKey } from './names';
 
@@ -27,7 +27,8 @@ const PAY_GAP_DAYS = { least: 6, most: 33, differingBy: 4 };
 
 /** An employer or insurer paying back, whatever else the text or the provider says. */
 const PAYING_BACK = /\b(?:reimb\w*|expenses?|claims?)\b/;
-const SAYS_TRANSFER = /\b(?:transfer|xfer|trnsfr|tfr)/;
+const SAYS_GIVEN_BACK = /\b(?:refund|return|(?<!ach )credit)\b/;
+const SAYS_PAID_IN = /\b(?:deposit|(?:payment|check) from)\b/;
 
 type Inflow = Movement & Pick<Transaction, 'transferId'>;
 
@@ -46,8 +47,15 @@ export function shopsAmong(outflows: readonly Worded[]): PayeeKey[] {
   return [...new Set(outflows.flatMap((outflow) => (!isWithPerson(outflow) && payeeOf(outflow)) || []))];
 }
 
-export const isFromShopIn = (shops: readonly PayeeKey[], credit: Movement): boolean =>
-  couldBeRefund(credit) && shops.some((shop) => namesPayee(credit, shop));
+/** "Check from Jo" is not from Jo Coffee, and "Credit Voucher Wren Shoes" is from Wren Shoes. */
+export function isFromShopIn(shops: readonly PayeeKey[], credit: Movement): boolean {
+  if (!couldBeRefund(credit)) return false;
+  const [paidIn, givenBack] = [SAYS_PAID_IN, SAYS_GIVEN_BACK].map((words) => words.test(wordingOf(credit)));
+  const namesWhole = (shop: PayeeKey): boolean => partNamed(shop, credit) === 1;
+  return shops.some((shop) =>
+    namesPayee(credit, shop) ? !paidIn || namesWhole(shop) : givenBack && !paidIn && namesWhole(shop),
+  );
+}
 
 /** A person's repayment or a shop's refund. The rest are counted only when the member picks them. */
 export const mayRepay = ({ source }: Deposit): boolean => !source || source === 'refund';
@@ -93,7 +101,7 @@ export function sourceFinder(
     const onCard = accounts.some(({ id, type }) => id === inflow.accountId && type === 'creditCard');
     if (onCard && readsAsCardPayment(inflow)) return true;
     // Providers also class a check that was paid in as a transfer.
-    if (!readsAsTransfer(inflow) || !SAYS_TRANSFER.test(wordingOf(inflow))) return false;
+    if (!readsAsTransfer(inflow) || !TRANSFER.test(wordingOf(inflow))) return false;
     const others = accounts.filter(({ id }) => id !== inflow.accountId);
     return readsAsOwnTransfer(inflow) || others.some(({ name }) => partNamed(name, inflow) === 1);
   }

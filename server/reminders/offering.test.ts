@@ -11,7 +11,7 @@ test('pay, interest, the member’s own transfers and a shop’s refund are neve
   await earlier('BIRCH LABS', 880_00, '2027-02-10', '2027-02-24');
   await earlier('Zelle from Jo', 900_00, '2027-01-10', '2027-02-10');
   await earlier('WREN SHOES #12 PORTLAND OR', -950_00, '2026-06-01');
-  for (const merchant of ['Venmo', 'Zelle to Lee', 'Acme']) await earlier(merchant, -12_00, '2027-02-01');
+  for (const merchant of ['Venmo', 'Zelle to Lee', 'Acme', 'Al Coffee']) await earlier(merchant, -12_00, '2027-02-01');
 
   const never = [
     'BIRCH LABS',
@@ -21,6 +21,9 @@ test('pay, interest, the member’s own transfers and a shop’s refund are neve
     'Online Transfer 0310',
     'Transfer from Rainy Day',
     'Wren Shoes',
+    'Credit Voucher Wren Shoes',
+    'Deposit from Savings',
+    'Dividend',
   ];
   const fromPeople = [
     'Zelle from Jo',
@@ -28,6 +31,7 @@ test('pay, interest, the member’s own transfers and a shop’s refund are neve
     'Zelle from Lee',
     'Transfer from Bill',
     'Transfer from David',
+    'Check from Al',
     'ACME PAYROLL EXPENSE REIMB',
   ];
   await bank.add(
