@@ -28,19 +28,25 @@ function relationTo(balance: Column, amounts: readonly (number | null)[]): numbe
   return rows.length > 2 ? linksOf(rows).relation : 0;
 }
 
+/** Whether each row fills just one of the two. */
+function takeTurns([one, other]: readonly [Column, Column]): boolean {
+  const others = centsIn(other);
+  return centsIn(one).every((cents, row) => !cents !== !others[row]);
+}
+
 /** Of the columns that hold numbers. */
 export function moneyByContent(numbers: readonly Column[], asker: Asker): MoneyColumns {
-  // Check and reference numbers have no cents and no sign.
-  const moneyLike = numbers.filter(({ values }) => values.some((value) => !/^\d+$/.test(value)));
+  // Check and reference numbers have no cents and no sign. Nor have whole dollars, once a spreadsheet has saved them.
+  const written = numbers.filter(({ values }) => values.some((value) => !/^\d+$/.test(value))).slice(0, MOST_OPTIONS);
+  const moneyLike = numbers.filter(
+    (column) => column.role || written.some((other) => other === column || takeTurns([column, other])),
+  );
   const candidates = (moneyLike.length ? moneyLike : numbers).slice(0, MOST_OPTIONS);
   const pairs = candidates.flatMap((one) =>
     candidates.flatMap((other) => (one === other ? [] : [[one, other] as const])),
   );
 
-  const split = pairs.find(([one, other]) => {
-    const others = centsIn(other);
-    return centsIn(one).every((cents, row) => !cents !== !others[row]);
-  });
+  const split = pairs.find(takeTurns);
   if (split) return splitColumns(split, candidates, asker);
 
   const chained = pairs.find(([amount, balance]) => relationTo(balance, centsIn(amount)));

@@ -1,5 +1,6 @@
 // Reads each record under the headings. One that is neither a transaction nor plainly something else refuses the file.
 import type { Day } from '../../../core/days';
+import { sumCents } from '../../../core/money';
 import type { FileRow } from '../../../core/statements/api';
 import { remembering } from '../../../core/text';
 import { type DecimalMark, decimalMarkOf, markedDirection, readAmount } from '../reading/amounts';
@@ -29,6 +30,7 @@ const SECTION = /^(pending|posted|cleared|scheduled)(?: transactions| activity)?
 const SUMMARY = /^(?:(?:sub|grand )?totals?\b|sum\b|net (?:change|total)|(?:\w+ ){0,2}balance\b)/i;
 const BALANCE_ROW =
   /^(?:(?:beginning|opening|starting|previous|ending|closing|daily)(?: ledger)? bal(?:ance|\.)?|balance (?:brought |carried )?forward)(?: as of.*| on .*|:)?$/i;
+const TOTAL = /^(?:grand )?totals?:?$/i;
 const NOTICE = /\b(?:rate change|interest rate|apy|annual percentage|fee waive[rd])\b/i;
 const PENDING_DATE = /^(?:pending|processing)\b[\s:-]*/i;
 const NO_VALUE = /^(?:[-–—]+|\$\s*-|n\/?a|null|none)$/i;
@@ -89,19 +91,21 @@ export async function readRows(
     const datePending =
       PENDING_DATE.test(cellAt(cells, columns.posted)) || PENDING_DATE.test(cellAt(cells, columns.date));
     const date = dayOf(dateText) ?? (datePending && !dateText && amounts.some(Boolean) ? hints.today : null);
+    const standing = standingFor(cellAt(cells, columns.status) || section);
     if (!date) {
       const hasAmount = amounts.some((text) => readAmount(text, mark) !== null);
+      if (hasAmount && standing === 'void') return;
       if (!isAside(record, hasAmount, line > lastDated)) throw unreadableValue(line, 'date', dateText);
       section = SECTION.exec(cells.find(Boolean) ?? '')?.[1] ?? section;
       return void asides.push(record);
     }
-    const standing = standingFor(cellAt(cells, columns.status) || section);
     if (standing === 'void') return;
     const currency = cellAt(cells, columns.currency);
     if (currency && !/^(?:US\$?|USD|\$|US Dollars?|840)$/i.test(currency)) throw otherCurrency(currency);
 
     const texts = columns.texts.map((index) => cellAt(cells, index).replace(BOILERPLATE, ''));
-    if (BALANCE_ROW.test(texts[0] ?? '')) return void asides.push(record);
+    const isTotal = line === lastDated && TOTAL.test(texts[0] ?? '') && addsUp(amounts, rows, mark);
+    if (isTotal || BALANCE_ROW.test(texts[0] ?? '')) return void asides.push(record);
     if (!amounts.some(Boolean) && texts.some((text) => NOTICE.test(text))) return;
     const [amountCents, side] = amountOf(amounts, line, mark);
     if (amountCents === 0) return;
@@ -141,6 +145,12 @@ function isAside({ cells }: CsvRecord, hasAmount: boolean, afterTheRows: boolean
   const startsAsRow = /^["']?\d{1,4}[-/.]\d/.test(first) || /^\d+[-/.]?$/.test(first);
   if (hasAmount || startsAsRow || filled.some((cell) => cell.length < 20 && HAS_CENTS.test(cell))) return false;
   return afterTheRows || (filled.length === 1 && !HAS_CENTS.test(first));
+}
+
+/** Whether these are the sums of the rows above, as a shop can be called Total too. */
+function addsUp(texts: readonly string[], rows: readonly CsvRow[], mark?: DecimalMark): boolean {
+  const written = sumCents(texts, (text) => readAmount(text, mark) ?? 0);
+  return rows.length > 1 && written === sumCents(rows, ({ amountCents }) => amountCents);
 }
 
 function amountOf(texts: readonly string[], line: number, mark?: DecimalMark): [cents: number, side?: CsvRow['side']] {

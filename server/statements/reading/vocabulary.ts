@@ -54,7 +54,9 @@ const STATUSES = {
   pending: anyOf(
     'pending, processing, in progress, authori[sz]ed, authori[sz]ation, hold, unposted, uncleared, temporary',
   ),
-  void: anyOf('scheduled, upcoming, failed, declined, denied, rejected, cancell?ed, void(?:ed)?, expired, removed'),
+  void: anyOf(
+    'scheduled, upcoming, failed, declined, denied, rejected, cancell?ed, void(?:ed)?, expired, removed, reverted',
+  ),
 };
 
 export function standingOf(status: string): 'posted' | 'pending' | 'void' {
