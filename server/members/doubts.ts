@@ -31,11 +31,12 @@ export const isSucceededBy = (older: AccountRow, newer: AccountRow): boolean =>
   older.closed_at !== null &&
   Math.abs(older.closed_at - newer.appeared_at) <= SUCCESSION_MS;
 
-/** Under two logins: with one name and nothing to tell them apart at one bank, or with the same digits too at two. */
+/** Under two logins: at one bank, with the same digits or a name and nothing against it; at two, with both. */
 function looksAlike(older: AccountRow, newer: AccountRow, olderLogin: Login, login: Login): boolean {
-  if (login === olderLogin || older.closed || older.name !== newer.name) return false;
-  if (bankOf(login) === bankOf(olderLogin)) return !older.mask || !newer.mask;
-  return older.mask === newer.mask && (older.mask !== null || older.balance_cents === newer.balance_cents);
+  if (login === olderLogin || older.closed) return false;
+  const sameName = older.name === newer.name;
+  if (bankOf(login) === bankOf(olderLogin)) return older.mask && newer.mask ? older.mask === newer.mask : sameName;
+  return sameName && older.mask === newer.mask && (older.mask !== null || older.balance_cents === newer.balance_cents);
 }
 
 interface Doubts {
