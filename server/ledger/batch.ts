@@ -25,6 +25,8 @@ export interface FileBatch {
   rows: readonly FileRow[];
   /** Earlier rows arrive as reviewed. */
   reviewFrom: Day;
+  /** The days of the account's earlier files. */
+  covered?: readonly { from: Day; through: Day }[];
 }
 
 export type Batch = FeedBatch | FileBatch;

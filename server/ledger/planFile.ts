@@ -1,7 +1,7 @@
 // Decides which of a statement's rows the account has already. Pure.
-import { shiftDay } from '../../core/days';
+import { type Day, shiftDay } from '../../core/days';
 import type { FileBatch, Placed } from './batch';
-import { chargeOfItem, chargeOfRow, spanOf } from './charges';
+import { type Charge, chargeOfItem, chargeOfRow, spanOf } from './charges';
 import { type Arrival, type Draft, draftOf, type FeedRow, newDraft, release, revise } from './drafts';
 import { pairHolds, POSTING_DAYS } from './holds';
 import { type LedgerPlan, type Numbering, planOf } from './plan';
@@ -10,7 +10,7 @@ import { eachInTurns, mapInTurns, setInTurns } from './turns';
 
 /** `stored` holds the account's rows from ten days before the file's first to ten days after its last. */
 export async function planFile(
-  { account, rows, reviewFrom }: FileBatch,
+  { account, rows, reviewFrom, covered = [] }: FileBatch,
   stored: readonly FeedRow[],
   numbering: Numbering,
 ): Promise<{ plan: LedgerPlan; placed: Placed[] }> {
@@ -23,9 +23,23 @@ export async function planFile(
   const news = await setInTurns(arrivals, (arrival) => chargeOfItem(arrival.item, arrival, account.id));
   const olds = await setInTurns(stored, (row) => chargeOfRow(row, row));
 
-  const pairs = (await pairRetold(olds, news, ({ date }) => date >= from && date <= through)).concat(
-    await pairHolds(olds, news),
-    (await pairHolds(news, olds)).map(([arrival, row]): [FeedRow, Arrival] => [row, arrival]),
+  const isInFile = (day: Day): boolean => day >= from && day <= through;
+  const wasInAFile = (...days: Day[]): boolean =>
+    covered.some((file) => days.every((day) => day >= file.from && day <= file.through));
+  // A file can stop partway through a day, so a stored row of its first or last may simply not be in it.
+  const mayDrift = ({ date }: Charge, toldOn: Day): boolean =>
+    (date > from && date < through) || (isInFile(date) && (toldOn === date || wasInAFile(date, toldOn)));
+  // A posting from before a hold is another purchase, unless the hold's own file would have listed that one.
+  const listing = (hasDay: (day: Day) => boolean) => ({
+    mayPair: (hold: Charge, posting: Charge): boolean => posting.date >= hold.date || hasDay(posting.date),
+  });
+
+  const pairs = (await pairRetold(olds, news, mayDrift)).concat(
+    await pairHolds<FeedRow, Arrival>(olds, news, listing(wasInAFile)),
+    (await pairHolds<Arrival, FeedRow>(news, olds, listing(isInFile))).map(([arrival, row]): [FeedRow, Arrival] => [
+      row,
+      arrival,
+    ]),
   );
 
   const drafts: Draft[] = [];

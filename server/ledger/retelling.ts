@@ -27,22 +27,27 @@ const hasLikeText = (one: Charge, other: Charge): boolean =>
   isLike(one.bankText, other.merchant) ||
   (one.bankText !== null && one.bankText === other.bankText);
 
+/** Whether an old row may be told again on that day, in other words. */
+type MayDrift<Old> = (old: Charge<Old>, toldOn: Day) => boolean;
+
 /** The nearest in date go first. */
 async function takeDrifted<Old, New>(
   news: Set<Charge<New>>,
   olds: Set<Charge<Old>>,
-  mayDrift: (old: Charge<Old>) => boolean,
+  mayDrift: MayDrift<Old>,
 ): Promise<[Charge<New>, Charge<Old>][]> {
   const keyOf = ({ accountId, amountCents }: Charge, date: Day): string => `${amountCents} ${date} ${accountId}`;
   const waiting = await queuesOf(news.size ? olds : [], (old) =>
-    !old.gone && mayDrift(old) ? keyOf(old, old.date) : null,
+    !old.gone && mayDrift(old, old.date) ? keyOf(old, old.date) : null,
   );
   const pairs: [Charge<New>, Charge<Old>][] = [];
   for (let days = 0; days <= DRIFT_DAYS && waiting.size; days++) {
     await eachInTurns(news, (told) => {
       for (const date of daysAround(told.date)[days] ?? []) {
         const queue = waiting.get(keyOf(told, date));
-        const old = queue?.slice(-MOST_COMPARED).findLast((each) => hasLikeText(each, told));
+        const old = queue
+          ?.slice(-MOST_COMPARED)
+          .findLast((each) => hasLikeText(each, told) && mayDrift(each, told.date));
         if (!queue || !old) continue;
         queue.splice(queue.lastIndexOf(old), 1);
         news.delete(told);
@@ -62,7 +67,7 @@ const sameStateKey = (charge: Charge): string => `${charge.pending} ${charge.gon
 export async function pairRetold<Old, New>(
   olds: Set<Charge<Old>>,
   news: Set<Charge<New>>,
-  mayDrift: (old: Charge<Old>) => boolean,
+  mayDrift: MayDrift<Old>,
 ): Promise<[Old, New][]> {
   const pairs: [Old, New][] = [];
   if (!olds.size || !news.size) return pairs;

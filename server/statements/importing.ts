@@ -32,9 +32,10 @@ function batchOf(
   today: Day,
 ): FileBatch {
   const lastWeek = shiftDay(today, -DAYS_TO_REVIEW);
-  const covered = earlier.map(({ through_day }) => through_day).reduce(laterDay, '');
-  const reviewFrom = covered ? earlierDay(lastWeek, shiftDay(covered, 1)) : lastWeek;
-  return { source: 'file', account, rows: statement.rows, reviewFrom };
+  const covered = earlier.map(({ from_day, through_day }) => ({ from: from_day, through: through_day }));
+  const latest = covered.map(({ through }) => through).reduce(laterDay, '');
+  const reviewFrom = latest ? earlierDay(lastWeek, shiftDay(latest, 1)) : lastWeek;
+  return { source: 'file', account, rows: statement.rows, reviewFrom, covered };
 }
 
 function importRowOf(
