@@ -34,9 +34,9 @@ test('checks 5 and 6: an outflow is one push and one item, and posting it sends 
   const hold = pine.add('checking', -25_00, 'Corner Grocer', { pending: true });
   await server.sync(pine);
   await seeToasts('$25.00 left Everyday Checking · Corner Grocer');
+  await tap('Dismiss');
   await screen.findByText('1 to review');
   await screen.findByText(/Pending/);
-  await tap('Dismiss');
 
   pine.post(hold, { amountCents: -29_00, id: 'same' });
   await server.sync(pine);
