@@ -38,7 +38,7 @@ export function outcomeOf(
   };
 }
 
-function cautionsOf({ statement: { mask, type }, account, destination }: Reading): string[] {
+function cautionsOf({ statement: { mask, type, rows }, account, destination }: Reading): string[] {
   const cautions: string[] = [];
   if (mask && account?.mask && mask !== account.mask) {
     cautions.push(`This file is for an account ending in ${mask}, and ${account.name} ends in ${account.mask}.`);
@@ -46,6 +46,11 @@ function cautionsOf({ statement: { mask, type }, account, destination }: Reading
   if ((type === 'creditCard') !== (destination.type === 'creditCard')) {
     cautions.push(
       `The file calls this account “${ACCOUNT_TYPE_NAMES[type]}”, and here it is “${ACCOUNT_TYPE_NAMES[destination.type]}”.`,
+    );
+  }
+  if (rows.some(({ merchant }) => merchant.includes('\ufffd'))) {
+    cautions.push(
+      'The file isn’t saved as UTF-8, so an accented letter shows as �. Dates and amounts aren’t affected.',
     );
   }
   return cautions;

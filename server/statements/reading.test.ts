@@ -145,7 +145,7 @@ test('a card is taken to be overpaid only where that cannot be its unused credit
   assert.equal((await read(unsigned, 'creditCard', { spending: 'positive' })).closing, null);
 });
 
-test('Windows’ letters, headings in angle brackets and a weekday after the date are read', async () => {
+test('headings in angle brackets and a weekday after the date are read, and a letter that is not UTF-8 is marked', async () => {
   const file = table(
     '<Date>,<Description>,<Withdrawal Amount>,<Deposit Amount>',
     '03/01/2027  Mon,JO\x92S CAF\xc9,-5.00,',
@@ -153,7 +153,7 @@ test('Windows’ letters, headings in angle brackets and a weekday after the dat
   const { rows } = await read(Buffer.from(file, 'latin1'));
   assert.deepEqual(
     rows.map(({ date, merchant, amountCents }) => [date, merchant, amountCents]),
-    [['2027-03-01', 'JO’S CAFÉ', -5_00]],
+    [['2027-03-01', 'JO\ufffdS CAF\ufffd', -5_00]],
   );
 });
 

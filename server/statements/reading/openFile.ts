@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { STATEMENT_LIMITS } from '../../../core/statements/limits';
 import { openCsv } from '../csv/openCsv';
@@ -10,7 +9,7 @@ import type { OpenFile } from './statement';
 /** Told by how a file starts, since its name can be anything. */
 const OTHER_KINDS: [RegExp, string][] = [
   [/^\s*%PDF/, 'This is a PDF, which we can’t read.'],
-  [/^PK\x03\x04|^\xd0\xcf\x11\xe0/, 'This is a spreadsheet or a zip file, which we can’t read.'],
+  [/^PK\x03\x04|^\ufffd{1,2}\x11\ufffd?.{0,3}\x1a/s, 'This is a spreadsheet or a zip file, which we can’t read.'],
   [/^\s*!(?:Type|Account|Option)/i, 'This is a QIF file.'],
   // Some banks put each heading in angle brackets.
   [/^\s*(?:<(?![\w ]+>[,;\t])|[{[]\s*["{])/, 'This is a web page or another program’s file.'],
@@ -22,8 +21,7 @@ const MOST_LINES = 4 * STATEMENT_LIMITS.rowsPerFile;
 const START_LENGTH = 4096;
 
 export function openFile(bytes: Uint8Array): Promise<OpenFile> {
-  // A byte-order mark wins. Without one, what is not UTF-8 was saved by a US bank or spreadsheet on Windows.
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  const text = legacyHookDecode(bytes);
   const start = text.slice(0, START_LENGTH);
   if (!text.trim()) throw noRows();
   if (OFX_START.test(start)) return openOfx(text);
