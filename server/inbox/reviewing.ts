@@ -1,4 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
+import { characters } from '../../core/fields';
 import type { ReviewState, Transaction } from '../../core/inbox/api';
 import { editedNote } from '../../core/inbox/notes';
 import type { TransactionChange } from '../../core/inbox/schemas';
@@ -63,7 +64,7 @@ async function noteAfter(
 ): Promise<string | null> {
   const current = replaces && (await findTransaction(tx, member.id, id))?.note;
   const note = editedNote(current ?? null, typed, replaces);
-  if (!note || note.length <= LIMITS_OF_USE.noteLength) return note;
+  if (!note || characters(note) <= LIMITS_OF_USE.noteLength) return note;
   throw conflict('This note was also changed on another device, and the two are too long to keep together.');
 }
 

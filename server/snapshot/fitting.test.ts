@@ -88,4 +88,6 @@ test('with every limit filled in the widest letters, the snapshot is under 1 MB 
   const idsOf = (page: { id: string }[]) => page.slice(0, 50).map(({ id }) => id);
   assert.deepEqual(idsOf([...items, ...rest.items]), idsOf(whole.items));
   assert.equal(items[0].note, wide(noteLength));
+  const note = wide(noteLength, 1);
+  assert.equal((await me.call('PATCH', `/transactions/${items[0].id}`, { note })).note, note);
 });
