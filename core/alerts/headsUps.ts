@@ -1,7 +1,7 @@
 // What is worth saying before trouble comes.
 import type { Account } from '../accounts/api';
 import { countableAccounts } from '../accounts/counting';
-import { type Pay, payAhead, payStanding } from '../balance/pay';
+import { type Pay, payAhead, payOutlook } from '../balance/pay';
 import type { Ledger } from '../balance/smartBalance';
 import type { Bill } from '../bills/api';
 import { billCalendar, type CalendarEntry, isToPay, MOST_DAYS_WAITING } from '../bills/calendar';
@@ -40,7 +40,7 @@ export function shortfallsOf(ledger: Ledger, today: Day): Shortfall[] {
 
   const last = shiftDay(today, DAYS_AHEAD);
   const toPay = billCalendar(ledger, today, shiftDay(today, -MOST_DAYS_WAITING), last).filter(isToPay);
-  const pay = payStanding(ledger, today);
+  const pay = payOutlook(ledger, today);
   // At 9:00 on a payday the pay is often still on its way. If it stays away, tomorrow's look says so.
   const payToday: Pay[] = pay?.awaited === today ? [{ day: today, amountCents: pay.amountCents ?? 0 }] : [];
   const payToCome = [...payToday, ...payAhead(pay, last)];

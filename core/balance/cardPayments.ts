@@ -114,10 +114,10 @@ export function traceCardPayments({ inChecking, onCards, billedCards }: CardTraf
   const reversed = reversedPayments(onCards);
   const takenBack = new Set(reversed.values());
   // Until checking has the money again, a payment that the card took back is not on its way a second time.
-  const standing = onCards.filter(
+  const notTakenBack = onCards.filter(
     (side) => side.amountCents > 0 && !(takenBack.has(side) && cameBack.has(side.amountCents)),
   );
-  const credits = pairUp(outflows, standing, billedCards);
+  const credits = pairUp(outflows, notTakenBack, billedCards);
   const cardPayees = payeesOfCards(outflows, credits, today);
   const settling = outflows
     .filter((outflow) => stillSettling(outflow, today) && credits.get(outflow.id)?.pending !== false)
@@ -126,6 +126,6 @@ export function traceCardPayments({ inChecking, onCards, billedCards }: CardTraf
         credits.get(payment.id)?.accountId ?? billedCards.get(payment.id) ?? cardOfPayee(cardPayees, payment);
       return cardId || readsAsCardPayment(payment) ? [{ payment, cardId: cardId ?? null }] : [];
     });
-  const cardFirst = aheadOfChecking(standing, credits, today).filter((side) => !takenBack.has(side));
+  const cardFirst = aheadOfChecking(notTakenBack, credits, today).filter((side) => !takenBack.has(side));
   return { credits, settling, cardPayees, cardFirst, reversed };
 }

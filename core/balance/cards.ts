@@ -12,7 +12,7 @@ interface CardBook extends AccountsPart, BillsPart, BalancePart {
   settings: Pick<FormulaSettings, 'subtractCards'>;
 }
 
-export interface CardStanding {
+export interface CountedCard {
   card: Account;
   /** The whole debt, less the payments on their way to it. */
   owedCents: number;
@@ -35,7 +35,7 @@ export function billThatPays(card: Account, { bills, occurrences }: BillsPart, t
 }
 
 /** Every open card, also those that are switched off. */
-export function cardStandings(book: CardBook, today: Day): CardStanding[] {
+export function countedCards(book: CardBook, today: Day): CountedCard[] {
   const cards = countableAccounts(book.accounts, book.institutions).filter(({ type }) => type === 'creditCard');
   return cards.map((card) => {
     const owedCents = owedOn(card, book.settlingPayments, today);
@@ -55,5 +55,5 @@ export function cardStandings(book: CardBook, today: Day): CardStanding[] {
 }
 
 /** The cards whose whole debt comes off the number, so that their bills stay out. */
-export const wholeCards = (standings: readonly CardStanding[]): Account[] =>
-  standings.filter(({ counts }) => counts === 'whole').map(({ card }) => card);
+export const wholeCards = (cards: readonly CountedCard[]): Account[] =>
+  cards.filter(({ counts }) => counts === 'whole').map(({ card }) => card);

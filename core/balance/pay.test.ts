@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Deposit, Payday } from './api';
-import { expectedPay, payStanding } from './pay';
+import { expectedPay, payOutlook } from './pay';
 
 const FORTNIGHTLY: Payday = { date: '2027-03-05', every: 'twoWeeks', amountCents: 1000_00 };
 
@@ -13,10 +13,10 @@ const HISTORY = [deposit('2027-02-19', 1000_00), deposit('2027-03-05', 1000_00)]
 const facts = (deposits: Deposit[], payday = FORTNIGHTLY, payConfirmedOn = '2027-03-10') => {
   return { settings: { payday }, deposits, payConfirmedOn };
 };
-const standing = (today: string, ...given: Parameters<typeof facts>) => payStanding(facts(...given), today)!;
+const outlook = (today: string, ...given: Parameters<typeof facts>) => payOutlook(facts(...given), today)!;
 
 test('pay has arrived up to four days early, if it is within a quarter of the amount', () => {
-  const nextAfter = (date: string, cents: number) => standing(date, [deposit(date, cents, null)]).next;
+  const nextAfter = (date: string, cents: number) => outlook(date, [deposit(date, cents, null)]).next;
   assert.deepEqual(
     [
       nextAfter('2027-03-15', 750_00),
@@ -33,7 +33,7 @@ test('any amount from the usual payer is the pay, also where no amount is set, a
   const sam = [deposit('2027-02-19', 30_00, 'sam'), deposit('2027-03-05', 30_00, 'sam')];
   for (const payday of [FORTNIGHTLY, unpriced]) {
     const nextAfter = (payer: string) =>
-      standing('2027-03-17', [...sam, ...HISTORY, deposit('2027-03-17', 400_00, payer)], payday).next;
+      outlook('2027-03-17', [...sam, ...HISTORY, deposit('2027-03-17', 400_00, payer)], payday).next;
     assert.deepEqual([nextAfter('alder'), nextAfter('sam')], ['2027-04-02', '2027-03-19']);
   }
 });
@@ -48,31 +48,31 @@ test('pay that has arrived, or is due today, is not expected', () => {
 
 test('three days after a payday that fell short, what came is the amount until the member answers', () => {
   const deposits = [...HISTORY, deposit('2027-03-19', 400_00), deposit('2027-03-20', 200_00)];
-  assert.equal(standing('2027-03-21', deposits).amountCents, 1000_00);
-  const { amountCents, short } = standing('2027-03-22', deposits);
+  assert.equal(outlook('2027-03-21', deposits).amountCents, 1000_00);
+  const { amountCents, short } = outlook('2027-03-22', deposits);
   assert.deepEqual([amountCents, short], [600_00, { day: '2027-03-19', amountCents: 600_00 }]);
-  assert.equal(standing('2027-03-22', deposits, FORTNIGHTLY, '2027-03-22').short, null);
-  assert.equal(standing('2027-04-01', [...deposits, deposit('2027-04-01', 1000_00)]).short, null);
+  assert.equal(outlook('2027-03-22', deposits, FORTNIGHTLY, '2027-03-22').short, null);
+  assert.equal(outlook('2027-04-01', [...deposits, deposit('2027-04-01', 1000_00)]).short, null);
 });
 
 test('pay that does not come is awaited, then not counted on, and is taken however late it comes', () => {
-  assert.equal(standing('2027-03-21', HISTORY).awaited, '2027-03-19');
-  const { awaited, amountCents } = standing('2027-03-22', HISTORY);
+  assert.equal(outlook('2027-03-21', HISTORY).awaited, '2027-03-19');
+  const { awaited, amountCents } = outlook('2027-03-22', HISTORY);
   assert.deepEqual([awaited, amountCents], [null, 0]);
-  assert.equal(standing('2027-03-25', [...HISTORY, deposit('2027-03-25', 1000_00)]).amountCents, 1000_00);
+  assert.equal(outlook('2027-03-25', [...HISTORY, deposit('2027-03-25', 1000_00)]).amountCents, 1000_00);
 });
 
 test('a payday from before the pay was set raises no question', () => {
-  assert.equal(standing('2027-03-10', []).short, null);
+  assert.equal(outlook('2027-03-10', []).short, null);
 });
 
 test('a payday that was paid stays paid when a larger client appears, and a new client’s larger pay counts', () => {
   const deposits = [...HISTORY, deposit('2027-03-19', 1400_00), deposit('2027-04-02', 3000_00, 'birch')];
-  assert.equal(standing('2027-04-02', [...deposits, deposit('2027-03-05', 3000_00, 'birch')]).short, null);
-  assert.equal(standing('2027-04-06', deposits).short, null);
+  assert.equal(outlook('2027-04-02', [...deposits, deposit('2027-03-05', 3000_00, 'birch')]).short, null);
+  assert.equal(outlook('2027-04-06', deposits).short, null);
 });
 
 test('a payroll that is new and short is what came, and a friend’s money is not', () => {
-  const came = (payer: string) => standing('2027-03-22', [deposit('2027-03-19', 600_00, payer)]).amountCents;
+  const came = (payer: string) => outlook('2027-03-22', [deposit('2027-03-19', 600_00, payer)]).amountCents;
   assert.deepEqual([came('alder payroll'), came('sam')], [600_00, 0]);
 });

@@ -21,7 +21,7 @@ export interface Pay {
   amountCents: number;
 }
 
-export interface PayStanding {
+export interface PayOutlook {
   payday: Payday;
   /** The first payday after today whose pay has not arrived. */
   next: Day;
@@ -72,7 +72,7 @@ function payAmong(deposits: readonly Deposit[], payday: Payday, payer: string | 
 }
 
 /** Null for a member who has given no payday. */
-export function payStanding({ settings, deposits, payConfirmedOn }: PayFacts, today: Day): PayStanding | null {
+export function payOutlook({ settings, deposits, payConfirmedOn }: PayFacts, today: Day): PayOutlook | null {
   const { payday } = settings;
   if (!payday) return null;
   const newestFirst = paydaysBetween(payday, shiftDay(today, -PAY_HISTORY_DAYS), shiftDay(today, DAYS_EARLY)).reverse();
@@ -107,7 +107,7 @@ export function payStanding({ settings, deposits, payConfirmedOn }: PayFacts, to
   };
 }
 
-export function payAhead(pay: PayStanding | null, through: Day): Pay[] {
+export function payAhead(pay: PayOutlook | null, through: Day): Pay[] {
   if (!pay?.amountCents) return [];
   const { payday, next, amountCents } = pay;
   return paydaysBetween(payday, next, through).map((day) => ({ day, amountCents }));
@@ -115,4 +115,4 @@ export function payAhead(pay: PayStanding | null, through: Day): Pay[] {
 
 /** The pay that is due after today and has not arrived. */
 export const expectedPay = (facts: PayFacts, today: Day, through: Day): Pay[] =>
-  payAhead(payStanding(facts, today), through);
+  payAhead(payOutlook(facts, today), through);

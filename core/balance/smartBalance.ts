@@ -8,9 +8,9 @@ import { type Day, daysBetween, laterDay, shiftDay } from '../days';
 import { sumCents } from '../money';
 import type { BalancePart, FormulaSettings, SettlingPayment, SmartBalance } from './api';
 import { stillSettling } from './settling';
-import { type CardStanding, cardStandings, wholeCards } from './cards';
+import { type CountedCard, countedCards, wholeCards } from './cards';
 import { keptBackFor, leftByDay, type Obligations, OUTLOOK_DAYS, perDayWithin } from './outlook';
-import { payAhead, type PayStanding, payStanding } from './pay';
+import { payAhead, type PayOutlook, payOutlook } from './pay';
 import { windowDays } from './window';
 
 /** The part of a snapshot that the number is made from. */
@@ -22,7 +22,7 @@ export interface Ledger extends AccountsPart, BillsPart, BalancePart {
 export interface BalancePicture {
   balance: SmartBalance;
   counted: Account[];
-  cards: CardStanding[];
+  cards: CountedCard[];
   windowEnd: Day;
   /** The occurrences that are set aside whole, by date. */
   subtracted: CalendarEntry[];
@@ -33,7 +33,7 @@ export interface BalancePicture {
   justPastWindow: CalendarEntry[];
   /** The total once waiting bills have left. */
   afterWaitingCents: number;
-  pay: PayStanding | null;
+  pay: PayOutlook | null;
   /** The bills and pay of the coming weeks, whatever the window. */
   ahead: Obligations;
   /** What those leave on each day from today. Null without a pay amount. */
@@ -52,12 +52,12 @@ export function smartBalanceOf(
   const counted = countedAccounts(ledger.accounts, ledger.institutions);
   if (!makeANumber(counted)) return null;
 
-  const cards = cardStandings(ledger, today);
+  const cards = countedCards(ledger, today);
   const checkingCents = sumCents(counted, ({ type, balanceCents }) => (type === 'checking' ? balanceCents : 0));
   const cardsCents = sumCents(cards, ({ subtractedCents }) => subtractedCents);
   const beforeBillsCents = checkingCents - cardsCents - cushionCents;
 
-  const pay = payStanding(ledger, today);
+  const pay = payOutlook(ledger, today);
   const payIsKnown = pay !== null && pay.amountCents !== null;
   const { end: windowEnd, mentionThrough } = windowDays(settings.billWindow, pay, today);
   const through = laterDay(mentionThrough, payIsKnown ? shiftDay(today, OUTLOOK_DAYS) : today);

@@ -1,6 +1,6 @@
 import { type Day, lastDayOf, laterDay, monthOf, shiftDay, shiftMonth } from '../days';
 import type { BalancePart, BillWindow, FormulaSettings, Payday } from './api';
-import { type PayStanding, payStanding } from './pay';
+import { type PayOutlook, payOutlook } from './pay';
 import { paydayFrom } from './paydays';
 
 /** The first payday after today. None comes before the date that the member gave. */
@@ -14,7 +14,7 @@ export interface WindowDays {
   mentionThrough: Day;
 }
 
-export function windowDays(billWindow: BillWindow, pay: PayStanding | null, today: Day): WindowDays {
+export function windowDays(billWindow: BillWindow, pay: PayOutlook | null, today: Day): WindowDays {
   const month = monthOf(today);
   if (billWindow === 'restOfMonth') return { end: lastDayOf(month), mentionThrough: lastDayOf(shiftMonth(month, 1)) };
   if (billWindow === 'untilPayday' && pay) return { end: pay.next, mentionThrough: nextPayday(pay.payday, pay.next) };
@@ -28,5 +28,5 @@ export function windowEnd(
   today: Day,
   deposits: BalancePart['deposits'],
 ): Day {
-  return windowDays(settings.billWindow, payStanding({ settings, deposits, payConfirmedOn: null }, today), today).end;
+  return windowDays(settings.billWindow, payOutlook({ settings, deposits, payConfirmedOn: null }, today), today).end;
 }

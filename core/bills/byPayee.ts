@@ -3,7 +3,7 @@ import { type Day, daysBetween, shiftDay } from '../days';
 import { namesPayee, sameKey } from '../movements/payee';
 import { compareText } from '../text';
 import { MOST_DAYS_WAITING } from './calendar';
-import { type Claim, type Desk, relearn } from './desk';
+import { type Claim, type MatchingRound, relearn } from './matchingRound';
 import { hasAnotherRhythm, isBusy, isRoughly, strangersAmong } from './strangers';
 import { BILL_LIMITS } from './limits';
 import { mayBeANamesake } from './namesakes';
@@ -31,16 +31,18 @@ interface Suitors {
   billsOf: Map<Outflow, Followed[]>;
 }
 
-function* suitorsOn(desk: Desk): Generator<void, Suitors> {
+function* suitorsOn(round: MatchingRound): Generator<void, Suitors> {
   const suitors: Suitors = { outflowsOf: new Map(), billsOf: new Map() };
-  for (const bill of desk.bills) {
+  for (const bill of round.bills) {
     const { terms, lessons } = bill;
     const outflows = new Set([
-      ...desk.outflows.toPayee(lessons.payee?.key),
-      ...desk.outflows.toAccount(terms.paysCardId),
-      ...desk.outflows.withinOnePercentOf(lessons.amountCents).filter(({ row }) => isInNameOf(terms, row)),
+      ...round.outflows.toPayee(lessons.payee?.key),
+      ...round.outflows.toAccount(terms.paysCardId),
+      ...round.outflows.withinOnePercentOf(lessons.amountCents).filter(({ row }) => isInNameOf(terms, row)),
     ]);
-    const claimable = [...outflows].filter((outflow) => desk.canBeClaimed(outflow) && desk.mayConsider(bill, outflow));
+    const claimable = [...outflows].filter(
+      (outflow) => round.canBeClaimed(outflow) && round.mayConsider(bill, outflow),
+    );
     suitors.outflowsOf.set(bill, claimable);
     for (const outflow of claimable)
       if (!suitors.billsOf.get(outflow)?.push(bill)) suitors.billsOf.set(outflow, [bill]);
@@ -53,31 +55,31 @@ function* suitorsOn(desk: Desk): Generator<void, Suitors> {
  * Takes the outflows in the order of their dates, so that each pays what was open when it left.
  * A bill that learns its payee sits out the rest, to start again with all of that payee's outflows.
  */
-export function* tieByPayee(desk: Desk): Generator<void> {
-  for (const bill of desk.bills) firmUp(bill);
-  const { outflowsOf, billsOf } = yield* suitorsOn(desk);
-  const payees = new Map(desk.bills.map((bill) => [bill, bill.lessons.payee?.key]));
+export function* tieByPayee(round: MatchingRound): Generator<void> {
+  for (const bill of round.bills) firmUp(bill);
+  const { outflowsOf, billsOf } = yield* suitorsOn(round);
+  const payees = new Map(round.bills.map((bill) => [bill, bill.lessons.payee?.key]));
 
   function bestClaim(outflow: Outflow): Claim | undefined {
-    if (!desk.canBeClaimed(outflow)) return undefined;
+    if (!round.canBeClaimed(outflow)) return undefined;
     const bills = (billsOf.get(outflow) ?? []).filter((bill) => bill.lessons.payee?.key === payees.get(bill));
-    return bills.flatMap((bill) => claimOf(desk, bill, outflow) ?? []).sort(byStrength)[0];
+    return bills.flatMap((bill) => claimOf(round, bill, outflow) ?? []).sort(byStrength)[0];
   }
 
   /** Another outflow that is plainly meant for the same occurrence, and fits it better. */
   function rivalOf(claim: Claim): Claim | undefined {
     const { bill, outflow, dueDate } = claim;
-    if (desk.returns.has(outflow.row.id)) return undefined;
+    if (round.returns.has(outflow.row.id)) return undefined;
     const [first, last] = [shiftDay(dueDate, -MOST_DAYS_WAITING), shiftDay(dueDate, MOST_DAYS_WAITING)];
     const isMeantForIt = ({ row }: Outflow): boolean =>
       row.date >= first &&
       row.date <= last &&
-      !desk.returns.has(row.id) &&
+      !round.returns.has(row.id) &&
       nearestDueDate(bill.terms.schedule, row.date) === dueDate;
     // Whether another bill has a better claim to a rival is asked last, as that goes through every bill.
     return (outflowsOf.get(bill) ?? [])
-      .filter((other) => other !== outflow && desk.canBeClaimed(other) && isMeantForIt(other))
-      .flatMap((other) => claimOf(desk, bill, other) ?? [])
+      .filter((other) => other !== outflow && round.canBeClaimed(other) && isMeantForIt(other))
+      .flatMap((other) => claimOf(round, bill, other) ?? [])
       .filter((rival) => rival.dueDate === dueDate && rival.fit !== 'part' && byStrength(rival, claim) < 0)
       .sort(byStrength)
       .find((rival) => bestClaim(rival.outflow)?.bill === bill);
@@ -86,7 +88,7 @@ export function* tieByPayee(desk: Desk): Generator<void> {
   for (const outflow of [...billsOf.keys()].sort(inLedgerOrder)) {
     for (let claim = bestClaim(outflow); claim;) {
       const rival = rivalOf(claim);
-      desk.grant(rival ?? claim);
+      round.grant(rival ?? claim);
       claim = rival && bestClaim(outflow);
       yield;
     }
@@ -127,9 +129,9 @@ function basisOf({ terms, lessons }: Followed, outflow: Outflow): 'name' | 'paye
   return toPayee ? 'payee' : null;
 }
 
-function claimOf(desk: Desk, bill: Followed, outflow: Outflow): Claim | undefined {
+function claimOf(round: MatchingRound, bill: Followed, outflow: Outflow): Claim | undefined {
   const basis = basisOf(bill, outflow);
-  if (!basis || (basis === 'payee' && desk.holderOf(outflow)?.tie.basis === 'kept')) return undefined;
+  if (!basis || (basis === 'payee' && round.holderOf(outflow)?.tie.basis === 'kept')) return undefined;
   const { cents } = outflow;
   const { amountCents, varies } = bill.lessons;
   const dates = datesFor(bill, outflow);
@@ -147,7 +149,7 @@ function claimOf(desk: Desk, bill: Followed, outflow: Outflow): Claim | undefine
   const remainder = remainderOf(bill, dueDate);
   if (isWithinOnePercent(cents, amountCents)) return claim('exact');
   if (remainder < amountCents && Math.abs(cents - remainder) * 100 <= amountCents) return claim('part');
-  if (isTooEarly(bill, dueDate, outflow.row.date) || isPaidForOtherThings(desk, bill, outflow, dueDate))
+  if (isTooEarly(bill, dueDate, outflow.row.date) || isPaidForOtherThings(round, bill, outflow, dueDate))
     return undefined;
   if (mayBeANamesake(bill, outflow, dueDate)) return undefined;
   // Before the bill began, only what looks like its payment is worth keeping as one.
@@ -203,9 +205,9 @@ function isTooEarly({ ties, lessons }: Followed, dueDate: Day, day: Day): boolea
   return daysBetween(day, dueDate) > allowed;
 }
 
-function isPaidForOtherThings(desk: Desk, bill: Followed, outflow: Outflow, dueDate: Day): boolean {
+function isPaidForOtherThings(round: MatchingRound, bill: Followed, outflow: Outflow, dueDate: Day): boolean {
   const { row } = outflow;
-  const otherBills = desk.bills.filter(
+  const otherBills = round.bills.filter(
     (other) =>
       other !== bill &&
       sameKey(other.lessons.payee?.key ?? null, bill.lessons.payee?.key ?? null) &&
@@ -213,7 +215,7 @@ function isPaidForOtherThings(desk: Desk, bill: Followed, outflow: Outflow, dueD
   );
   // Whatever else goes to a card's payee goes to that card too.
   if (bill.terms.paysCardId && otherBills.length === 0) return false;
-  const toMerchant = desk.outflows.toPayee(outflow.key);
+  const toMerchant = round.outflows.toPayee(outflow.key);
   const looksLikeIt = (cents: number): boolean => isRoughly(bill, cents);
   if (isBusy(bill, row, toMerchant, looksLikeIt)) return true;
   const strangers = strangersAmong(bill, row, toMerchant, looksLikeIt);

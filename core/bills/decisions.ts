@@ -3,7 +3,7 @@ import { type Day, shiftDay } from '../days';
 import { namesPayee, sameKey } from '../movements/payee';
 import type { BillDecision } from './api';
 import { sharesOfMultiple } from './byPayee';
-import { type DeskAccount, isLargerCardPayment } from './desk';
+import { type MatchedAccount, isLargerCardPayment } from './matchingRound';
 import { lessonsOf, type Payee } from './lessons';
 import { BILL_LIMITS } from './limits';
 import { follow, openDatesFor } from './reach';
@@ -25,7 +25,7 @@ export interface Ruling {
   decision: BillDecision['decision'];
   row: Arrived | null;
   today: Day;
-  accounts: readonly DeskAccount[];
+  accounts: readonly MatchedAccount[];
 }
 
 /** Each of these says that the member knows it is still to pay, so Home leaves it alone for a while. */

@@ -66,12 +66,12 @@ export function withPayments(before: readonly BillRecord[], billId: string, rows
 export function editRecord(before: BillRecord, change: BillChange, now: Moment): BillRecord {
   const record = copyOf(before);
   const { terms } = before;
-  const standing = lessonsOf(before);
+  const learned = lessonsOf(before);
   const schedule = scheduleAfter(terms.schedule, change, now.today);
   const { accountId = terms.accountId, paysCardId = terms.paysCardId, spread = terms.spread } = change;
   const { includedInSmartBalance = terms.includedInSmartBalance, name = terms.name } = change;
   // A bill that stops varying keeps the amount that it has reached.
-  const typedCents = change.amountCents ?? (standing.varies && change.varies === false ? standing.amountCents : null);
+  const typedCents = change.amountCents ?? (learned.varies && change.varies === false ? learned.amountCents : null);
 
   record.terms = {
     ...terms,
@@ -81,7 +81,7 @@ export function editRecord(before: BillRecord, change: BillChange, now: Moment):
     paysCardId,
     includedInSmartBalance,
     spread: spread && isRarerThanMonthly(schedule.every),
-    varies: change.varies ?? (typedCents === null ? terms.varies : standing.varies),
+    varies: change.varies ?? (typedCents === null ? terms.varies : learned.varies),
     typed: typedCents === null ? terms.typed : { ...now, cents: typedCents },
   };
   for (const payments of paymentsByDueDate(record.ties).values()) {

@@ -2,7 +2,7 @@
 import { isSpendingType } from '../accounts/counting';
 import { type Day, earlierDay, laterDay, monthOf, shiftDay, shiftMonth } from '../days';
 import { compareText, foldText, remembering, sharesWord } from '../text';
-import type { DeskAccount } from './desk';
+import type { MatchedAccount } from './matchingRound';
 import { daysApart, isInRange } from './reach';
 import { type Arrived, type BillRecord, copyOf, isWithinOnePercent, type Moment, newTie, paymentsOn } from './records';
 import { dateOfTurn, rhythmDates } from './schedule';
@@ -28,7 +28,7 @@ export function earliestPayment(records: readonly BillRecord[], today: Day): Day
 /** Its amounts count as typed just now, so that no earlier payment changes them. */
 export function upgradeRecords(
   before: readonly BillRecord[],
-  accounts: readonly DeskAccount[],
+  accounts: readonly MatchedAccount[],
   movements: readonly Arrived[],
   now: Moment,
 ): BillRecord[] {

@@ -3,7 +3,7 @@ import type { Day } from '../days';
 import { categoryOf, isEverydaySpending, readsAsCash } from '../movements/kinds';
 import { namesPayee } from '../movements/payee';
 import { compareText, remembering, tellingWords } from '../text';
-import { type Desk, fromEach } from './desk';
+import { type MatchingRound, fromEach } from './matchingRound';
 import { isBusy, isRoughly } from './strangers';
 import { isInNameOf } from './naming';
 import { inLedgerOrder, type Outflow } from './outflows';
@@ -21,16 +21,16 @@ interface Likely {
 }
 
 /** Each open occurrence asks about one outflow at most, and each outflow is asked about once. */
-export function* raiseQuestions(desk: Desk): Generator<void> {
-  for (const bill of desk.bills) dropTies(bill, ({ role }) => role === 'question');
-  const likely = yield* fromEach(desk.bills, (bill) => {
+export function* raiseQuestions(round: MatchingRound): Generator<void> {
+  for (const bill of round.bills) dropTies(bill, ({ role }) => role === 'question');
+  const likely = yield* fromEach(round.bills, (bill) => {
     const datesFor = remembering((day) => openDatesFor(bill, day));
-    return resembling(desk, bill).flatMap((outflow) => likelyFor(bill, outflow, datesFor(outflow.row.date)) ?? []);
+    return resembling(round, bill).flatMap((outflow) => likelyFor(bill, outflow, datesFor(outflow.row.date)) ?? []);
   });
   const asked = new Set<string>();
   for (const { bill, outflow, dueDate, mayBeShopping } of likely.sort(byLikelihood)) {
     const keys = [outflow.row.id, `${bill.terms.id} ${dueDate}`];
-    if (keys.some((key) => asked.has(key)) || (mayBeShopping && isShopping(desk, bill, outflow))) continue;
+    if (keys.some((key) => asked.has(key)) || (mayBeShopping && isShopping(round, bill, outflow))) continue;
     for (const key of keys) asked.add(key);
     bill.ties.push(
       newTie(outflow.row, { dueDate, role: 'question', basis: 'amount', dueCents: bill.lessons.amountCents }),
@@ -39,15 +39,15 @@ export function* raiseQuestions(desk: Desk): Generator<void> {
 }
 
 /** The free outflows that have the bill's payee, a word of its name, or just what it asks for. */
-function resembling(desk: Desk, bill: Followed): Outflow[] {
-  const { outflows, returns } = desk;
+function resembling(round: MatchingRound, bill: Followed): Outflow[] {
+  const { outflows, returns } = round;
   const { terms, ties, lessons } = bill;
   const amounts = [
     lessons.amountCents,
     ...ties.flatMap(({ part, dueDate }) => (part ? remainderOf(bill, dueDate) : [])),
   ];
   const isFree = (outflow: Outflow): boolean =>
-    desk.mayConsider(bill, outflow) && !desk.holderOf(outflow) && !returns.has(outflow.row.id);
+    round.mayConsider(bill, outflow) && !round.holderOf(outflow) && !returns.has(outflow.row.id);
   const exact = amounts.flatMap((amount) =>
     outflows.withinOnePercentOf(amount).filter(({ cents }) => cents === amount),
   );
@@ -82,10 +82,10 @@ function bearsItsName({ terms, lessons }: Followed, { row, key, cents }: Outflow
 }
 
 /** A purchase at the payee's store, or at a shop whose name happens to share a word. */
-function isShopping(desk: Desk, bill: Followed, outflow: Outflow): boolean {
+function isShopping(round: MatchingRound, bill: Followed, outflow: Outflow): boolean {
   const { row } = outflow;
   if (isEverydaySpending({ ...row, category: categoryOf(row) ?? undefined })) return true;
-  return isBusy(bill, row, desk.outflows.toPayee(outflow.key), (cents) => isRoughly(bill, cents));
+  return isBusy(bill, row, round.outflows.toPayee(outflow.key), (cents) => isRoughly(bill, cents));
 }
 
 function byLikelihood(one: Likely, other: Likely): number {

@@ -2,7 +2,7 @@
 import type { Day } from '../days';
 import { tieByAmount, tieTwoInARow } from './byAmount';
 import { tieByPayee } from './byPayee';
-import { Desk, type DeskAccount, relearn } from './desk';
+import { MatchingRound, type MatchedAccount, relearn } from './matchingRound';
 import { raiseQuestions } from './likely';
 import { follow, type Followed } from './reach';
 import { type Arrived, type BillRecord, copyOf } from './records';
@@ -12,7 +12,7 @@ const MOST_ROUNDS = 8;
 
 export interface MatchingLedger {
   /** Those that count. */
-  accounts: readonly DeskAccount[];
+  accounts: readonly MatchedAccount[];
   /** Those of these accounts that are not released, from at least 60 days before `since`. */
   movements: readonly Arrived[];
   tied: TiedRows;
@@ -34,17 +34,17 @@ export function* matchBills(
   const bills = records.map(follow);
   bills.forEach(relearn);
   yield;
-  const desk = new Desk(bills, accounts, movements, returns, since);
+  const round = new MatchingRound(bills, accounts, movements, returns, since);
   // What one step teaches a bill can let a stronger step tie more, so that goes again first.
-  for (let round = 0; round < MOST_ROUNDS; round++) {
+  for (let count = 0; count < MOST_ROUNDS; count++) {
     const known = whatIsKnown(bills);
     for (const step of [tieByPayee, tieTwoInARow, tieByAmount]) {
-      yield* step(desk);
+      yield* step(round);
       if (whatIsKnown(bills) !== known) break;
     }
     if (whatIsKnown(bills) === known) break;
   }
-  yield* raiseQuestions(desk);
+  yield* raiseQuestions(round);
 
   for (const { ties, lessons } of bills)
     for (const tie of ties) tie.formerCents = lessons.formerPrices.get(tie) ?? null;

@@ -15,11 +15,11 @@ const trip = () => [
   owedFor('air', 'Heron Air', 40_00, {}, { date: '2027-03-01' }),
   owedFor('meal', 'Lantern Noodles', 90_00, { split: { people: ['Jo', 'Sam'], includeMe: true } }),
 ];
-const standing = (reminders: Reminder[]) => reminders.map(({ state, remainingCents }) => `${state} ${remainingCents}`);
+const stillOwed = (reminders: Reminder[]) => reminders.map(({ state, remainingCents }) => `${state} ${remainingCents}`);
 
 test('a deposit settles the oldest first, closes what is fully repaid, and is safe to repeat and undo', () => {
   const once = settled(trip(), aDeposit('Zelle from Sam', 110_00));
-  assert.deepEqual(standing(once), ['done 0', 'done 0', 'open 5000']);
+  assert.deepEqual(stillOwed(once), ['done 0', 'done 0', 'open 5000']);
   assert.deepEqual(remainders(once[2]!), { Jo: 30_00, Sam: 20_00 });
   assert.deepEqual(settled(once, aDeposit('Zelle from Sam', 110_00, { unclaimedCents: 0 })), once);
   assert.deepEqual(
@@ -42,7 +42,7 @@ test('a deposit that falls short is taken from the newest charge, which asks to 
   const asks = (reminders: Reminder[]) => reminders.map(({ fellShort }) => fellShort ?? false);
   const less = recounted(closed, 'Sam', 70_00);
   assert.deepEqual(
-    [standing(less), asks(less)],
+    [stillOwed(less), asks(less)],
     [
       ['done 3000', 'done 0'],
       [true, false],
@@ -50,7 +50,7 @@ test('a deposit that falls short is taken from the newest charge, which asks to 
   );
   const gone = recounted(less, 'Sam', null);
   assert.deepEqual(
-    [standing(gone), asks(gone)],
+    [stillOwed(gone), asks(gone)],
     [
       ['done 6000', 'done 4000'],
       [true, true],

@@ -58,15 +58,15 @@ test('a repayment stops counting while the bank has taken its deposit back', asy
   const { server, bank, zelle, member, repay } = await dinnerAndDeposits(t);
   await repay('first', 20_00, 'Venmo');
   await repay('second', 30_00, 'Zelle');
-  const standing = async () => {
+  const stillOwed = async () => {
     await server.sync(bank);
     const [{ remainingCents, repayments }] = (await member.snapshot()).reminders;
     return [remainingCents, repayments.map(({ released }) => released)];
   };
   bank.remove(zelle);
-  assert.deepEqual(await standing(), [40_00, [undefined, true]]);
+  assert.deepEqual(await stillOwed(), [40_00, [undefined, true]]);
   bank.post(zelle);
-  assert.deepEqual(await standing(), [10_00, [undefined, undefined]]);
+  assert.deepEqual(await stillOwed(), [10_00, [undefined, undefined]]);
 });
 
 test('another member sees none of it', async (t) => {

@@ -118,7 +118,7 @@ export function saveImport(
       return { ...outcome, added: done.added, repeated: done.repeated };
     }
 
-    let balance: KeptBalance = { standing: null, wanted: null };
+    let balance: KeptBalance = { latest: null, wanted: null };
     const placed = await applyBatch(change, batchOf(reading, account, earlier, today), {
       onProgress: (rowsSaved) => onProgress(rowsSaved / reading.statement.rows.length),
       async beforeFollowing(rows) {

@@ -22,7 +22,7 @@ type Viewer = Pick<MemberChange, 'tx' | 'member' | 'today'>;
 export type Unsaved = readonly { row: FileRow; storedId: string | null }[];
 
 export interface KeptBalance {
-  standing: { currentCents: number; heldCents: number; date: Day; asOf: Millis } | null;
+  latest: { currentCents: number; heldCents: number; date: Day; asOf: Millis } | null;
   wanted: WantedBalance['reason'] | null;
 }
 
@@ -57,7 +57,7 @@ export async function workOutBalance(
   const { tx, member, today } = viewer;
   const typed = await typedBalance(viewer, account);
   const known = newestBalance<KnownBalance>([...closingBalancesOf(imports), ...(typed ? [typed.known] : [])]);
-  if (!known) return { standing: null, wanted: imports.length ? 'none' : null };
+  if (!known) return { latest: null, wanted: imports.length ? 'none' : null };
 
   const lastArrivedDay = shiftDay(today, DAYS_AHEAD);
   const later = await liveRows(viewer, account.id)
@@ -99,7 +99,7 @@ export async function workOutBalance(
     known.date,
     imports.map(({ from_day, through_day }) => ({ from: from_day, through: through_day })),
   );
-  return { standing: { currentCents, heldCents, date, asOf }, wanted: gap ? 'gap' : sameDay ? 'sameDay' : null };
+  return { latest: { currentCents, heldCents, date, asOf }, wanted: gap ? 'gap' : sameDay ? 'sameDay' : null };
 }
 
 export async function saveBalance(
@@ -109,7 +109,7 @@ export async function saveBalance(
 ): Promise<KeptBalance> {
   const { tx, member } = change;
   const balance = await workOutBalance(change, account, imports);
-  await setKeptBalance(change, account, balance.standing ?? { currentCents: null, heldCents: 0, asOf: null });
+  await setKeptBalance(change, account, balance.latest ?? { currentCents: null, heldCents: 0, asOf: null });
   await tx.deleteFrom('wanted_balances').where('account_id', '=', account.id).execute();
   if (balance.wanted) {
     const wanted = { account_id: account.id, member_id: member.id, reason: balance.wanted, typed_at: account.typed_at };

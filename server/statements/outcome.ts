@@ -13,15 +13,11 @@ const WANTED: Record<WantedBalance['reason'], string> = {
 };
 
 /** `isNew` says, for each of the file's rows, whether the account did not have it. */
-export function outcomeOf(
-  reading: Reading,
-  isNew: readonly boolean[],
-  { standing, wanted }: KeptBalance,
-): ImportOutcome {
+export function outcomeOf(reading: Reading, isNew: readonly boolean[], { latest, wanted }: KeptBalance): ImportOutcome {
   const { statement, destination, asker } = reading;
   const { rows } = statement;
   const added = rows.filter((_, index) => isNew[index]);
-  const cents = standing ? standing.currentCents - standing.heldCents : 0;
+  const cents = latest ? latest.currentCents - latest.heldCents : 0;
   return {
     added: added.length,
     repeated: rows.length - added.length,
@@ -29,7 +25,7 @@ export function outcomeOf(
     through: rows.at(-1)?.date ?? '',
     inCents: sumCents(added, ({ amountCents }) => Math.max(0, amountCents)),
     outCents: sumCents(added, ({ amountCents }) => Math.max(0, -amountCents)),
-    balance: standing && { cents: destination.type === 'creditCard' ? 0 - cents : cents, date: standing.date },
+    balance: latest && { cents: destination.type === 'creditCard' ? 0 - cents : cents, date: latest.date },
     wantedBalance: wanted,
     newest: (added.length ? added : rows).slice(-NEWEST_SHOWN).reverse(),
     account: destination,

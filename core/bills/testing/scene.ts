@@ -3,7 +3,7 @@ import { type Day, shiftDay } from '../../days';
 import type { BillDecision } from '../api';
 import { billCalendar } from '../calendar';
 import { decide } from '../decisions';
-import type { DeskAccount } from '../desk';
+import type { MatchedAccount } from '../matchingRound';
 import { editRecord, newRecord, withPayments } from '../editing';
 import { billOf, lessonsOf, missedDates } from '../lessons';
 import { matchBills } from '../matching';
@@ -24,7 +24,7 @@ export class Scene {
   today: Day = '2027-03-10';
   records: BillRecord[] = [];
   rows: Arrived[] = [];
-  accounts: DeskAccount[] = [
+  accounts: MatchedAccount[] = [
     { id: 'checking', type: 'checking', carriedCents: null },
     { id: 'card', type: 'creditCard', carriedCents: null },
     { id: 'savings', type: 'savings', carriedCents: null },

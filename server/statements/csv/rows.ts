@@ -9,7 +9,7 @@ import { eachInTurns } from '../../ledger/turns';
 import { otherCurrency, unreadableLine, unreadableValue } from '../reading/problems';
 import type { WrittenRow } from '../reading/signs';
 import type { ReadingHints } from '../reading/statement';
-import { categoryOf, standingOf } from '../reading/vocabulary';
+import { categoryOf, postingStateOf } from '../reading/vocabulary';
 import { wordingOf } from '../reading/wording';
 import type { Columns } from './columns';
 import { dateOrderFor } from './dateOrder';
@@ -70,7 +70,7 @@ export async function readRows(
       .flatMap(({ cells }) => [...moneyColumns, columns.balance].map((index) => cellAt(cells, index))),
   );
   const dayOf = remembering((text): Day | null => readDateCell(text, order));
-  const [categoryFor, standingFor] = [remembering(categoryOf), remembering(standingOf)];
+  const [categoryFor, postingStateFor] = [remembering(categoryOf), remembering(postingStateOf)];
   const wordingFor = remembering((joined) => {
     const [account, ...texts] = joined.split('\0');
     return wordingOf(texts, account);
@@ -91,15 +91,15 @@ export async function readRows(
     const datePending =
       PENDING_DATE.test(cellAt(cells, columns.posted)) || PENDING_DATE.test(cellAt(cells, columns.date));
     const date = dayOf(dateText) ?? (datePending && !dateText && amounts.some(Boolean) ? hints.today : null);
-    const standing = standingFor(cellAt(cells, columns.status) || section);
+    const postingState = postingStateFor(cellAt(cells, columns.status) || section);
     if (!date) {
       const hasAmount = amounts.some((text) => readAmount(text, mark) !== null);
-      if (hasAmount && standing === 'void') return;
+      if (hasAmount && postingState === 'void') return;
       if (!isAside(record, hasAmount, line > lastDated)) throw unreadableValue(line, 'date', dateText);
       section = SECTION.exec(cells.find(Boolean) ?? '')?.[1] ?? section;
       return void asides.push(record);
     }
-    if (standing === 'void') return;
+    if (postingState === 'void') return;
     const currency = cellAt(cells, columns.currency);
     if (currency && !/^(?:US\$?|USD|\$|US Dollars?|840)$/i.test(currency)) throw otherCurrency(currency);
 
@@ -124,7 +124,7 @@ export async function readRows(
       merchant,
       bankText,
       category: categoryFor(cellAt(cells, columns.category)),
-      pending: standing === 'pending' || flagged || datePending || unposted,
+      pending: postingState === 'pending' || flagged || datePending || unposted,
       balanceCents: balanceCents && markedDirection(balance) < 0 ? -balanceCents : balanceCents,
       side,
       account,

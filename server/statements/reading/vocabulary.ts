@@ -59,7 +59,7 @@ const STATUSES = {
   ),
 };
 
-export function standingOf(status: string): 'posted' | 'pending' | 'void' {
+export function postingStateOf(status: string): 'posted' | 'pending' | 'void' {
   if (STATUSES.void.test(status)) return 'void';
   return STATUSES.pending.test(status) ? 'pending' : 'posted';
 }

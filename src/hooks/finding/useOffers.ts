@@ -15,7 +15,7 @@ import { useLedger } from '../balance/useLedger';
 import { useServerAction } from '../data/useServerAction';
 import { useSnapshot } from '../data/useSnapshot';
 
-interface OfferDesk extends Choices {
+interface OfferReview extends Choices {
   /** A bank is still sending its history, or that is still being looked through. */
   looking: boolean;
   /** The smart balance now and once the ticked bills count. Null while there is no number. */
@@ -27,7 +27,7 @@ interface OfferDesk extends Choices {
   answer(): Promise<void>;
 }
 
-export function useOffers(): OfferDesk {
+export function useOffers(): OfferReview {
   const offers = useSnapshot((snapshot) => snapshot.offers) ?? NO_OFFERS;
   const ledger = useLedger();
   const send = useServerAction(postOfferAnswers);

@@ -1,4 +1,4 @@
-import { cardStandings, wholeCards } from '../../../core/balance/cards';
+import { countedCards, wholeCards } from '../../../core/balance/cards';
 import { windowEnd } from '../../../core/balance/window';
 import type { Bill } from '../../../core/bills/api';
 import {
@@ -44,7 +44,7 @@ export interface BillOverview {
 export function billOverview(ledger: DatedLedger): BillOverview {
   const { today, settings, deposits } = ledger;
   const end = windowEnd(settings, today, deposits);
-  const cards = wholeCards(cardStandings(ledger, today));
+  const cards = wholeCards(countedCards(ledger, today));
   const diaries = diariesOf(ledger);
   const lines = diaries.flatMap((diary) => linesOf(diary, today, end, whyBillStaysOut(diary.bill, cards)));
   lines.sort((one, other) => byDueDate(one.entry, other.entry));

@@ -1,5 +1,5 @@
 // What a bill's page says: what is set aside for it and why, what is to pay and what has been.
-import { cardStandings, wholeCards } from '../../../core/balance/cards';
+import { countedCards, wholeCards } from '../../../core/balance/cards';
 import { windowEnd } from '../../../core/balance/window';
 import {
   type BillDiary,
@@ -35,7 +35,7 @@ export function billStory(diary: BillDiary, ledger: DatedLedger): BillStory {
   const { today, settings, deposits } = ledger;
   const next = nextToPay(diary, today);
   const end = windowEnd(settings, today, deposits);
-  const cards = wholeCards(cardStandings(ledger, today));
+  const cards = wholeCards(countedCards(ledger, today));
   const book = { bills: [bill], occurrences: known };
   const { subtracted, spreading } = setAsideFor(book, {
     ...settings,

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { cardStandings, wholeCards } from '../../../core/balance/cards';
+import { countedCards, wholeCards } from '../../../core/balance/cards';
 import { billQuestions } from '../../../core/bills/questions';
 import { whyBillStaysOut } from '../../../core/bills/setAside';
 import { useLedger } from '../../hooks/balance/useLedger';
@@ -11,7 +11,7 @@ export function useBillQuestions(): HomeQuestion[] {
   const ledger = useLedger();
   return useMemo(() => {
     if (!ledger) return [];
-    const cards = wholeCards(cardStandings(ledger, ledger.today));
+    const cards = wholeCards(countedCards(ledger, ledger.today));
     return billQuestions(ledger, ledger.today).flatMap((question) => {
       const { kind, entry, stakeCents } = question;
       if (kind !== 'returned' && whyBillStaysOut(entry.bill, cards)) return [];

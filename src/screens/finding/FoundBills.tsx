@@ -27,11 +27,11 @@ import { PreviewCard } from './PreviewCard';
 export function FoundBills({ navigation, route }: RootPageProps<'FoundBills'>): ReactElement {
   const today = useSnapshot((snapshot) => snapshot.today);
   const showToast = useShowToast();
-  const desk = useOffers();
+  const review = useOffers();
   // Answering empties the offers, and the page must not flash that on its way out.
-  const [answering, setAnswering] = useState<typeof desk>();
-  const { bills, pay, looking, preview, edit } = answering ?? desk;
-  const leave = useLeaveGuard(desk.typed);
+  const [answering, setAnswering] = useState<typeof review>();
+  const { bills, pay, looking, preview, edit } = answering ?? review;
+  const leave = useLeaveGuard(review.typed);
   const [openId, setOpenId] = useState<string>();
   const [problem, setProblem] = useState<string>();
   const offers = pay ? [...bills, pay] : bills;
@@ -44,10 +44,10 @@ export function FoundBills({ navigation, route }: RootPageProps<'FoundBills'>): 
 
   async function submit(): Promise<void> {
     setProblem(undefined);
-    setAnswering(desk);
+    setAnswering(review);
     try {
-      await desk.answer();
-      showToast({ message: answeredWords(desk) });
+      await review.answer();
+      showToast({ message: answeredWords(review) });
       leave();
     } catch (error) {
       setAnswering(undefined);

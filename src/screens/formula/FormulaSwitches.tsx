@@ -2,7 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import type { Account } from '../../../core/accounts/api';
 import { whyNotCountableAt } from '../../../core/accounts/counting';
-import { cardStandings, wholeCards } from '../../../core/balance/cards';
+import { countedCards, wholeCards } from '../../../core/balance/cards';
 import type { Bill } from '../../../core/bills/api';
 import { scheduleWords } from '../../../core/bills/schedule';
 import { whyBillStaysOut } from '../../../core/bills/setAside';
@@ -90,7 +90,7 @@ const BillSwitch = memo(function BillSwitch({ draft, bill, reason }: BillSwitchP
 
 /** Unlike other bills, it depends on other choices: it stays out while its card's whole debt is subtracted. */
 function CardPaymentSwitch({ draft, bill }: BillSwitchProps): ReactElement {
-  const cards = wholeCards(cardStandings(useLedgerAfter(draft), draft.ledger.today));
+  const cards = wholeCards(countedCards(useLedgerAfter(draft), draft.ledger.today));
   return (
     <BillSwitch draft={draft} bill={bill} reason={whyBillStaysOut({ ...bill, includedInSmartBalance: true }, cards)} />
   );

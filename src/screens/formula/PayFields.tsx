@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { PAY_RHYTHMS, type PayRhythm } from '../../../core/balance/api';
 import { needsPayday } from '../../../core/balance/formulaChoices';
-import { payStanding } from '../../../core/balance/pay';
+import { payOutlook } from '../../../core/balance/pay';
 import { isDay } from '../../../core/days';
 import { longDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
@@ -55,7 +55,7 @@ function Payday({ draft: { form, ledger } }: { draft: FormulaDraft }): ReactElem
   const { field: date, fieldState } = useController({ control, name: 'payday' });
   const amount = useWatch({ control, name: 'payAmount' });
   const payday = isDay(date.value) ? { ...ledger.settings.payday, date: date.value, every: rhythm.value } : null;
-  const next = payStanding({ ...ledger, settings: { payday } }, today)?.next;
+  const next = payOutlook({ ...ledger, settings: { payday } }, today)?.next;
   const found = offers.pay;
 
   function takeFound(): void {

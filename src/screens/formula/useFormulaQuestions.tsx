@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { openCards } from '../../../core/balance/formulaChoices';
-import { type PayStanding, payStanding } from '../../../core/balance/pay';
+import { type PayOutlook, payOutlook } from '../../../core/balance/pay';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { QuestionBox } from '../../components/common/QuestionBox';
@@ -10,7 +10,7 @@ import { type DatedLedger, useLedger } from '../../hooks/balance/useLedger';
 import { useOnline } from '../../hooks/data/useOnline';
 import type { HomeQuestion } from '../../types/questions';
 
-function usePayQuestions(pay: PayStanding | null): HomeQuestion[] {
+function usePayQuestions(pay: PayOutlook | null): HomeQuestion[] {
   const navigation = useNavigation();
   const online = useOnline();
   const { confirmPay } = useFormulaAnswers();
@@ -67,6 +67,6 @@ function useInterestQuestions(ledger: DatedLedger | null): HomeQuestion[] {
 /** A payday that fell short, and a card that was charged interest. */
 export function useFormulaQuestions(): HomeQuestion[] {
   const ledger = useLedger();
-  const pay = useMemo(() => ledger && payStanding(ledger, ledger.today), [ledger]);
+  const pay = useMemo(() => ledger && payOutlook(ledger, ledger.today), [ledger]);
   return [...usePayQuestions(pay), ...useInterestQuestions(ledger)];
 }

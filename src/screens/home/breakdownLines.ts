@@ -1,7 +1,7 @@
 // The lines that add up to the number.
 import type { Account } from '../../../core/accounts/api';
 import type { FormulaSettings } from '../../../core/balance/api';
-import type { CardStanding } from '../../../core/balance/cards';
+import type { CountedCard } from '../../../core/balance/cards';
 import type { BalancePicture } from '../../../core/balance/smartBalance';
 import { formatCents, sumCents } from '../../../core/money';
 import type { IconName } from '../../constants/icons';
@@ -21,14 +21,14 @@ const icon = 'card-outline';
 const ifKnown = (accounts: readonly Account[], cents: number): BreakdownLine['value'] =>
   accounts.length && accounts.every(({ balanceKnown }) => !balanceKnown) ? 'Not known yet' : cents;
 
-function debtWords(cards: readonly CardStanding[]): string | undefined {
+function debtWords(cards: readonly CountedCard[]): string | undefined {
   if (!cards.some(({ card }) => card.balanceKnown)) return undefined;
   const owed = `${formatCents(sumCents(cards, ({ owedCents }) => owedCents))} owed in all`;
-  const paidDownCents = sumCents(cards, (standing) => standing.paidDownCents);
+  const paidDownCents = sumCents(cards, (counted) => counted.paidDownCents);
   return paidDownCents ? `${owed} · ${formatCents(paidDownCents)} paid down` : owed;
 }
 
-function wholeDebtLine(whole: readonly CardStanding[]): BreakdownLine {
+function wholeDebtLine(whole: readonly CountedCard[]): BreakdownLine {
   const cents = sumCents(whole, ({ subtractedCents }) => subtractedCents);
   const onItsWayCents = sumCents(whole, ({ card, owedCents }) => Math.max(card.balanceCents, 0) - owedCents);
   const unbilled = whole.find(({ card }) => card.carriedCents !== null)?.card;
@@ -38,16 +38,16 @@ function wholeDebtLine(whole: readonly CardStanding[]): BreakdownLine {
   return onItsWayCents ? { ...line, beneath: `After the ${formatCents(onItsWayCents)} you paid` } : line;
 }
 
-function cardLines(cards: readonly CardStanding[]): BreakdownLine[] {
-  const counting = (kind: CardStanding['counts']): CardStanding[] => cards.filter(({ counts }) => counts === kind);
+function cardLines(cards: readonly CountedCard[]): BreakdownLine[] {
+  const counting = (kind: CountedCard['counts']): CountedCard[] => cards.filter(({ counts }) => counts === kind);
   const [whole, payingDown, off] = [counting('whole'), counting('new'), counting('nothing')];
-  const lines = payingDown.map((standing): BreakdownLine => {
-    const { card, subtractedCents } = standing;
+  const lines = payingDown.map((counted): BreakdownLine => {
+    const { card, subtractedCents } = counted;
     return {
       icon,
       label: `New on ${card.name}`,
       value: ifKnown([card], -subtractedCents),
-      beneath: debtWords([standing]),
+      beneath: debtWords([counted]),
     };
   });
   if (whole.length || !cards.length) lines.unshift(wholeDebtLine(whole));

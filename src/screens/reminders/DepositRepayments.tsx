@@ -60,7 +60,7 @@ function RepaidCard({ reminder, depositId }: { reminder: Reminder; depositId: st
   const { markDone } = useReminderActions();
   const { transaction, shares, remainingCents } = reminder;
   const open = reminder.state === 'open';
-  const standing = remainingCents ? `${formatCents(remainingCents)} to go` : 'Nothing more is owed';
+  const stillOwed = remainingCents ? `${formatCents(remainingCents)} to go` : 'Nothing more is owed';
 
   function payerWords({ shareId }: Repayment): string {
     const { fromWhom } = shares.find(({ id }) => id === shareId) ?? reminder;
@@ -73,7 +73,7 @@ function RepaidCard({ reminder, depositId }: { reminder: Reminder; depositId: st
         icon="return-down-back-outline"
         iconTone="green"
         title={transaction.merchant}
-        subtitle={open ? standing : 'Marked done'}
+        subtitle={open ? stillOwed : 'Marked done'}
         trailing={<Icon name="chevron-forward" size={16} />}
         onPress={() => navigation.navigate('TransactionDetail', { id: transaction.id })}
       />

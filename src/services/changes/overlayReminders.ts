@@ -12,7 +12,7 @@ import { isReminderEdit } from './reminderEdits';
 const isOpen = ({ state }: Reminder): boolean => state === 'open';
 
 /** The reminders that the device knows, open and done. A reply may already hold a change, so each is safe twice. */
-class Book {
+class KnownReminders {
   /** The latest to be closed come first. */
   known: Reminder[];
   private readonly deposits: Map<string, Deposit>;
@@ -103,10 +103,10 @@ class Book {
 }
 
 function withEdits(part: RemindersPart, edits: readonly ReminderEdit[]): RemindersPart {
-  const book = new Book(part);
-  for (const edit of edits) book.apply(edit);
-  const reminderDeposits = part.reminderDeposits.map((deposit) => book.deposit(deposit));
-  const known = withLikelyRepayments(book.known, reminderDeposits);
+  const reminders = new KnownReminders(part);
+  for (const edit of edits) reminders.apply(edit);
+  const reminderDeposits = part.reminderDeposits.map((deposit) => reminders.deposit(deposit));
+  const known = withLikelyRepayments(reminders.known, reminderDeposits);
   return {
     reminders: known.filter(isOpen).sort(soonestFirst),
     doneReminders: known.filter((reminder) => !isOpen(reminder)),

@@ -8,7 +8,7 @@ import { type Followed, isWeak } from './reach';
 import { type Arrived, dropTies, isAQuarterOf, newTie, type Tie, type TieBasis } from './records';
 import { isRarerThanMonthly } from './schedule';
 
-export type DeskAccount = Pick<Account, 'id' | 'type' | 'carriedCents'>;
+export type MatchedAccount = Pick<Account, 'id' | 'type' | 'carriedCents'>;
 
 /** What an outflow would pay, and how well it fits. */
 export interface Claim {
@@ -21,7 +21,7 @@ export interface Claim {
   fit: 'exact' | 'whole' | 'part';
 }
 
-export const isLargerCardPayment = (accounts: readonly DeskAccount[], bill: Followed, cents: number): boolean =>
+export const isLargerCardPayment = (accounts: readonly MatchedAccount[], bill: Followed, cents: number): boolean =>
   cents > bill.lessons.amountCents &&
   accounts.some(({ id, carriedCents }) => id === bill.terms.paysCardId && carriedCents !== null);
 
@@ -38,13 +38,13 @@ export function* fromEach<Item>(
   return items;
 }
 
-export class Desk {
+export class MatchingRound {
   readonly outflows: Outflows;
   private readonly holders = new Map<string | null, { bill: Followed; tie: Tie }>();
 
   constructor(
     readonly bills: readonly Followed[],
-    private readonly accounts: readonly DeskAccount[],
+    private readonly accounts: readonly MatchedAccount[],
     movements: readonly Arrived[],
     /** The credit that brought an outflow back, by the outflow's id. */
     readonly returns: ReadonlyMap<string, string>,
