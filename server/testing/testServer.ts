@@ -1,5 +1,6 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import { localUrl, readEnvironment, type ServerSettings } from '../environment';
 import { startServer, type Substitutes } from '../startServer';
 import { freshDatabase } from './freshDatabase';
@@ -10,10 +11,15 @@ export interface TestServerOptions extends Substitutes {
   settings?: Partial<ServerSettings>;
 }
 
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
+/** Below the ports that the system hands to outgoing connections, which could take one before its server does. */
+export async function freePort(): Promise<number> {
+  const port = randomInt(12_000, 32_000);
+  const probe = createServer().listen(port, '127.0.0.1');
+  const isFree = await once(probe, 'listening').then(
+    () => true,
+    () => false,
+  );
+  if (!isFree) return freePort();
   await once(probe.close(), 'close');
   return port;
 }
