@@ -5,15 +5,17 @@ import { localUrl, readEnvironment, type ServerSettings } from '../environment';
 import { startServer, type Substitutes } from '../startServer';
 import { freshDatabase } from './freshDatabase';
 
+export type TestServer = Awaited<ReturnType<typeof startServer>> & { url: string };
+
 export interface TestServerOptions extends Substitutes {
   /** Read as the real environment is. */
   env?: Record<string, string>;
   settings?: Partial<ServerSettings>;
 }
 
-/** Below the ports that the system hands to outgoing connections, which could take one before its server does. */
+/** Above the ports that Linux hands to outgoing connections, which could take one before its server does. */
 export async function freePort(): Promise<number> {
-  const port = randomInt(12_000, 32_000);
+  const port = randomInt(61_000, 65_536);
   const probe = createServer().listen(port, '127.0.0.1');
   const isFree = await once(probe, 'listening').then(
     () => true,
@@ -25,7 +27,8 @@ export async function freePort(): Promise<number> {
 }
 
 /** The real server on loopback, with an in-memory database or, with TEST_POSTGRES_URL, a fresh PostgreSQL one. */
-export async function startTestServer({ env, settings: overrides, ...substitutes }: TestServerOptions = {}) {
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const { env, settings: overrides, ...substitutes } = options;
   const database = overrides && 'databaseUrl' in overrides ? undefined : await freshDatabase();
   const variables = {
     PORT: String(await freePort()),
@@ -37,13 +40,16 @@ export async function startTestServer({ env, settings: overrides, ...substitutes
     ...env,
   };
   const settings = { ...readEnvironment(variables), dataDir: null, ...overrides };
-  const server = await startServer(settings, substitutes);
+  const server = await startServer(settings, substitutes).catch(async (error: Error) => {
+    await database?.drop();
+    // A test beside this one can take the port while the server starts.
+    if (!error.message.startsWith(`Port ${variables.PORT} `) || env?.PORT) throw error;
+  });
+  if (!server) return startTestServer(options);
   let stopped: Promise<void> | undefined;
   const url = localUrl(settings.host, settings.port);
   return { ...server, url, stop: () => (stopped ??= server.stop().then(database?.drop)) };
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** A server that stops when this node:test case ends. */
 export async function serverFor(t: { after(cleanUp: () => unknown): void }, options?: TestServerOptions) {
