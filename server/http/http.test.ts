@@ -60,7 +60,8 @@ test('requests with bad tokens are limited by address, without slowing a member 
   const server = await serverFor(t, { env: { VISITOR_REQUESTS_PER_MINUTE: '3' } });
   const me = await signUp(server);
   const statuses = [];
-  for (const token of ['a', 'b', undefined, 'c']) statuses.push((await clientOf(server, token).attempt('GET', '/snapshot')).status);
+  for (const token of ['a', 'b', undefined, 'c'])
+    statuses.push((await clientOf(server, token).attempt('GET', '/snapshot')).status);
   assert.deepEqual(statuses, [401, 401, 401, 429]);
   await me.snapshot();
 });
@@ -69,13 +70,19 @@ test('a proxy that is not trusted is named in the log once, and one on loopback 
   async function warningsWith(env: Record<string, string>) {
     const warnings: string[] = [];
     const prepare = (app: FastifyInstance) =>
-      app.addHook('onRequest', async (request) => void (request.log = { ...request.log, warn: warnings.push.bind(warnings) as never }));
+      app.addHook(
+        'onRequest',
+        async (request) => void (request.log = { ...request.log, warn: warnings.push.bind(warnings) as never }),
+      );
     const visitor = clientOf(await serverFor(t, { env, prepare }));
     for (const n of [1, 2]) await visitor.attempt('GET', '/about', undefined, { 'x-forwarded-for': `192.0.2.${n}` });
     return warnings;
   }
   assert.deepEqual(await warningsWith({}), []);
-  assert.match((await warningsWith({ TRUST_PROXY: 'false' })).join('\n'), /^If 127\.0\.0\.1 is your proxy, add it to TRUST_PROXY.*$/);
+  assert.match(
+    (await warningsWith({ TRUST_PROXY: 'false' })).join('\n'),
+    /^If 127\.0\.0\.1 is your proxy, add it to TRUST_PROXY.*$/,
+  );
 });
 
 test('the limit on visitors never turns away a webhook', async (t) => {

@@ -69,7 +69,8 @@ export async function saveListing(
     accounts.filter((row) => row.institution_id === id && !row.foreign_currency);
   const mayHoldOldOnes = before.logins.length > 1 || rows.some(({ closed }) => closed);
   const survivor = mayHoldOldOnes && (await joinRecognised(change, login, reports, freshIds));
-  if (!survivor) return { login, accounts: fedBy(login, rows), freshIds, reshaped: differInShape(rows, before.accounts) };
+  if (!survivor)
+    return { login, accounts: fedBy(login, rows), freshIds, reshaped: differInShape(rows, before.accounts) };
   const { accounts } = await readHoldingRows(tx, member.id);
   const reshaped = accounts.length !== before.accounts.length || differInShape(accounts, before.accounts);
   return { login: survivor, accounts: fedBy(survivor, accounts), freshIds, reshaped };

@@ -112,7 +112,10 @@ test('past the limit on sign-ins, the one that has gone longest unused ends', as
   const server = await serverFor(t);
   const first = await signUp(server);
   const { db } = server.context;
-  await db.updateTable('sessions').set({ last_used_at: Date.now() - 1000 }).execute();
+  await db
+    .updateTable('sessions')
+    .set({ last_used_at: Date.now() - 1000 })
+    .execute();
   const tokens = [];
   for (let n = 0; n < LIMITS_OF_USE.signInsPerMember; n++) tokens.push(await startSession(db, first.id));
   await first.refused(401, 'GET', '/snapshot');

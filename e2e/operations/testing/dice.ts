@@ -1,5 +1,9 @@
 import { createHash } from 'node:crypto';
 
+export const SEED = process.env.FAULT_SEED || '1';
+/** Of each kind of kill. */
+export const ROUNDS = Number(process.env.FAULT_ROUNDS) || 2;
+
 /** The same seed gives the same choices. */
 export function diceFrom(seed: string) {
   let throws = 0;

@@ -3,11 +3,9 @@ import assert from 'node:assert/strict';
 import type { TestContext } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { clientOf, signUp } from '../../../server/testing/client';
-import { diceFrom } from './dice';
+import { diceFrom, ROUNDS, SEED } from './dice';
 import { type Installation, installation, type ServerProcess } from './installation';
 
-const SEED = process.env.FAULT_SEED || '1';
-const ROUNDS = 3;
 const MEMBER_LOCK = 'update "members" set "revision"';
 const PAST_MONTHS = ['2026-10', '2026-11', '2026-12', '2027-01', '2027-02'];
 

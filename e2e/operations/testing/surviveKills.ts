@@ -2,14 +2,12 @@ import assert from 'node:assert/strict';
 import type { TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { PushMessage } from '../../../core/alerts/api';
-import { diceFrom } from './dice';
+import { diceFrom, ROUNDS, SEED } from './dice';
 import { type Installation, installation, patiently } from './installation';
 import { killRounds } from './killRounds';
 import { type TrackedMember, trackedMember } from './trackedMember';
 
-const SEED = process.env.FAULT_SEED || '1';
 const MEMBERS = 3;
-const ROUNDS_OF_EACH_KIND = 9;
 
 /** A device that follows the outbox with its own cursor throughout, on each process in turn. */
 function listeningDevice(t: TestContext, site: Installation, member: TrackedMember) {
@@ -42,7 +40,7 @@ export async function surviveKills(t: TestContext, database: Parameters<typeof i
   }
 
   const { rounds, counts, count } = killRounds(site, members, diceFrom(`${SEED} ${database}`));
-  for (const round of Array(ROUNDS_OF_EACH_KIND).fill(rounds).flat()) {
+  for (const round of Array(ROUNDS).fill(rounds).flat()) {
     await round();
     for (const member of members) await member.becomesWhole(site.running()[0]);
   }
@@ -60,6 +58,6 @@ export async function surviveKills(t: TestContext, database: Parameters<typeof i
     count('transactions, each with one alert', member.purchases.size);
     count('reminders, each rung once', member.rings.size);
   }
-  assert.ok(counts.kills >= rounds.length * ROUNDS_OF_EACH_KIND);
+  assert.ok(counts.kills >= rounds.length * ROUNDS);
   for (const name of Object.keys(counts).sort()) t.diagnostic(`${name}: ${counts[name]}`);
 }

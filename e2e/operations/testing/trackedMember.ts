@@ -76,7 +76,7 @@ export async function trackedMember({ plaid }: Installation, first: ServerProces
   /** Resolves once a device is waiting on this process. `reply` is what it is then told. */
   async function startWaiting(server: ServerProcess) {
     // A poll starts to wait as soon as its sign-in has been read.
-    await server.order({ watch: '"last_message" from "sessions"' });
+    await server.order({ watch: '"last_used_at" from "sessions"' });
     const waiting = server.hear('seen');
     const reply = poll(server, 'now', 25);
     assert.equal(await Promise.race([waiting, reply]), undefined, 'the poll ended before it was seen waiting');
