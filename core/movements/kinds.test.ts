@@ -51,6 +51,8 @@ test('a fee is the bank’s own, or its interest', () => {
     'Fern Gym annual fee',
     'Fee Brothers',
     'School lunch fee',
+    'Delivery Service Fee',
+    'Kite Car Rental late fee',
     'OVERDRAFT PROTECTION TRANSFER',
   ];
   tellsApart(

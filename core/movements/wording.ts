@@ -35,7 +35,8 @@ export const BANK_FEE = wholeWords(`${FEE_CAUSE}(?: \\w+){0,2} fees?, ^fees?(?= 
   (?:in|non ?)sufficient funds, ^(?:extended )?overdraft(?= ?$| \\|)`);
 /** Others charge fees too. One of these before the fee's words means that it is not the bank's. */
 export const NOT_A_BANK = wholeWords(`hoa, condo, association, gym, fit, fitness, club, school, tuition, college,
-  university, parking, dmv, library, storage, daycare, apartments?, property, hotel, resort, air\\w*, ticket\\w*`);
+  university, parking, dmv, library, storage, daycare, apartments?, property, hotel, resort, air\\w*, ticket\\w*,
+  delivery, shipping, booking, order, rental, cleaning`);
 export const INTEREST = wholeWords(`interest (?:charged?s?|paid|earned|payment|credit|deposit|on), finance charges?,
   (?:purchases?|advance|credit|monthly|savings|overdraft|minimum|card) interest, ^(?:interest|dividends?)(?= ?$| \\|),
   (?:int|dividends?) (?:paid|earned), intrst`);
