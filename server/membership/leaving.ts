@@ -14,7 +14,6 @@ export function leavingRoutes(app: FastifyInstance, context: Context): void {
       await change.tx.deleteFrom('members').where('id', '=', member.id).execute();
       await forgetGuessesAt(change.tx, member.email);
       await markForScrub(change.tx);
-      change.afterCommit(() => context.wakeDevices(member.id));
     });
     // The member is gone either way, and the mark stays until this has worked.
     await scrub(context.db, { serving: true }).catch((err: unknown) => log.error({ err }, 'Scrubbing failed'));

@@ -70,9 +70,8 @@ export function authRoutes(app: FastifyInstance, context: Context): void {
   });
 
   app.post('/auth/logout', async ({ member, tokenHash }, reply) => {
-    await changeMember(context, member.id, async ({ tx, afterCommit }) => {
+    await changeMember(context, member.id, async ({ tx }) => {
       await tx.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
-      afterCommit(() => context.wakeDevices(member.id));
     });
     return reply.code(204).send();
   });
@@ -91,7 +90,6 @@ export function authRoutes(app: FastifyInstance, context: Context): void {
     await changeMember(context, member.id, async (change) => {
       if (change.member.password_hash !== member.password_hash) throw notCurrent;
       await replacePassword(change.tx, member.id, passwordHash, tokenHash);
-      change.afterCommit(() => context.wakeDevices(member.id));
     });
     return reply.code(204).send();
   });
