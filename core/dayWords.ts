@@ -1,4 +1,4 @@
-import { type Day, dayOfMonth, daysBetween, type Month, monthNumber, weekdayNumber } from './days';
+import { type Day, dayOfMonth, daysApart, daysBetween, type Month, monthNumber, weekdayNumber } from './days';
 
 const MONTH_NAMES = 'January February March April May June July August September October November December'.split(' ');
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
@@ -13,7 +13,7 @@ export const monthName = (day: Day | Month): string => MONTH_NAMES[monthNumber(d
 
 /** "Mar 9". Given `today`, a day more than half a year away also shows its year. */
 export function shortDay(day: Day, today: Day = day): string {
-  const year = Math.abs(daysBetween(today, day)) > 182 ? yearUnlessCurrent(day, today) : '';
+  const year = daysApart(today, day) > 182 ? yearUnlessCurrent(day, today) : '';
   return `${monthName(day).slice(0, 3)} ${dayOfMonth(day)}${year}`;
 }
 

@@ -31,6 +31,8 @@ export function shiftDay(day: Day, days: number): Day {
 /** Negative when `to` is the earlier day. */
 export const daysBetween = (from: Day, to: Day): number => (epochMs(to) - epochMs(from)) / DAY_MS;
 
+export const daysApart = (one: Day, other: Day): number => Math.abs(daysBetween(one, other));
+
 export const isDay = (text: string): boolean => DAY_SHAPE.test(text) && shiftDay(text, 0) === text;
 
 export const earlierDay = (one: Day, other: Day): Day => (one < other ? one : other);

@@ -1,7 +1,7 @@
 // Card payments on their way: shown by checking and not yet by a card, or the other way round.
 import type { Arrived } from '../bills/records';
 import { findReturns } from '../bills/upkeep';
-import { type Day, daysBetween } from '../days';
+import { type Day, daysApart, daysBetween } from '../days';
 import type { Movement } from '../movements/api';
 import { isEverydaySpending, readsAsCardPayment, readsAsReturned } from '../movements/kinds';
 import { type PayeeKey, payeeOf, sameKey } from '../movements/payee';
@@ -53,7 +53,7 @@ function pairUp(
     const index = unused.findIndex(
       (credit) =>
         credit.amountCents === -outflow.amountCents &&
-        Math.abs(daysBetween(credit.date, outflow.date)) <= SETTLING_DAYS &&
+        daysApart(credit.date, outflow.date) <= SETTLING_DAYS &&
         (plain(outflow) || (readsAsCardPayment(credit) && !isEverydaySpending(outflow))),
     );
     for (const credit of index < 0 ? [] : unused.splice(index, 1)) answers.set(outflow.id, credit);

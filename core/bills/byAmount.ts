@@ -1,5 +1,5 @@
 // Payments that have only their amount and date to go by, for bills that have no payee yet.
-import type { Day } from '../days';
+import { type Day, daysApart } from '../days';
 import { groupBy } from '../groupBy';
 import { isEverydaySpending } from '../movements/kinds';
 import { sameKey } from '../movements/payee';
@@ -8,7 +8,7 @@ import { byStrength } from './byPayee';
 import { type Claim, type MatchingRound, fromEach } from './matchingRound';
 import { isBusy, strangersAmong } from './strangers';
 import { inLedgerOrder, type Outflow } from './outflows';
-import { datesAround, DAYS_ON_TIME, daysApart, type Followed, isClose, isInRange, vacancyOf } from './reach';
+import { datesAround, DAYS_ON_TIME, type Followed, isClose, isInRange, vacancyOf } from './reach';
 import { isWithinOnePercent } from './records';
 import { dateBefore, dateOfTurn, turnAt } from './schedule';
 

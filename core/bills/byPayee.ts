@@ -1,5 +1,5 @@
 // Payments to a bill's payee, or in its name and for its amount.
-import { type Day, daysBetween, shiftDay } from '../days';
+import { type Day, daysApart, daysBetween, shiftDay } from '../days';
 import { namesPayee, sameKey } from '../movements/payee';
 import { compareText } from '../text';
 import { MOST_DAYS_WAITING } from './calendar';
@@ -11,7 +11,6 @@ import { isInNameOf } from './naming';
 import { inLedgerOrder, type Outflow } from './outflows';
 import {
   DAYS_ON_TIME,
-  daysApart,
   type Followed,
   heldDateFor,
   isClose,

@@ -1,9 +1,9 @@
 // Adding and changing a bill. A change reaches only the occurrences that are not yet paid.
-import { type Day, earlierDay, laterDay, monthOf, shiftDay } from '../days';
+import { type Day, daysApart, earlierDay, laterDay, monthOf, shiftDay } from '../days';
 import { MOST_DAYS_WAITING } from './calendar';
 import { lessonsOf, missedDates } from './lessons';
 import { type NewBill, newBill } from './newBill';
-import { DAYS_ON_TIME, daysApart, follow, isInRange, nearestDueDate, vacancyOf } from './reach';
+import { DAYS_ON_TIME, follow, isInRange, nearestDueDate, vacancyOf } from './reach';
 import {
   type Arrived,
   type BillRecord,

@@ -1,9 +1,9 @@
 // The first release stored no ties and worked them out on each read. An upgrade does that one last time, by its rules.
 import { isSpendingType } from '../accounts/counting';
-import { type Day, earlierDay, laterDay, monthOf, shiftDay, shiftMonth } from '../days';
+import { type Day, daysApart, earlierDay, laterDay, monthOf, shiftDay, shiftMonth } from '../days';
 import { compareText, foldText, remembering, sharesWord } from '../text';
 import type { MatchedAccount } from './matchingRound';
-import { daysApart, isInRange } from './reach';
+import { isInRange } from './reach';
 import { type Arrived, type BillRecord, copyOf, isWithinOnePercent, type Moment, newTie, paymentsOn } from './records';
 import { dateOfTurn, rhythmDates } from './schedule';
 

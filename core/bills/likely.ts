@@ -1,5 +1,5 @@
 // Likely payments that the rules do not accept. They pay nothing until the member says so.
-import type { Day } from '../days';
+import { type Day, daysApart } from '../days';
 import { categoryOf, isEverydaySpending, readsAsCash } from '../movements/kinds';
 import { namesPayee } from '../movements/payee';
 import { compareText, remembering, tellingWords } from '../text';
@@ -7,7 +7,7 @@ import { type MatchingRound, fromEach } from './matchingRound';
 import { isBusy, isRoughly } from './strangers';
 import { isInNameOf } from './naming';
 import { inLedgerOrder, type Outflow } from './outflows';
-import { DAYS_ON_TIME, daysApart, type Followed, nearestFirst, openDatesFor, remainderOf } from './reach';
+import { DAYS_ON_TIME, type Followed, nearestFirst, openDatesFor, remainderOf } from './reach';
 import { dropTies, isAQuarterOf, newTie } from './records';
 
 interface Likely {

@@ -1,8 +1,8 @@
 // "Uber" may be "Uber One" cut short, or another business altogether.
-import type { Day } from '../days';
+import { type Day, daysApart } from '../days';
 import { type PayeeKey, payeeOf } from '../movements/payee';
 import type { Outflow } from './outflows';
-import { DAYS_ON_TIME, daysApart, type Followed } from './reach';
+import { DAYS_ON_TIME, type Followed } from './reach';
 import { isPartOf } from './records';
 
 const LIKELY_RISE = 1.25;

@@ -1,5 +1,5 @@
 // Which occurrences of a bill a payment of a given day can reach.
-import { type Day, daysBetween, firstDayOf, monthOf, shiftDay } from '../days';
+import { type Day, daysApart, daysBetween, firstDayOf, monthOf, shiftDay } from '../days';
 import { payeeOf, sameKey } from '../movements/payee';
 import { remembering } from '../text';
 import { MOST_DAYS_WAITING } from './calendar';
@@ -29,8 +29,6 @@ export const follow = (record: BillRecord): Followed => ({
     rhythmDates(record.terms.schedule, shiftDay(day, -MOST_DAYS_WAITING), shiftDay(day, LONGEST_MONTH)),
   ),
 });
-
-export const daysApart = (one: Day, other: Day): number => Math.abs(daysBetween(one, other));
 
 export const nearestFirst = (dates: readonly Day[], day: Day): Day[] =>
   [...dates].sort((one, other) => daysApart(one, day) - daysApart(other, day));

@@ -10,9 +10,8 @@ import {
   monthOf,
   shiftDay,
   shiftMonth,
-  weekdayNumber,
 } from '../days';
-import { ordinal, shortDay } from '../dayWords';
+import { ordinal, shortDay, weekdayName } from '../dayWords';
 
 export const RHYTHMS = ['once', 'week', 'twoWeeks', 'month', 'threeMonths', 'sixMonths', 'year'] as const;
 export type Rhythm = (typeof RHYTHMS)[number];
@@ -46,8 +45,6 @@ export const RHYTHM_NAMES: Record<Rhythm, string> = {
   sixMonths: 'Every 6 months',
   year: 'Yearly',
 };
-
-const EVERY_WEEKDAY = ['Sundays', 'Mondays', 'Tuesdays', 'Wednesdays', 'Thursdays', 'Fridays', 'Saturdays'];
 
 export const isWeekly = (every: Rhythm): boolean => PERIODS[every].days > 0;
 export const isRarerThanMonthly = (every: Rhythm): boolean => PERIODS[every].months > 1;
@@ -121,7 +118,7 @@ export function dueDateAfter(schedule: Schedule, day: Day): Day | null {
 export const dateBefore = (schedule: Schedule, dueDate: Day): Day | null =>
   schedule.every === 'once' ? null : dateOfTurn(schedule, turnAt(schedule, shiftDay(dueDate, -1)));
 
-const weekdays = ({ from }: Schedule): string => EVERY_WEEKDAY[weekdayNumber(from)] ?? '';
+const weekdays = ({ from }: Schedule): string => `${weekdayName(from)}s`;
 
 /** "Monthly", "Mondays" or "Every 6 months". */
 export const rhythmWords = (schedule: Schedule): string =>

@@ -1,10 +1,10 @@
 // What else a merchant is paid for, which speaks against an outflow being a bill's payment.
-import { daysBetween, shiftDay } from '../days';
+import { daysApart, daysBetween, shiftDay } from '../days';
 import { groupBy } from '../groupBy';
 import { sumCents } from '../money';
 import type { Movement } from '../movements/api';
 import type { Outflow } from './outflows';
-import { daysApart, type Followed, nearestDueDate } from './reach';
+import { type Followed, nearestDueDate } from './reach';
 import { isAQuarterOf, isWithinOnePercent, paymentsOn, paysInFull } from './records';
 
 const BUSY = { outflows: 3, days: 60 };

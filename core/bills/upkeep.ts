@@ -1,10 +1,9 @@
 // Keeps stored ties true to a ledger in which transactions post, are released, come back or go with their bank.
-import { type Day, daysBetween } from '../days';
+import { type Day, daysApart, daysBetween } from '../days';
 import { groupBy } from '../groupBy';
 import { readsAsReturned } from '../movements/kinds';
 import { namesPayee, payeeOf, sameKey } from '../movements/payee';
 import { compareText } from '../text';
-import { daysApart } from './reach';
 import { type Arrived, type BillRecord, dropTies, paymentOf, paymentsOn, paysInFull, type Tie } from './records';
 
 const DAYS_TO_RETURN = 10;

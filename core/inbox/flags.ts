@@ -1,5 +1,5 @@
 // The few items that are worth a look.
-import { daysBetween } from '../days';
+import { daysApart, daysBetween } from '../days';
 import { groupBy } from '../groupBy';
 import type { Movement } from '../movements/api';
 import { readsAsCardPayment, readsAsCash, readsAsFee, readsAsTransfer } from '../movements/kinds';
@@ -26,7 +26,7 @@ export const sameMerchant = (one: Movement, other: Movement): boolean => sameKey
 export const looksTheSame = (one: Movement, other: Movement): boolean =>
   one.id !== other.id &&
   one.amountCents === other.amountCents &&
-  Math.abs(daysBetween(one.date, other.date)) <= DOUBLE.days &&
+  daysApart(one.date, other.date) <= DOUBLE.days &&
   sameMerchant(one, other);
 
 /** Whether paying this merchant about this much twice over is what the member does. `earlier` holds only that merchant's. */

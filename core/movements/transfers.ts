@@ -1,6 +1,6 @@
 // Which outflow and inflow are the two sides of one move between a member's own accounts.
 import type { Account } from '../accounts/api';
-import { daysBetween, shiftDay } from '../days';
+import { daysApart, daysBetween, shiftDay } from '../days';
 import { groupBy } from '../groupBy';
 import { compareText } from '../text';
 import type { Movement } from './api';
@@ -71,7 +71,7 @@ export function transferFit(outflow: TransferSide, inflow: TransferSide, account
   const [from, to] = [accounts.get(outflow.accountId), accounts.get(inflow.accountId)];
   if (!from || !to || from === to || outflow.notWithId === inflow.id || inflow.notWithId === outflow.id) return 0;
   if (outflow.amountCents >= 0 || outflow.amountCents !== -inflow.amountCents) return 0;
-  if (Math.abs(daysBetween(outflow.date, inflow.date)) > TRANSFER_DAYS) return 0;
+  if (daysApart(outflow.date, inflow.date) > TRANSFER_DAYS) return 0;
   const toACard = to.type === 'creditCard';
   const fits = [fitOf(outflow, from, to, toACard), fitOf(inflow, to, from, toACard)];
   return Math.min(...fits) >= POSSIBLE && Math.max(...fits) >= SAID ? fits[0]! + fits[1]! : 0;

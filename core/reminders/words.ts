@@ -1,4 +1,4 @@
-import { type Day, daysBetween, twoDigits } from '../days';
+import { type Day, daysApart, twoDigits } from '../days';
 import { clockWords, longDay, nearDay, shortDay } from '../dayWords';
 import { formatCents, sumCents } from '../money';
 import type { Movement } from '../movements/api';
@@ -12,7 +12,7 @@ import { REMINDER_HOUR } from './ringing';
 
 const RING_TIME = `${twoDigits(REMINDER_HOUR)}:00`;
 
-const isNear = (day: Day, today: Day): boolean => Math.abs(daysBetween(today, day)) <= 1;
+const isNear = (day: Day, today: Day): boolean => daysApart(today, day) <= 1;
 
 /** "today", "tomorrow" or "Mar 17", for the middle of a sentence. */
 export const dayInSentence = (day: Day, today: Day): string =>

@@ -1,10 +1,9 @@
 import type { BillDecision } from '../../core/bills/api';
 import { decide } from '../../core/bills/decisions';
 import { BILL_LIMITS } from '../../core/bills/limits';
-import { daysApart } from '../../core/bills/reach';
 import { type Arrived, type BillRecord, paymentsOn } from '../../core/bills/records';
 import { dueDates } from '../../core/bills/schedule';
-import { type Day, isDay } from '../../core/days';
+import { type Day, daysApart, isDay } from '../../core/days';
 import { invalid, limitReached, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
 import type { MemberView } from '../members/readMember';

@@ -1,5 +1,5 @@
 // Which hold a posting settles, when the bank does not say.
-import { daysBetween, shiftDay } from '../../core/days';
+import { daysApart, shiftDay } from '../../core/days';
 import { groupBy } from '../../core/groupBy';
 import { compareText, shareWord } from '../../core/text';
 import { type Charge, merchantKey, spanOf } from './charges';
@@ -46,7 +46,7 @@ interface Leeway<Hold, Posting> {
 /** Lower is likelier, compared from the left. */
 function distance(hold: Charge, posting: Charge): number[] {
   const extra = Math.abs(posting.amountCents - hold.amountCents);
-  return [Number(extra > 0), Math.abs(daysBetween(hold.date, posting.date)), extra];
+  return [Number(extra > 0), daysApart(hold.date, posting.date), extra];
 }
 
 const compareDistances = (one: number[], other: number[]): number =>
