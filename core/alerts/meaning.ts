@@ -3,7 +3,7 @@ import type { PriceChange } from '../bills/api';
 import type { LookReason } from '../inbox/api';
 import { REASON_WORDS } from '../inbox/flagWords';
 import { formatCents } from '../money';
-import { singleLine } from '../text';
+import { countOf, singleLine } from '../text';
 
 interface BillPaid {
   billName: string;
@@ -16,6 +16,8 @@ export interface Meaning {
   bill?: BillPaid;
   flag?: LookReason | null;
   transferId?: string | null;
+  /** How many other transactions the bank sent or changed along with it. The number holds those too. */
+  others?: number;
 }
 
 /** The smart balance before and after a change. Null is no number. */
@@ -31,14 +33,20 @@ function billWords({ billName, part, price, returned }: BillPaid): string {
   return `That was ${billName}, ${price.toCents > price.fromCents ? 'up' : 'down'} from ${formatCents(price.fromCents)}.`;
 }
 
+function numberWords({ fromCents, toCents }: NumberMove, others: number): string | null {
+  if (toCents === null) return null;
+  const lead = others ? `After this and ${countOf(others, 'other transaction')}, your` : 'Your';
+  return `${lead} smart balance is ${toCents === fromCents ? 'still' : 'now'} ${formatCents(toCents)}.`;
+}
+
 /** Null when there is nothing to add. */
-export function meaningWords({ bill, flag, transferId }: Meaning, { fromCents, toCents }: NumberMove): string | null {
+export function meaningWords({ bill, flag, transferId, others = 0 }: Meaning, move: NumberMove): string | null {
   const toldWithBill = bill && (flag === 'returned' || (flag === 'priceRise' && bill.price));
   const sentences = [
     bill && billWords(bill),
     !bill && transferId && 'That was between your own accounts.',
     flag && !toldWithBill && `${REASON_WORDS[flag]}.`,
-    toCents !== null && `Your smart balance is ${toCents === fromCents ? 'still' : 'now'} ${formatCents(toCents)}.`,
+    numberWords(move, others),
   ];
   return singleLine(sentences.filter(Boolean).join(' ')) || null;
 }

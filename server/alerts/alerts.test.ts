@@ -65,6 +65,26 @@ test('the second line gives the bill, its new price or the reason to look, and t
   );
 });
 
+test('alerts that come together say that the number holds the others, also those that send none', async (t) => {
+  const { server, newMember } = await alertScene(t);
+  const { me, pine, addBill, messages } = await newMember();
+  await addBill('Wren Mobile', 45, 12);
+  await me.call('PUT', '/settings', { notifyMinAmountCents: 10_00 });
+  pine.add('checking', -45_00, 'Wren Mobile');
+  pine.add('checking', -5_00, 'Corner Grocer');
+  await server.sync(pine);
+  pine.add('checking', -200_00, 'Maple Card Payment', { category: 'cardPayment' });
+  pine.add('card', 200_00, 'Payment Thank You', { category: 'cardPayment' });
+  await server.sync(pine);
+  assert.deepEqual(
+    (await messages('moneyOut')).map(({ detail }) => detail),
+    [
+      'That was Wren Mobile. After this and 1 other transaction, your smart balance is now $850.00.',
+      'That was between your own accounts. Your smart balance is still $850.00.',
+    ],
+  );
+});
+
 test('a heads-up waits for 9:00, leads to its bill, and can be turned off', async (t) => {
   const { newMember, moveTo } = await alertScene(t);
   const [on, off] = [await newMember(), await newMember()];
