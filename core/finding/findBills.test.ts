@@ -57,6 +57,16 @@ const CASES: [string, PastMovement[][], string[]][] = [
     [past('Quill', -6.99, every(7, 6, '2027-03-09')), past('Juniper', -4.75, every(7, 6, '2027-03-09'))],
     ['Quill 6.99 week 2027-03-16'],
   ],
+  [
+    'a weekly bill whose amounts happen to take turns is one bill',
+    [past('Acorn Daycare', [-122, -95, -122, -97, -122, -96, -122], every(7, 7, '2027-03-08'))],
+    ['Acorn Daycare ~122 week 2027-03-15'],
+  ],
+  [
+    'two set prices that take turns are two',
+    [past('Acorn Daycare', [-122, -95], every(7, 8, '2027-03-08'))],
+    ['Acorn Daycare 122 twoWeeks 2027-03-15', 'Acorn Daycare 95 twoWeeks 2027-03-22'],
+  ],
   ['two unlike payments are not', [past('Harbor', [-61, -24], ['2027-01-22', '2027-02-22'])], []],
   [
     'payments slip across the end of a month',

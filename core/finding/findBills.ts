@@ -55,21 +55,33 @@ function paymentsIn(movements: readonly PastMovement[]): PastMovement[] {
 export const lastDayKnown = ({ marks }: Party, { today, knownThrough }: History): number =>
   dayNumber(knownThrough?.get(marks[marks.length - 1]!.movement.accountId) ?? today);
 
+/** Two set prices that take turns are two bills. */
+const takesTurns = ({ marks }: Run): boolean =>
+  marks.length > 5 && marks.every(({ cents }, index) => cents === marks[index % 2]!.cents);
+
+/** Whether `run` is only some of the weeks of a weekly one, whose amounts happen to make a slower pattern. */
+function isSliceOf(weekly: Run, run: Run): boolean {
+  if (weekly.beat.every !== 'week' || weekly.marks.length < run.marks.length * 1.5 || takesTurns(weekly)) return false;
+  return run.marks.every((mark) => weekly.marks.includes(mark));
+}
+
 /** The strongest run first, and then the strongest among what is left. */
 function billsOf(party: Party, lastDay: number): Run[] {
   const bills: Run[] = [];
   let left = party.marks;
+  const passes = (run: Run): boolean => isBill(run, party, left.length - run.marks.length);
   while (left.length > 1 && bills.length < MOST_BILLS_A_PAYEE) {
     const habits = new Set<Mark>();
-    const bill = runsIn(poolOf(left, lastDay), BEATS).find((run) => {
-      if (lastDay > lastDayLive(run)) return false;
+    const runs = runsIn(poolOf(left, lastDay), BEATS).filter((run) => lastDay <= lastDayLive(run));
+    const strongest = runs.find((run) => {
       // Every fourth week of a habit would pass for a monthly bill.
       if (run.marks.filter((mark) => habits.has(mark)).length * 2 > run.marks.length) return false;
-      if (!isHabit(run)) return isBill(run, party, left.length - run.marks.length);
+      if (!isHabit(run)) return passes(run);
       if (run.marks.length > 3 && run.evidence > 0) for (const mark of run.marks) habits.add(mark);
       return false;
     });
-    if (!bill) break;
+    if (!strongest) break;
+    const bill = runs.find((run) => isSliceOf(run, strongest) && !isHabit(run) && passes(run)) ?? strongest;
     bills.push(...(monthlyHalves(bill, 'later') ?? [bill]));
     const taken = new Set(bill.marks);
     left = left.filter((mark) => !taken.has(mark));
