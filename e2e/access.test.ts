@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import type { Locator, Page } from 'playwright-core';
 import { endVisit, tabOpenedBy } from './testing/bankTab';
 import { checkAccess, openTab, practiceWorldFor, see, shown, tap, worldFor } from './testing/browser';
+import { createAccount } from './testing/entrance';
 import { checkLayout, doubleTextSize } from './testing/layout';
 import { sampleMonth } from './testing/sampleMonth';
 
@@ -76,11 +77,7 @@ test('so do the way in, linking a bank and the empty screens', async (t) => {
   const world = await practiceWorldFor(t);
   const page = await world.open(undefined, SMALL_PHONE);
   await walk(page, [['welcome', 'Forgot your password?']]);
-  await tap(page, 'Create an account');
-  await page.getByLabel('Email').fill('robin@example.com');
-  await page.getByLabel('Password', { exact: true }).fill('a long quiet password');
-  await page.keyboard.press('Enter');
-  await page.waitForURL('**/start');
+  await createAccount(page);
   await inspect(page);
   await tap(page, 'Link your first account');
   const bankTab = await tabOpenedBy(page, 'Pine Bank');

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import type { Page } from 'playwright-core';
-import { PASSWORD } from '../server/testing/client';
 import { eventually } from '../server/testing/time';
 import { checkAccess, cutOffApi, openTab, see, seeNo, tap, worldFor } from './testing/browser';
+import { createAccount, enter } from './testing/entrance';
 import { setVisibility, workerReady } from './testing/webApp';
 
 const GROCER = '$25.00 left Everyday Checking · Corner Grocer';
@@ -142,9 +142,7 @@ test('signing out in one tab, even offline, signs out the others, and they follo
   assert.doesNotMatch(await other.evaluate('Object.keys(localStorage).join()'), new RegExp(me.id));
 
   await reconnect();
-  await page.getByLabel('Email').fill(next.email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.keyboard.press('Enter');
+  await enter(page, 'Sign in', next.email);
   await see(other, 'Link an account to see your balance.');
 });
 
@@ -208,10 +206,7 @@ test('Onboarding survives a reload and a refusal, and Settings then says where t
   const world = await worldFor(t);
   const page = await world.open();
   await page.context().grantPermissions([]);
-  await tap(page, 'Create an account');
-  await page.getByLabel('Email').fill('robin@example.com');
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.keyboard.press('Enter');
+  await createAccount(page);
   await see(page, /^Notifications are off, and that’s fine/);
   await checkAccess(page);
 

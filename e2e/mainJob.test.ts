@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatCents, sumCents } from '../core/money';
-import { PASSWORD, signIn } from '../server/testing/client';
+import { signIn } from '../server/testing/client';
 import { eventually } from '../server/testing/time';
 import { homeShows } from './testing/balance';
 import { endVisit, tabOpenedBy } from './testing/bankTab';
 import { openTab, practiceWorldFor, see, shown, tap } from './testing/browser';
+import { createAccount, NEWCOMER } from './testing/entrance';
 import { swipe } from './testing/swipe';
 
 const ALERT = '$42.10 left Everyday Checking · Corner Grocer';
@@ -13,10 +14,7 @@ const ALERT = '$42.10 left Everyday Checking · Corner Grocer';
 test('sign up, link the practice bank, accept its bills, spend, hear of it once and swipe it to reviewed', async (t) => {
   const world = await practiceWorldFor(t);
   const page = await world.open();
-  await tap(page, 'Create an account');
-  await page.getByRole('textbox', { name: 'Email', exact: true }).fill('robin@example.com');
-  await page.getByRole('textbox', { name: 'Password', exact: true }).fill(PASSWORD);
-  await tap(page, 'Create account');
+  await createAccount(page);
 
   await tap(page, 'Link your first account');
   await endVisit(await tabOpenedBy(page, 'Pine Bank'), 'Connect');
@@ -26,7 +24,7 @@ test('sign up, link the practice bank, accept its bills, spend, hear of it once 
   await tap(page, 'These look right');
   await see(page, '9 bills and your pay added');
 
-  const me = await signIn(world, 'robin@example.com');
+  const me = await signIn(world, NEWCOMER.Email);
   const { accounts, bills, inbox } = await eventually(async () => {
     const snapshot = await me.snapshot();
     assert.ok(snapshot.inbox.toReviewCount > 0);

@@ -1,20 +1,12 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import type { Page } from 'playwright-core';
 import { PASSWORD, signIn } from '../server/testing/client';
 import { eventually } from '../server/testing/time';
 import { checkAccess, openTab, see, seeNo, tap, worldFor } from './testing/browser';
+import { enter, textbox } from './testing/entrance';
 
 const EMPTY_HOME = 'Link an account to see your balance.';
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
-async function enter(page: Page, button: string, email: string, password = PASSWORD) {
-  await field(page, 'Email').fill(email);
-  await field(page, 'Password').fill(password);
-  await tap(page, button);
-}
 
 test('signing up leads to Onboarding, and a later sign-in to Home', async (t) => {
   const world = await worldFor(t, { env: { CONTACT_EMAIL: 'help@example.com' } });
@@ -26,8 +18,8 @@ test('signing up leads to Onboarding, and a later sign-in to Home', async (t) =>
   await tap(page, 'Create an account');
   await enter(page, 'Create account', ' Robin@Example.com ', 'short');
   await see(page, 'Use at least 10 characters.');
-  await field(page, 'Password').fill(PASSWORD);
-  await field(page, 'Password').press('Enter');
+  await textbox(page, 'Password').fill(PASSWORD);
+  await textbox(page, 'Password').press('Enter');
   await tap(page, 'Skip for now');
   await openTab(page, 'Settings');
   await see(page, 'robin@example.com');
@@ -65,18 +57,18 @@ test('a password change needs the current one and signs other devices out, kindl
 
   const page = await world.open(me, { path: '/app/settings' });
   await tap(page, 'Change password');
-  await field(page, 'Current password').fill('not the right one');
-  await field(page, 'New password').fill('another quiet password');
+  await textbox(page, 'Current password').fill('not the right one');
+  await textbox(page, 'New password').fill('another quiet password');
   await tap(page, 'Save new password');
   await see(page, 'That isn’t your current password.');
   await checkAccess(page);
-  await field(page, 'Current password').fill(PASSWORD);
+  await textbox(page, 'Current password').fill(PASSWORD);
   await tap(page, 'Save new password');
   await see(page, 'Your password is changed.');
 
   await see(elsewhere, /Your sign-in has ended/);
-  assert.equal(await field(elsewhere, 'Email').inputValue(), me.email);
-  await field(elsewhere, 'Password').fill('another quiet password');
+  assert.equal(await textbox(elsewhere, 'Email').inputValue(), me.email);
+  await textbox(elsewhere, 'Password').fill('another quiet password');
   await tap(elsewhere, 'Sign in');
   await see(elsewhere, EMPTY_HOME);
 });

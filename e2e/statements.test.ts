@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import type { Page } from 'playwright-core';
 import { sample, table } from '../server/statements/testing/files';
 import { keptAccount } from '../server/statements/testing/keeper';
-import { PASSWORD } from '../server/testing/client';
 import { homeShows } from './testing/balance';
 import { checkAccess, openTab, practiceWorldFor, see, seeNo, tap } from './testing/browser';
+import { createAccount } from './testing/entrance';
 import { checkLayout, doubleTextSize } from './testing/layout';
 
 const THREE_MONTHS = table(
@@ -43,10 +43,7 @@ async function check(page: Page) {
 test('from a fresh start to a true number from a file, and two taps for the next file', async (t) => {
   const world = await practiceWorldFor(t);
   const page = await world.open();
-  await tap(page, 'Create an account');
-  await page.getByRole('textbox', { name: 'Email', exact: true }).fill('robin@example.com');
-  await page.getByRole('textbox', { name: 'Password', exact: true }).fill(PASSWORD);
-  await tap(page, 'Create account');
+  await createAccount(page);
 
   await choose(page, 'Or add a file from your bank', 'activity.csv', THREE_MONTHS);
   await see(page, '5 transactions · Dec 15 to Mar 9');

@@ -2,10 +2,10 @@
 import type { Snapshot } from '../../../core/snapshot';
 import { setRole } from '../../../server/commands/members';
 import { PASSWORD, type TestMember } from '../../../server/testing/client';
+import { NEWCOMER } from '../entrance';
 import type { Journey, World } from './journey';
 
 const SETTINGS = ['PUT /settings'];
-const NEWCOMER = { Email: 'robin@example.com', Password: PASSWORD };
 
 async function conversations(_: Snapshot, me: TestMember) {
   const threads = await Promise.all(
