@@ -80,6 +80,10 @@ export function startPayingDown(
   };
 }
 
+/** After a longer gap, the payments made in it could no longer be taken off the debt. */
+export const canResume = ({ payDown }: CarriedDebt, today: Day): boolean =>
+  payDown.since >= shiftDay(today, DAYS_EARLY - MEMORY_DAYS);
+
 /** The falls that this payment can have caused. */
 const fallsSince = (falls: readonly Fall[], { dueDate, seen }: PlannedPayment): Fall[] =>
   falls.filter((fall) => (seen ? fall.arrival >= seen.arrival : fall.day >= shiftDay(dueDate, -DAYS_EARLY)));

@@ -72,3 +72,13 @@ export async function replacePassword(
   await tx.updateTable('members').set({ password_hash: passwordHash }).where('id', '=', memberId).execute();
   await tx.deleteFrom('sessions').where('member_id', '=', memberId).where('token_hash', '!=', keptTokenHash).execute();
 }
+
+export async function notePasswordChange(tx: Db, tokenHash: string, changeHash: string): Promise<void> {
+  const session = tx.updateTable('sessions').where('token_hash', '=', tokenHash);
+  await session.set({ password_change_hash: changeHash }).execute();
+}
+
+export async function lastPasswordChange(db: Db, tokenHash: string): Promise<string | undefined> {
+  const session = db.selectFrom('sessions').select('password_change_hash').where('token_hash', '=', tokenHash);
+  return (await session.executeTakeFirst())?.password_change_hash ?? undefined;
+}

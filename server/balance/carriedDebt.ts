@@ -26,7 +26,8 @@ const readRows = prepared((db, { memberId }: OfMember) =>
   db.selectFrom('card_debts').selectAll().where('member_id', '=', memberId).orderBy('account_id'),
 );
 
-const payDownOf = (json: string | null | undefined): PayDown | null => (json ? (JSON.parse(json) as PayDown) : null);
+export const payDownOf = (json: string | null | undefined): PayDown | null =>
+  json ? (JSON.parse(json) as PayDown) : null;
 
 export async function readCardDebts({ tx, member }: MemberView): Promise<CardDebt[]> {
   return (await readRows(tx, { memberId: member.id })).map((row) => ({
@@ -37,7 +38,7 @@ export async function readCardDebts({ tx, member }: MemberView): Promise<CardDeb
 }
 
 /** Either choice also answers Home's offer. */
-async function save(tx: Db, memberId: string, cardId: string, debt: CarriedDebt | null): Promise<void> {
+export async function saveDebt(tx: Db, memberId: string, cardId: string, debt: CarriedDebt | null): Promise<void> {
   const columns = { pay_down: debt && JSON.stringify(debt.payDown), interest_cents: null };
   await tx
     .updateTable('accounts')
@@ -67,9 +68,9 @@ function plannedFor(cardId: string, billed: readonly CardBillPayment[], trace?: 
 /** Null is a card that is paid in full. The caller has checked that it is one of the member's cards. */
 export async function setCarriedDebt(change: MemberChange, cardId: string, cents: number | null): Promise<void> {
   const { tx, member, today } = change;
-  if (cents === null) return save(tx, member.id, cardId, null);
+  if (cents === null) return saveDebt(tx, member.id, cardId, null);
   const planned = plannedFor(cardId, await readCardBillPayments(tx, member.id));
-  await save(tx, member.id, cardId, startPayingDown(cents, { today, lastArrival: member.last_arrival, planned }));
+  await saveDebt(tx, member.id, cardId, startPayingDown(cents, { today, lastArrival: member.last_arrival, planned }));
 }
 
 /** Positive for interest or a fee, and negative for one that is given back. */
@@ -128,8 +129,8 @@ export async function followCarriedDebts(
       chargedCents: chargesIn(news, card, before.payDown),
       reversed: await reversedIn(news, card, trace),
     });
-    if (card.type !== 'creditCard') await save(tx, member.id, card.id, null);
-    else if (!stored || JSON.stringify(after) !== JSON.stringify(before)) await save(tx, member.id, card.id, after);
+    if (card.type !== 'creditCard') await saveDebt(tx, member.id, card.id, null);
+    else if (!stored || JSON.stringify(after) !== JSON.stringify(before)) await saveDebt(tx, member.id, card.id, after);
   }
 }
 

@@ -2,12 +2,15 @@ import { readCardBillPayments } from '../bills/reading';
 import type { LedgerFollower } from '../members/following';
 import { type CardTrace, readSettlingPayments, touchesCardPayments, traceCards } from './cardPayments';
 import { followCarriedDebts, mergeCardDebts } from './carriedDebt';
+import { rememberDebts, restoreDebts } from './formerDebts';
 import { noteInterest } from './interestOffers';
 
 export const balanceFollower: LedgerFollower = {
   beforeMerger: mergeCardDebts,
+  beforeErasure: rememberDebts,
 
-  async follow(change, news) {
+  async follow(given, news) {
+    const change = news.reshaped ? await restoreDebts(given) : given;
     if (!change.accounts.some(({ type, carriedCents }) => type === 'creditCard' || carriedCents !== null)) return;
     const entries = [...news.added, ...news.changed.flatMap(({ before, after }) => [before, after])];
     const billed = await readCardBillPayments(change.tx, change.member.id);

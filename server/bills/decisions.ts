@@ -44,10 +44,10 @@ function isOccurrence({ terms, ties, marks }: BillRecord, dueDate: Day, today: D
   return daysApart(dueDate, today) <= BILL_LIMITS.daysToMark && dueDates(terms.schedule, dueDate, dueDate).length > 0;
 }
 
-async function ownTransaction({ tx, member }: MemberView, id: string): Promise<Arrived & { released: boolean }> {
-  const found = await findTransaction(tx, member.id, id);
+async function ownTransaction({ tx, member }: MemberView, askedId: string): Promise<Arrived & { released: boolean }> {
+  const found = await findTransaction(tx, member.id, askedId);
   if (!found) throw notFound('transaction');
-  const { accountId, amountCents, merchant, date, bankText, category, arrival, released } = found;
+  const { id, accountId, amountCents, merchant, date, bankText, category, arrival, released } = found;
   const toAccountId = found.transferAccountId;
   return { id, accountId, amountCents, merchant, date, bankText, category, arrival, toAccountId, released };
 }

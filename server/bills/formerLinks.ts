@@ -50,4 +50,5 @@ export async function forgetFormerLinks(change: MemberChange, billId: string, fi
   for (const { field, former } of LINKS) {
     if (fields[field]) await billsOf(change).set(former, null).where('id', '=', billId).execute();
   }
+  if (fields.paysCardId) await billsOf(change).set('former_debt', null).where('id', '=', billId).execute();
 }

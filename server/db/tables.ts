@@ -9,7 +9,7 @@ import type { MemberTables } from './tables/members';
 import type { ReminderTables } from './tables/reminders';
 import type { StatementTables } from './tables/statements';
 import type { SupportTables } from './tables/support';
-import type { TransactionsTable } from './tables/transactions';
+import type { MergedTransactionsTable, TransactionsTable } from './tables/transactions';
 
 export interface Tables
   extends
@@ -23,6 +23,7 @@ export interface Tables
     StatementTables,
     SupportTables {
   transactions: TransactionsTable;
+  merged_transactions: MergedTransactionsTable;
 }
 
 /** The database, or a transaction on it. */

@@ -14,9 +14,9 @@ async function ownTransaction(db: Db, memberId: string, id: string): Promise<Tra
   return transaction;
 }
 
-export async function readDetails({ tx, member }: MemberView, id: string): Promise<TransactionDetails> {
-  const transaction = await ownTransaction(tx, member.id, id);
-  const { transferId } = transaction;
+export async function readDetails({ tx, member }: MemberView, askedId: string): Promise<TransactionDetails> {
+  const transaction = await ownTransaction(tx, member.id, askedId);
+  const { id, transferId } = transaction;
   const payment = (await readBillPayments(tx, member.id, [id])).get(id);
   const bill = payment ? { id: payment.billId, name: payment.billName, dueDate: payment.dueDate } : null;
   const visits = await readVisits(tx, member.id, transaction);

@@ -10,6 +10,7 @@ import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { conflict, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
+import { readKeptIds } from '../transactions/mergedIds';
 import { findTransaction, TRANSACTION_COLUMNS, transactionOf } from '../transactions/transactionRows';
 
 interface Marking {
@@ -49,7 +50,11 @@ interface Marks extends OfMember {
 const marks = (db: Db, { memberId, state }: Marks) =>
   db.updateTable('transactions').set(marking(state)).where(equalsUnindexed('member_id', memberId));
 
-const markByIds = prepared((db, wanted: Marks) => marks(db, wanted).where(isAnyOf(db, 'id', wanted.ids)));
+const markByIds = prepared((db, wanted: Marks) =>
+  marks(db, wanted)
+    .where(isAnyOf(db, 'id', wanted.ids))
+    .returning('id'),
+);
 const markOtherSides = prepared((db, wanted: Marks) =>
   marks(db, wanted)
     .where('transfer_id', 'is not', null)
@@ -83,14 +88,21 @@ export async function changeTransaction(
     note,
     note_folded: note && foldText(note),
   });
-  if (!row) throw notFound('transaction');
+  if (!row) {
+    const [keptId] = await readKeptIds(tx, member.id, [id]);
+    if (!keptId) throw notFound('transaction');
+    return changeTransaction(change, keptId, edit);
+  }
   if (state && row.transfer_id) await markOtherSides(tx, { memberId: member.id, ids: [id], state });
   return transactionOf(row);
 }
 
-export async function reviewSeveral({ tx, member }: MemberChange, ids: string[], state: ReviewState): Promise<void> {
-  await markByIds(tx, { memberId: member.id, ids, state });
+export async function reviewSeveral(change: MemberChange, ids: string[], state: ReviewState): Promise<void> {
+  const { tx, member } = change;
+  const marked = await markByIds(tx, { memberId: member.id, ids, state });
   await markOtherSides(tx, { memberId: member.id, ids, state });
+  const keptIds = marked.length < ids.length ? await readKeptIds(tx, member.id, ids) : [];
+  if (keptIds.length) await reviewSeveral(change, keptIds, state);
 }
 
 /** Leaves what is worth a look. A transfer goes with its first side. */

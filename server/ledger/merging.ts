@@ -1,8 +1,14 @@
+import { shiftDay } from '../../core/days';
 import { foldText } from '../../core/text';
 import { isAnyOf } from '../db/portable';
 import type { MemberChange } from '../members/changeMember';
+import { saveMergedIds } from '../transactions/mergedIds';
 import { deleteTransactions } from './erasing';
 import type { LedgerPlan } from './plan';
+import { slicesInTurns } from './turns';
+
+/** Joining two accounts can merge a whole history, and no one writes on its far end while offline. */
+const DAYS_OF_MERGED_IDS = 180;
 
 /** Moves all that hangs on the accounts and transactions that go to those that stay, and deletes those transactions. */
 export async function mergeRecords(
@@ -16,7 +22,14 @@ export async function mergeRecords(
   }
   if (!transactions.size) return;
   await joinNotes(change, transactions);
+  await keepMergedIds(change, merged);
   await deleteTransactions(change.tx, [...transactions.keys()]);
+}
+
+async function keepMergedIds({ tx, member, today }: MemberChange, merged: LedgerPlan['merged']): Promise<void> {
+  const from = shiftDay(today, -DAYS_OF_MERGED_IDS);
+  const pairs = merged.filter(({ gone }) => gone.date >= from).map(({ gone, keptId }) => [gone.id, keptId] as const);
+  await slicesInTurns(pairs, (some) => saveMergedIds(tx, member.id, some));
 }
 
 async function joinNotes({ tx, member }: MemberChange, keptIdOf: ReadonlyMap<string, string>): Promise<void> {

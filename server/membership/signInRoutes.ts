@@ -3,8 +3,8 @@ import type { SignedIn } from '../../core/members/api';
 import { normalEmail, passwordChangeSchema, signInSchema, signUpSchema } from '../../core/members/schemas';
 import { checkGuess } from '../auth/guessLimit';
 import { spendInvite } from '../auth/invites';
-import { hashPassword } from '../auth/passwords';
-import { replacePassword, startSession } from '../auth/sessions';
+import { hashPassword, passwordMatches } from '../auth/passwords';
+import { lastPasswordChange, notePasswordChange, replacePassword, startSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import type { Db, Row } from '../db/tables';
@@ -79,17 +79,17 @@ export function authRoutes(app: FastifyInstance, context: Context): void {
   app.put('/me/password', async ({ member, tokenHash, body, ip }, reply) => {
     const { currentPassword: password, newPassword } = validate(passwordChangeSchema, body);
     const notCurrent = invalid({ currentPassword: 'That isn’t your current password.' });
-    const isCurrent = (guess: string): Promise<boolean> =>
-      checkGuess(db, member.password_hash, { email: member.email, password: guess, address: ip });
-    if (!(await isCurrent(password))) {
-      // The change has been made already, by a request whose reply was lost.
-      if (await isCurrent(newPassword)) return reply.code(204).send();
+    const bothPasswords = JSON.stringify([password, newPassword]);
+    if (!(await checkGuess(db, member.password_hash, { email: member.email, password, address: ip }))) {
+      // This very change has been made already, by a request whose reply was lost.
+      if (await passwordMatches(await lastPasswordChange(db, tokenHash), bothPasswords)) return reply.code(204).send();
       throw notCurrent;
     }
-    const passwordHash = await hashPassword(newPassword);
+    const [passwordHash, changeHash] = [await hashPassword(newPassword), await hashPassword(bothPasswords)];
     await changeMember(context, member.id, async (change) => {
       if (change.member.password_hash !== member.password_hash) throw notCurrent;
       await replacePassword(change.tx, member.id, passwordHash, tokenHash);
+      await notePasswordChange(change.tx, tokenHash, changeHash);
     });
     return reply.code(204).send();
   });

@@ -19,10 +19,11 @@ function assertOwed(before: Reminder | undefined, after: Reminder): void {
 }
 
 /** Makes the transaction's reminder or changes its open one, and returns that reminder's id. */
-export async function setReminder(change: MemberChange, transactionId: string, body: unknown): Promise<string> {
+export async function setReminder(change: MemberChange, askedId: string, body: unknown): Promise<string> {
   const { tx, member, today } = change;
-  const transaction = await findTransaction(tx, member.id, transactionId);
+  const transaction = await findTransaction(tx, member.id, askedId);
   if (!transaction) throw notFound('transaction');
+  const transactionId = transaction.id;
 
   // Looked at before the body is checked, since which dates it may carry depends on what is found.
   const sent = Object(body) as { [Field in keyof ReminderRequest]?: unknown };

@@ -17,7 +17,10 @@ import { saveReminders } from './saving';
 async function ownDeposit({ tx, member }: MemberChange, id: string): Promise<Deposit & Transaction> {
   const deposit = await findTransaction(tx, member.id, id);
   if (!deposit) throw notFound('deposit');
-  return { ...deposit, unclaimedCents: deposit.amountCents - ((await readClaims(tx, [id])).get(id) ?? 0) };
+  return {
+    ...deposit,
+    unclaimedCents: deposit.amountCents - ((await readClaims(tx, [deposit.id])).get(deposit.id) ?? 0),
+  };
 }
 
 function assertCanRepay({ amountCents, released }: Transaction): void {
@@ -29,13 +32,19 @@ export async function addRepayment(
   change: MemberChange,
   reminderId: string,
   id: string,
-  { amountCents, transactionId = null, shareId }: RepaymentRequest,
+  { amountCents, transactionId, shareId }: RepaymentRequest,
 ): Promise<void> {
   const before = await ownReminder(change, reminderId);
   if (before.repayments.some((paid) => paid.id === id && paid.transactionId)) return;
   const deposit = transactionId ? await ownDeposit(change, transactionId) : undefined;
   if (deposit) assertCanRepay(deposit);
-  const wanted = { id, amountCents, transactionId, date: deposit?.date ?? change.today, shareId: shareId ?? undefined };
+  const wanted = {
+    id,
+    amountCents,
+    transactionId: deposit?.id ?? null,
+    date: deposit?.date ?? change.today,
+    shareId: shareId ?? undefined,
+  };
   const after = withRepayment(before, wanted, deposit);
   if ('problem' in after) throw after.field ? invalid({ [after.field]: after.problem }) : conflict(after.problem);
   await saveIfRoom(change, [before], [after]);
@@ -55,8 +64,8 @@ export async function declineDeposit(
   about?: string,
 ): Promise<void> {
   const before = await ownReminder(change, reminderId);
-  await ownDeposit(change, depositId);
-  const after = withDecline(before, { depositId, about });
+  const deposit = await ownDeposit(change, depositId);
+  const after = withDecline(before, { depositId: deposit.id, about });
   const { declinesPerReminder: limit } = REMINDER_LIMITS;
   if ((after.declined?.length ?? 0) > Math.max(limit, before.declined?.length ?? 0))
     throw limitReached(`A reminder can remember “No” for up to ${limit} deposits.`);
@@ -76,7 +85,7 @@ export async function settle(
 ): Promise<void> {
   const deposit = await ownDeposit(change, depositId);
   const before = await ownReminders(change, reminderIds);
-  const isRepeat = before.some(({ repayments }) => repayments.some((paid) => paid.transactionId === depositId));
+  const isRepeat = before.some(({ repayments }) => repayments.some((paid) => paid.transactionId === deposit.id));
   if (isRepeat && deposit.released) return;
   assertCanRepay(deposit);
   await saveIfRoom(change, before, settled(before, deposit, shares));
@@ -87,12 +96,12 @@ export async function unsettle(
   depositId: string,
   { reminderIds, shares }: Settlement,
 ): Promise<void> {
-  await ownDeposit(change, depositId);
+  const deposit = await ownDeposit(change, depositId);
   const before = await ownReminders(change, reminderIds);
   await saveIfRoom(
     change,
     before,
-    before.map((reminder) => unsettled(reminder, depositId, shares)),
+    before.map((reminder) => unsettled(reminder, deposit.id, shares)),
   );
-  await recountDeposits(change, [depositId]);
+  await recountDeposits(change, [deposit.id]);
 }

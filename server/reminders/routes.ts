@@ -26,8 +26,9 @@ export function reminderRoutes(app: FastifyInstance, context: Context): void {
 
   function remindersAbout(memberId: string, id: string, relation: 'on' | 'repaidBy'): Promise<Reminder[]> {
     return readMember(context, memberId, async ({ tx }) => {
-      if (!(await findTransaction(tx, memberId, id))) throw notFound(relation === 'on' ? 'transaction' : 'deposit');
-      return readReminders(tx, memberId, { [relation]: [id] });
+      const found = await findTransaction(tx, memberId, id);
+      if (!found) throw notFound(relation === 'on' ? 'transaction' : 'deposit');
+      return readReminders(tx, memberId, { [relation]: [found.id] });
     });
   }
 

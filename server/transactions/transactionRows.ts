@@ -3,6 +3,7 @@ import type { Movement } from '../../core/movements/api';
 import { isAnyOf } from '../db/portable';
 import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
+import { readKeptIds } from './mergedIds';
 
 export const MOVEMENT_COLUMNS = [
   'id',
@@ -55,6 +56,7 @@ export function transactionOf(row: TransactionRow): Transaction {
   return transaction;
 }
 
+/** For an id that was merged away it gives the one that stayed, so go on with the id of what it gives. */
 export async function findTransaction(db: Db, memberId: string, id: string): Promise<Transaction | undefined> {
   const row = await db
     .selectFrom('transactions')
@@ -62,7 +64,9 @@ export async function findTransaction(db: Db, memberId: string, id: string): Pro
     .where('id', '=', id)
     .where('member_id', '=', memberId)
     .executeTakeFirst();
-  return row && transactionOf(row);
+  if (row) return transactionOf(row);
+  const [keptId] = await readKeptIds(db, memberId, [id]);
+  return keptId ? findTransaction(db, memberId, keptId) : undefined;
 }
 
 export const readTransactions = async (db: Db, ids: readonly string[]): Promise<Transaction[]> =>

@@ -11,6 +11,7 @@ import * as inbox from './010-inbox';
 import * as alerts from './011-alerts';
 import * as statements from './012-statements';
 import * as upkeep from './013-upkeep';
+import * as continuity from './014-continuity';
 
 export const MIGRATIONS = {
   '001-members': members,
@@ -26,4 +27,5 @@ export const MIGRATIONS = {
   '011-alerts': alerts,
   '012-statements': statements,
   '013-upkeep': upkeep,
+  '014-continuity': continuity,
 };

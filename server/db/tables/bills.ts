@@ -36,6 +36,8 @@ interface BillsTable {
   /** How to know the accounts that it had until their bank was removed. */
   former_account: Generated<string | null>;
   former_card: Generated<string | null>;
+  /** That card's `CarriedDebt` as JSON, if it was being paid down. */
+  former_debt: Generated<string | null>;
 }
 
 interface BillMarksTable {

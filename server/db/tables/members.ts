@@ -26,6 +26,8 @@ interface SessionsTable {
   token_hash: string;
   member_id: string;
   last_used_at: Millis;
+  /** Of the last change of password that it made, old and new together, by which a retry is known. */
+  password_change_hash: string | null;
 }
 
 interface SignInFailuresTable {

@@ -34,3 +34,10 @@ export interface TransactionsTable extends InboxColumns {
   merchant_folded: string;
   created_at: Millis;
 }
+
+/** The id of one that became part of another. A device that has been offline still knows it by this. */
+export interface MergedTransactionsTable {
+  id: string;
+  member_id: string;
+  kept_id: string;
+}
