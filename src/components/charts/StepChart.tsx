@@ -94,9 +94,9 @@ function Labels({ path, layout: { dots, days, zeroY, low }, width, scale }: Labe
     return { left: Math.min(Math.max(x - needed / 2, 0), width - needed), top, width: needed };
   };
   const lowText = `Lowest ${formatCents(path.lowest?.leftCents ?? path.startCents)}`;
-  // Nothing is drawn under the lowest step. With no room there, its label goes to the top, which is kept free.
+  // Nothing is drawn under the lowest step. Where the zero line would cross its label, that goes to the free top.
   const under = low.y + DOT_CLEARANCE;
-  const lowBox = centred(lowText, low.x, under + height <= PLOT_HEIGHT ? under : 0);
+  const lowBox = centred(lowText, low.x, low.y > zeroY || under + height <= zeroY ? under : 0);
   const isClear = (box: typeof lowBox): boolean =>
     Math.abs(box.top - lowBox.top) >= height ||
     box.left >= lowBox.left + lowBox.width ||

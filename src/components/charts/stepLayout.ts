@@ -51,11 +51,11 @@ function side(corners: readonly { x: number; y: number }[], zeroY: number, clamp
   return { line: line.join(''), area };
 }
 
-/** The two ends, then the lowest day and the paydays, then the other bills, for as long as there is room. */
+/** The two ends, then the lowest day and the paydays, for as long as there is room. */
 function dayLabels(path: CashPath, xOf: (day: Day) => number, { width, labelWidth }: Room): Label[] {
   const telling = path.steps.filter((step) => step === path.lowest || step.kind === 'pay');
   const labels: Label[] = [];
-  for (const day of [path.from, path.through, ...[...telling, ...path.steps].map((step) => step.day)]) {
+  for (const day of [path.from, path.through, ...telling.map((step) => step.day)]) {
     const left = Math.min(Math.max(xOf(day) - labelWidth / 2, 0), width - labelWidth);
     if (labels.every((label) => Math.abs(label.left - left) >= labelWidth)) labels.push({ day, left });
   }

@@ -5,6 +5,7 @@ import { COLUMN, SPACE } from '../../constants/tokens';
 import { useDismissRefusal, useQueueState } from '../../hooks/data/useChanges';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useSnapshotLag } from '../../hooks/data/useSnapshot';
+import { useLowWindow } from '../../hooks/look/useCramped';
 import { themedStyles } from '../../hooks/look/usePalette';
 import { ageWords } from '../../utils/instantWords';
 import { refusalWords } from '../../utils/refusalWords';
@@ -20,11 +21,13 @@ export function ConnectionBanner(): ReactElement {
   const { fetchedAt, lagging, tooOld } = useSnapshotLag();
   const dismiss = useDismissRefusal();
   const [refusal] = refused;
+  const low = useLowWindow();
 
   const age = fetchedAt ? `Last updated ${ageWords(fetchedAt)}.` : '';
   const unsent = (when: string): string =>
     waiting.length ? `${countOf(waiting.length, 'change')} will be sent ${when}.` : '';
-  const lines = (when: string): string => [unsent(when), age].filter(Boolean).join('\n');
+  // A banner does not scroll away, and with large text these lines would cover most of the page.
+  const lines = (when: string): string => (low ? '' : [unsent(when), age].filter(Boolean).join('\n'));
 
   return (
     <>

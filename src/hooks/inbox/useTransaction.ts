@@ -35,7 +35,8 @@ export function useTransaction(id: string): TransactionLookup {
       reminders.find(({ transactionId, noteLeftOut }) => transactionId === wanted && !noteLeftOut)?.transaction;
 
     const [fetched, fetchedDetails] = data ? parted(data.body) : [];
-    const transaction = newest(id, fetched);
+    // The server answers for one that was merged with the one that stayed.
+    const transaction = newest(fetched?.id ?? id, fetched);
     if (!transaction) return undefined;
     const otherSide = (transaction.transferId && newest(transaction.transferId, fetchedDetails?.otherSide)) || null;
     const details = fetchedDetails ?? { ...billsBehind(transaction, snapshot), visits: null };

@@ -68,11 +68,7 @@ export function DaysAheadCard({ ledger, picture }: DaysAheadProps): ReactElement
       {hasSteps && (
         <>
           <StepChart path={path} label={pathWords(path)} touched={named} onTouch={setTouched} />
-          <Words variant="caption" tone={named ? 'text' : 'secondary'} aria-live="polite">
-            {named
-              ? unbroken(stepWords(named, today))
-              : `${formatCents(path.startCents)} today${taken && `, after ${taken}`}`}
-          </Words>
+          {named && <Words variant="caption">{unbroken(stepWords(named, today))}</Words>}
           <Rule />
         </>
       )}
@@ -82,7 +78,7 @@ export function DaysAheadCard({ ledger, picture }: DaysAheadProps): ReactElement
         </View>
         {hasSteps && <TextLink inline label={listed ? 'Hide list' : 'List'} onPress={() => setListed(!listed)} />}
       </View>
-      {hasSteps && listed && <StepList path={path} />}
+      {hasSteps && listed && <StepList path={path} taken={taken} />}
     </Panel>
   );
 }
@@ -101,10 +97,14 @@ function PerDay({ ledger, picture, words }: DaysAheadProps & { words: string | n
   );
 }
 
-function StepList({ path }: { path: CashPath }): ReactElement {
+/** `taken` names what has come off checking before the first step. */
+function StepList({ path, taken }: { path: CashPath; taken: string }): ReactElement {
   const cramped = useCramped();
   return (
     <View role="list" style={styles.list}>
+      <Words role="listitem" variant="caption" tone="secondary">
+        {unbroken(`${formatCents(path.startCents)} today${taken && `, after ${taken}`}`)}
+      </Words>
       {path.steps.map((step, index) => (
         <View key={index} role="listitem" accessible style={!cramped && styles.row}>
           <View style={!cramped && styles.grown}>

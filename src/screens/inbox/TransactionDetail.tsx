@@ -26,9 +26,10 @@ import { TransactionSummary } from './TransactionSummary';
 import { usePlaceInInbox } from './usePlaceInInbox';
 
 export function TransactionDetail({ navigation, route }: RootPageProps<'TransactionDetail'>): ReactElement {
-  const { id, oneByOne = false } = route.params;
-  const lookup = useTransaction(id);
+  const { id: askedId, oneByOne = false } = route.params;
+  const lookup = useTransaction(askedId);
   const transaction = lookup.status === 'found' ? lookup.transaction : undefined;
+  const id = transaction?.id ?? askedId;
   const place = usePlaceInInbox(id, oneByOne);
   const reminded = useReminderOn(id) !== undefined;
   const { mark, undo } = useReviewing();
