@@ -22,8 +22,18 @@ function isOurs({ status, headers, data, config }: AxiosResponse<unknown>): bool
   return typeof data === 'object' && data !== null;
 }
 
-function refusalIn(data: unknown): Refusal | undefined {
-  const { error } = Object(data) as { error?: Refusal };
+/** A refusal is JSON even when the request asked for bytes, which axios then leaves undecoded. */
+function bodyOf({ data, config }: AxiosResponse<unknown>): unknown {
+  if (config.responseType !== 'arraybuffer') return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(data as ArrayBuffer));
+  } catch {
+    return null;
+  }
+}
+
+function refusalIn(response: AxiosResponse<unknown>): Refusal | undefined {
+  const { error } = Object(bodyOf(response)) as { error?: Refusal };
   return typeof error?.code === 'string' && typeof error.message === 'string' ? error : undefined;
 }
 
@@ -57,7 +67,7 @@ export function createHttp(credentials?: Credentials): Http {
       return response;
     },
     (error: AxiosError<unknown>) => {
-      const refusal = refusalIn(error.response?.data);
+      const refusal = error.response && refusalIn(error.response);
       if (!error.response || !refusal) throw isCancel(error) ? new RequestFailure(null) : noReply();
       const { status, config } = error.response;
       noteServerReplied();
