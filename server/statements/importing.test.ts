@@ -96,6 +96,23 @@ test('the last week and all that follows earlier files arrive to review, and not
   assert.deepEqual((await me.call('GET', '/push/messages')).messages, []);
 });
 
+test('a row starts with its shop’s name, and is still the row that was stored with the bank’s words first', async (t) => {
+  const { server, account } = await keeperFor(t);
+  const texts = ['PURCHASE AUTHORIZED ON 03/08 RIDGE FUEL', 'CHECKCARD 0308 BIRCH BOOKS', 'POS DEBIT PURCHASE'];
+  const file = unbalanced(...texts.map((text) => `03/09/2027,${text},-20.00,Posted`));
+  await account.take(file);
+  assert.deepEqual((await account.rows()).map(({ merchant, bankText }) => [merchant, bankText]).sort(), [
+    ['BIRCH BOOKS', texts[1]],
+    [texts[2], undefined],
+    ['RIDGE FUEL', texts[0]],
+  ]);
+  await server.context.db
+    .updateTable('transactions')
+    .set((eb) => ({ merchant: eb.fn.coalesce('bank_text', 'merchant'), bank_text: null }))
+    .execute();
+  assert.equal((await account.take(file)).added, 0);
+});
+
 test('an answer is asked for once, is remembered, and goes with its import when that is undone', async (t) => {
   const { account } = await keeperFor(t, { type: 'creditCard' });
   const file = (day: string) => table('Date,Description,Amount', `${day},ORCHID FLORIST,60.00`);

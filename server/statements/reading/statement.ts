@@ -3,6 +3,7 @@ import type { Day } from '../../../core/days';
 import type { FileRow } from '../../../core/statements/api';
 import { mapInTurns } from '../../ledger/turns';
 import type { Asker } from './asker';
+import { nameFirst } from './wording';
 
 export interface Statement {
   /** Oldest first, and at least one. */
@@ -34,6 +35,6 @@ export interface OpenFile {
 /** Without what was only needed for reading, which would keep the whole file in memory. */
 export function bareRows(rows: readonly FileRow[]): Promise<FileRow[]> {
   return mapInTurns(rows, ({ date, amountCents, merchant, bankText, category, pending }) => {
-    return { date, amountCents, merchant, bankText, category, pending };
+    return { date, amountCents, ...nameFirst({ merchant, bankText }), category, pending };
   });
 }

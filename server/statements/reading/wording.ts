@@ -11,6 +11,12 @@ const NUMBERED_ACCOUNT =
 const ONLY_MECHANICS =
   /^(?:(?:ach|pos|eft|atm|debit|credit|card|check ?card|purchase|withdrawal|deposit|payment|electronic|external|preauthorized|recurring|point of sale|transaction|visa|pin|signature|no description)\b[\s\-/:]*)*$/i;
 
+/** What banks put before a shop's name, and would fill a row before the name began. */
+const PREAMBLE =
+  /^(?:(?:purchase|recurring payment) authorized on [\d/]+|(?:check ?card|purchase) \d{4}|(?:debit|digital) card purchase|(?:pos|ach) (?:debit|purchase|withdrawal))[\s:-]+(?=\p{L})/iu;
+
+type Wording = Pick<FileRow, 'merchant' | 'bankText'>;
+
 export const lastFour = (number: string): string | null => /\d{4}$/.exec(number.replace(/[\s-]/g, ''))?.[0] ?? null;
 
 const shortened = (number: string): string => `…${number.replace(/\D/g, '').slice(-4)}`;
@@ -26,7 +32,7 @@ export function cleanText(text: string, ownNumber = ''): string {
 }
 
 /** From a row's texts, best first: the first that names someone, and beside it whatever the others add. */
-export function wordingOf(texts: readonly string[], ownNumber?: string): Pick<FileRow, 'merchant' | 'bankText'> {
+export function wordingOf(texts: readonly string[], ownNumber?: string): Wording {
   const given = texts.filter(Boolean).map((text) => cleanText(text, ownNumber));
   const merchant = given.find((text) => !ONLY_MECHANICS.test(text)) ?? (given.find(Boolean) || NO_TEXT);
   const others = given.filter((text) => !merchant.includes(text));
@@ -35,4 +41,11 @@ export function wordingOf(texts: readonly string[], ownNumber?: string): Pick<Fi
     ? others
     : [merchant, ...others];
   return { merchant, bankText: cleanText([...new Set(whole)].join(' ')) };
+}
+
+/** The merchant from its name on, with the whole kept as the bank's text. */
+export function nameFirst({ merchant, bankText }: Wording): Wording {
+  const name = merchant.replace(PREAMBLE, '');
+  const stays = name === merchant || ONLY_MECHANICS.test(name);
+  return stays ? { merchant, bankText } : { merchant: name, bankText: bankText ?? merchant };
 }
