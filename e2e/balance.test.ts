@@ -137,7 +137,7 @@ test('offline on a later day, the stored snapshot gives that day’s number', as
   await page.reload();
   await see(page, 'You’re offline');
   await homeShows(page, '$900.00');
-  await see(page, 'Rent, $800.00, hasn’t left yet. $100.00 after it.');
+  await see(page, 'Rent, $800.00, may have left since the last update. $100.00 after it.');
   await seeNo(page, /covered/);
 
   await tap(page, 'Adjust the formula');

@@ -96,6 +96,24 @@ test('Home asks one question at a time, the one that moves the number most', asy
   assert.equal((await me.snapshot()).settings.payday?.amountCents, 600_00);
 });
 
+test('Home asks about missing pay or a bill only once it has seen those days, and not about a few dollars', async (t) => {
+  const world = await worldFor(t);
+  const { me, pine } = await world.linkedMember();
+  await me.call('PUT', '/settings', { payday: PAYDAY });
+  await addBill(me, 'Phone', 45_00, 12);
+  pine.trouble = 'outage';
+  await world.travel('2027-03-24T18:00:00Z');
+  const page = await world.open(me);
+  await see(page, /^Phone, \$45.00, may have left since the last update/);
+  assert.equal(await balanceCard(page).getByRole('group').count(), 0);
+
+  pine.trouble = null;
+  pine.add('checking', PAYDAY.amountCents - 5_00, 'Alder Payroll', { date: '2027-03-19', category: 'pay' });
+  await world.sync(pine);
+  await see(page, 'Was Phone paid?');
+  await seeNo(page, /more to check/);
+});
+
 test('Formula follows a change from another device, and its Save sends only what changed here', async (t) => {
   const world = await worldFor(t);
   const { me } = await world.linkedMember();

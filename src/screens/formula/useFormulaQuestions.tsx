@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { openCards } from '../../../core/balance/formulaChoices';
-import { type PayOutlook, payOutlook } from '../../../core/balance/pay';
+import { payOutlook } from '../../../core/balance/pay';
+import { isWithinOnePercent } from '../../../core/bills/records';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { QuestionBox } from '../../components/common/QuestionBox';
@@ -9,14 +10,18 @@ import { useFormulaAnswers } from '../../hooks/balance/useFormulaAnswers';
 import { type DatedLedger, useLedger } from '../../hooks/balance/useLedger';
 import { useOnline } from '../../hooks/data/useOnline';
 import type { HomeQuestion } from '../../types/questions';
+import { hasSeenPast } from '../../utils/seenPast';
 
-function usePayQuestions(pay: PayOutlook | null): HomeQuestion[] {
+function usePayQuestions(ledger: DatedLedger | null): HomeQuestion[] {
   const navigation = useNavigation();
   const online = useOnline();
   const { confirmPay } = useFormulaAnswers();
-  if (!pay?.short) return [];
+  const pay = useMemo(() => ledger && payOutlook(ledger, ledger.today), [ledger]);
+  if (!ledger || !pay?.short || !hasSeenPast(ledger, pay.accountId, pay.short.day)) return [];
   const { payday, short } = pay;
   const setCents = payday.amountCents ?? 0;
+  // Pay often wanders by a few dollars. The lower amount is planned with all the same.
+  if (isWithinOnePercent(short.amountCents, setCents)) return [];
   const [usual, came, day] = [formatCents(setCents), formatCents(short.amountCents), shortDay(short.day)];
   const box = short.amountCents ? (
     <QuestionBox
@@ -67,6 +72,5 @@ function useInterestQuestions(ledger: DatedLedger | null): HomeQuestion[] {
 /** A payday that fell short, and a card that was charged interest. */
 export function useFormulaQuestions(): HomeQuestion[] {
   const ledger = useLedger();
-  const pay = useMemo(() => ledger && payOutlook(ledger, ledger.today), [ledger]);
-  return [...usePayQuestions(pay), ...useInterestQuestions(ledger)];
+  return [...usePayQuestions(ledger), ...useInterestQuestions(ledger)];
 }

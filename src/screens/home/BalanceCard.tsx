@@ -31,7 +31,7 @@ export function BalanceCard({ ledger, picture }: { ledger: DatedLedger; picture:
   const stale = useIsStale(picture.balance);
   const sources = ledger.institutions.filter(({ id }) => picture.counted.some((each) => each.institutionId === id));
   const showAge = stale || sources.some(({ status }) => status !== 'active');
-  const [stillToLeave, afterIt] = waitingWords(picture);
+  const [stillToLeave, afterIt] = waitingWords(picture, stale) ?? [];
   const openFormula = (): void => navigation.navigate('Formula');
   useAnnouncedAmount('Your smart balance is now', totalCents);
 
@@ -54,7 +54,7 @@ export function BalanceCard({ ledger, picture }: { ledger: DatedLedger; picture:
       </View>
       <OffersNotice />
       <SinceLastLook ledger={ledger} picture={picture} />
-      {picture.waiting.length > 0 && (
+      {stillToLeave && (
         <Prompt
           icon="hourglass-outline"
           text={stillToLeave}
@@ -81,7 +81,7 @@ export function BalanceCard({ ledger, picture }: { ledger: DatedLedger; picture:
         <Rule />
       </View>
       <Breakdown settings={ledger.settings} picture={picture} onPress={openFormula} />
-      {footnotes(ledger, picture).map((note, index) => (
+      {footnotes(ledger, picture, stale).map((note, index) => (
         <Note key={index} {...note} />
       ))}
       {showAge && lastUpdatedAt && <LastUpdated at={lastUpdatedAt} counted={picture.counted} />}

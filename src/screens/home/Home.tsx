@@ -15,6 +15,7 @@ import { useLedger } from '../../hooks/balance/useLedger';
 import { useOnline } from '../../hooks/data/useOnline';
 import { useToday } from '../../hooks/data/useSnapshot';
 import { useClock } from '../../hooks/device/useClock';
+import { useLowWindow } from '../../hooks/look/useCramped';
 import { useAddFile } from '../../hooks/statements/useAddFile';
 import type { HomePageProps } from '../../navigation/types';
 import { deviceTime } from '../../utils/deviceClock';
@@ -31,6 +32,7 @@ export function Home(): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const greeting = useClock(() => greetingAt(Number(deviceTime(new Date()).slice(0, 2))));
+  const low = useLowWindow();
   const { update } = useInstitutionActions();
   const picture = useMemo(() => ledger && smartBalanceOf(ledger, ledger.today), [ledger]);
   const linked = ledger !== null && ledger.institutions.length > 0;
@@ -40,7 +42,8 @@ export function Home(): ReactElement {
 
   return (
     <TabPage
-      title={greeting}
+      // With large text a greeting takes two lines, and the band does not scroll away.
+      title={low ? 'Home' : greeting}
       subtitle={longDay(today, today)}
       // A browser has no pull to refresh.
       action={linked && Platform.OS === 'web' && <RefreshButton onRefresh={update} />}

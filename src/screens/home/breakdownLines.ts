@@ -30,12 +30,10 @@ function debtWords(cards: readonly CountedCard[]): string | undefined {
 
 function wholeDebtLine(whole: readonly CountedCard[]): BreakdownLine {
   const cents = sumCents(whole, ({ subtractedCents }) => subtractedCents);
-  const onItsWayCents = sumCents(whole, ({ card, owedCents }) => Math.max(card.balanceCents, 0) - owedCents);
   const unbilled = whole.find(({ card }) => card.carriedCents !== null)?.card;
   const accounts = whole.map(({ card }) => card);
   const line = { icon, label: 'Owed on cards', value: ifKnown(accounts, -cents) } as const;
-  if (unbilled) return { ...line, beneath: `All of ${unbilled.name} counts until a bill pays it` };
-  return onItsWayCents ? { ...line, beneath: `After the ${formatCents(onItsWayCents)} you paid` } : line;
+  return unbilled ? { ...line, beneath: `All of ${unbilled.name} counts until a bill pays it` } : line;
 }
 
 function cardLines(cards: readonly CountedCard[]): BreakdownLine[] {

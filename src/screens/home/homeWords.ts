@@ -31,6 +31,10 @@ export const isStillFinding = ({ offers, institutions }: DatedLedger): boolean =
 
 const countsEveryBill = ({ bills }: DatedLedger): boolean => bills.every((bill) => bill.includedInSmartBalance);
 
+/** The waiting bills that are not in the number. The others change nothing that the member has to know. */
+const stillToTakeOff = ({ waiting, subtracted }: BalancePicture): CalendarEntry[] =>
+  waiting.filter((entry) => !subtracted.includes(entry));
+
 function shortfallLine(ledger: DatedLedger, picture: BalancePicture, sure: boolean): string {
   const { pay, left, ahead, balance, afterWaitingCents } = picture;
   if (pay?.awaited === ledger.today) return 'Your pay is due today. It counts once it arrives.';
@@ -54,18 +58,20 @@ function coveredLine(picture: BalancePicture, today: Day): string {
   return tight ? `${which} are covered, with little to spare.` : `${which} are covered. This is what’s left.`;
 }
 
-/** It says that bills are covered only when every bill is counted, none waits and every balance is known and fresh. */
+/** It says that bills are covered only when every bill is counted and every balance is known and fresh. */
 export function gentleLine(ledger: DatedLedger, picture: BalancePicture, stale: boolean): string {
   const { settings, bills, offers } = ledger;
   const partial = withoutBalance(picture.counted).length > 0 || isStillFinding(ledger);
   if (!countsChecking(picture)) return 'No checking account is counted, so this is only what you owe.';
+  if (stale && picture.pay?.short?.amountCents === 0) return 'This is from a while ago. Any pay since isn’t in it.';
   if (picture.afterWaitingCents < 0) return shortfallLine(ledger, picture, !stale && !partial);
   if (stale) return 'This is from a while ago, so it may have moved.';
   if (offers.bills.length)
     return `This is what’s there before the ${offers.bills.length > 1 ? 'bills' : 'bill'} we found.`;
   if (partial) return 'This is what we can see so far.';
-  if (picture.waiting.length) {
-    const which = picture.waiting.length === 1 ? 'one bill' : 'some bills';
+  const uncounted = stillToTakeOff(picture).length;
+  if (uncounted) {
+    const which = uncounted === 1 ? 'one bill' : 'some bills';
     const tight = picture.balance.perDayCents < TIGHT_CENTS_A_DAY;
     return tight ? `It’s a little tight, with ${which} still to leave.` : `There’s room, with ${which} still to leave.`;
   }
@@ -100,15 +106,17 @@ function billsWithSum(entries: readonly CalendarEntry[]): string {
   return `${entries.length === 1 ? name : countOf(entries.length, 'bill')}, ${formatCents(sumOfBills(entries))},`;
 }
 
-/** Bills that are not in the number come first, with what is left after them. */
-export function waitingWords({ waiting, subtracted, afterWaitingCents }: BalancePicture): [string, string] {
-  const notSetAside = waiting.filter((entry) => !subtracted.includes(entry));
-  const named = notSetAside.length ? notSetAside : waiting;
-  const [havent, them, theyre] = named.length === 1 ? ['hasn’t', 'it', 'It’s'] : ['haven’t', 'them', 'They’re'];
-  return [
-    `${billsWithSum(named)} ${havent} left yet.`,
-    notSetAside.length ? `${formatCents(afterWaitingCents)} after ${them}.` : `${theyre} already set aside.`,
-  ];
+function notLeftWords(entries: readonly CalendarEntry[], stale: boolean): string {
+  const notYet = `${entries.length === 1 ? 'hasn’t' : 'haven’t'} left yet`;
+  return `${billsWithSum(entries)} ${stale ? 'may have left since the last update' : notYet}.`;
+}
+
+/** The waiting bills that are not in the number and what is left after them, or null if there are none. */
+export function waitingWords(picture: BalancePicture, stale: boolean): [string, string] | null {
+  const entries = stillToTakeOff(picture);
+  if (!entries.length) return null;
+  const after = `${formatCents(picture.afterWaitingCents)} after ${entries.length === 1 ? 'it' : 'them'}.`;
+  return [notLeftWords(entries, stale), after];
 }
 
 interface Footnote {
@@ -127,15 +135,28 @@ function justPastWords(
 }
 
 /** What the number does not know or does not hold. */
-export function footnotes({ institutions, settings }: DatedLedger, picture: BalancePicture): Footnote[] {
+export function footnotes(
+  { institutions, settings }: DatedLedger,
+  picture: BalancePicture,
+  stale: boolean,
+): Footnote[] {
   const notes: Footnote[] = [];
   const note = (icon: IconName, text: string): unknown => notes.push({ icon, text });
+  const setAside = picture.waiting.filter((entry) => picture.subtracted.includes(entry));
+  if (setAside.length) {
+    note(
+      'hourglass-outline',
+      `${notLeftWords(setAside, stale)} ${setAside.length === 1 ? 'It’s' : 'They’re'} set aside.`,
+    );
+  }
   if (picture.justPastWindow.length) {
     note('calendar-outline', justPastWords(picture, settings.billWindow === 'untilPayday'));
   }
-  for (const { amountCents, cardFirst } of picture.settling) {
+  for (const { amountCents, cardId, cardFirst } of picture.settling) {
     const doubt = cardFirst ? 'may still have to leave checking' : 'may still be settling';
-    note('swap-horizontal-outline', `A ${formatCents(amountCents)} card payment ${doubt}.`);
+    const isOff = picture.cards.some(({ card }) => card.id === cardId);
+    const upshot = isOff ? ' It’s already off what you owe.' : '';
+    note('swap-horizontal-outline', `A ${formatCents(amountCents)} card payment ${doubt}.${upshot}`);
   }
   for (const { name } of withoutBalance(picture.counted)) {
     note('help-circle-outline', `We don’t have a balance for ${name} yet, so it isn’t in this number.`);
