@@ -35,7 +35,7 @@ function billWords({ billName, part, price, returned }: BillPaid): string {
 
 function numberWords({ fromCents, toCents }: NumberMove, others: number): string | null {
   if (toCents === null) return null;
-  const lead = others ? `After this and ${countOf(others, 'other transaction')}, your` : 'Your';
+  const lead = others ? `After this and ${countOf(others, 'other')}, your` : 'Your';
   return `${lead} smart balance is ${toCents === fromCents ? 'still' : 'now'} ${formatCents(toCents)}.`;
 }
 

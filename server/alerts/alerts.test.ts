@@ -79,7 +79,7 @@ test('alerts that come together say that the number holds the others, also those
   assert.deepEqual(
     (await messages('moneyOut')).map(({ detail }) => detail),
     [
-      'That was Wren Mobile. After this and 1 other transaction, your smart balance is now $850.00.',
+      'That was Wren Mobile. After this and 1 other, your smart balance is now $850.00.',
       'That was between your own accounts. Your smart balance is still $850.00.',
     ],
   );
