@@ -70,6 +70,8 @@ export function PageBody({
       {scroll ? (
         <FormScroll
           ref={scrollRef}
+          // A page of plain text has nothing else that a keyboard could scroll it by.
+          tabIndex={0}
           contentContainerStyle={styles.grown}
           refreshControl={
             onRefresh && (

@@ -13,6 +13,7 @@ import { Words } from '../../components/common/Words';
 import { TextField } from '../../components/forms/TextField';
 import { useBankSearch, useIsPractice } from '../../hooks/accounts/useBankSearch';
 import { useOnline } from '../../hooks/data/useOnline';
+import { useCramped } from '../../hooks/look/useCramped';
 
 interface BankSearchProps {
   typed: string;
@@ -24,6 +25,7 @@ interface BankSearchProps {
 export function BankSearch({ typed, onType, onChoose }: BankSearchProps): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
+  const cramped = useCramped();
   const practice = useIsPractice();
   const search = useBankSearch(typed);
   const found = search.data;
@@ -59,7 +61,7 @@ export function BankSearch({ typed, onType, onChoose }: BankSearchProps): ReactE
               iconTone={online ? 'blue' : 'secondary'}
               title={bank.name}
               aria-label={bank.name}
-              trailing={<Icon name="chevron-forward" size={18} />}
+              trailing={!cramped && <Icon name="chevron-forward" size={18} />}
               disabled={!online}
               onPress={() => onChoose(bank)}
             />

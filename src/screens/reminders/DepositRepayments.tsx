@@ -13,6 +13,7 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { LinkRow } from '../../components/common/SettingRows';
 import { SPACE } from '../../constants/tokens';
+import { useCramped } from '../../hooks/look/useCramped';
 import { useRepaidBy } from '../../hooks/reminders/usePastReminders';
 import { useDepositQuestions } from '../../hooks/reminders/useQuestions';
 import { useReminderActions } from '../../hooks/reminders/useReminderActions';
@@ -57,6 +58,7 @@ export function DepositRepayments({ transaction }: { transaction: Transaction })
 
 function RepaidCard({ reminder, depositId }: { reminder: Reminder; depositId: string }): ReactElement {
   const navigation = useNavigation();
+  const cramped = useCramped();
   const { markDone } = useReminderActions();
   const { transaction, shares, remainingCents } = reminder;
   const open = reminder.state === 'open';
@@ -74,7 +76,7 @@ function RepaidCard({ reminder, depositId }: { reminder: Reminder; depositId: st
         iconTone="green"
         title={transaction.merchant}
         subtitle={open ? stillOwed : 'Marked done'}
-        trailing={<Icon name="chevron-forward" size={16} />}
+        trailing={!cramped && <Icon name="chevron-forward" size={16} />}
         onPress={() => navigation.navigate('TransactionDetail', { id: transaction.id })}
       />
       <View style={styles.inset}>
