@@ -1,3 +1,5 @@
+import { remembering } from './text';
+
 /** A calendar day as `YYYY-MM-DD`. Days sort as text and belong to no time zone. */
 export type Day = string;
 /** A calendar month as `YYYY-MM`. */
@@ -10,26 +12,29 @@ export const twoDigits = (value: number): string => (value < 10 ? `0${value}` : 
 // By character code, since matching bills reads thousands of days and cutting each one up is slow.
 const digitsAt = (text: string, at: number): number => (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
 const yearOf = (day: Day | Month): number => digitsAt(day, 0) * 100 + digitsAt(day, 2);
-const epochMs = (day: Day): number => Date.UTC(yearOf(day), monthNumber(day) - 1, dayOfMonth(day));
+
+/** Days since 1970, and back. */
+const numberOf = remembering((day: Day) => Date.UTC(yearOf(day), monthNumber(day) - 1, dayOfMonth(day)) / DAY_MS);
+const dayNumbered = remembering((number: number): Day => {
+  const date = new Date(number * DAY_MS);
+  return dayFromParts(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+});
 
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 export const dayOfMonth = (day: Day): number => digitsAt(day, 8);
 /** 1 for January. */
 export const monthNumber = (day: Day | Month): number => digitsAt(day, 5);
 /** 0 for Sunday. */
-export const weekdayNumber = (day: Day): number => new Date(epochMs(day)).getUTCDay();
+export const weekdayNumber = (day: Day): number => new Date(numberOf(day) * DAY_MS).getUTCDay();
 
 export function dayFromParts(year: number, month: number, day: number): Day {
   return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
 }
 
-export function shiftDay(day: Day, days: number): Day {
-  const date = new Date(epochMs(day) + days * DAY_MS);
-  return dayFromParts(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
-}
+export const shiftDay = (day: Day, days: number): Day => dayNumbered(numberOf(day) + days);
 
 /** Negative when `to` is the earlier day. */
-export const daysBetween = (from: Day, to: Day): number => (epochMs(to) - epochMs(from)) / DAY_MS;
+export const daysBetween = (from: Day, to: Day): number => numberOf(to) - numberOf(from);
 
 export const daysApart = (one: Day, other: Day): number => Math.abs(daysBetween(one, other));
 

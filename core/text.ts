@@ -13,8 +13,8 @@ const FILLERS = new Set(
 const MOST_TEXTS_KEPT = 20_000;
 
 /** Works each text out once, as the same merchants come up in every match. */
-export function remembering<Result>(work: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, Result>();
+export function remembering<Result, Key = string>(work: (text: Key) => Result): (text: Key) => Result {
+  const results = new Map<Key, Result>();
   return (text) => {
     const known = results.get(text);
     if (known !== undefined) return known;
