@@ -18,6 +18,7 @@ import {
   nearestDueDate,
   openDatesFor,
   remainderOf,
+  takesPaymentOn,
 } from './reach';
 import { isAQuarterOf, isPartOf, isWithinOnePercent, paymentsByDueDate, paymentsOn } from './records';
 
@@ -32,16 +33,15 @@ interface Suitors {
 
 function* suitorsOn(round: MatchingRound): Generator<void, Suitors> {
   const suitors: Suitors = { outflowsOf: new Map(), billsOf: new Map() };
+  const open = round.outflows.only((outflow) => round.canBeClaimed(outflow));
   for (const bill of round.bills) {
     const { terms, lessons } = bill;
     const outflows = new Set([
-      ...round.outflows.toPayee(lessons.payee?.key),
-      ...round.outflows.toAccount(terms.paysCardId),
-      ...round.outflows.withinOnePercentOf(lessons.amountCents).filter(({ row }) => isInNameOf(terms, row)),
+      ...open.toPayee(lessons.payee?.key),
+      ...open.toAccount(terms.paysCardId),
+      ...open.withinOnePercentOf(lessons.amountCents).filter(({ row }) => isInNameOf(terms, row)),
     ]);
-    const claimable = [...outflows].filter(
-      (outflow) => round.canBeClaimed(outflow) && round.mayConsider(bill, outflow),
-    );
+    const claimable = [...outflows].filter((outflow) => round.mayConsider(bill, outflow));
     suitors.outflowsOf.set(bill, claimable);
     for (const outflow of claimable)
       if (!suitors.billsOf.get(outflow)?.push(bill)) suitors.billsOf.set(outflow, [bill]);
@@ -129,7 +129,7 @@ function basisOf({ terms, lessons }: Followed, outflow: Outflow): 'name' | 'paye
 }
 
 function claimOf(round: MatchingRound, bill: Followed, outflow: Outflow): Claim | undefined {
-  const basis = basisOf(bill, outflow);
+  const basis = takesPaymentOn(bill, outflow.row.date) && basisOf(bill, outflow);
   if (!basis || (basis === 'payee' && round.holderOf(outflow)?.tie.basis === 'kept')) return undefined;
   const { cents } = outflow;
   const { amountCents, varies } = bill.lessons;

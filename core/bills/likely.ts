@@ -6,8 +6,8 @@ import { compareText, remembering, tellingWords } from '../text';
 import { type MatchingRound, fromEach } from './matchingRound';
 import { isBusy, isRoughly } from './strangers';
 import { isInNameOf } from './naming';
-import { inLedgerOrder, type Outflow } from './outflows';
-import { DAYS_ON_TIME, type Followed, nearestFirst, openDatesFor, remainderOf } from './reach';
+import { inLedgerOrder, type Outflow, type Outflows } from './outflows';
+import { DAYS_ON_TIME, type Followed, nearestFirst, openDatesFor, remainderOf, takesPaymentOn } from './reach';
 import { dropTies, isAQuarterOf, newTie } from './records';
 
 interface Likely {
@@ -23,9 +23,12 @@ interface Likely {
 /** Each open occurrence asks about one outflow at most, and each outflow is asked about once. */
 export function* raiseQuestions(round: MatchingRound): Generator<void> {
   for (const bill of round.bills) dropTies(bill, ({ role }) => role === 'question');
+  const free = round.outflows.only((outflow) => !round.holderOf(outflow) && !round.returns.has(outflow.row.id));
   const likely = yield* fromEach(round.bills, (bill) => {
     const datesFor = remembering((day) => openDatesFor(bill, day));
-    return resembling(round, bill).flatMap((outflow) => likelyFor(bill, outflow, datesFor(outflow.row.date)) ?? []);
+    return resembling(round, free, bill).flatMap(
+      (outflow) => likelyFor(bill, outflow, datesFor(outflow.row.date)) ?? [],
+    );
   });
   const asked = new Set<string>();
   for (const { bill, outflow, dueDate, mayBeShopping } of likely.sort(byLikelihood)) {
@@ -39,22 +42,19 @@ export function* raiseQuestions(round: MatchingRound): Generator<void> {
 }
 
 /** The free outflows that have the bill's payee, a word of its name, or just what it asks for. */
-function resembling(round: MatchingRound, bill: Followed): Outflow[] {
-  const { outflows, returns } = round;
+function resembling(round: MatchingRound, free: Outflows, bill: Followed): Outflow[] {
   const { terms, ties, lessons } = bill;
   const amounts = [
     lessons.amountCents,
     ...ties.flatMap(({ part, dueDate }) => (part ? remainderOf(bill, dueDate) : [])),
   ];
-  const isFree = (outflow: Outflow): boolean =>
-    round.mayConsider(bill, outflow) && !round.holderOf(outflow) && !returns.has(outflow.row.id);
-  const exact = amounts.flatMap((amount) =>
-    outflows.withinOnePercentOf(amount).filter(({ cents }) => cents === amount),
-  );
+  const inReach = (outflow: Outflow): boolean =>
+    round.mayConsider(bill, outflow) && takesPaymentOn(bill, outflow.row.date);
+  const exact = amounts.flatMap((amount) => free.withinOnePercentOf(amount).filter(({ cents }) => cents === amount));
   const alike = new Set([
-    ...outflows.toPayee(lessons.payee?.key).filter(isFree),
-    ...outflows.sharingAWordWith(terms.name).filter((outflow) => isFree(outflow) && bearsItsName(bill, outflow)),
-    ...exact.filter(isFree),
+    ...free.toPayee(lessons.payee?.key).filter(inReach),
+    ...free.sharingAWordWith(terms.name).filter((outflow) => bearsItsName(bill, outflow) && inReach(outflow)),
+    ...exact.filter(inReach),
   ]);
   return [...alike];
 }

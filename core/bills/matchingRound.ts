@@ -52,7 +52,7 @@ export class MatchingRound {
     private readonly since: Day,
   ) {
     const spendingIds = new Set(accounts.flatMap(({ id, type }) => (isSpendingType(type) ? id : [])));
-    this.outflows = new Outflows(movements, spendingIds);
+    this.outflows = Outflows.among(movements, spendingIds);
     for (const bill of bills) {
       for (const tie of bill.ties) {
         if (tie.role === 'pays' || tie.role === 'returned') this.holders.set(tie.payment.id, { bill, tie });

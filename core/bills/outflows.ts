@@ -21,46 +21,61 @@ function listUnder(index: Map<string, Outflow[]>, key: string, outflows: readonl
   index.set(key, listed);
 }
 
-export class Outflows {
-  private readonly byAmount: Outflow[];
-  private readonly byKey = new Map<PayeeKey, Outflow[]>();
-  private readonly byWord = new Map<string, Outflow[]>();
-  private readonly keysByInitial: Map<string, PayeeKey[]>;
-  private readonly byDestination: Map<string, Outflow[]>;
+function indexByKey(all: readonly Outflow[]): (key: PayeeKey) => Outflow[] {
+  const byKey = new Map<PayeeKey, Outflow[]>();
+  for (const outflow of all) {
+    const textKey = outflow.row.bankText ? payeeKey(outflow.row.bankText) : null;
+    if (outflow.key) listUnder(byKey, outflow.key, [outflow]);
+    if (textKey && textKey !== outflow.key) listUnder(byKey, textKey, [outflow]);
+  }
+  const keysByInitial = groupBy(byKey.keys(), (key) => key.charAt(0));
+  return remembering((key) => {
+    const keys = (keysByInitial.get(key.charAt(0)) ?? []).filter((other) => sameKey(other, key));
+    return [...new Set(keys.flatMap((other) => byKey.get(other) ?? []))].sort(inLedgerOrder);
+  });
+}
 
-  constructor(movements: readonly Arrived[], spendingIds: ReadonlySet<string>) {
+function indexByWord(all: readonly Outflow[]): Map<string, Outflow[]> {
+  const byWord = new Map<string, Outflow[]>();
+  for (const [merchant, outflows] of groupBy(all, ({ row }) => row.merchant)) {
+    for (const word of tellingWords(merchant)) listUnder(byWord, word, outflows);
+  }
+  return byWord;
+}
+
+/** Each index is made when it is first asked. */
+export class Outflows {
+  private toKey?: (key: PayeeKey) => Outflow[];
+  private byWord?: Map<string, Outflow[]>;
+  private byDestination?: Map<string, Outflow[]>;
+
+  private constructor(private readonly byAmount: readonly Outflow[]) {}
+
+  static among(movements: readonly Arrived[], spendingIds: ReadonlySet<string>): Outflows {
     const all = movements
       .filter(({ amountCents }) => amountCents < 0)
       .map((row) => ({ row, cents: -row.amountCents, key: payeeOf(row), spendable: spendingIds.has(row.accountId) }));
-    for (const [merchant, outflows] of groupBy(all, ({ row }) => row.merchant)) {
-      for (const word of tellingWords(merchant)) listUnder(this.byWord, word, outflows);
-    }
-    for (const outflow of all) {
-      const textKey = outflow.row.bankText ? payeeKey(outflow.row.bankText) : null;
-      if (outflow.key) listUnder(this.byKey, outflow.key, [outflow]);
-      if (textKey && textKey !== outflow.key) listUnder(this.byKey, textKey, [outflow]);
-    }
-    this.keysByInitial = groupBy(this.byKey.keys(), (key) => key.charAt(0));
-    this.byDestination = groupBy(all, ({ row }) => row.toAccountId ?? '');
-    this.byAmount = all.sort((one, other) => one.cents - other.cents);
+    return new Outflows(all.sort((one, other) => one.cents - other.cents));
   }
 
-  private readonly toKey = remembering((key) => {
-    const keys = (this.keysByInitial.get(key.charAt(0)) ?? []).filter((other) => sameKey(other, key));
-    return [...new Set(keys.flatMap((other) => this.byKey.get(other) ?? []))].sort(inLedgerOrder);
-  });
+  only(keep: (outflow: Outflow) => boolean): Outflows {
+    return new Outflows(this.byAmount.filter(keep));
+  }
 
   /** Oldest first. Text that names no one has none. */
   toPayee(key: PayeeKey | null | undefined): readonly Outflow[] {
-    return key ? this.toKey(key) : [];
+    return key ? (this.toKey ??= indexByKey(this.byAmount))(key) : [];
   }
 
   toAccount(accountId: string | null): readonly Outflow[] {
-    return (accountId && this.byDestination.get(accountId)) || [];
+    if (!accountId) return [];
+    this.byDestination ??= groupBy(this.byAmount, ({ row }) => row.toAccountId ?? '');
+    return this.byDestination.get(accountId) ?? [];
   }
 
   sharingAWordWith(name: string): Outflow[] {
-    return ([] as Outflow[]).concat(...[...tellingWords(name)].map((word) => this.byWord.get(word) ?? []));
+    const byWord = (this.byWord ??= indexByWord(this.byAmount));
+    return ([] as Outflow[]).concat(...[...tellingWords(name)].map((word) => byWord.get(word) ?? []));
   }
 
   withinOnePercentOf(cents: number): Outflow[] {

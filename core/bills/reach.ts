@@ -118,3 +118,16 @@ export function heldDateFor(bill: Followed, day: Day): Day | undefined {
     day,
   )[0];
 }
+
+/** New lessons are drawn whenever a bill's payments change, so an answer holds for as long as they do. */
+const takenOnDay = new WeakMap<Lessons, (day: Day) => boolean>();
+
+/** False for most days, which spares a bill the rest of the questions about an outflow. */
+export function takesPaymentOn(bill: Followed, day: Day): boolean {
+  let takes = takenOnDay.get(bill.lessons);
+  if (!takes) {
+    takes = remembering((date) => openDatesFor(bill, date).length > 0 || heldDateFor(bill, date) !== undefined);
+    takenOnDay.set(bill.lessons, takes);
+  }
+  return takes(day);
+}

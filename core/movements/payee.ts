@@ -4,7 +4,7 @@ import type { Movement } from './api';
 
 /** A payee's first words, folded: "oakwood prop". Compare two with `sameKey`, as one may be cut short. */
 export type PayeeKey = string;
-type Worded = Pick<Movement, 'merchant' | 'bankText'>;
+export type Worded = Pick<Movement, 'merchant' | 'bankText'>;
 
 const MOST_WORDS = 3;
 /** A name that stops inside a word stands for a longer one only with this many letters, or this many of that word. */

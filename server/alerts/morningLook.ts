@@ -4,7 +4,7 @@ import type { Ledger } from '../../core/balance/smartBalance';
 import { compareText } from '../../core/text';
 import { readLedger } from '../balance/readLedger';
 import type { Context } from '../context';
-import { insertMany } from '../db/portable';
+import { insertMany } from '../db/insertMany';
 import { dueRows } from '../jobs/dueRows';
 import type { Job } from '../jobs/runner';
 import { alertSettingsOf } from '../members/alertSettings';

@@ -13,7 +13,7 @@ import { SETTLING_DAYS, stillSettling } from '../../core/balance/settling';
 import { type Day, shiftDay } from '../../core/days';
 import { isEverydaySpending, readsAsCardPayment, readsAsReturned } from '../../core/movements/kinds';
 import type { CardBillPayment } from '../bills/reading';
-import { insertMany } from '../db/portable';
+import { insertMany } from '../db/insertMany';
 import { type OfMember, prepared } from '../db/prepared';
 import type { ChangeInView, LedgerEntry } from '../members/following';
 import type { MemberView } from '../members/readMember';
@@ -25,6 +25,8 @@ export interface CardTrace extends CardPayments {
 }
 
 const MOST_SETTLING = 50;
+
+const tracedSince = (today: Day): Day => shiftDay(today, -PAYEE_HISTORY_DAYS - SETTLING_DAYS);
 
 type Since = OfMember & { since: Day };
 
@@ -61,8 +63,11 @@ export async function readSettlingPayments({ tx, member, today }: MemberView): P
 /** Whether any of these could be one side of a card payment. Most news is purchases, and needs no tracing. */
 export async function touchesCardPayments(view: MemberView, entries: readonly LedgerEntry[]): Promise<boolean> {
   const [checking, cards] = [idsOf(view, 'checking'), idsOf(view, 'creditCard')];
-  const sides = entries.filter((entry) =>
-    cards.has(entry.accountId) ? entry.amountCents > 0 || readsAsReversal(entry) : checking.has(entry.accountId),
+  const since = tracedSince(view.today);
+  const sides = entries.filter(
+    (entry) =>
+      entry.date >= since &&
+      (cards.has(entry.accountId) ? entry.amountCents > 0 || readsAsReversal(entry) : checking.has(entry.accountId)),
   );
   if (sides.some((side) => readsAsCardPayment(side) || readsAsReturned(side) || readsAsReversal(side))) return true;
   const unclear = sides.filter((side) => side.amountCents > 0 || !isEverydaySpending(side));
@@ -78,8 +83,7 @@ export async function touchesCardPayments(view: MemberView, entries: readonly Le
 export async function traceCards(change: ChangeInView, billed: readonly CardBillPayment[]): Promise<CardTrace> {
   const { tx, member, today } = change;
   const [checking, cards] = [idsOf(change, 'checking'), idsOf(change, 'creditCard')];
-  const since = shiftDay(today, -PAYEE_HISTORY_DAYS - SETTLING_DAYS);
-  const movements = (await readMovements(tx, { memberId: member.id, since })).map((row) =>
+  const movements = (await readMovements(tx, { memberId: member.id, since: tracedSince(today) })).map((row) =>
     Object.assign(movementOf(row), { pending: row.pending === 1, arrival: row.arrival }),
   );
   const traced = traceCardPayments(

@@ -28,7 +28,7 @@ async function follow(change: ChangeInView, news: LedgerNews): Promise<void> {
   const reach = everything ? throughHistory(today) : await reachOf(change, news, rows.map(billOfRow));
   if (!reach) return;
 
-  const stored = await openRecords(tx, member.id);
+  const stored = await openRecords(tx, member.id, relinked ? undefined : rows);
   let { records } = stored;
   if (upgraded) {
     const movements = await readMovementsFrom(change, earliestPayment(records, today));
@@ -63,7 +63,9 @@ async function reachOf(
     )
     .map(({ amountCents }) => amountCents);
   const recent = throughNews(today);
-  return { ...(concerning.some(({ date }) => date < recent.since) ? throughHistory(today) : recent), amounts };
+  if (concerning.some(({ date }) => date < recent.since)) return { ...throughHistory(today), amounts };
+  const onlyNewOutflows = changed.length === 0 && concerning.every(({ amountCents }) => amountCents < 0);
+  return { ...recent, amounts, ...(onlyNewOutflows && { around: concerning }) };
 }
 
 async function beforeMerger(change: MemberChange, { accounts, transactions }: Merger): Promise<void> {

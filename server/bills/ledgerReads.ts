@@ -1,11 +1,14 @@
 // The part of the ledger that matching looks at.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { bearsOn } from '../../core/bills/amongFew';
 import { lessonsOf } from '../../core/bills/lessons';
 import type { MatchingLedger } from '../../core/bills/matching';
 import type { Arrived, BillRecord } from '../../core/bills/records';
 import { dateOfTurn, isRarerThanMonthly, turnAt } from '../../core/bills/schedule';
 import { type Day, shiftDay } from '../../core/days';
+import type { Movement } from '../../core/movements/api';
+import type { Worded } from '../../core/movements/payee';
 import { isAnyOf } from '../db/portable';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
@@ -33,13 +36,38 @@ interface Span extends OfMember {
   through: Day;
 }
 
-const readPageAfter = prepared((db, { memberId, date, arrival }: OfMember & Pick<Arrived, 'date' | 'arrival'>) =>
+type PageWanted = OfMember & Pick<Arrived, 'date' | 'arrival'> & { merchants?: string[] };
+
+const readPageAfter = prepared((db, { memberId, date, arrival, merchants }: PageWanted) =>
   rowsOf(db, memberId)
     .where((eb) => eb(eb.refTuple('date', 'arrival'), '>', eb.tuple(date, arrival)))
+    .$if(!!merchants, (rows) =>
+      rows.where((eb) => eb('amount_cents', '>', sql.lit(0)).or(isAnyOf(db, 'merchant', merchants ?? []))),
+    )
     .orderBy('date')
     .orderBy('arrival')
     .limit(sql.lit(ROWS_PER_PAGE)),
 );
+
+const readWordings = prepared((db, { memberId, from }: OfMember & { from: Day }) =>
+  db
+    .selectFrom('transactions')
+    .select(['merchant', 'bank_text'])
+    .distinct()
+    .where('member_id', '=', memberId)
+    .where('date', '>=', from),
+);
+
+async function readMerchants(
+  { tx, member }: MemberView,
+  from: Day,
+  wanted: (text: Worded) => boolean,
+): Promise<string[]> {
+  const rows = await readWordings(tx, { memberId: member.id, from });
+  return rows.flatMap(({ merchant, bank_text }) =>
+    wanted({ merchant, bankText: bank_text ?? undefined }) ? merchant : [],
+  );
+}
 
 const inSpan = (db: Db, { memberId, from, through }: Span) =>
   rowsOf(db, memberId).where((eb) => eb.between('date', from, through));
@@ -56,11 +84,12 @@ export async function readArrived({ tx, member }: MemberView, ids: readonly stri
   return found.filter((row) => row.member_id === member.id && row.released_from === null).map(arrivedOf);
 }
 
-export async function readMovementsFrom(view: MemberView, from: Day): Promise<Arrived[]> {
+/** Given `merchants`, it leaves out the outflows to all others. */
+export async function readMovementsFrom(view: MemberView, from: Day, merchants?: string[]): Promise<Arrived[]> {
   const movements: Arrived[] = [];
   for (let last: StoredRow | undefined; ; await nextTurn()) {
     const { date = from, arrival = 0 } = last ?? {};
-    const rows = await readPageAfter(view.tx, { memberId: view.member.id, date, arrival });
+    const rows = await readPageAfter(view.tx, { memberId: view.member.id, date, arrival, merchants });
     movements.push(...live(view, rows));
     last = rows[ROWS_PER_PAGE - 1];
     if (!last) return movements;
@@ -78,6 +107,8 @@ export interface Reach {
   withRareBills: boolean;
   /** Also reads a year of outflows of just these amounts, which may be a rhythm of their own. */
   amounts: readonly number[];
+  /** Reads only the outflows that bear on these, or on what is tied. */
+  around?: readonly Movement[];
 }
 
 export async function readMatchingLedger(
@@ -111,7 +142,8 @@ export async function readMatchingLedger(
     }
   }
   const earlier = new Map(rows.flatMap((row) => (row.date < from ? [[row.id, row]] : [])));
-  const movements = [...live(view, [...earlier.values()]), ...(await readMovementsFrom(view, from))];
+  const merchants = reach.around && (await readMerchants(view, from, bearsOn(reach.around, records)));
+  const movements = [...live(view, [...earlier.values()]), ...(await readMovementsFrom(view, from, merchants))];
 
   const tiedIds = new Set(records.flatMap(({ ties }) => ties.flatMap(({ payment }) => payment.id ?? [])));
   const tied = new Map(movements.filter(({ id }) => tiedIds.has(id)).map((row) => [row.id, row]));

@@ -1,7 +1,8 @@
 import type { BillRecord } from '../../core/bills/records';
 import { groupBy } from '../../core/groupBy';
 import { newId } from '../db/ids';
-import { insertMany, isAnyOf } from '../db/portable';
+import { insertMany } from '../db/insertMany';
+import { isAnyOf } from '../db/portable';
 import type { Db, Row } from '../db/tables';
 import { billColumns, readBillRows, termsOfRow } from './billRows';
 import { readTiesAndMarks, tieColumns, tieOfRow } from './tieRows';
@@ -12,8 +13,8 @@ export interface StoredRecords {
   save(records: readonly BillRecord[]): Promise<void>;
 }
 
-export async function openRecords(tx: Db, memberId: string): Promise<StoredRecords> {
-  const rows = await readBillRows(tx, { memberId });
+export async function openRecords(tx: Db, memberId: string, justRead?: Row<'bills'>[]): Promise<StoredRecords> {
+  const rows = justRead ?? (await readBillRows(tx, { memberId }));
   const known = await readTiesAndMarks(tx, { memberId });
   const records = rows.map((row) => ({ terms: termsOfRow(row), ...known.of(row.id) }));
   return {

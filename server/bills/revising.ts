@@ -1,3 +1,4 @@
+import { onlyAsksMore } from '../../core/bills/amongFew';
 import { lessonsOf } from '../../core/bills/lessons';
 import { matchBills } from '../../core/bills/matching';
 import type { BillRecord, Moment } from '../../core/bills/records';
@@ -34,6 +35,8 @@ export async function rematch(view: MemberView, records: readonly BillRecord[], 
   if (records.length === 0) return [];
   const ledger = await readMatchingLedger(view, records, reach);
   const matched = await inTurns(matchBills(records, ledger));
+  const { around, ...whole } = reach;
+  if (around) return onlyAsksMore(records, matched) ? matched : rematch(view, records, whole);
   const learned = !reach.withRareBills && payeesOf(matched) !== payeesOf(records);
   return learned ? rematch(view, matched, throughHistory(view.today)) : matched;
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { migrate, migrationsLike, migrationsRun } from '../db/migrate';
-import { insertMany, isPostgres, readTogether } from '../db/portable';
+import { insertMany } from '../db/insertMany';
+import { isPostgres, readTogether } from '../db/portable';
 import type { Db, Tables } from '../db/tables';
 import { OperatorError } from '../operatorError';
 

@@ -1,16 +1,6 @@
 // The few things that SQLite and PostgreSQL spell differently.
-import {
-  CompiledQuery,
-  type Expression,
-  type Insertable,
-  PostgresAdapter,
-  type SelectQueryBuilder,
-  sql,
-  type SqlBool,
-} from 'kysely';
-import type { Db, Tables } from './tables';
-
-const ROWS_PER_INSERT = 250;
+import { type Expression, PostgresAdapter, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { Db } from './tables';
 
 export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -37,37 +27,6 @@ export function skipLocked<Schema, Table extends keyof Schema, Output>(
 /** Reads that all see the same moment. */
 export function readTogether<Result>(db: Db, read: (tx: Db) => Promise<Result>): Promise<Result> {
   return db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(read);
-}
-
-/**
- * Inserts any number of rows that have the same columns. The query builder would take longer than the database.
- * With `overwriting`, a row whose id is already there has those columns updated instead.
- */
-export async function insertMany<Table extends keyof Tables>(
-  tx: Db,
-  table: Table,
-  rows: readonly Insertable<Tables[Table]>[],
-  overwriting: readonly (keyof Tables[Table] & string)[] = [],
-): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
-  const head = `insert into "${table}" ("${columns.join('", "')}") values `;
-  const updates = overwriting.map((column) => `"${column}" = excluded."${column}"`).join();
-  const tail = updates && ` on conflict (id) do update set ${updates}`;
-  const statements = new Map<number, string>();
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const chunk = rows.slice(start, start + ROWS_PER_INSERT) as Record<string, unknown>[];
-    const statement = statements.get(chunk.length) ?? head + placeholders(tx, chunk.length, columns.length) + tail;
-    statements.set(chunk.length, statement);
-    const values: unknown[] = [];
-    for (const row of chunk) for (const column of columns) values.push(row[column] ?? null);
-    await tx.executeQuery(CompiledQuery.raw(statement, values));
-  }
-}
-
-function placeholders(db: Db, rowCount: number, columnCount: number): string {
-  let count = 0;
-  const next = isPostgres(db) ? () => `$${++count}` : () => '?';
-  return Array.from({ length: rowCount }, () => `(${Array.from({ length: columnCount }, next).join()})`).join();
 }
 
 /** `column = value` for a column that would otherwise draw SQLite to a worse index than the one meant. */

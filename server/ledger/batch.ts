@@ -3,6 +3,7 @@ import type { Day } from '../../core/days';
 import type { AccountRow } from '../db/tables/ledger';
 import type { BankTransaction } from '../providers/bankProvider';
 import type { FoldedChanges } from './foldChanges';
+import type { FeedPlan } from './planFeed';
 
 /** One sync of a connection. Its transactions have ids, and can alert. */
 export interface FeedBatch extends FoldedChanges {
@@ -37,4 +38,9 @@ export interface Placed {
   arrival: number;
   /** False when it was there already. */
   added: boolean;
+}
+
+export interface BatchPlan extends FeedPlan {
+  /** What each of a file's rows becomes, in order. A feed's rows have ids of their own, so for one there are none. */
+  placed: Placed[];
 }

@@ -26,10 +26,18 @@ export const FEED_COLUMNS = [
 
 export type FeedRow = Pick<Row<'transactions'>, 'id' | 'arrival' | 'created_at' | (typeof FEED_COLUMNS)[number]>;
 
-export type FedAccount = Pick<
-  AccountRow,
-  'id' | 'provider_account_id' | 'closed' | 'alerts_muted' | 'linked_on' | 'quiet_through' | 'generation'
->;
+/** All that a plan knows of an account. */
+export const FED_ACCOUNT_COLUMNS = [
+  'id',
+  'provider_account_id',
+  'closed',
+  'alerts_muted',
+  'linked_on',
+  'quiet_through',
+  'generation',
+] as const;
+
+export type FedAccount = Pick<AccountRow, (typeof FED_ACCOUNT_COLUMNS)[number]>;
 
 /** A transaction while a plan works on it. */
 export interface Draft {

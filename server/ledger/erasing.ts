@@ -3,7 +3,7 @@ import { isAnyOf } from '../db/portable';
 import type { Db } from '../db/tables';
 import type { MemberChange } from '../members/changeMember';
 import type { Erasure } from '../members/following';
-import { slicesInTurns } from './turns';
+import { ROWS_PER_TRANSACTION, slicesInTurns } from './turns';
 
 const IDS_PER_READ = 5_000;
 
@@ -23,11 +23,12 @@ async function emptyAccount(tx: Db, accountId: string): Promise<void> {
   }
 }
 
-/** Call it before deleting the member. SQLite would cascade through a long history in one go, with everyone waiting. */
-export async function eraseTransactions(tx: Db, owner: 'member_id', ownerId: string): Promise<void> {
-  for (const { id } of await tx.selectFrom('accounts').select('id').where(owner, '=', ownerId).execute()) {
-    await emptyAccount(tx, id);
-  }
+/** For a member who is being deleted. Gives true if there may be more. */
+export async function deleteOldestTransactions({ tx, member }: MemberChange): Promise<boolean> {
+  const theirs = tx.selectFrom('transactions').select('id').where('member_id', '=', member.id);
+  const oldest = theirs.orderBy('date').orderBy('arrival').limit(ROWS_PER_TRANSACTION);
+  const { numDeletedRows } = await tx.deleteFrom('transactions').where('id', 'in', oldest).executeTakeFirst();
+  return numDeletedRows >= ROWS_PER_TRANSACTION;
 }
 
 async function warnFollowers(change: MemberChange, erasure: Erasure): Promise<void> {

@@ -33,6 +33,9 @@ function differInShape(rows: readonly AccountRow[], before: readonly AccountRow[
   return rows.some((row) => !before.some((stored) => SHAPE.every((column) => row[column] === stored[column])));
 }
 
+export const fedBy = ({ id }: Login, accounts: readonly AccountRow[]): AccountRow[] =>
+  accounts.filter((row) => row.institution_id === id && !row.foreign_currency);
+
 export async function planListing(
   { tx, member, today }: MemberChange,
   listing: AccountListing,
@@ -65,8 +68,6 @@ export async function saveListing(
   }
   await addShares(tx, plan.shares);
 
-  const fedBy = ({ id }: Login, accounts: AccountRow[]): AccountRow[] =>
-    accounts.filter((row) => row.institution_id === id && !row.foreign_currency);
   const mayHoldOldOnes = before.logins.length > 1 || rows.some(({ closed }) => closed);
   const survivor = mayHoldOldOnes && (await joinRecognised(change, login, reports, freshIds));
   if (!survivor)

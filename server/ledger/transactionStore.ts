@@ -1,6 +1,6 @@
 import { type Day, shiftDay } from '../../core/days';
 import { foldText, remembering } from '../../core/text';
-import { insertMany } from '../db/portable';
+import { insertMany } from '../db/insertMany';
 import { type OfMember, prepared } from '../db/prepared';
 import type { MemberChange } from '../members/changeMember';
 import type { LedgerEntry, LedgerNews } from '../members/following';
@@ -18,6 +18,26 @@ const noteArrivals = prepared((tx, { memberId, last }: OfMember & { last: number
   tx.updateTable('members').set({ last_arrival: last }).where('id', '=', memberId),
 );
 
+type Column = keyof FeedRow | 'merchant_folded';
+
+/** Adds the rows, or overwrites these columns of those that are there. */
+export function writeRows(
+  { tx, member }: MemberChange,
+  rows: readonly FeedRow[],
+  overwriting: readonly Column[],
+  onWritten?: (count: number) => void,
+): Promise<void> {
+  const complete = (row: FeedRow) => {
+    const merchant_folded = searchable(row.bank_text ? `${row.merchant} ${row.bank_text}` : row.merchant);
+    return Object.assign(row, { member_id: member.id, merchant_folded });
+  };
+  const write = async (some: FeedRow[]): Promise<void> => {
+    await insertMany(tx, 'transactions', some.map(complete), overwriting);
+    onWritten?.(some.length);
+  };
+  return slicesInTurns(rows, write, ROWS_PER_WRITE);
+}
+
 /** `onProgress` hears how many rows have been written so far. */
 export async function savePlan(
   change: MemberChange,
@@ -26,29 +46,20 @@ export async function savePlan(
 ): Promise<void> {
   const { added, changed, changedColumns, merged } = plan;
   const { tx, member } = change;
-  const complete = (row: FeedRow) => {
-    const merchant_folded = searchable(row.bank_text ? `${row.merchant} ${row.bank_text}` : row.merchant);
-    return Object.assign(row, { member_id: member.id, merchant_folded });
-  };
   let written = 0;
-  const write = (rows: FeedRow[], overwriting: (keyof ReturnType<typeof complete>)[]): Promise<void> =>
-    slicesInTurns(
-      rows,
-      async (some) => {
-        await insertMany(tx, 'transactions', some.map(complete), overwriting);
-        onProgress?.((written += some.length));
-      },
-      ROWS_PER_WRITE,
-    );
+  const onWritten = (count: number): void => onProgress?.((written += count));
 
   if (merged.length) await mergeRecords(change, new Map(), merged);
   // Writing a column rewrites its indexes, even when its value stays.
   const reworded = changedColumns.has('merchant') || changedColumns.has('bank_text');
-  await write(
+  const columns: Column[] = reworded ? [...changedColumns, 'merchant_folded'] : [...changedColumns];
+  await writeRows(
+    change,
     changed.map(({ row }) => row),
-    reworded ? [...changedColumns, 'merchant_folded'] : [...changedColumns],
+    columns,
+    onWritten,
   );
-  await write(added, []);
+  await writeRows(change, added, [], onWritten);
   if (!added.length) return;
   member.last_arrival += added.length;
   await noteArrivals(tx, { memberId: member.id, last: member.last_arrival });

@@ -2,6 +2,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const ITEMS_PER_TURN = 1_000;
+/** For work that can be committed in parts. Other members' writes wait for one part at most. */
+export const ROWS_PER_TRANSACTION = 1_000;
 
 // One count for all, since many short lists in a row take as long as one long one.
 let itemsDone = 0;

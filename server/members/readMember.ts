@@ -15,7 +15,7 @@ export interface MemberView extends Holdings {
   today: Day;
 }
 
-const findMember = prepared((db, { memberId }: OfMember) =>
+export const findMember = prepared((db, { memberId }: OfMember) =>
   db.selectFrom('members').selectAll().where('id', '=', memberId),
 );
 

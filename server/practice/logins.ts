@@ -1,7 +1,7 @@
 // A member's login at one practice bank, and the money in it.
 import { type Flag, toFlag } from '../db/columns';
 import { newId } from '../db/ids';
-import { insertMany } from '../db/portable';
+import { insertMany } from '../db/insertMany';
 import type { Db, Row } from '../db/tables';
 import type { PracticeEntryRow } from '../db/tables/ledger';
 import type { MemberChange } from '../members/changeMember';

@@ -10,9 +10,11 @@ import { newId } from '../db/ids';
 import type { Row } from '../db/tables';
 import { limitReached } from '../http/refusals';
 import { saveAccount } from '../ledger/accountStore';
-import { applyBatch, previewBatch } from '../ledger/applyBatch';
+import { applyBatch } from '../ledger/applyBatch';
 import type { FileBatch } from '../ledger/batch';
 import { addKeptAccount, ownKeptAccount } from '../ledger/keptAccounts';
+import { planAhead, type PlannedAhead } from '../ledger/planAhead';
+import { planBatch } from '../ledger/planBatch';
 import { changeMember, type MemberChange } from '../members/changeMember';
 import { todayOf } from '../members/clock';
 import type { Reading } from './destination';
@@ -74,7 +76,9 @@ export async function previewImport(
   const { account, statement } = reading;
   const viewer = { tx: context.reader.free(), member, today: todayOf(member) };
   const earlier = importsInto(account?.id, await readImports(viewer.tx, { memberId: member.id }));
-  const placed = account ? await previewBatch(viewer.tx, member, batchOf(reading, account, earlier, viewer.today)) : [];
+  const { placed = [] } = account
+    ? await planBatch(viewer.tx, member, batchOf(reading, account, earlier, viewer.today))
+    : {};
   const unsaved = statement.rows.map((row, index) => ({
     row,
     storedId: placed[index]?.added === false ? placed[index].id : null,
@@ -92,13 +96,24 @@ export async function previewImport(
   );
 }
 
-export function saveImport(
+/** A new account has no rows to pair with, so only a file for one that is there takes long to plan. */
+async function planImport(context: Context, memberId: string, reading: Reading): Promise<PlannedAhead | undefined> {
+  const { account, statement } = reading;
+  if (!account) return undefined;
+  return planAhead(context, memberId, statement.rows.length, async (db, member) => {
+    const earlier = importsInto(account.id, await readImports(db, { memberId }));
+    return batchOf(reading, account, earlier, todayOf(member));
+  });
+}
+
+export async function saveImport(
   context: Context,
   memberId: string,
   reading: Reading,
   request: ImportRequest,
   onProgress: (share: number) => void,
 ): Promise<ImportOutcome> {
+  const ahead = await planImport(context, memberId, reading);
   return changeMember(context, memberId, async (change) => {
     const { tx, today } = change;
     const imports = await readImports(tx, { memberId });
@@ -120,6 +135,7 @@ export function saveImport(
 
     let balance: KeptBalance = { latest: null, wanted: null };
     const placed = await applyBatch(change, batchOf(reading, account, earlier, today), {
+      ahead,
       onProgress: (rowsSaved) => onProgress(rowsSaved / reading.statement.rows.length),
       async beforeFollowing(rows) {
         const added = rows.filter((row) => row.added).length;

@@ -1,8 +1,10 @@
+import type { Context } from '../context';
 import { applyBatch } from '../ledger/applyBatch';
 import type { FoldedChanges } from '../ledger/foldChanges';
-import { planListing, saveListing } from '../ledger/listings';
-import type { MemberChange } from '../members/changeMember';
-import { isRetired } from '../members/holdings';
+import { fedBy, planListing, saveListing } from '../ledger/listings';
+import { planAhead, type PlannedAhead } from '../ledger/planAhead';
+import { changeIfMember, type MemberChange } from '../members/changeMember';
+import { isRetired, readHoldingRows } from '../members/holdings';
 import type { Trouble } from '../providers/bankProvider';
 import { healthAfter, HEALTHY } from './connectionHealth';
 import type { Fetched } from './fetchSync';
@@ -12,10 +14,23 @@ import { nextLookForHistoryAt, nextTryAt, SYNC_EVERY_MS } from './retries';
 /** Either the institution as it now stands, if the lease still held, or the accounts whose past must be fetched first. */
 type Saved = { institution: Leased | undefined } | { joining: string[] };
 
-export async function saveSync(
+type Folded = Omit<Fetched, 'changes'> & FoldedChanges;
+
+/** Gives nothing for a member who has been deleted. */
+export async function saveSync(context: Context, leased: Leased, fetched: Folded): Promise<Saved | undefined> {
+  const { reports, removedIds, historyComplete } = fetched;
+  const ahead = await planAhead(context, leased.member_id, reports.length + removedIds.size, async (db, member) => {
+    const accounts = fedBy(leased, (await readHoldingRows(db, member.id)).accounts);
+    return { source: 'feed', accounts, freshIds: new Set(), reshaped: false, reports, removedIds, historyComplete };
+  });
+  return changeIfMember(context, leased.member_id, (change) => saveTogether(change, leased, fetched, ahead));
+}
+
+async function saveTogether(
   change: MemberChange,
   leased: Leased,
-  fetched: Omit<Fetched, 'changes'> & FoldedChanges,
+  fetched: Folded,
+  ahead?: PlannedAhead,
 ): Promise<Saved> {
   const { cursor, historyComplete, connection, fromTheStart, listed, reports, removedIds } = fetched;
   const now = Date.now();
@@ -36,7 +51,7 @@ export async function saveSync(
   if (!institution) return { institution };
 
   const { login, ...accounts } = await saveListing(change, institution, plan, reports);
-  await applyBatch(change, { source: 'feed', ...accounts, reports, removedIds, historyComplete });
+  await applyBatch(change, { source: 'feed', ...accounts, reports, removedIds, historyComplete }, { ahead });
   return { institution: login };
 }
 

@@ -74,8 +74,7 @@ async function syncOnce(context: Context, leased: Leased, signal: AbortSignal): 
   let joining: string[] = [];
   for (let fetches = 0; fetches < MOST_FETCHES; fetches++) {
     const { changes, ...rest } = await fetchSync(source, joining);
-    const fetched = { ...rest, ...(await foldChanges(changes)) };
-    const saved = await changeIfMember(context, leased.member_id, (change) => saveSync(change, leased, fetched));
+    const saved = await saveSync(context, leased, { ...rest, ...(await foldChanges(changes)) });
     if (!saved || 'institution' in saved) return saved?.institution;
     joining = saved.joining;
   }

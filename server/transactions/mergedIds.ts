@@ -1,5 +1,6 @@
 // A transaction that was merged into another still answers to its own id.
-import { insertMany, isAnyOf } from '../db/portable';
+import { insertMany } from '../db/insertMany';
+import { isAnyOf } from '../db/portable';
 import type { Db } from '../db/tables';
 
 /** Call it before those that go are deleted, so that the ids which led to them lead on. */

@@ -5,12 +5,17 @@ import type { Millis } from '../db/columns';
 import { scrub } from '../db/scrub';
 import { removeOldUpgradeCopy } from '../db/upgradeCopy';
 import type { Job } from '../jobs/runner';
+import { eraseLeavers } from '../membership/leaving';
 
 const EVERY_MS = 60_000;
 const OUTBOX_MS = 30 * 24 * 3_600_000;
 
 /** Deletes what has lapsed. It needs no lease, since any process may do it at any time. */
-export function pruningJob({ db, settings: { dataDir } }: Context): Job<Millis> {
+export function pruningJob(context: Context): Job<Millis> {
+  const {
+    db,
+    settings: { dataDir },
+  } = context;
   let lastRun = 0;
   return {
     name: 'pruning',
@@ -32,6 +37,7 @@ export function pruningJob({ db, settings: { dataDir } }: Context): Job<Millis> 
         .execute();
       await db.deleteFrom('invites').where('expires_at', '<', now).execute();
       await forgetLapsedGuesses(db);
+      await eraseLeavers(context);
       if (dataDir) removeOldUpgradeCopy(dataDir);
       await scrub(db, { serving: true });
     },

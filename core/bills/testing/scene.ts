@@ -65,7 +65,7 @@ export class Scene {
   add(name: string, dollars: number, when: number | Schedule, fields: Partial<NewBill> = {}, madeFrom: Arrived[] = []) {
     const schedule = typeof when === 'number' ? monthlyOn(when, this.today) : when;
     const bill = { id: name, name, amountCents: cents(dollars), schedule, accountId: 'checking', ...fields };
-    return this.match(withPayments([...this.records, newRecord(bill, this.now)], name, madeFrom));
+    return this.match(withPayments([...this.records, newRecord(bill, this.now)], bill.id, madeFrom));
   }
 
   edit(change: BillChange, id = this.records[0]!.terms.id) {

@@ -12,6 +12,7 @@ import * as alerts from './011-alerts';
 import * as statements from './012-statements';
 import * as upkeep from './013-upkeep';
 import * as continuity from './014-continuity';
+import * as leaving from './015-leaving';
 
 export const MIGRATIONS = {
   '001-members': members,
@@ -28,4 +29,5 @@ export const MIGRATIONS = {
   '012-statements': statements,
   '013-upkeep': upkeep,
   '014-continuity': continuity,
+  '015-leaving': leaving,
 };

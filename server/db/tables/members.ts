@@ -16,6 +16,8 @@ interface MembersTable extends AlertColumns, FormulaColumns {
   revision: Generated<number>;
   /** Set by a migration, until the ledger's followers have seen the member's records. */
   awaits_upgrade: Generated<Flag>;
+  /** They have deleted their account and can no longer sign in, and their records are being erased. */
+  leaving: Generated<Flag>;
   last_arrival: Generated<number>;
   last_message: Generated<number>;
   /** Kept by triggers on `transactions`, so that no write can leave it behind. */
