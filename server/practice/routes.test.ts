@@ -197,3 +197,12 @@ test('practice money retires once the member has an account of their own', async
   assert.deepEqual([await me.total(), await me.alerts()], [50_00, []]);
   await me.refused(409, 'POST', '/links', {});
 });
+
+test('only the newest hundred of a member’s pages stay open', async (t) => {
+  const { server, me, institutionId, url } = await practising(t);
+  let newest = url;
+  for (let page = 0; page < 105; page++)
+    newest = (await me.call('POST', `/institutions/${institutionId}/practice-page`)).url;
+  assert.equal((await server.context.db.selectFrom('practice_visits').selectAll().execute()).length, 100);
+  assert.deepEqual([(await fetch(url)).ok, (await fetch(newest)).ok], [false, true]);
+});

@@ -9,7 +9,7 @@ export const CONTROL_PATH = '/practice/bank';
 
 const LINK_LASTS_MS = 30 * 60_000;
 const CONTROL_LASTS_MS = 2 * 3_600_000;
-const KEPT_AFTER_EXPIRY_MS = 24 * 3_600_000;
+const MOST_VISITS_KEPT = 100;
 
 export type Visit = Row<'practice_visits'>;
 export type PracticeBasics = Pick<Context, 'db' | 'settings'>;
@@ -21,8 +21,17 @@ export async function openVisit(
   const [path, lasts] = visit.purpose === 'control' ? [CONTROL_PATH, CONTROL_LASTS_MS] : [LINK_PATH, LINK_LASTS_MS];
   const token = randomBytes(24).toString('base64url');
   const now = Date.now();
-  const own = db.deleteFrom('practice_visits').where('member_id', '=', visit.member_id);
-  await own.where('expires_at', '<', now - KEPT_AFTER_EXPIRY_MS).execute();
+  const newest = db
+    .selectFrom('practice_visits')
+    .select('token_hash')
+    .where('member_id', '=', visit.member_id)
+    .orderBy('expires_at', 'desc')
+    .limit(MOST_VISITS_KEPT - 1);
+  await db
+    .deleteFrom('practice_visits')
+    .where('member_id', '=', visit.member_id)
+    .where('token_hash', 'not in', newest)
+    .execute();
   await db
     .insertInto('practice_visits')
     .values({ ...visit, token_hash: digest(token), expires_at: now + lasts })
