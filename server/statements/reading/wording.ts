@@ -14,6 +14,8 @@ const ONLY_MECHANICS =
 /** What banks put before a shop's name, and would fill a row before the name began. */
 const PREAMBLE =
   /^(?:(?:purchase|recurring payment) authorized on [\d/]+|(?:check ?card|purchase) \d{4}|(?:debit|digital) card purchase|(?:pos|ach) (?:debit|purchase|withdrawal))[\s:-]+(?=\p{L})/iu;
+/** The long reference that follows such a name, as `cleanText` leaves it. */
+const REFERENCE = / [A-Z]?…\d{4}.*$/;
 
 type Wording = Pick<FileRow, 'merchant' | 'bankText'>;
 
@@ -43,9 +45,9 @@ export function wordingOf(texts: readonly string[], ownNumber?: string): Wording
   return { merchant, bankText: cleanText([...new Set(whole)].join(' ')) };
 }
 
-/** The merchant from its name on, with the whole kept as the bank's text. */
+/** The merchant without the bank's words around it, with the whole kept as the bank's text. */
 export function nameFirst({ merchant, bankText }: Wording): Wording {
   const name = merchant.replace(PREAMBLE, '');
   const stays = name === merchant || ONLY_MECHANICS.test(name);
-  return stays ? { merchant, bankText } : { merchant: name, bankText: bankText ?? merchant };
+  return stays ? { merchant, bankText } : { merchant: name.replace(REFERENCE, ''), bankText: bankText ?? merchant };
 }
