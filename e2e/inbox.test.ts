@@ -3,7 +3,7 @@ import { test, type TestContext } from 'node:test';
 import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { twoDigits } from '../core/days';
 import { eventually } from '../server/testing/time';
-import { checkAccess, see, shown, tap, worldFor } from './testing/browser';
+import { checkAccess, cutOffApi, see, shown, tap, worldFor } from './testing/browser';
 import { checkLayout, doubleTextSize } from './testing/layout';
 import { swipe, touch } from './testing/swipe';
 
@@ -231,4 +231,28 @@ test('the notice for a refused note keeps all of its text in a few lines', async
   assert.ok((await notice.boundingBox())!.height < 160);
   await tap(notice, 'Dismiss');
   await notice.waitFor({ state: 'hidden' });
+});
+
+test('a note that is being typed follows its transaction when the bank makes it one with its hold', async (t) => {
+  const world = await worldFor(t);
+  const { me, pine } = await world.linkedMember();
+  const hold = pine.add('card', -12_00, 'Juniper Cafe', { pending: true });
+  await world.sync(pine);
+  pine.add('card', -12_00, 'Juniper Cafe');
+  await world.sync(pine);
+  const posting = (await me.snapshot()).inbox.items.find(({ pending }) => !pending)!;
+  const page = await world.open(me, { path: `/app/transactions/${posting.id}` });
+  await page.getByLabel('Note').waitFor();
+  const reconnect = await cutOffApi(page);
+  await page.getByLabel('Note').fill('With Sam');
+  await see(page, /^1 change will be sent/);
+
+  pine.remove(hold);
+  await world.sync(pine);
+  await reconnect();
+  await page.reload();
+  await eventually(async () => {
+    const notes = (await me.snapshot()).inbox.items.map(({ note }) => note);
+    assert.deepEqual([notes, await page.getByLabel('Note').inputValue()], [['With Sam'], 'With Sam']);
+  });
 });
