@@ -4,6 +4,7 @@ import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { twoDigits } from '../core/days';
 import { eventually } from '../server/testing/time';
 import { checkAccess, cutOffApi, see, shown, tap, worldFor } from './testing/browser';
+import { textbox } from './testing/entrance';
 import { checkLayout, doubleTextSize } from './testing/layout';
 import { swipe, touch } from './testing/swipe';
 
@@ -242,9 +243,9 @@ test('a note that is being typed follows its transaction when the bank makes it 
   await world.sync(pine);
   const posting = (await me.snapshot()).inbox.items.find(({ pending }) => !pending)!;
   const page = await world.open(me, { path: `/app/transactions/${posting.id}` });
-  await page.getByLabel('Note').waitFor();
+  await textbox(page, 'Note').waitFor();
   const reconnect = await cutOffApi(page);
-  await page.getByLabel('Note').fill('With Sam');
+  await textbox(page, 'Note').fill('With Sam');
   await see(page, /^1 change will be sent/);
 
   pine.remove(hold);
@@ -253,6 +254,6 @@ test('a note that is being typed follows its transaction when the bank makes it 
   await page.reload();
   await eventually(async () => {
     const notes = (await me.snapshot()).inbox.items.map(({ note }) => note);
-    assert.deepEqual([notes, await page.getByLabel('Note').inputValue()], [['With Sam'], 'With Sam']);
+    assert.deepEqual([notes, await textbox(page, 'Note').inputValue()], [['With Sam'], 'With Sam']);
   });
 });
