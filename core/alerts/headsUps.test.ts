@@ -29,6 +29,12 @@ test('a heads-up names the bill, its day and what checking has, unless details a
   assert.doesNotMatch(JSON.stringify(words({ bills }, { hideAlertDetails: true })), /Rent|Checking|\d/);
 });
 
+test('a balance from before yesterday is given with its day', () => {
+  const [rent] = shortfalls({ bills: [bill('Rent', 800, 12)] });
+  assert.match(shortfallAlert(rent!, TUESDAY, SHOWN, '2027-03-08').body, /Checking has \$640.00.$/);
+  assert.match(shortfallAlert(rent!, TUESDAY, SHOWN, '2027-02-20').body, /Checking had \$640.00 on Feb 20.$/);
+});
+
 test('only a bill from today to three days on is heeded, and one that is covered to the cent is not', () => {
   const due = [8, 9, 12, 13].map((day) => short({ bills: [bill('Rent', 800, day)] }).length);
   assert.deepEqual(due, [0, 1, 1, 0]);

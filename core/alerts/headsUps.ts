@@ -7,7 +7,7 @@ import type { Bill } from '../bills/api';
 import { billCalendar, type CalendarEntry, isToPay, MOST_DAYS_WAITING } from '../bills/calendar';
 import { sumOfBills } from '../bills/setAside';
 import { type Day, daysBetween, shiftDay } from '../days';
-import { weekdayName } from '../dayWords';
+import { shortDay, weekdayName } from '../dayWords';
 import { formatCents, sumCents } from '../money';
 import { singleLine } from '../text';
 import type { PushMessage } from './api';
@@ -62,17 +62,21 @@ const headsUp = (body: string, detail: string, { hideAlertDetails }: Privacy): W
     ? { kind: 'headsUp', body: DISCREET_WORDS.headsUp, detail: null }
     : { kind: 'headsUp', body: singleLine(body), detail: detail || null };
 
-export function shortfallAlert(shortfall: Shortfall, today: Day, privacy: Privacy): Wording {
+/** `balanceOn` is the day of the oldest balance among its accounts. */
+export function shortfallAlert(shortfall: Shortfall, today: Day, privacy: Privacy, balanceOn = today): Wording {
   const { entry, accounts, billsBeforeCents, payBeforeCents } = shortfall;
   const what = `${entry.paidCents ? 'The rest of ' : ''}${entry.bill.name}, ${formatCents(entry.remainingCents)}`;
   const when = ['today', 'tomorrow'][daysBetween(today, entry.dueDate)] ?? weekdayName(entry.dueDate);
-  const holder = accounts.length > 1 ? 'Your checking accounts have' : `${accounts[0]?.name} has`;
+  const [holder, has] = accounts.length > 1 ? ['Your checking accounts', 'have'] : [accounts[0]?.name, 'has'];
+  const balance = formatCents(balanceOf(accounts));
+  const isOld = daysBetween(balanceOn, today) > 1;
+  const holding = isOld ? `had ${balance} on ${shortDay(balanceOn)}` : `${has} ${balance}`;
   const before = [
     billsBeforeCents && `${formatCents(billsBeforeCents)} of other bills`,
     payBeforeCents && `${formatCents(payBeforeCents)} of pay`,
   ].filter(Boolean);
   return headsUp(
-    `${what}, is due ${when}. ${holder} ${formatCents(balanceOf(accounts))}.`,
+    `${what}, is due ${when}. ${holder} ${holding}.`,
     before.length ? `Before it: ${before.join(' and ')}.` : '',
     privacy,
   );

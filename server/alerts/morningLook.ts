@@ -1,4 +1,5 @@
 // At 9:00 the bills of the next days are checked, and so is the number, which a new day can move by itself.
+import { oldestData } from '../../core/accounts/freshness';
 import { shortfallAlert, shortfallsOf } from '../../core/alerts/headsUps';
 import type { Ledger } from '../../core/balance/smartBalance';
 import { compareText } from '../../core/text';
@@ -9,6 +10,7 @@ import { dueRows } from '../jobs/dueRows';
 import type { Job } from '../jobs/runner';
 import { alertSettingsOf } from '../members/alertSettings';
 import { changeMembers, type MemberChange } from '../members/changeMember';
+import { todayOf } from '../members/clock';
 import { type MemberView, viewWithin } from '../members/readMember';
 import { enqueueMessages, type MessageDraft } from '../push/outbox';
 import { nextMorningLook, thisMorning, watchNumber } from './watching';
@@ -61,8 +63,10 @@ async function newShortfalls({ tx, member, today }: MemberView, ledger: Ledger):
   );
   const rows = untold.map(({ entry }) => ({ member_id: member.id, bill_id: entry.billId, due_date: entry.dueDate }));
   await insertMany(tx, 'shortfall_warnings', rows);
-  return untold.map((shortfall) => ({
-    ...shortfallAlert(shortfall, today, alertSettingsOf(member)),
-    billId: shortfall.entry.billId,
-  }));
+  const notUpdating = ledger.institutions.filter(({ status }) => status !== 'active');
+  return untold.map((shortfall) => {
+    const balanceAt = oldestData(notUpdating, shortfall.accounts);
+    const balanceOn = balanceAt ? todayOf(member, Date.parse(balanceAt)) : today;
+    return { ...shortfallAlert(shortfall, today, alertSettingsOf(member), balanceOn), billId: shortfall.entry.billId };
+  });
 }
