@@ -61,6 +61,8 @@ const readEarlierNamesake = prepared((db, { memberId, from, date, arrival, merch
     .where('amount_cents', '<', sql.lit(0))
     .where('merchant', '=', merchant)
     .where('released_from', 'is', null)
+    // With no order, PostgreSQL would gather all of these days before it looks at one.
+    .orderBy('date', 'desc')
     .limit(sql.lit(1)),
 );
 
