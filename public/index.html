@@ -84,9 +84,10 @@
         box-shadow: none;
         border-radius: 0;
       }
-      /* Tabs that are not in view stay laid out behind the one that is, where the Tab key would reach them. */
+      /* Tabs that are not in view stay behind the one that is, where the Tab key and every layout would reach them. */
       [aria-hidden='true'] main {
         visibility: hidden;
+        content-visibility: hidden;
       }
       #announcements {
         position: fixed;

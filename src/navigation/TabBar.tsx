@@ -19,6 +19,11 @@ const TABS = {
 
 const LARGEST_COUNT = 99;
 
+function badgeFor(count: number | undefined): string | null {
+  if (!count) return null;
+  return count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : String(count);
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
@@ -48,10 +53,9 @@ function Tab({ route, active, navigation }: TabProps): ReactElement {
   const { label, icon } = TABS[route.name as keyof TabRoutes];
   const tone = active ? 'blue' : 'secondary';
   const countsReplies = route.name === 'SettingsTab';
-  const count =
-    useSnapshot(
-      ({ inbox, unreadThreads }) => ({ InboxTab: inbox.toReviewCount, SettingsTab: unreadThreads })[route.name],
-    ) ?? 0;
+  const count = useSnapshot(({ inbox, unreadThreads }) =>
+    badgeFor({ InboxTab: inbox.toReviewCount, SettingsTab: unreadThreads }[route.name]),
+  );
 
   function open(): void {
     // The tab's stack hears this, and returns to its first page if the tab is already in view.
@@ -76,10 +80,10 @@ function Tab({ route, active, navigation }: TabProps): ReactElement {
       >
         {label}
       </Words>
-      {count > 0 && (
+      {count && (
         <View style={styles.count}>
           <Words variant="caption" weight="bold" tone="onFill" align="center" maxFontSizeMultiplier={1}>
-            {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+            {count}
           </Words>
         </View>
       )}

@@ -5,6 +5,7 @@ export function announce(message: string): void {
   const line = document.createElement('p');
   // As an attribute drawn by CSS, the words stay out of the browser's find-in-page and of copied text.
   line.dataset.words = message;
-  document.getElementById('announcements')?.append(line);
+  // Not in the frame that answers a touch.
+  setTimeout(() => document.getElementById('announcements')?.append(line));
   setTimeout(() => line.remove(), KEPT_MS);
 }

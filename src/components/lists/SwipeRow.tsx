@@ -97,7 +97,8 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={styles.track}>
+      {/* A phone ends the row's press when the swipe starts. A browser does once the touch is taken from it. */}
+      <View collapsable={false} onMoveShouldSetResponder={() => side !== null} style={styles.track}>
         {face && <Underlay {...face} style={[corners, face === left && styles.atEnd]} />}
         <Animated.View style={slid}>{children}</Animated.View>
       </View>

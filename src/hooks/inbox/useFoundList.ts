@@ -36,7 +36,7 @@ export function useFoundList(search: string, accountId?: string): FoundListing {
     return oneRowEach(onDevice.filter(fits).sort(newestFirst));
   }, [answered, paged.rows, onDevice, q, accountId]);
 
-  const end = answered || paged.end !== 'complete' ? paged.end : 'loading';
+  const end = answered || paged.end === 'offline' || paged.end === 'failed' ? paged.end : 'loading';
   return { ...paged, rows, end, totals: answered ? totals : undefined };
 }
 

@@ -7,8 +7,8 @@ import { useQueueState } from '../data/useChanges';
 import { useOnline } from '../data/useOnline';
 import { useMemberScope } from '../members/useSession';
 
-/** What lies past the last row: nothing, more on its way, or more that cannot be had now. */
-export type ListEnd = 'complete' | 'loading' | 'offline' | 'failed';
+/** What lies past the last row: nothing, more that is not needed yet, more on its way, or more that cannot be had now. */
+export type ListEnd = 'complete' | 'more' | 'loading' | 'offline' | 'failed';
 
 export interface TransactionListing {
   rows: ListedTransaction[];
@@ -43,7 +43,8 @@ export function usePages(source: ListSource, enabled: boolean): TransactionListi
     if (short) void fetchNextPage({ cancelRefetch: false });
   }, [short, data, fetchNextPage]);
 
-  const unfinished: ListEnd = !online ? 'offline' : isError && !isFetching ? 'failed' : 'loading';
+  const awaited = !data || isFetching || short ? 'loading' : 'more';
+  const unfinished: ListEnd = !online ? 'offline' : isError && !isFetching ? 'failed' : awaited;
   return {
     rows,
     end: data && !hasNextPage ? 'complete' : unfinished,

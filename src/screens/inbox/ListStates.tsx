@@ -27,7 +27,8 @@ const WHEN_ONLINE = 'when you’re back online.';
 
 /** Under the last row, when the list does not really end there. */
 export function ListEndNote({ end, searching, onRetry }: ListState): ReactElement | null {
-  if (end === 'complete') return null;
+  // A spinner has frames drawn for it even when it is out of sight.
+  if (end === 'complete' || end === 'more') return null;
   if (end === 'loading') return <LoadingView label="Loading more" />;
   const offlineWords = searching ? LOCAL_SEARCH : `The rest will load ${WHEN_ONLINE}`;
   return (
@@ -53,7 +54,7 @@ function WhyNoRows({ state, end, searching, onRetry }: NoRowsProps): ReactElemen
   const waiting = useSnapshot(({ inbox }) => inbox.toReviewCount);
   const nothingLinked = useSnapshot(({ accounts }) => accounts.length === 0);
 
-  if (end === 'loading') return <LoadingView />;
+  if (end === 'loading' || end === 'more') return <LoadingView />;
   if (end === 'failed') return <FailedView message="Nothing is lost. Try again in a moment." onRetry={onRetry} />;
   if (searching && end === 'offline') {
     return (
