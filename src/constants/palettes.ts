@@ -65,23 +65,24 @@ const DARK: Palette = {
 export const PALETTES = { light: LIGHT, dark: DARK };
 
 /** The colours that text and icons may take. */
-export type Tone = keyof Pick<
-  Palette,
-  | 'text'
-  | 'secondary'
-  | 'blue'
-  | 'green'
-  | 'amber'
-  | 'teal'
-  | 'sky'
-  | 'violet'
-  | 'pink'
-  | 'danger'
-  | 'onFill'
-  | 'onBand'
-  | 'toastLink'
-  | 'toastCheck'
->;
+export const TONES = [
+  'text',
+  'secondary',
+  'blue',
+  'green',
+  'amber',
+  'teal',
+  'sky',
+  'violet',
+  'pink',
+  'danger',
+  'onFill',
+  'onBand',
+  'toastLink',
+  'toastCheck',
+] as const satisfies (keyof Palette)[];
+
+export type Tone = (typeof TONES)[number];
 
 /** A palette colour at 12%, for the ground behind a glyph of that colour. */
 export const washOf = (color: string): string => `${color}1F`;

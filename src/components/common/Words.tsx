@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import type { Tone } from '../../constants/palettes';
+import { type Tone, TONES } from '../../constants/palettes';
 import { LARGEST_TEXT_SCALE, sizesOf, TEXT_VARIANTS, WEIGHTS } from '../../constants/typography';
-import { usePalette } from '../../hooks/look/usePalette';
+import { themedStyles } from '../../hooks/look/usePalette';
 import { BROWSER_TEXT_SCALE } from '../../utils/textScale';
 
 export interface WordsProps extends TextProps {
@@ -26,7 +26,7 @@ export function Words({
   style,
   ...text
 }: WordsProps): ReactElement {
-  const palette = usePalette();
+  const tones = useTones();
   const heading = level && { role: 'heading' as const, 'aria-level': level };
   return (
     <Text
@@ -37,7 +37,8 @@ export function Words({
         variants[variant],
         BROWSER_TEXT_SCALE > 1 && sizesOf(variant, maxFontSizeMultiplier),
         weight && weights[weight],
-        { color: palette[tone], textAlign: align },
+        tones[tone],
+        align && alignments[align],
         style,
       ]}
     />
@@ -46,3 +47,6 @@ export function Words({
 
 const variants = StyleSheet.create(TEXT_VARIANTS);
 const weights = StyleSheet.create(WEIGHTS);
+const alignments = StyleSheet.create({ center: { textAlign: 'center' }, right: { textAlign: 'right' } });
+// In a sheet, since a browser would work out an inline style anew for every text that it draws.
+const useTones = themedStyles((palette) => Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }])));

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import type { Inclusion } from '../../../core/balance/api';
 import {
@@ -74,25 +74,23 @@ export function useInclusion(
   };
 }
 
-/** Whether leaving would lose anything. It redraws only when that changes. */
+/** Whether leaving would lose anything. Guarding redraws the navigators, which the preview should not wait for. */
 function useUnsaved({ ledger, form, switches, formId }: FormulaDraft): boolean {
-  const subscribe = useCallback(
-    (callback: () => void) => {
-      const stops = [switches.subscribe(callback), form.subscribe({ formState: { values: true }, callback })];
-      return () => stops.forEach((stop) => stop());
-    },
-    [form, switches],
-  );
-  return useSyncExternalStore(subscribe, () =>
-    hasUnsaved(ledger, { choices: form.getValues(), switches: switches.get(), formId }),
-  );
+  const [unsaved, setUnsaved] = useState(false);
+  useEffect(() => {
+    const check = (): boolean => hasUnsaved(ledger, { choices: form.getValues(), switches: switches.get(), formId });
+    const callback = (): void => startTransition(() => setUnsaved(check));
+    const stops = [switches.subscribe(callback), form.subscribe({ formState: { values: true }, callback })];
+    callback();
+    return () => stops.forEach((stop) => stop());
+  }, [ledger, form, switches, formId]);
+  return unsaved;
 }
 
 /** Saves what changed in one request and leaves. Until then, leaving with changes asks first. */
 export function useSaveFormula(draft: FormulaDraft): Submission {
   const { ledger, form, switches, formId } = draft;
-  // Turning the guard on redraws the navigators, which the preview should not wait for.
-  const leave = useLeaveGuard(useDeferredValue(useUnsaved(draft)));
+  const leave = useLeaveGuard(useUnsaved(draft));
   const save = useServerAction(putSettings);
   const showToast = useShowToast();
   return useSubmit(form, async (choices) => {
