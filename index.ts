@@ -7,10 +7,9 @@ import './src/services/alerts/backgroundTask';
 import './src/services/alerts/notifier';
 import { configureNetInfo } from './src/services/connection';
 import { startCrashReports } from './src/services/crashReports';
-import { serverAddressProblem } from './src/services/serverAddress';
 import { keepOnDevice } from './src/services/webApp/keepOnDevice';
 
-if (!serverAddressProblem()) configureNetInfo();
+configureNetInfo();
 startCrashReports();
 keepOnDevice(firstScreenShown);
 // The navigator hides the splash once it has a screen to show.

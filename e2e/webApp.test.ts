@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } 
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test, type TestContext } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import type { Page } from 'playwright-core';
 import { writeServiceWorker } from '../scripts/writeServiceWorker';
 import { WEB_BUILD } from '../server/http/webBuild';
@@ -26,6 +27,24 @@ async function reviewDinner(page: Page) {
   await tap(page, 'Mark reviewed');
   await see(page, 'All caught up.');
 }
+
+test('the balance shows after at most 400 KB of gzipped script', async (t) => {
+  const world = await worldFor(t);
+  const { me } = await world.linkedMember();
+  const page = await world.open(me);
+  const first = await page.evaluate(() =>
+    [...document.querySelectorAll('script[defer]')].map((tag) => tag.getAttribute('src')!),
+  );
+  await page.route(
+    ({ pathname }) => pathname.endsWith('.js') && !first.includes(pathname),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await page.getByTestId('smart-balance').waitFor();
+
+  const bytes = first.reduce((sum, path) => sum + gzipSync(readFileSync(join(WEB_BUILD, path))).length, 0);
+  assert.ok(bytes <= 400_000, `The first script has grown to ${bytes} bytes.`);
+});
 
 test('the app can be installed, and opens at any address with no network', async (t) => {
   const { world, page, toReview } = await openKept(t);

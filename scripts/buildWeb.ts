@@ -21,6 +21,8 @@ const SOURCES = [
 const BUILD = 'dist/web';
 // Built aside and then moved, so that an interrupted build is never served or taken for fresh.
 const DRAFT = 'dist/web-draft';
+// Expo would wrap each export in a getter, which is an eighth of the script that a browser has to read at the start.
+const PLAIN_EXPORTS = { EXPO_UNSTABLE_LIVE_BINDINGS: 'false' };
 const COMPRESSIBLE = /\.(js|css|html|ttf|ico)$/;
 // The top level saves a tenth more and takes ten times as long.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
@@ -50,7 +52,7 @@ async function buildWeb(): Promise<void> {
   console.log('Building the web app. The first time takes about a minute.');
   const startedAt = new Date();
   mkdirSync('dist', { recursive: true });
-  if (!exportApp(DRAFT, ['--platform', 'web'])) {
+  if (!exportApp(DRAFT, ['--platform', 'web'], PLAIN_EXPORTS)) {
     console.error('The web app could not be built. The reason is above.');
     process.exit(1);
   }

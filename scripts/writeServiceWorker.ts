@@ -19,8 +19,8 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
     // By default it leaves out node_modules, and the fonts are exported under that name. The navigator's
-    // pictures are for a header that no page has.
-    globIgnores: [WORKER_FILE, OWN_PART, '**/@react-navigation/**'],
+    // pictures are for a header that no page has, and the system keeps its own copy of the home screen's icon.
+    globIgnores: [WORKER_FILE, OWN_PART, '**/@react-navigation/**', 'icons/{512,maskable,apple}.png'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     dontCacheBustURLsMatching: HASHED_NAME,
     navigateFallback: '/index.html',

@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { FontDisplay } from 'expo-font';
 import { Platform, type TextStyle } from 'react-native';
 import { BROWSER_TEXT_SCALE } from '../utils/textScale';
@@ -13,6 +14,8 @@ export const FONT_FILES = {
   Inter500: swapped(Inter_500Medium),
   Inter600: swapped(Inter_600SemiBold),
   Inter700: swapped(Inter_700Bold),
+  // Left to the icons, each of the first would be drawn twice.
+  ...Ionicons.font,
 };
 
 // A browser draws with its own face, at the same weight, until Inter arrives.

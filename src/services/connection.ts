@@ -11,11 +11,9 @@ const RECHECK_MS = 3000;
 let checking = false;
 let repliesSeen = 0;
 
-const healthAddress = (): string => `${serverAddress()}/health`;
-
-/** Call before anything else listens to NetInfo: this drops earlier listeners, and by default iOS pings Google. */
+/** Call before anything else listens to NetInfo: this drops earlier listeners, and by default NetInfo pings Google. */
 export function configureNetInfo(): void {
-  NetInfo.configure({ reachabilityUrl: healthAddress(), reachabilityTest: async ({ ok }) => ok });
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 }
 
 export function noteServerReplied(): void {
@@ -28,7 +26,7 @@ export async function checkConnection(): Promise<void> {
   checking = true;
   const repliesBefore = repliesSeen;
   try {
-    const { data } = await axios.get<{ status?: string }>(healthAddress(), { timeout: CHECK_TIMEOUT_MS });
+    const { data } = await axios.get<{ status?: string }>(`${serverAddress()}/health`, { timeout: CHECK_TIMEOUT_MS });
     if (data.status !== 'ok') throw new Error('Something else answered.');
     noteServerReplied();
   } catch {

@@ -1,7 +1,7 @@
 import { WORKER_FILE } from './appPages';
 
-/** The first screen is painted, and its data asked for, before the rest of the app is fetched for keeping. */
-const REGISTER_AFTER_MS = 100;
+/** So that the first screen is painted first, and a page that is being closed starts nothing. */
+const LOOK_AFTER_MS = 100;
 const TAB_ROOTS = /^\/(app\/?(home|inbox|accounts|settings)?)?$/;
 
 /** Unsent changes are in storage, and outlast a reload. Typed text, a sheet or an unread alert would not. */
@@ -41,6 +41,7 @@ export function keepOnDevice(firstScreen: Promise<void>): void {
       .then((registration) => registration.update())
       .catch(() => undefined);
   };
-  void firstScreen.then(() => setTimeout(lookForRelease, REGISTER_AFTER_MS));
-  document.addEventListener('visibilitychange', lookForRelease);
+  const lookSoon = (): unknown => setTimeout(lookForRelease, LOOK_AFTER_MS);
+  void firstScreen.then(lookSoon);
+  document.addEventListener('visibilitychange', lookSoon);
 }
