@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { clientOf } from '../../server/testing/client';
-import { assertKept, FIRST_RELEASE, placeFirstRelease } from '../../server/testing/firstRelease';
+import { assertKept, FIRST_RELEASE, placeRelease } from '../../server/testing/releases';
 import { installation } from './testing/installation';
 import { surviveKilledWrites } from './testing/killedWrites';
 
@@ -22,7 +22,7 @@ for (const [database, processes] of [
   test(`on ${database}, kills in the middle of the upgrade from the first release lose nothing`, async (t) => {
     const site = await installation(t, database);
     await site.moveClock(FIRST_RELEASE.now);
-    await placeFirstRelease(site);
+    await placeRelease(FIRST_RELEASE, site);
     const env = { ENCRYPTION_KEY: FIRST_RELEASE.key };
     for (const tripwire of UPGRADE_TRIPWIRES) {
       await assert.rejects(site.start({ ...env, TRIPWIRE: JSON.stringify(tripwire) }), /Killed/);

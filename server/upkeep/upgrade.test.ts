@@ -11,23 +11,28 @@ import { closingAfter, openDatabase, openSqliteFile, sqlitePath } from '../db/op
 import type { Db } from '../db/tables';
 import { upgradeCopyPath } from '../db/upgradeCopy';
 import { readEnvironment } from '../environment';
+import { postFile } from '../statements/testing/keeper';
 import { clientOf, signIn } from '../testing/client';
-import { assertKept, FIRST_RELEASE, placeFirstRelease } from '../testing/firstRelease';
+import { assertKept, FIRST_RELEASE, placeRelease, SECOND_RELEASE } from '../testing/releases';
 import { ScriptedProvider } from '../testing/scriptedProvider';
 import { sharedDatabase } from '../testing/sharedDatabase';
 import { eventually, travel } from '../testing/time';
 import { openExisting } from './liveDatabase';
 
 const FIRST_MIGRATIONS = ['001-members', '002-banks', '003-ledger'];
+const SECOND_TABLES = [
+  ...['bills', 'bill_marks', 'bill_ties', 'findings', 'shortfall_warnings', 'card_debts', 'card_payees'],
+  ...['settling_payments', 'repayments', 'declines', 'earliest_dates', 'imports', 'wanted_balances', 'invites'],
+];
 
-async function firstRelease(t: TestContext, where: object = {}) {
-  travel(t, FIRST_RELEASE.now);
+async function leftBy(release: typeof FIRST_RELEASE | typeof SECOND_RELEASE, t: TestContext, where: object = {}) {
+  travel(t, release.now);
   const shared = await sharedDatabase(t);
   const location = { ...shared.location, ...where };
-  await placeFirstRelease(location);
+  await placeRelease(release, location);
   const start = () =>
     shared.start(
-      { ...location, encryptionKey: FIRST_RELEASE.key, logLevel: 'silent' },
+      { ...location, encryptionKey: release.key, logLevel: 'silent' },
       { provider: async () => new ScriptedProvider() },
     );
   return { ...shared, location, start };
@@ -36,7 +41,7 @@ async function firstRelease(t: TestContext, where: object = {}) {
 const rowsIn = async (db: Db, table: string) => (await sql`select * from ${sql.table(table)}`.execute(db)).rows.length;
 
 test('the first release’s database opens whole', async (t) => {
-  const { start, location } = await firstRelease(t);
+  const { start, location } = await leftBy(FIRST_RELEASE, t);
   await closingAfter(await openDatabase(location), async (db) => {
     for (const { name } of await db.introspection.getTables()) assert.ok(await rowsIn(db, name), `${name} is empty`);
   });
@@ -76,8 +81,31 @@ test('the first release’s database opens whole', async (t) => {
   );
 });
 
+test('the second release’s database opens whole, and remembers what the member had said', async (t) => {
+  const { start, location } = await leftBy(SECOND_RELEASE, t);
+  const rowCounts = await closingAfter(await openDatabase(location), (db) =>
+    Promise.all(SECOND_TABLES.map((table) => rowsIn(db, table))),
+  );
+  assert.ok(rowCounts.every(Boolean));
+  const server = await start();
+  assert.deepEqual(await Promise.all(SECOND_TABLES.map((table) => rowsIn(server.context.db, table))), rowCounts);
+
+  const me = await signIn(server, 'member@example.com');
+  const { format: _format, ...snapshot } = SECOND_RELEASE.snapshot;
+  assertKept(await clientOf(server, SECOND_RELEASE.tokens.member).snapshot(), snapshot);
+  for (const [path, items] of Object.entries(SECOND_RELEASE.lists))
+    assertKept((await me.call('GET', path)).items, items);
+
+  const cafe = 'Date,Description,Amount,Balance\n2027-03-04,JUNIPER CAFE,-9.00,431.00\n';
+  const { body: again } = await postFile(server, me, '/accounts/union/statements', cafe, { preview: 'true' });
+  assert.deepEqual([again.added, again.repeated], [0, 1]);
+  assert.deepEqual(await me.call('DELETE', '/accounts/union/statements/march'), { removed: 1 });
+  const { bills, reminders, cardDebts, settlingPayments } = snapshot;
+  assertKept(await me.snapshot(), { bills, reminders, cardDebts, settlingPayments });
+});
+
 test('commands leave an older database’s tables as they are, and so does its backup', async (t) => {
-  const { location, folder } = await firstRelease(t);
+  const { location, folder } = await leftBy(FIRST_RELEASE, t);
   await closingAfter(await openExisting(location), async (db) => {
     await setRole(db, 'member@example.com', 'staff');
     await backUp(db, `${folder}/backup.db`, readEnvironment({}));
@@ -89,7 +117,7 @@ test('commands leave an older database’s tables as they are, and so does its b
 });
 
 test('a SQLite file is copied before its upgrade, and the copy goes after a week', async (t) => {
-  const { start, location } = await firstRelease(t, { databaseUrl: undefined });
+  const { start, location } = await leftBy(FIRST_RELEASE, t, { databaseUrl: undefined });
   const copyPath = upgradeCopyPath(location.dataDir);
   await (await start()).stop();
   await (await start()).stop();
@@ -103,7 +131,7 @@ test('a SQLite file is copied before its upgrade, and the copy goes after a week
 });
 
 test('rebuilding a SQLite table keeps the rows that refer to it, and leaving them orphans changes nothing', async (t) => {
-  const { location } = await firstRelease(t, { databaseUrl: undefined });
+  const { location } = await leftBy(FIRST_RELEASE, t, { databaseUrl: undefined });
   await closingAfter(await openDatabase(location), async (db) => {
     const migrations = await migrationsLike(db);
     const rebuild = (kept: string) => {
@@ -127,7 +155,7 @@ test('rebuilding a SQLite table keeps the rows that refer to it, and leaving the
 });
 
 test('a member who leaves cannot be read in the SQLite file or its log', async (t) => {
-  const { start, location } = await firstRelease(t, { databaseUrl: undefined });
+  const { start, location } = await leftBy(FIRST_RELEASE, t, { databaseUrl: undefined });
   const me = clientOf(await start(), FIRST_RELEASE.tokens.member);
   const traces = () => {
     const bytes = ['', '-wal'].map((end) => readFileSync(sqlitePath(location.dataDir) + end, 'latin1')).join();

@@ -1,18 +1,24 @@
-// What format version 1 stored: a database with every table filled, the replies that it gave, and a device's entries.
+// What each released format stored, as its own code wrote it: a database, the replies that it gave, and a device's
+// entries. The first fills every table, and the second those that it added for members.
 import assert from 'node:assert/strict';
 import { copyFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { copyDatabase } from '../commands/copyDatabase';
 import { closingAfter, openDatabase, sqlitePath } from '../db/open';
-import replies from './version1/replies.json';
+import first from './version1/replies.json';
+import second from './version2/replies.json';
 
-export const FIRST_RELEASE = replies;
+export const FIRST_RELEASE = { ...first, folder: 'version1' };
+export const SECOND_RELEASE = { ...second, folder: 'version2' };
 
 /** Puts the database at this location as that release left it. */
-export async function placeFirstRelease(location: { dataDir: string; databaseUrl?: string }) {
+export async function placeRelease(
+  { folder }: { folder: string },
+  location: { dataDir: string; databaseUrl?: string },
+) {
   const { dataDir, databaseUrl } = location;
   mkdirSync(dataDir, { recursive: true });
-  copyFileSync(join(__dirname, 'version1/mindful.db'), sqlitePath(dataDir));
+  copyFileSync(join(__dirname, folder, 'mindful.db'), sqlitePath(dataDir));
   if (!databaseUrl) return;
   await closingAfter(await openDatabase({ dataDir }), async (sqlite) =>
     closingAfter(await openDatabase(location), (postgres) => copyDatabase(sqlite, postgres)),
