@@ -34,11 +34,16 @@ const SERVER_LAYERS = [
 
 const forbidImports = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 
+// The compiler knows the globals. Expo lists over a thousand, which the import rules would read again for each import.
+const expoRules = expo.map((config) => ({ ...config, languageOptions: { ...config.languageOptions, globals: {} } }));
+
 export default defineConfig(
   globalIgnores(['dist', '.cache', '.data', '.expo', 'ios', 'android']),
-  expo,
+  expoRules,
   {
     files: ['**/*.{ts,tsx}'],
+    // The search for cycles would otherwise parse every library that the code imports.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       // The compiler checks these, and far faster.
       'import/namespace': 'off',

@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+const realNow = Date.now;
+
 /** Repeats `check` until it stops throwing. */
 export async function eventually<Result>(check: () => Result | Promise<Result>, seconds = 20): Promise<Result> {
   const deadline = performance.now() + seconds * 1000;
@@ -15,7 +17,6 @@ export async function eventually<Result>(check: () => Result | Promise<Result>, 
 
 /** Moves `Date.now` to an instant, from where it runs on. Returns the function that moves it again. */
 export function travel(t: { after(cleanUp: () => unknown): void }, instant: string) {
-  const realNow = Date.now;
   let shift = 0;
   const moveTo = (next: string) => void (shift = Date.parse(next) - realNow());
   moveTo(instant);

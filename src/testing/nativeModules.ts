@@ -7,6 +7,9 @@ setUpTests();
 configure({ asyncUtilTimeout: 45_000 });
 axios.defaults.adapter = 'http';
 axios.defaults.proxy = false;
+// For each element, React takes a stack trace, which jest makes 100 deep, and reads a clock whose mock keeps every call.
+Error.stackTraceLimit = 10;
+performance.now = Date.now;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
