@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Locator, Page } from 'playwright-core';
 import { endVisit, tabOpenedBy } from './testing/bankTab';
-import { checkAccess, openTab, practiceWorldFor, see, shown, tap, worldFor } from './testing/browser';
+import { checkAccess, cutOffApi, openTab, practiceWorldFor, see, shown, tap, worldFor } from './testing/browser';
 import { createAccount } from './testing/entrance';
 import { checkLayout, doubleTextSize } from './testing/layout';
 import { sampleMonth } from './testing/sampleMonth';
@@ -112,6 +112,24 @@ test('text follows the browser’s font size, and at twice the size an amount ke
   assert.match((await shown(page, 'From Sam').getAttribute('style')) ?? '', /font-size: 32px/);
   const amount = await shown(page, '−$60.00').boundingBox();
   assert.ok(amount && amount.height < amount.width / 3);
+});
+
+test('at twice the size a page of plain text scrolls by keyboard, and being offline takes one line', async (t) => {
+  const world = await worldFor(t);
+  const { me } = await world.linkedMember({
+    history: (bank) => Array.from({ length: 100 }, (_, n) => bank.add('card', -1_00, `Shop ${n}`)),
+  });
+  const page = await world.open(me, SMALL_PHONE);
+  await doubleTextSize(page);
+  await walk(page, [
+    ['import', 'Choose a file'],
+    ['home', '99+'],
+  ]);
+  await cutOffApi(page);
+  await page.reload();
+  await see(page, 'You’re offline');
+  const banner = await page.getByRole('status').filter({ hasText: 'You’re offline' }).boundingBox();
+  assert.ok(banner && banner.height < SMALL_PHONE.viewport.height / 8);
 });
 
 test('the focus follows the keyboard into a page or a sheet, and back out', async (t) => {
