@@ -96,7 +96,7 @@ test('Home asks one question at a time, the one that moves the number most', asy
   assert.equal((await me.snapshot()).settings.payday?.amountCents, 600_00);
 });
 
-test('Home asks about missing pay or a bill only once it has seen those days, and not about a few dollars', async (t) => {
+test('Home asks about missing pay or a bill only once it has seen those days', async (t) => {
   const world = await worldFor(t);
   const { me, pine } = await world.linkedMember();
   await me.call('PUT', '/settings', { payday: PAYDAY });
@@ -108,7 +108,7 @@ test('Home asks about missing pay or a bill only once it has seen those days, an
   assert.equal(await balanceCard(page).getByRole('group').count(), 0);
 
   pine.trouble = null;
-  pine.add('checking', PAYDAY.amountCents - 5_00, 'Alder Payroll', { date: '2027-03-19', category: 'pay' });
+  pine.add('checking', PAYDAY.amountCents, 'Alder Payroll', { date: '2027-03-19', category: 'pay' });
   await world.sync(pine);
   await see(page, 'Was Phone paid?');
   await seeNo(page, /more to check/);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { openCards } from '../../../core/balance/formulaChoices';
 import { payOutlook } from '../../../core/balance/pay';
-import { isWithinOnePercent } from '../../../core/bills/records';
 import { shortDay } from '../../../core/dayWords';
 import { formatCents } from '../../../core/money';
 import { QuestionBox } from '../../components/common/QuestionBox';
@@ -20,8 +19,6 @@ function usePayQuestions(ledger: DatedLedger | null): HomeQuestion[] {
   if (!ledger || !pay?.short || !hasSeenPast(ledger, pay.accountId, pay.short.day)) return [];
   const { payday, short } = pay;
   const setCents = payday.amountCents ?? 0;
-  // Pay often wanders by a few dollars. The lower amount is planned with all the same.
-  if (isWithinOnePercent(short.amountCents, setCents)) return [];
   const [usual, came, day] = [formatCents(setCents), formatCents(short.amountCents), shortDay(short.day)];
   const box = short.amountCents ? (
     <QuestionBox
