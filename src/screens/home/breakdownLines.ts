@@ -48,7 +48,7 @@ function cardLines(cards: readonly CountedCard[]): BreakdownLine[] {
       beneath: debtWords([counted]),
     };
   });
-  if (whole.length) lines.unshift(wholeDebtLine(whole));
+  if (whole.length || !cards.length) lines.unshift(wholeDebtLine(whole));
   if (off.length) {
     const several = lines.length ? 'Other cards' : 'Cards';
     const label = (off.length === 1 && off[0]?.card.name) || several;
