@@ -17,6 +17,7 @@ import { upgradeMembers, upgradeTables } from './upkeep/upgrade';
 const DRAIN_MS = 5000;
 
 export interface Substitutes {
+  database?: typeof openToServe;
   push?: PushSender;
   provider?: typeof chooseProvider;
   /** Sees the server before it has any hook or route. */
@@ -31,7 +32,7 @@ interface RunningServer {
 }
 
 export async function startServer(settings: ServerSettings, substitutes: Substitutes = {}): Promise<RunningServer> {
-  const db = await openToServe(settings);
+  const db = await (substitutes.database ?? openToServe)(settings);
   const reader = await openReader(db, settings);
   const app = createApp(settings);
   const jobs = createJobRunner(db, app.log);

@@ -4,6 +4,7 @@ import { createServer } from 'node:net';
 import { localUrl, readEnvironment, type ServerSettings } from '../environment';
 import { startServer, type Substitutes } from '../startServer';
 import { freshDatabase } from './freshDatabase';
+import { openMemoryDatabase } from './memoryDatabase';
 
 export type TestServer = Awaited<ReturnType<typeof startServer>> & { url: string };
 
@@ -40,6 +41,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     ...env,
   };
   const settings = { ...readEnvironment(variables), dataDir: null, ...overrides };
+  if (!settings.dataDir && !settings.databaseUrl) substitutes.database = openMemoryDatabase;
   const server = await startServer(settings, substitutes).catch(async (error: Error) => {
     await database?.drop();
     // A test beside this one can take the port while the server starts.
