@@ -69,6 +69,19 @@ test('check 9, offline review: the banner shows, a swipe works, and the server h
   await shown(page, 'You’re offline').waitFor({ state: 'hidden' });
 });
 
+test('a long inbox at rest animates nothing, and a row is not dimmed as pressed while it is swiped', async (t) => {
+  const { page } = await inboxOf(t, 230);
+  const finger = await touch(row(page, 'Shop 229'), 0.2);
+  await finger.move(60);
+  await finger.move(20);
+  await page.waitForFunction(
+    (held) => getComputedStyle(held!).opacity === '1',
+    await row(page, 'Shop 229').elementHandle(),
+  );
+  await page.waitForFunction(() => document.getAnimations().length === 0);
+  await finger.lift();
+});
+
 test('after a swipe, scrolling to the end shows every other row and none of them open', async (t) => {
   const { page, serverHasReviewed } = await inboxOf(t, 130);
   await swipe(row(page, 'Shop 129'), 'right');
