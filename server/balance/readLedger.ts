@@ -1,4 +1,5 @@
 import type { Ledger } from '../../core/balance/smartBalance';
+import type { Settings } from '../../core/members/api';
 import { readBillsPart } from '../bills/snapshotPart';
 import type { ChangeInView } from '../members/following';
 import { accountsPartOf, readHoldings } from '../members/holdings';
@@ -7,7 +8,7 @@ import type { MemberView } from '../members/readMember';
 import { readBalancePart } from './snapshotPart';
 
 /** All that the number is made from. */
-export async function readLedger(view: MemberView): Promise<Ledger> {
+export async function readLedger(view: MemberView): Promise<Ledger & { settings: Settings }> {
   return {
     settings: settingsOf(view.member),
     ...accountsPartOf(view),

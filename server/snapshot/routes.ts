@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { readFindingPart } from '../finding/snapshotPart';
 import { readInboxPart } from '../inbox/snapshotPart';
 import { todayOf } from '../members/clock';
-import { memberOf, settingsOf } from '../members/memberRows';
+import { memberOf } from '../members/memberRows';
 import { type MemberView, readMember } from '../members/readMember';
 import { readRemindersPart } from '../reminders/snapshotPart';
 import { digest } from '../secrets/digest';
@@ -25,7 +25,6 @@ async function snapshotOf(view: MemberView): Promise<Snapshot> {
     today,
     member: memberOf(member),
     ...ledger,
-    settings: settingsOf(member),
     smartBalance: smartBalanceOf(ledger, today)?.balance ?? null,
     ...(await readFindingPart(view, ledger)),
     ...(await readStatementsPart(view)),
