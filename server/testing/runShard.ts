@@ -1,5 +1,6 @@
 // node:test starts a process for each file, and loading the server takes longer than most files' tests.
 // So `npm test` deals the files out to the few in `shards`. Any file can still be run alone.
+import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
@@ -7,16 +8,17 @@ import { describe } from 'node:test';
 
 const load = createRequire(__filename);
 
-const testsIn = (folder: string) =>
+const filesIn = (folder: string, ending: RegExp) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .filter((name) => name.endsWith('.test.ts'))
-    .map((name) => join(folder, name));
+    .filter((name) => ending.test(name))
+    .map((name) => join(folder, name))
+    .sort();
 
 /** `shard` is one of the files in `shards`. */
 export function runShard(shard: string) {
-  const shards = readdirSync(join(__dirname, 'shards')).map((name) => join(__dirname, 'shards', name));
-  const files = ['core', 'server', 'bench'].flatMap(testsIn).sort();
-  for (const file of files.filter((_, index) => shards[index % shards.length] === shard)) {
-    describe(file, () => void load(resolve(file)));
-  }
+  const shards = filesIn(join(__dirname, 'shards'), /^\w+\.ts$/);
+  const files = ['core', 'server', 'bench'].flatMap((folder) => filesIn(folder, /\.test\.ts$/));
+  const dealt = files.filter((_, index) => shards[index % shards.length] === shard);
+  assert.ok(dealt.length, `${shard} was dealt no tests`);
+  for (const file of dealt) describe(file, () => void load(resolve(file)));
 }
