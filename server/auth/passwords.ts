@@ -1,16 +1,11 @@
 import { hash, verify } from '@node-rs/argon2';
+import { createLines } from '../jobs/inLine';
 
 // Keyboards differ in how they compose an accented letter.
 const composed = (password: string): string => password.normalize('NFC');
 
-let lastInLine: Promise<unknown> = Promise.resolve();
-
-/** One at a time, so that a burst of sign-ins takes one core and leaves the rest to members who are signed in. */
-function inLine<Result>(work: () => Promise<Result>): Promise<Result> {
-  const done = lastInLine.then(work);
-  lastInLine = done.catch(() => undefined);
-  return done;
-}
+// One at a time, so that a burst of sign-ins takes one core and leaves the rest to members who are signed in.
+const inLine = createLines();
 
 /** Argon2id, at the library's defaults of 19 MiB and two passes. */
 export const hashPassword = (password: string): Promise<string> => inLine(() => hash(composed(password)));

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { type OfMember, prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { notSignedIn } from '../http/refusals';
+import { createLines } from '../jobs/inLine';
 import { todayOf } from './clock';
 
 /** What a change may know of the server. The database is left out, since only `tx` is safe to use. */
@@ -61,6 +62,17 @@ async function lockMember(
   };
 }
 
+// A member's writes wait here and not at the database, where they would take up every connection.
+const inLine = createLines();
+
+function changeOne<Result>(
+  context: Context,
+  memberId: string,
+  work: (change: MemberChange | undefined) => Promise<Result>,
+): Promise<Result> {
+  return inLine(() => changeMembers(context, async (lock) => work(await lock(memberId))), memberId);
+}
+
 /**
  * Every write to a member's records goes through here: one transaction, and one at a time for each member.
  * For a member who has been deleted it throws the 401 refusal.
@@ -70,8 +82,7 @@ export function changeMember<Result>(
   memberId: string,
   work: (change: MemberChange) => Promise<Result>,
 ): Promise<Result> {
-  return changeMembers(context, async (lock) => {
-    const change = await lock(memberId);
+  return changeOne(context, memberId, (change) => {
     if (!change) throw notSignedIn();
     return work(change);
   });
@@ -83,8 +94,5 @@ export function changeIfMember<Result>(
   memberId: string,
   work: (change: MemberChange) => Promise<Result>,
 ): Promise<Result | undefined> {
-  return changeMembers(context, async (lock) => {
-    const change = await lock(memberId);
-    return change && work(change);
-  });
+  return changeOne(context, memberId, async (change) => change && work(change));
 }

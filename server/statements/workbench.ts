@@ -1,4 +1,5 @@
 import { tooMany } from '../http/refusals';
+import { createLines } from '../jobs/inLine';
 
 const LARGE_BYTES = 512 * 1024;
 const MOST_LARGE_WAITING = 6;
@@ -7,7 +8,7 @@ const RETRY_SECONDS = 20;
 /** The files that this process has in hand. Large ones take turns, which bounds the memory that they use. */
 export class Workbench {
   private readonly shares = new Map<string, { share: number }>();
-  private lastLarge: Promise<unknown> = Promise.resolve();
+  private readonly inLine = createLines();
   private largeWaiting = 0;
 
   shareOf(memberId: string): number | null {
@@ -26,14 +27,11 @@ export class Workbench {
     const progress = { share: 0 };
     this.shares.set(memberId, progress);
     const run = (): Promise<Result> => work((share) => (progress.share = share));
-    const result = large ? this.lastLarge.then(run) : run();
-    if (large) {
-      this.largeWaiting += 1;
-      this.lastLarge = Promise.allSettled([result]).then(() => (this.largeWaiting -= 1));
-    }
+    if (large) this.largeWaiting += 1;
     try {
-      return await result;
+      return await (large ? this.inLine(run) : run());
     } finally {
+      if (large) this.largeWaiting -= 1;
       if (this.shares.get(memberId) === progress) this.shares.delete(memberId);
     }
   }
