@@ -2,13 +2,13 @@
 import { type Day, daysApart } from '../days';
 import { categoryOf, isEverydaySpending, readsAsCash } from '../movements/kinds';
 import { namesPayee } from '../movements/payee';
-import { compareText, remembering, tellingWords } from '../text';
+import { compareText, remembering } from '../text';
 import { type MatchingRound, fromEach } from './matchingRound';
 import { isBusy, isRoughly } from './strangers';
-import { isInNameOf } from './naming';
+import { bearsNameOf } from './naming';
 import { inLedgerOrder, type Outflow, type Outflows } from './outflows';
 import { DAYS_ON_TIME, type Followed, nearestFirst, openDatesFor, remainderOf, takesPaymentOn } from './reach';
-import { dropTies, isAQuarterOf, newTie } from './records';
+import { dropTies, newTie } from './records';
 
 interface Likely {
   bill: Followed;
@@ -75,11 +75,7 @@ function likelyFor(bill: Followed, outflow: Outflow, openDates: readonly Day[]):
   return known ? { bill, outflow, dueDate, rank: 1, mayBeShopping: !mayBeARise } : undefined;
 }
 
-/** Once its payee is known, one shared word is a coincidence. */
-function bearsItsName({ terms, lessons }: Followed, { row, key, cents }: Outflow): boolean {
-  if (!key || !isAQuarterOf(cents, lessons.amountCents) || !isInNameOf(terms, row)) return false;
-  return !lessons.payee || [...tellingWords(terms.name)].every((word) => tellingWords(row.merchant).has(word));
-}
+const bearsItsName = ({ terms, lessons }: Followed, { row }: Outflow): boolean => bearsNameOf(terms, lessons, row);
 
 /** A purchase at the payee's store, or at a shop whose name happens to share a word. */
 function isShopping(round: MatchingRound, bill: Followed, outflow: Outflow): boolean {
