@@ -20,7 +20,10 @@ type Folded = Omit<Fetched, 'changes'> & FoldedChanges;
 export async function saveSync(context: Context, leased: Leased, fetched: Folded): Promise<Saved | undefined> {
   const { reports, removedIds, historyComplete } = fetched;
   const ahead = await planAhead(context, leased.member_id, reports.length + removedIds.size, async (db, member) => {
-    const accounts = fedBy(leased, (await readHoldingRows(db, member.id)).accounts);
+    const held = await readHoldingRows(db, member.id);
+    // A sync that has lost its lease tells of a connection that may have been replaced.
+    const isOurs = held.logins.some(({ id, lease_id }) => id === leased.id && lease_id === leased.lease_id);
+    const accounts = isOurs ? fedBy(leased, held.accounts) : [];
     return { source: 'feed', accounts, freshIds: new Set(), reshaped: false, reports, removedIds, historyComplete };
   });
   return changeIfMember(context, leased.member_id, (change) => saveTogether(change, leased, fetched, ahead));
