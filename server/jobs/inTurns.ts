@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const MS_PER_TURN = 10;
+/** On PostgreSQL another member's request waits a turn for each of its queries. */
+const MS_PER_TURN = 2;
 
 /** Runs long computing to its end, and lets other work run at its pauses when it has had its turn. */
 export async function inTurns<Result, Step>(

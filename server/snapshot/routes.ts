@@ -6,6 +6,7 @@ import { readLedger } from '../balance/readLedger';
 import type { Context } from '../context';
 import { readFindingPart } from '../finding/snapshotPart';
 import { readInboxPart } from '../inbox/snapshotPart';
+import { createLines } from '../jobs/inLine';
 import { todayOf } from '../members/clock';
 import { memberOf } from '../members/memberRows';
 import { type MemberView, readMember } from '../members/readMember';
@@ -34,22 +35,31 @@ async function snapshotOf(view: MemberView): Promise<Snapshot> {
   };
 }
 
+interface Kept {
+  stamp: string;
+  json: Buffer;
+  etag: string;
+}
+
 export function snapshotRoutes(app: FastifyInstance, context: Context): void {
   // The server's one cache of a member's records. Every write raises the revision, so nothing has to clear it.
-  const kept = new LRUCache<string, { stamp: string; json: Buffer; etag: string }>({
-    maxSize: MOST_BYTES_KEPT,
-    sizeCalculation: ({ json }) => json.length,
-  });
+  const kept = new LRUCache<string, Kept>({ maxSize: MOST_BYTES_KEPT, sizeCalculation: ({ json }) => json.length });
+  // A change wakes all of a member's devices at once, and the first one's snapshot serves the rest.
+  const inLine = createLines();
+
+  async function latestOf(memberId: string, stamp: string): Promise<Kept> {
+    const known = kept.get(memberId);
+    if (known?.stamp === stamp) return known;
+    const json = snapshotJson(await readMember(context, memberId, snapshotOf));
+    // The tag is of the content, since a restored backup can use a revision number again.
+    const latest = { stamp, json, etag: `W/"${digest(json)}"` };
+    kept.set(memberId, latest);
+    return latest;
+  }
 
   app.get('/snapshot', async ({ member, headers }, reply) => {
     const stamp = `${member.revision} ${todayOf(member)}`;
-    let latest = kept.get(member.id);
-    if (latest?.stamp !== stamp) {
-      const json = snapshotJson(await readMember(context, member.id, snapshotOf));
-      // The tag is of the content, since a restored backup can use a revision number again.
-      latest = { stamp, json, etag: `W/"${digest(json)}"` };
-      kept.set(member.id, latest);
-    }
+    const latest = await inLine(() => latestOf(member.id, stamp), `${member.id} ${stamp}`);
     reply.header('etag', latest.etag);
     if (headers['if-none-match']?.includes(latest.etag.slice(2))) return reply.code(304).send();
     return reply.type('application/json; charset=utf-8').send(latest.json);
