@@ -29,7 +29,7 @@ export function readTogether<Result>(db: Db, read: (tx: Db) => Promise<Result>):
   return db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(read);
 }
 
-/** `column = value` for a column that would otherwise draw SQLite to a worse index than the one meant. */
+/** `column = value` for a column that would otherwise draw the planner to a worse index than the one meant. */
 export function equalsUnindexed(column: string, value: string): Expression<SqlBool> {
   return sql`${sql.ref(column)} || '' = ${value}`;
 }

@@ -38,7 +38,7 @@ const editTransaction = prepared((db, { id, memberId, state, ...note }: Edit) =>
     // An update must set something, even when the request names nothing.
     .set({ ...(state ? marking(state) : { pending: sql.ref('pending') }), ...note })
     .where('id', '=', id)
-    .where('member_id', '=', memberId)
+    .where(equalsUnindexed('member_id', memberId))
     .returning(TRANSACTION_COLUMNS),
 );
 

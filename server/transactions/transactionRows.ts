@@ -1,6 +1,6 @@
 import type { Transaction } from '../../core/inbox/api';
 import type { Movement } from '../../core/movements/api';
-import { isAnyOf } from '../db/portable';
+import { equalsUnindexed, isAnyOf } from '../db/portable';
 import { prepared } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { readKeptIds } from './mergedIds';
@@ -62,7 +62,7 @@ export async function findTransaction(db: Db, memberId: string, id: string): Pro
     .selectFrom('transactions')
     .select(TRANSACTION_COLUMNS)
     .where('id', '=', id)
-    .where('member_id', '=', memberId)
+    .where(equalsUnindexed('member_id', memberId))
     .executeTakeFirst();
   if (row) return transactionOf(row);
   const [keptId] = await readKeptIds(db, memberId, [id]);
