@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
-import { linkedScene } from '../testing/feedScene';
+import { signUp } from '../testing/client';
+import { feedOf, linkedScene } from '../testing/feedScene';
+import { EVERYDAY_ACCOUNTS } from '../testing/scriptedBank';
 
 /** The card carries its $300 and gains $10 of interest. Then its bank is removed, on 12 March. */
 async function removedScene(t: TestContext) {
@@ -22,7 +24,7 @@ async function removedScene(t: TestContext) {
     await server.link(me, pine);
     return (await me.account('Maple Card'))!.carriedCents;
   }
-  return { pine, linkAgainOn };
+  return { server, pine, linkAgainOn };
 }
 
 test('a card that comes back is still being paid down, less what its bill paid meanwhile', async (t) => {
@@ -36,4 +38,17 @@ test('a card that comes back is still being paid down, less what its bill paid m
 test('after months away its whole debt counts again', async (t) => {
   const { linkAgainOn } = await removedScene(t);
   assert.equal(await linkAgainOn('2027-04-08', '2027-05-05', '2027-06-01'), null);
+});
+
+test('another member’s card coming back, to a bill of the same id, leaves this one’s debt remembered', async (t) => {
+  const { server, linkAgainOn } = await removedScene(t);
+  const [other, elm] = [feedOf(await signUp(server)), server.bank('Elm Bank', EVERYDAY_ACCOUNTS)];
+  await server.link(other, elm);
+  const payment = { billId: 'plan', amountCents: 50_00, dueDay: 15 };
+  await other.call('PUT', '/settings', {
+    cards: [{ id: (await other.account('Maple Card'))!.id, carriedCents: 200_00, payment }],
+  });
+  await other.call('DELETE', `/institutions/${(await other.institution()).id}`);
+  await server.link(other, elm);
+  assert.equal(await linkAgainOn('2027-03-13'), 310_00);
 });

@@ -1,12 +1,14 @@
 // A card that was being paid down when its bank was removed still is, if it comes back to the bill that paid it.
 import { canResume, type CarriedDebt } from '../../core/balance/carriedDebt';
+import { billsOf } from '../bills/formerLinks';
 import { isAnyOf } from '../db/portable';
 import type { MemberChange } from '../members/changeMember';
 import type { ChangeInView, Erasure } from '../members/following';
 import { viewWithin } from '../members/readMember';
 import { payDownOf, saveDebt } from './carriedDebt';
 
-export async function rememberDebts({ tx, member, today }: MemberChange, { accountIds }: Erasure): Promise<void> {
+export async function rememberDebts(change: MemberChange, { accountIds }: Erasure): Promise<void> {
+  const { tx, today } = change;
   const cards = await tx
     .selectFrom('card_debts')
     .innerJoin('accounts', 'accounts.id', 'account_id')
@@ -18,8 +20,10 @@ export async function rememberDebts({ tx, member, today }: MemberChange, { accou
     if (carriedCents === null || !payDown) continue;
     // The card's history will come again, and the debt already holds all of it until today.
     const debt: CarriedDebt = { carriedCents, payDown: { ...payDown, since: today, falls: [] } };
-    const bills = tx.updateTable('bills').where('member_id', '=', member.id).where('pays_card_id', '=', account_id);
-    await bills.set({ former_debt: JSON.stringify(debt) }).execute();
+    await billsOf(change)
+      .set({ former_debt: JSON.stringify(debt) })
+      .where('pays_card_id', '=', account_id)
+      .execute();
   }
 }
 
@@ -37,7 +41,7 @@ export async function restoreDebts(change: ChangeInView): Promise<ChangeInView> 
   for (const { id, pays_card_id, former_debt } of bills) {
     const debt = JSON.parse(former_debt) as CarriedDebt;
     if (canResume(debt, today)) await saveDebt(tx, member.id, pays_card_id, debt);
-    await tx.updateTable('bills').set({ former_debt: null }).where('id', '=', id).execute();
+    await billsOf(change).set({ former_debt: null }).where('id', '=', id).execute();
   }
   return bills.length ? { ...change, ...(await viewWithin(tx, installation, member.id)) } : change;
 }

@@ -1,7 +1,8 @@
 // A bill whose bank is removed is unlinked, and is linked again if the same account comes back.
+import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
 import type { Account } from '../../core/accounts/api';
 import type { BillChange } from '../../core/bills/schemas';
-import type { Row } from '../db/tables';
+import type { Row, Tables } from '../db/tables';
 import type { MemberChange } from '../members/changeMember';
 import type { MemberView } from '../members/readMember';
 
@@ -14,7 +15,11 @@ function identityOf({ institutions }: MemberView, { institutionId, type, name, m
   return JSON.stringify([institutions.find(({ id }) => id === institutionId)?.name, type, name, mask]);
 }
 
-const billsOf = ({ tx, member }: Pick<MemberChange, 'tx' | 'member'>) =>
+/** A bill's id is unique only among one member's. */
+export const billsOf = ({
+  tx,
+  member,
+}: Pick<MemberChange, 'tx' | 'member'>): UpdateQueryBuilder<Tables, 'bills', 'bills', UpdateResult> =>
   tx.updateTable('bills').where('member_id', '=', member.id);
 
 export async function rememberLinks(view: MemberView, going: readonly Account[]): Promise<void> {
