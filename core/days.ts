@@ -14,8 +14,10 @@ const digitsAt = (text: string, at: number): number => (text.charCodeAt(at) - 48
 const yearOf = (day: Day | Month): number => digitsAt(day, 0) * 100 + digitsAt(day, 2);
 
 /** Days since 1970, and back. */
-const numberOf = remembering((day: Day) => Date.UTC(yearOf(day), monthNumber(day) - 1, dayOfMonth(day)) / DAY_MS);
-const dayNumbered = remembering((number: number): Day => {
+export const dayNumber = remembering(
+  (day: Day) => Date.UTC(yearOf(day), monthNumber(day) - 1, dayOfMonth(day)) / DAY_MS,
+);
+export const dateOf = remembering((number: number): Day => {
   const date = new Date(number * DAY_MS);
   return dayFromParts(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
 });
@@ -25,16 +27,16 @@ export const dayOfMonth = (day: Day): number => digitsAt(day, 8);
 /** 1 for January. */
 export const monthNumber = (day: Day | Month): number => digitsAt(day, 5);
 /** 0 for Sunday. */
-export const weekdayNumber = (day: Day): number => new Date(numberOf(day) * DAY_MS).getUTCDay();
+export const weekdayNumber = (day: Day): number => new Date(dayNumber(day) * DAY_MS).getUTCDay();
 
 export function dayFromParts(year: number, month: number, day: number): Day {
   return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
 }
 
-export const shiftDay = (day: Day, days: number): Day => dayNumbered(numberOf(day) + days);
+export const shiftDay = (day: Day, days: number): Day => dateOf(dayNumber(day) + days);
 
 /** Negative when `to` is the earlier day. */
-export const daysBetween = (from: Day, to: Day): number => numberOf(to) - numberOf(from);
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
 
 export const daysApart = (one: Day, other: Day): number => Math.abs(daysBetween(one, other));
 

@@ -1,5 +1,5 @@
 // How closely real payments keep to each rhythm.
-import { shiftDay } from '../days';
+import { dateOf } from '../days';
 import type { FoundRhythm } from './api';
 
 const DAY_MS = 86_400_000;
@@ -59,7 +59,7 @@ const HOLIDAY_WEEKS = ['01-15', '02-15', '05-25', '09-01', '10-08'];
 /** A weekend or a federal holiday. */
 export function areBanksClosed(day: number): boolean {
   if (isWeekend(day)) return true;
-  const dateIn = (daysBack: number): string => shiftDay('1970-01-01', day - daysBack).slice(5);
+  const dateIn = (daysBack: number): string => dateOf(day - daysBack).slice(5);
   if (DATED_HOLIDAYS.includes(dateIn(0))) return true;
   return weekdayOf(day) === 1 && HOLIDAY_WEEKS.some((start) => start <= dateIn(0) && start >= dateIn(6));
 }

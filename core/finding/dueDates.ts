@@ -1,6 +1,6 @@
 // When a run really falls due, once the slips of single payments are taken out.
 import { monthlyOn, type Schedule } from '../bills/schedule';
-import { type Day, shiftDay } from '../days';
+import { dateOf } from '../days';
 import { areBanksClosed, dayIn, MONTHLY } from './beats';
 import type { Mark } from './parties';
 import type { Run } from './runs';
@@ -18,8 +18,6 @@ interface Fit {
   /** 0 when every payment landed on it. */
   miss: number;
 }
-
-export const dateOf = (day: number): Day => shiftDay('1970-01-01', day);
 
 const slipOf = (due: number, paid: number, slipping: Slipping): number =>
   slipping === 'later' ? paid - due : due - paid;

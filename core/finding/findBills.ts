@@ -1,14 +1,14 @@
 import { dateOfTurn, dueDayOf, monthlyOn, type Schedule } from '../bills/schedule';
-import { type Day, daysBetween } from '../days';
+import { dateOf, type Day, dayNumber, daysBetween } from '../days';
 import { groupBy } from '../groupBy';
 import { categoryOf, readsAsCardPayment, readsAsReturned } from '../movements/kinds';
 import { namesPayee, type PayeeKey, payeeOf } from '../movements/payee';
 import type { Suggestion } from './api';
 import { BEATS } from './beats';
-import { dateOf, monthlyHalves, scheduleAfter } from './dueDates';
+import { monthlyHalves, scheduleAfter } from './dueDates';
 import { isBill, isHabit, isVarying, lastDayLive } from './judging';
 import { FINDING_LIMITS } from './limits';
-import { dayNumber, type Mark, partiesOf, type Party, type PastMovement } from './parties';
+import { type Mark, partiesOf, type Party, type PastMovement } from './parties';
 import { poolOf, type Run, runsIn } from './runs';
 
 const RETURN_DAYS = 10;

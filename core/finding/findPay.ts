@@ -1,13 +1,13 @@
 import { paydayFrom } from '../balance/paydays';
-import { type Day, dayOfMonth, laterDay, shiftDay } from '../days';
+import { dateOf, type Day, dayNumber, dayOfMonth, laterDay, shiftDay } from '../days';
 import { groupBy } from '../groupBy';
 import { sumCents } from '../money';
 import { readsAsInterest, readsAsOwnTransfer, readsAsPay, readsAsReturned } from '../movements/kinds';
 import type { FoundPay } from './api';
 import { BEATS, MONTHLY } from './beats';
-import { dateOf, monthlyHalves, scheduleAfter } from './dueDates';
+import { monthlyHalves, scheduleAfter } from './dueDates';
 import { type History, lastDayKnown } from './findBills';
-import { dayNumber, type Mark, partiesOf, type Party, type PastMovement } from './parties';
+import { type Mark, partiesOf, type Party, type PastMovement } from './parties';
 import { lastDayDue, poolOf, type Run, runsIn } from './runs';
 
 const SMALLEST_PAY_CENTS = 50_00;

@@ -1,5 +1,5 @@
 // A history, sorted by whom the money went to or came from.
-import { dayOfMonth, daysBetween, monthNumber } from '../days';
+import { dayOfMonth, monthNumber } from '../days';
 import { groupBy } from '../groupBy';
 import type { Movement } from '../movements/api';
 import { readsAsCash, readsAsPersonToPerson, readsAsTransfer } from '../movements/kinds';
@@ -26,8 +26,6 @@ export interface Party {
   /** Oldest first. */
   marks: Mark[];
 }
-
-export const dayNumber = (date: string): number => daysBetween('1970-01-01', date);
 
 function markOf(movement: PastMovement): Mark {
   const { date, amountCents } = movement;

@@ -1,5 +1,5 @@
 // Dates as banks and spreadsheets write them. A time or zone after one is passed over, so the day never shifts.
-import { type Day, dayFromParts, isDay, shiftDay } from '../../../core/days';
+import { dateOf, type Day, dayFromParts, isDay } from '../../../core/days';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -49,7 +49,7 @@ export function readDate(text: string, order: DateOrder = 'monthFirst'): Day | n
 
 /** For a cell that is known to hold a date, where even a bare number is one. */
 export function readDateCell(text: string, order: DateOrder): Day | null {
-  return SERIAL.test(text) ? shiftDay('1970-01-01', Math.floor(Number(text)) - SERIAL_OF_1970) : readDate(text, order);
+  return SERIAL.test(text) ? dateOf(Math.floor(Number(text)) - SERIAL_OF_1970) : readDate(text, order);
 }
 
 export const isDate = (text: string): boolean => DATE_ORDERS.some((order) => readDate(text, order) !== null);
