@@ -14,9 +14,14 @@ export interface TestServerOptions extends Substitutes {
   settings?: Partial<ServerSettings>;
 }
 
+// `fetch` may still hold a connection to a port's last server, so none is given out twice.
+const portsTried = new Set<number>();
+
 /** Above the ports that Linux hands to outgoing connections, which could take one before its server does. */
 export async function freePort(): Promise<number> {
   const port = randomInt(61_000, 65_536);
+  if (portsTried.has(port)) return freePort();
+  portsTried.add(port);
   const probe = createServer().listen(port, '127.0.0.1');
   const isFree = await once(probe, 'listening').then(
     () => true,
