@@ -28,6 +28,7 @@ async function listeningWorldFor(t: TestContext) {
   return { ...world, listening };
 }
 
+/** Ask only once the message has been dealt with: Chromium drops a notification that is asked for while it goes up. */
 const notifications = (page: Page) =>
   page.evaluate<string[]>(`navigator.serviceWorker.ready
     .then((registration) => registration.getNotifications())
@@ -79,21 +80,18 @@ test('a hidden tab notifies through the service worker, and two tabs show a mess
   await setVisibility(page, 'hidden');
   pine.add('checking', -25_00, 'Corner Grocer');
   await world.sync(pine);
-  await eventually(async () =>
-    assert.deepEqual(await notifications(page), [`${GROCER}\nYour smart balance is now $875.00.`]),
-  );
+  await world.listening(1, 1);
+  assert.deepEqual(await notifications(page), [`${GROCER}\nYour smart balance is now $875.00.`]);
   await page.context().serviceWorkers()[0]!.evaluate(`registration.getNotifications().then(([notification]) =>
     dispatchEvent(new NotificationEvent('notificationclick', { notification })))`);
   await page.getByRole('button', { name: 'Mark reviewed' }).waitFor();
 
-  await world.listening(1, 1);
   const other = await anotherTab(page);
   await world.listening(2, 1);
   pine.add('card', -8_00, 'Lantern Noodles');
   await world.sync(pine);
-  await eventually(async () => assert.equal((await toasts(other).count()) + (await notifications(page)).length, 1));
   await world.listening(2, 2);
-  assert.equal((await toasts(other).count()) + (await notifications(page)).length, 1);
+  await eventually(async () => assert.equal((await toasts(other).count()) + (await notifications(page)).length, 1));
 });
 
 test('seven tabs share one wait, show each message once, and carry on when the listening one closes', async (t) => {
