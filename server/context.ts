@@ -4,6 +4,7 @@ import type { Reader } from './db/reader';
 import type { Db } from './db/tables';
 import type { ServerSettings } from './environment';
 import type { JobRunner } from './jobs/runner';
+import type { MemberChange } from './members/changeMember';
 import type { LedgerFollower } from './members/following';
 import type { BankProvider } from './providers/bankProvider';
 import type { Sealer } from './secrets/sealer';
@@ -21,4 +22,6 @@ export interface Context {
   /** Tells the member's listening devices, on every server, to look again. */
   wakeDevices(memberId: string): Promise<void>;
   followers: readonly LedgerFollower[];
+  /** Takes the erasure that is noted on the member a step further. */
+  erasePart(change: MemberChange): Promise<void>;
 }

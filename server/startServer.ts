@@ -8,6 +8,7 @@ import { addFeatures } from './features';
 import { FOLLOWERS } from './followers';
 import { createApp } from './http/createApp';
 import { createJobRunner } from './jobs/runner';
+import { erasePart } from './ledger/erasing';
 import { OperatorError } from './operatorError';
 import { createOutboxChannel } from './push/outboxChannel';
 import { openSealer } from './secrets/installationKey';
@@ -56,6 +57,7 @@ export async function startServer(settings: ServerSettings, substitutes: Substit
       push,
       wakeDevices: channel.wake,
       followers: FOLLOWERS,
+      erasePart,
       sealer: await openSealer(db, settings),
     };
     const context: Context = { ...basics, provider: await (substitutes.provider ?? chooseProvider)(basics) };

@@ -32,3 +32,6 @@ export function isInRanges(ranges: Readonly<Ranges>, number: number): boolean {
   }
   return false;
 }
+
+export const numbersIn = (ranges: Readonly<Ranges>): number[] =>
+  ranges.flatMap(([first, last]) => Array.from({ length: last - first + 1 }, (_, index) => first + index));

@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Row } from '../db/tables';
 import { forbidden, notSignedIn } from '../http/refusals';
+import { untilWhole } from '../members/changeMember';
 import { memberOfSession, tokenHashOf } from './sessions';
 
 declare module 'fastify' {
@@ -25,7 +26,11 @@ export function requireSignIn(app: FastifyInstance, context: Context): void {
     const tokenHash = isGuarded(request) && tokenHashOf(request.raw);
     if (!tokenHash) return;
     request.memberReadAt = performance.now();
-    const member = await memberOfSession(context, tokenHash);
+    let member = await memberOfSession(context, tokenHash);
+    while (member?.erasure && !request.routeOptions.config.readsNoLedger) {
+      await untilWhole(context, member.id);
+      member = await memberOfSession(context, tokenHash);
+    }
     if (member) Object.assign(request, { member, tokenHash });
   });
 

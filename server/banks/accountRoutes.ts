@@ -8,7 +8,6 @@ import { changeAccount, confirmAccounts } from '../ledger/editAccount';
 import { removeKeptAccount } from '../ledger/keptAccounts';
 import { answerAboutAccounts, answerAboutLogins, previewJoin } from '../ledger/sameness';
 import { changeMember } from '../members/changeMember';
-import { followLedger } from '../members/following';
 import { readMember } from '../members/readMember';
 import { SYNC_JOB } from '../sync/syncing';
 
@@ -21,10 +20,7 @@ export function accountRoutes(app: FastifyInstance, context: Context): void {
   });
 
   app.delete<WithParams>('/accounts/:id', async ({ member, params }, reply) => {
-    await changeMember(context, member.id, async (change) => {
-      await removeKeptAccount(change, params.id);
-      await followLedger(change, { reshaped: true });
-    });
+    await changeMember(context, member.id, (change) => removeKeptAccount(change, params.id));
     return reply.code(204).send();
   });
 

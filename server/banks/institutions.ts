@@ -3,7 +3,6 @@ import type { Db, Row } from '../db/tables';
 import { notFound } from '../http/refusals';
 import { removeLogin } from '../ledger/logins';
 import type { MemberChange } from '../members/changeMember';
-import { followLedger } from '../members/following';
 import { stillSyncs } from '../sync/leases';
 import { SYNC_JOB, syncNow } from '../sync/syncing';
 import { areSynced, waitUntil } from './waiting';
@@ -20,7 +19,6 @@ export async function ownInstitution(db: Db, memberId: string, id: string): Prom
 
 export async function removeInstitution(change: MemberChange, id: string): Promise<void> {
   await removeLogin(change, await ownInstitution(change.tx, change.member.id, id));
-  await followLedger(change, { reshaped: true });
   // Another login may have been handed a joint account.
   change.afterCommit(({ jobs }) => jobs.wake(SYNC_JOB));
 }

@@ -2,6 +2,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Unless a route says otherwise, it needs a signed-in member. */
     access?: 'public' | 'staff';
+    /** It answers even while a change of the member's is half done. */
+    readsNoLedger?: true;
   }
 }
 

@@ -5,24 +5,28 @@ import { followLedger } from '../members/following';
 import { saveAccount } from './accountStore';
 import { movedBy, withBalance } from './balances';
 import type { Batch, FeedBatch, Placed } from './batch';
-import { type PlannedAhead, planIfStillGood } from './planAhead';
+import { assertAsExpected, type DoneAhead } from './doneAhead';
+import { noteErasure } from './erasing';
 import { planBatch } from './planBatch';
 import type { FeedPlan } from './planFeed';
 import { newsOf, savePlan } from './transactionStore';
 
 interface Applying {
-  ahead?: PlannedAhead;
+  ahead?: DoneAhead;
   onProgress?(rowsSaved: number): void;
   /** Runs once the rows are saved, for what must be in place before bills, flags and alerts follow. */
   beforeFollowing?(placed: Placed[]): Promise<unknown>;
 }
 
 export async function applyBatch(change: MemberChange, batch: Batch, applying: Applying = {}): Promise<Placed[]> {
-  const plan = planIfStillGood(change, batch, applying.ahead) ?? (await planBatch(change.tx, change.member, batch));
+  const { ahead, onProgress } = applying;
+  if (ahead) assertAsExpected(batch, ahead);
+  if (change.member.erasure) await noteErasure(change, null);
+  const plan = ahead?.plan ?? (await planBatch(change.tx, change.member, batch));
   if (batch.source === 'feed') await saveBalances(change, batch, plan);
-  await savePlan(change, plan, applying.onProgress);
+  await savePlan(change, plan, ahead?.rowsWritten, onProgress);
   await applying.beforeFollowing?.(plan.placed);
-  const news = await newsOf(plan, change.today);
+  const news = ahead?.news ?? (await newsOf(plan, change.today));
   await followLedger(change, { ...news, reshaped: news.reshaped || (batch.source === 'feed' && batch.reshaped) });
   return plan.placed;
 }

@@ -1,11 +1,20 @@
+// An erasure is noted on the member and then carried out in short transactions, so that no one else waits for it.
 import { sql } from 'kysely';
-import { isAnyOf } from '../db/portable';
-import type { Db } from '../db/tables';
-import type { MemberChange } from '../members/changeMember';
-import type { Erasure } from '../members/following';
+import { isInRanges } from '../../core/statements/ranges';
+import type { Context } from '../context';
+import { equalsUnindexed, isAnyOf } from '../db/portable';
+import type { Db, Row } from '../db/tables';
+import { type MemberChange, untilWhole } from '../members/changeMember';
+import { type Erasure, followLedger } from '../members/following';
+import { tidyKeptByHand } from './accountStore';
 import { ROWS_PER_TRANSACTION, slicesInTurns } from './turns';
 
-const IDS_PER_READ = 5_000;
+type Place = Pick<Row<'transactions'>, 'date' | 'arrival'>;
+
+/** As `members.erasure` holds it. */
+interface Noted extends Erasure {
+  doneThrough?: Place;
+}
 
 export async function deleteTransactions(tx: Db, ids: readonly string[]): Promise<void> {
   await slicesInTurns(ids, (some) =>
@@ -16,13 +25,6 @@ export async function deleteTransactions(tx: Db, ids: readonly string[]): Promis
   );
 }
 
-async function emptyAccount(tx: Db, accountId: string): Promise<void> {
-  const some = tx.selectFrom('transactions').select('id').where('account_id', '=', accountId).limit(IDS_PER_READ);
-  for (let rows = await some.execute(); rows.length; rows = await some.execute()) {
-    await deleteTransactions(tx, rows.map(({ id }) => id).sort());
-  }
-}
-
 /** For a member who is being deleted. Gives true if there may be more. */
 export async function deleteOldestTransactions({ tx, member }: MemberChange): Promise<boolean> {
   const theirs = tx.selectFrom('transactions').select('id').where('member_id', '=', member.id);
@@ -31,33 +33,75 @@ export async function deleteOldestTransactions({ tx, member }: MemberChange): Pr
   return numDeletedRows >= ROWS_PER_TRANSACTION;
 }
 
-async function warnFollowers(change: MemberChange, erasure: Erasure): Promise<void> {
-  for (const follower of change.installation.followers) await follower.beforeErasure?.(change, erasure);
+export const notedErasure = ({ member }: MemberChange): Noted =>
+  member.erasure ? (JSON.parse(member.erasure) as Noted) : { accountIds: [] };
+
+/** What is noted when the member's change ends, or is cut off, will be erased. Null calls it off. */
+export async function noteErasure({ tx, member }: MemberChange, noted: Noted | null): Promise<void> {
+  member.erasure = noted && JSON.stringify(noted);
+  await tx.updateTable('members').set({ erasure: member.erasure }).where('id', '=', member.id).execute();
 }
 
-/** Follow it with `followLedger`, as reshaped. */
-export async function eraseSomeTransactions(change: MemberChange, transactionIds: readonly string[]): Promise<void> {
-  await warnFollowers(change, { accountIds: [], transactionIds });
-  await deleteTransactions(change.tx, transactionIds);
-}
-
-/** Their transactions and alerts go with them, and their bills are left without an account. */
-export async function eraseAccounts(change: MemberChange, accountIds: readonly string[]): Promise<void> {
-  const { tx, member } = change;
-  await warnFollowers(change, { accountIds, transactionIds: [] });
+/** The last step of a change. The followers follow once all is gone, and `changeMember` ends only then. */
+export async function erase(change: MemberChange, erasure: Erasure): Promise<void> {
+  const { tx, member, installation } = change;
+  for (const follower of installation.followers) await follower.beforeErasure?.(change, erasure);
   const onTheseAccounts = tx
     .selectFrom('transactions')
     .select('transactions.id')
     .where('transactions.id', '=', sql.ref<string>('outbox.transaction_id'))
-    .where(isAnyOf(tx, 'account_id', accountIds));
+    .where(isAnyOf(tx, 'account_id', erasure.accountIds));
   await tx
     .deleteFrom('outbox')
     .where('member_id', '=', member.id)
     .where(({ exists }) => exists(onTheseAccounts))
     .execute();
-  for (const id of accountIds) await emptyAccount(tx, id);
+  await erasePart(change, erasure);
+}
+
+/** By date, which is the order of most indexes. */
+function readNextRows({ tx, member }: MemberChange, noted: Noted): Promise<(Place & { id: string })[]> {
+  const { accountIds, arrivals, doneThrough: { date, arrival } = { date: '', arrival: 0 } } = noted;
+  return tx
+    .selectFrom('transactions')
+    .select(['id', 'date', 'arrival'])
+    .where('member_id', '=', member.id)
+    .where(sql<boolean>`(date, arrival) > (${date}, ${arrival})`)
+    .where((eb) =>
+      arrivals
+        ? eb.between('arrival', arrivals[0]?.[0] ?? 0, arrivals.at(-1)?.[1] ?? 0)
+        : eb.or(accountIds.map((id) => equalsUnindexed('account_id', id))),
+    )
+    .orderBy('date')
+    .orderBy('arrival')
+    .limit(ROWS_PER_TRANSACTION)
+    .execute();
+}
+
+export async function erasePart(change: MemberChange, noted: Noted = notedErasure(change)): Promise<void> {
+  const { tx, member, installation } = change;
+  const { accountIds, loginId, arrivals } = noted;
+  const rows = await readNextRows(change, noted);
+  await deleteTransactions(
+    tx,
+    rows.flatMap(({ id, arrival }) => (!arrivals || isInRanges(arrivals, arrival) ? id : [])),
+  );
+  const last = rows[ROWS_PER_TRANSACTION - 1];
+  if (last) return noteErasure(change, { ...noted, doneThrough: { date: last.date, arrival: last.arrival } });
+
   await tx
     .deleteFrom('accounts')
     .where(isAnyOf(tx, 'id', accountIds))
     .execute();
+  if (loginId) await tx.deleteFrom('institutions').where('id', '=', loginId).execute();
+  await tidyKeptByHand(tx, member.id);
+  await noteErasure(change, null);
+  for (const follower of installation.followers) await follower.afterErasure?.(change, noted);
+  await followLedger(change, { reshaped: true });
+}
+
+/** Finishes those that a crash or a full disk cut off. */
+export async function finishErasures(context: Context): Promise<void> {
+  const members = await context.db.selectFrom('members').select('id').where('erasure', 'is not', null).execute();
+  for (const { id } of members) await untilWhole(context, id);
 }

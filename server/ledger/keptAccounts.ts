@@ -1,4 +1,4 @@
-// Accounts that the member keeps by hand. None of this calls `followLedger`.
+// Accounts that the member keeps by hand. Only removing one calls `followLedger`.
 import type { AccountType } from '../../core/accounts/api';
 import { isSpendingType } from '../../core/accounts/counting';
 import { ACCOUNT_LIMITS } from '../../core/accounts/limits';
@@ -12,9 +12,9 @@ import { NEVER } from '../jobs/dueRows';
 import type { MemberChange } from '../members/changeMember';
 import { isKeptByHand, keptByHandId } from '../members/doubts';
 import { accountOf, readHoldingRows } from '../members/holdings';
-import { findAccount, ownAccount, saveAccount, tidyKeptByHand } from './accountStore';
+import { findAccount, ownAccount, saveAccount } from './accountStore';
 import { withBalance } from './balances';
-import { eraseAccounts } from './erasing';
+import { erase } from './erasing';
 import { newAccount } from './newAccount';
 
 export const TOO_MANY_ACCOUNTS = `There is room for ${ACCOUNT_LIMITS.accounts} accounts. Remove a bank to add more.`;
@@ -110,6 +110,5 @@ export const setKeptBalance = ({ tx }: MemberChange, account: AccountRow, balanc
 
 export async function removeKeptAccount(change: MemberChange, id: string): Promise<void> {
   const account = await ownKeptAccount(change.tx, change.member.id, id);
-  await eraseAccounts(change, [account.id]);
-  await tidyKeptByHand(change.tx, change.member.id);
+  await erase(change, { accountIds: [account.id] });
 }

@@ -7,6 +7,7 @@ import type { MemberChange } from '../members/changeMember';
 import { type HoldingRows, isRetired, readHoldingRows } from '../members/holdings';
 import { addShares, makeDue, saveAccount, withNothingAhead } from './accountStore';
 import type { FeedBatch } from './batch';
+import { PlanOutdated } from './doneAhead';
 import type { Report } from './foldChanges';
 import { joinAccounts } from './joinAccounts';
 import { replaceLogin } from './logins';
@@ -90,6 +91,8 @@ async function joinRecognised(
   if (!candidates.length) return null;
   const { pairs, replaced } = recognise(login, holdings, candidates, await readOverlaps(change, candidates, reports));
   if (!pairs.length && !replaced.length) return null;
+  // Rows that were written ahead would be joined as if they were stored.
+  if (change.member.erasure) throw new PlanOutdated();
 
   for (const pair of pairs) {
     await joinAccounts(

@@ -4,7 +4,7 @@ import type { Db, Row } from '../db/tables';
 import type { MemberChange } from '../members/changeMember';
 import { readHoldingRows } from '../members/holdings';
 import { dueNow, makeDue, saveAccount } from './accountStore';
-import { eraseAccounts } from './erasing';
+import { erase } from './erasing';
 import { asClosed, handedOver } from './planAccounts';
 
 type Login = Row<'institutions'>;
@@ -29,15 +29,10 @@ async function handOverAccounts({ tx, member }: MemberChange, loginId: string): 
   return rest;
 }
 
-/** Follow it with `followLedger`, as reshaped. */
 export async function removeLogin(change: MemberChange, login: Login): Promise<void> {
   const going = await handOverAccounts(change, login.id);
-  await eraseAccounts(
-    change,
-    going.map(({ id }) => id),
-  );
-  await change.tx.deleteFrom('institutions').where('id', '=', login.id).execute();
   await queueRevocation(change.tx, login);
+  await erase(change, { accountIds: going.map(({ id }) => id), loginId: login.id });
 }
 
 /**

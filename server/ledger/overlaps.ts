@@ -6,6 +6,7 @@ import { todayOf } from '../members/clock';
 import { areOfOneType } from '../members/doubts';
 import { readAccountDays } from './candidates';
 import { type Charge, chargeOfItem, chargeOfRow, spanOf } from './charges';
+import type { FeedRow } from './drafts';
 import type { Report } from './foldChanges';
 import type { AccountPair, Overlap } from './recognising';
 import { DRIFT_DAYS, pairRetold } from './retelling';
@@ -37,12 +38,14 @@ export async function readOverlaps(
 ): Promise<(older: AccountRow, newer: AccountRow) => Overlap> {
   const pairs = candidates.filter(({ older, newer }) => areOfOneType(older, newer));
   const lastHeard = spanOf(pairs.map(({ older }) => ({ date: todayOf(member, older.balance_at ?? older.updated_at) })));
+  // Rows that were written ahead are in the reports too.
+  const counts = (row: FeedRow): boolean => row.released_from === null && row.arrival <= member.last_arrival;
   const overlaps = new Map<string, Overlap>();
   if (lastHeard) {
     const days = { from: shiftDay(lastHeard.from, -RECENT.days), through: shiftDay(lastHeard.through, DRIFT_DAYS) };
     const chargesOn = new Map<AccountRow, Charge[]>();
     for (const account of new Set(pairs.flatMap(({ older, newer }) => [older, newer]))) {
-      const stored = (await readAccountDays(tx, account, days)).filter((row) => row.released_from === null);
+      const stored = (await readAccountDays(tx, account, days)).filter(counts);
       const storedIds = new Set(stored.map((row) => row.provider_txn_id));
       const coming = reports.filter(
         ({ item }) => item.accountId === account.provider_account_id && item.date >= days.from,

@@ -42,11 +42,12 @@ export function writeRows(
 export async function savePlan(
   change: MemberChange,
   plan: LedgerPlan,
+  writtenAhead = 0,
   onProgress?: (rows: number) => void,
 ): Promise<void> {
   const { added, changed, changedColumns, merged } = plan;
   const { tx, member } = change;
-  let written = 0;
+  let written = writtenAhead;
   const onWritten = (count: number): void => onProgress?.((written += count));
 
   if (merged.length) await mergeRecords(change, new Map(), merged);
@@ -59,7 +60,7 @@ export async function savePlan(
     columns,
     onWritten,
   );
-  await writeRows(change, added, [], onWritten);
+  await writeRows(change, added.slice(writtenAhead), [], onWritten);
   if (!added.length) return;
   member.last_arrival += added.length;
   await noteArrivals(tx, { memberId: member.id, last: member.last_arrival });

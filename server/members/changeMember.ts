@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Day } from '../../core/days';
 import type { Context } from '../context';
 import { type OfMember, prepared } from '../db/prepared';
@@ -5,6 +6,7 @@ import type { Db, Row } from '../db/tables';
 import { notSignedIn } from '../http/refusals';
 import { createLines } from '../jobs/inLine';
 import { todayOf } from './clock';
+import { findMember } from './memberRows';
 
 /** What a change may know of the server. The database is left out, since only `tx` is safe to use. */
 export type Installation = Pick<Context, 'provider' | 'settings' | 'followers'>;
@@ -22,18 +24,24 @@ export interface MemberChange {
   afterCommit(work: FollowUp): void;
 }
 
-/** Locks a member for the rest of the transaction, and gives nothing for one who has been deleted. */
+/** Locks a member for the rest of the transaction. */
 type LockMember = (memberId: string) => Promise<MemberChange | undefined>;
 
-/** One transaction for several members. Lock them in the order of their ids, so that two of these never deadlock. */
-export async function changeMembers<Result>(
-  context: Context,
-  work: (lock: LockMember) => Promise<Result>,
-): Promise<Result> {
+async function inTransaction<Result>(context: Context, work: (lock: LockMember) => Promise<Result>): Promise<Result> {
   const followUps: FollowUp[] = [];
   const result = await context.db.transaction().execute((tx) => work((id) => lockMember(context, tx, id, followUps)));
   for (const followUp of followUps) context.jobs.inBackground('after commit', Promise.resolve(context).then(followUp));
   return result;
+}
+
+/**
+ * One transaction for several members. Lock them in the order of their ids, so that two of these never deadlock.
+ * A lock gives nothing for one who has been deleted or has a change half done, so keep their work under a lease.
+ */
+export function changeMembers<Result>(context: Context, work: (lock: LockMember) => Promise<Result>): Promise<Result> {
+  return inTransaction(context, (lock) =>
+    work((id) => lock(id).then((change) => (change?.member.erasure ? undefined : change))),
+  );
 }
 
 const raiseRevision = prepared((tx, { memberId }: OfMember) =>
@@ -65,27 +73,54 @@ async function lockMember(
 // A member's writes wait here and not at the database, where they would take up every connection.
 const inLine = createLines();
 
-function changeOne<Result>(
+/** One transaction. It gives nothing for a member who has been deleted. */
+export type Part = <Result>(work: (change: MemberChange) => Promise<Result>) => Promise<Result | undefined>;
+
+/**
+ * Several transactions, with none of this process's other writes for the member between them. An erasure that someone
+ * else left noted is finished before a part, and one that `work` leaves noted is finished before this ends.
+ */
+export function changeInParts<Result>(
   context: Context,
   memberId: string,
-  work: (change: MemberChange | undefined) => Promise<Result>,
+  work: (part: Part) => Promise<Result>,
 ): Promise<Result> {
-  return inLine(() => changeMembers(context, async (lock) => work(await lock(memberId))), memberId);
+  let committed: Row<'members'> | undefined;
+  const isLeftOver = ({ member }: MemberChange): boolean =>
+    member.erasure !== null && member.revision - 1 !== committed?.revision;
+
+  const part: Part = async (some) => {
+    for (; ; await nextTurn()) {
+      const done = await inTransaction(context, async (lock) => {
+        const change = await lock(memberId);
+        if (change && isLeftOver(change)) return context.erasePart(change).then(() => undefined);
+        return { member: change?.member, result: change && (await some(change)) };
+      });
+      committed = done?.member;
+      if (done) return done.result;
+    }
+  };
+  async function finishErasure(): Promise<void> {
+    if (!committed?.erasure) return;
+    committed = undefined;
+    await nextTurn();
+    await part(async () => {});
+  }
+  return inLine(() => work(part).finally(finishErasure), memberId);
 }
 
 /**
- * Every write to a member's records goes through here: one transaction, and one at a time for each member.
+ * Every write to a member's records goes through here: all or nothing, and one at a time for each member.
  * For a member who has been deleted it throws the 401 refusal.
  */
-export function changeMember<Result>(
+export async function changeMember<Result>(
   context: Context,
   memberId: string,
   work: (change: MemberChange) => Promise<Result>,
 ): Promise<Result> {
-  return changeOne(context, memberId, (change) => {
-    if (!change) throw notSignedIn();
-    return work(change);
-  });
+  const done = await changeIfMember(context, memberId, async (change) => ({ result: await work(change) }));
+  if (!done) throw notSignedIn();
+  return done.result;
 }
 
 /** For background work, which simply ends when its member has been deleted. */
@@ -94,5 +129,13 @@ export function changeIfMember<Result>(
   memberId: string,
   work: (change: MemberChange) => Promise<Result>,
 ): Promise<Result | undefined> {
-  return changeOne(context, memberId, async (change) => change && work(change));
+  return changeInParts(context, memberId, (part) => part(work));
+}
+
+/** For a read that found a change half done. It waits for the change or, if that was cut off, clears up after it. */
+export function untilWhole(context: Context, memberId: string): Promise<void> {
+  return changeInParts(context, memberId, async (part) => {
+    const [member] = await findMember(context.reader.free(), { memberId });
+    if (member?.erasure) await part(async () => {});
+  });
 }

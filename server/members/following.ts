@@ -1,6 +1,7 @@
 // What follows from a change to the ledger is stored in the same transaction, so that reads only read.
 import type { ReviewState } from '../../core/inbox/api';
 import type { Movement } from '../../core/movements/api';
+import type { Ranges } from '../../core/statements/ranges';
 import type { Context } from '../context';
 import { changeMember, type MemberChange } from './changeMember';
 import { type MemberView, viewWithin } from './readMember';
@@ -29,10 +30,14 @@ export interface Merger {
   transactions: ReadonlyMap<string, string>;
 }
 
-/** Whole accounts with all of their transactions, and single transactions. */
 export interface Erasure {
+  /** Their transactions and alerts go with them, and their bills are left without an account. */
   accountIds: readonly string[];
-  transactionIds: readonly string[];
+  loginId?: string;
+  /** The transactions that go, if they are not just those of the accounts. */
+  arrivals?: Ranges;
+  /** The account kept by hand that those are taken from. */
+  fromAccountId?: string;
 }
 
 /** A change under way, with the member's row and accounts as they now stand. */
@@ -42,6 +47,7 @@ export interface LedgerFollower {
   /** Moves its records to what stays. */
   beforeMerger?(change: MemberChange, merger: Merger): Promise<void>;
   beforeErasure?(change: MemberChange, erasure: Erasure): Promise<void>;
+  afterErasure?(change: MemberChange, erasure: Erasure): Promise<void>;
   /** Also runs, with no news, after the member changes an account, a bill or a setting. */
   follow(change: ChangeInView, news: LedgerNews): Promise<void>;
 }

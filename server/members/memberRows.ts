@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { Member, Settings } from '../../core/members/api';
+import { type OfMember, prepared } from '../db/prepared';
 import type { Row, Tables } from '../db/tables';
 import { alertColumns, alertSettingsOf, FIRST_ALERT_SETTINGS } from './alertSettings';
 import { formulaColumns, formulaSettingsOf, FIRST_FORMULA_SETTINGS } from './formulaSettings';
@@ -33,3 +34,7 @@ export function settingsColumns(settings: Settings): SettingsColumns {
     push_token: settings.pushToken,
   };
 }
+
+export const findMember = prepared((db, { memberId }: OfMember) =>
+  db.selectFrom('members').selectAll().where('id', '=', memberId),
+);

@@ -56,7 +56,7 @@ export async function addStatements(app: FastifyInstance, context: Context): Pro
     );
   });
 
-  app.get('/statements/progress', async ({ member }): Promise<ImportProgress> => ({
+  app.get('/statements/progress', { config: { readsNoLedger: true } }, async ({ member }): Promise<ImportProgress> => ({
     share: workbench.shareOf(member.id),
   }));
 

@@ -1,4 +1,7 @@
+import { ownKeptAccount } from '../ledger/keptAccounts';
 import type { LedgerFollower } from '../members/following';
+import { importsInto, readImports } from './importRows';
+import { saveBalance } from './keptBalance';
 
 export const statementFollower: LedgerFollower = {
   // Once two accounts' rows are joined, no row is one import's alone.
@@ -10,6 +13,12 @@ export const statementFollower: LedgerFollower = {
         .where('account_id', 'in', [goneId, keptId])
         .execute();
     }
+  },
+  async afterErasure(change, { fromAccountId }) {
+    if (!fromAccountId) return;
+    const { tx, member } = change;
+    const imports = importsInto(fromAccountId, await readImports(tx, { memberId: member.id }));
+    await saveBalance(change, await ownKeptAccount(tx, member.id, fromAccountId), imports);
   },
   async follow() {},
 };

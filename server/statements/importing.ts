@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type Day, earlierDay, laterDay, shiftDay } from '../../core/days';
 import type { ImportOutcome } from '../../core/statements/api';
 import { STATEMENT_LIMITS } from '../../core/statements/limits';
@@ -8,14 +7,16 @@ import { groupDigits } from '../../core/text';
 import type { Context } from '../context';
 import { newId } from '../db/ids';
 import type { Row } from '../db/tables';
-import { limitReached } from '../http/refusals';
+import { limitReached, notSignedIn } from '../http/refusals';
 import { saveAccount } from '../ledger/accountStore';
 import { applyBatch } from '../ledger/applyBatch';
-import type { FileBatch } from '../ledger/batch';
+import type { FileBatch, Placed } from '../ledger/batch';
+import type { DoneAhead } from '../ledger/doneAhead';
+import { noteErasure } from '../ledger/erasing';
 import { addKeptAccount, ownKeptAccount } from '../ledger/keptAccounts';
-import { planAhead, type PlannedAhead } from '../ledger/planAhead';
+import { saveBatch } from '../ledger/longBatch';
 import { planBatch } from '../ledger/planBatch';
-import { changeMember, type MemberChange } from '../members/changeMember';
+import type { MemberChange } from '../members/changeMember';
 import { todayOf } from '../members/clock';
 import type { Reading } from './destination';
 import { foldOldest, type ImportRow, importsInto, readImports } from './importRows';
@@ -96,14 +97,24 @@ export async function previewImport(
   );
 }
 
-/** A new account has no rows to pair with, so only a file for one that is there takes long to plan. */
-async function planImport(context: Context, memberId: string, reading: Reading): Promise<PlannedAhead | undefined> {
-  const { account, statement } = reading;
-  if (!account) return undefined;
-  return planAhead(context, memberId, statement.rows.length, async (db, member) => {
-    const earlier = importsInto(account.id, await readImports(db, { memberId }));
-    return batchOf(reading, account, earlier, todayOf(member));
-  });
+interface Upload {
+  reading: Reading;
+  request: ImportRequest;
+  /** For the account, if the file makes one. */
+  newAccountId: string;
+  onProgress(rowsSaved: number): void;
+}
+
+interface Target {
+  account: Row<'accounts'>;
+  earlier: ImportRow[];
+  /** This very import, if it is sent again. */
+  done: ImportRow | undefined;
+}
+
+interface SavedImport extends Omit<Target, 'earlier'> {
+  placed: Placed[];
+  balance: KeptBalance;
 }
 
 export async function saveImport(
@@ -111,63 +122,76 @@ export async function saveImport(
   memberId: string,
   reading: Reading,
   request: ImportRequest,
-  onProgress: (share: number) => void,
+  onShare: (share: number) => void,
 ): Promise<ImportOutcome> {
-  const ahead = await planImport(context, memberId, reading);
-  return changeMember(context, memberId, async (change) => {
-    const { tx, today } = change;
-    const imports = await readImports(tx, { memberId });
-    const done = imports.find(({ id }) => id === request.importId);
-    const accountId = done?.account_id ?? reading.destination.id;
-    const account = accountId
-      ? await ownKeptAccount(tx, memberId, accountId)
-      : await addKeptAccount(change, {
-          name: reading.destination.name,
-          type: reading.destination.type,
-          mask: reading.mask,
-        });
-    const placedIn = { ...reading, destination: { ...reading.destination, id: account.id } };
-    const earlier = importsInto(account.id, imports);
-    if (done) {
-      const outcome = outcomeOf(placedIn, [], await workOutBalance(change, account, earlier));
-      return { ...outcome, added: done.added, repeated: done.repeated };
-    }
-
-    let balance: KeptBalance = { latest: null, wanted: null };
-    const placed = await applyBatch(change, batchOf(reading, account, earlier, today), {
-      ahead,
-      onProgress: (rowsSaved) => onProgress(rowsSaved / reading.statement.rows.length),
-      async beforeFollowing(rows) {
-        const added = rows.filter((row) => row.added).length;
-        const position = (earlier.at(-1)?.position ?? 0) + 1;
-        const record = {
-          ...importRowOf(reading, request, change),
-          account_id: account.id,
-          position,
-          added,
-          repeated: rows.length - added,
-        };
-        const all = [...earlier, record];
-        await assertRoomForRows(change, account.id, all);
-        const arrivals = JSON.stringify(rangesOf(rows.map(({ arrival }) => arrival)));
-        await tx
-          .insertInto('imports')
-          .values({ ...record, arrivals })
-          .execute();
-        const numbered = await saveAccount(tx, account, { ...account, mask: account.mask ?? reading.statement.mask });
-        balance = await saveBalance(change, numbered, all);
-        await foldOldest(tx, all);
-      },
-    });
-    const outcome = outcomeOf(
-      placedIn,
-      placed.map(({ added }) => added),
-      balance,
-    );
-    // Committing a long file is a pause in itself.
-    await nextTurn();
-    return outcome;
+  const rowCount = reading.statement.rows.length;
+  const onProgress = (rowsSaved: number): void => onShare(rowsSaved / rowCount);
+  const upload = { reading, request, newAccountId: newId(), onProgress };
+  const saved = await saveBatch(context, memberId, {
+    rowCount,
+    onProgress,
+    async expect(change) {
+      const { account, earlier, done } = await openTarget(change, upload);
+      if (account.id === upload.newAccountId) await noteErasure(change, { accountIds: [account.id] });
+      return done ? undefined : batchOf(reading, account, earlier, change.today);
+    },
+    save: (change, ahead) => saveUpload(change, upload, ahead),
   });
+  if (!saved) throw notSignedIn();
+  const { account, done, placed, balance } = saved;
+  const outcome = outcomeOf(
+    { ...reading, destination: { ...reading.destination, id: account.id } },
+    placed.map(({ added }) => added),
+    balance,
+  );
+  return done ? { ...outcome, added: done.added, repeated: done.repeated } : outcome;
+}
+
+async function openTarget(change: MemberChange, { reading, request, newAccountId }: Upload): Promise<Target> {
+  const { tx, member } = change;
+  const { name, type, id } = reading.destination;
+  const imports = await readImports(tx, { memberId: member.id });
+  const done = imports.find((each) => each.id === request.importId);
+  const accountId = done?.account_id ?? id;
+  const account = accountId
+    ? await ownKeptAccount(tx, member.id, accountId)
+    : await addKeptAccount(change, { id: newAccountId, name, type, mask: reading.mask });
+  return { account, earlier: importsInto(account.id, imports), done };
+}
+
+async function saveUpload(change: MemberChange, upload: Upload, ahead?: DoneAhead): Promise<SavedImport> {
+  const { tx, today } = change;
+  const { reading, request, onProgress } = upload;
+  const { account, earlier, done } = await openTarget(change, upload);
+  if (done) return { account, done, placed: [], balance: await workOutBalance(change, account, earlier) };
+
+  let balance: KeptBalance = { latest: null, wanted: null };
+  const placed = await applyBatch(change, batchOf(reading, account, earlier, today), {
+    ahead,
+    onProgress,
+    async beforeFollowing(rows) {
+      const added = rows.filter((row) => row.added).length;
+      const position = (earlier.at(-1)?.position ?? 0) + 1;
+      const record = {
+        ...importRowOf(reading, request, change),
+        account_id: account.id,
+        position,
+        added,
+        repeated: rows.length - added,
+      };
+      const all = [...earlier, record];
+      await assertRoomForRows(change, account.id, all);
+      const arrivals = JSON.stringify(rangesOf(rows.map(({ arrival }) => arrival)));
+      await tx
+        .insertInto('imports')
+        .values({ ...record, arrivals })
+        .execute();
+      const numbered = await saveAccount(tx, account, { ...account, mask: account.mask ?? reading.statement.mask });
+      balance = await saveBalance(change, numbered, all);
+      await foldOldest(tx, all);
+    },
+  });
+  return { account, done, placed, balance };
 }
 
 async function assertRoomForRows(

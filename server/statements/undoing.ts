@@ -1,18 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
-import { isInRanges } from '../../core/statements/ranges';
+import { isInRanges, numbersIn, type Ranges, rangesOf } from '../../core/statements/ranges';
 import { countOf } from '../../core/text';
-import { equalsUnindexed } from '../db/portable';
-import type { Db } from '../db/tables';
 import { conflict, notFound, Refused } from '../http/refusals';
-import { eraseSomeTransactions } from '../ledger/erasing';
+import { erase } from '../ledger/erasing';
 import { ownKeptAccount } from '../ledger/keptAccounts';
 import type { MemberChange } from '../members/changeMember';
-import { followLedger } from '../members/following';
-import { deleteImport, type ImportRow, importsInto, readArrivals, readImports } from './importRows';
-import { saveBalance } from './keptBalance';
-
-const ROWS_PER_READ = 5_000;
+import { deleteImport, importsInto, readArrivals, readImports } from './importRows';
 
 /** Removes the rows that only this import brought, and works the balance out without it. */
 export async function undoImport(
@@ -29,53 +21,24 @@ export async function undoImport(
   if (!undone.can_undo) throw conflict('This import can no longer be undone.');
   const others = imports.filter((each) => each !== undone);
 
-  const rows = await rowsOnlyOf(tx, undone, others);
-  if (!force) await assertNothingWritten(change, rows);
-  await eraseSomeTransactions(
-    change,
-    rows.map(({ id }) => id),
-  );
-  await deleteImport(tx, undone);
-  await saveBalance(change, account, others);
-  await followLedger(change, { reshaped: true });
-  return { removed: rows.length };
-}
-
-interface Brought {
-  id: string;
-  date: string;
-  arrival: number;
-  note: string | null;
-}
-
-async function rowsOnlyOf(tx: Db, undone: ImportRow, others: readonly ImportRow[]): Promise<Brought[]> {
   const [own, shared] = [await readArrivals(tx, [undone]), await readArrivals(tx, others)];
-  const rows: Brought[] = [];
-  for (let last: Pick<Brought, 'date' | 'arrival'> | undefined = { date: '', arrival: 0 }; last; await nextTurn()) {
-    const page: Brought[] = await tx
-      .selectFrom('transactions')
-      .select(['id', 'date', 'arrival', 'note'])
-      .where('member_id', '=', undone.member_id)
-      .where(equalsUnindexed('account_id', undone.account_id))
-      .where(sql<boolean>`(date, arrival) > (${last.date}, ${last.arrival})`)
-      .orderBy('date')
-      .orderBy('arrival')
-      .limit(ROWS_PER_READ)
-      .execute();
-    rows.push(...page.filter(({ arrival }) => isInRanges(own, arrival) && !isInRanges(shared, arrival)));
-    last = page[ROWS_PER_READ - 1];
-  }
-  return rows;
+  const going = numbersIn(own).filter((arrival) => !isInRanges(shared, arrival));
+  const arrivals = rangesOf(going);
+  if (!force) await assertNothingWritten(change, arrivals);
+  await deleteImport(tx, undone);
+  await erase(change, { accountIds: [], arrivals, fromAccountId: account.id });
+  return { removed: going.length };
 }
 
-async function assertNothingWritten({ tx, member }: MemberChange, rows: readonly Brought[]): Promise<void> {
-  const reminders = await tx
-    .selectFrom('reminders')
-    .select('transaction_id')
+async function assertNothingWritten({ tx, member }: MemberChange, arrivals: Ranges): Promise<void> {
+  const transactions = tx.selectFrom('transactions').select('arrival');
+  const reminded = tx.selectFrom('reminders').select('transaction_id').where('member_id', '=', member.id);
+  const writtenOn = await transactions
     .where('member_id', '=', member.id)
+    .where('note_folded', 'is not', null)
+    .union(transactions.where('id', 'in', reminded))
     .execute();
-  const reminded = new Set(reminders.map(({ transaction_id }) => transaction_id));
-  const count = rows.filter(({ id, note }) => note || reminded.has(id)).length;
+  const count = writtenOn.filter(({ arrival }) => isInRanges(arrivals, arrival)).length;
   if (!count) return;
   const message = `${countOf(count, 'transaction')} from this file ${count === 1 ? 'has' : 'have'} a note or a reminder, which would go too.`;
   throw new Refused(409, { code: 'hasNotes', message });

@@ -1,9 +1,10 @@
 import type { Context } from '../context';
 import { applyBatch } from '../ledger/applyBatch';
+import type { DoneAhead } from '../ledger/doneAhead';
 import type { FoldedChanges } from '../ledger/foldChanges';
 import { fedBy, planListing, saveListing } from '../ledger/listings';
-import { planAhead, type PlannedAhead } from '../ledger/planAhead';
-import { changeIfMember, type MemberChange } from '../members/changeMember';
+import { saveBatch } from '../ledger/longBatch';
+import type { MemberChange } from '../members/changeMember';
 import { isRetired, readHoldingRows } from '../members/holdings';
 import type { Trouble } from '../providers/bankProvider';
 import { healthAfter, HEALTHY } from './connectionHealth';
@@ -17,24 +18,22 @@ type Saved = { institution: Leased | undefined } | { joining: string[] };
 type Folded = Omit<Fetched, 'changes'> & FoldedChanges;
 
 /** Gives nothing for a member who has been deleted. */
-export async function saveSync(context: Context, leased: Leased, fetched: Folded): Promise<Saved | undefined> {
+export function saveSync(context: Context, leased: Leased, fetched: Folded): Promise<Saved | undefined> {
   const { reports, removedIds, historyComplete } = fetched;
-  const ahead = await planAhead(context, leased.member_id, reports.length + removedIds.size, async (db, member) => {
-    const held = await readHoldingRows(db, member.id);
-    // A sync that has lost its lease tells of a connection that may have been replaced.
-    const isOurs = held.logins.some(({ id, lease_id }) => id === leased.id && lease_id === leased.lease_id);
-    const accounts = isOurs ? fedBy(leased, held.accounts) : [];
-    return { source: 'feed', accounts, freshIds: new Set(), reshaped: false, reports, removedIds, historyComplete };
+  return saveBatch(context, leased.member_id, {
+    rowCount: reports.length + removedIds.size,
+    async expect({ tx, member }) {
+      const held = await readHoldingRows(tx, member.id);
+      // A sync that has lost its lease tells of a connection that may have been replaced.
+      if (!held.logins.some(({ id, lease_id }) => id === leased.id && lease_id === leased.lease_id)) return undefined;
+      const accounts = fedBy(leased, held.accounts);
+      return { source: 'feed', accounts, freshIds: new Set(), reshaped: false, reports, removedIds, historyComplete };
+    },
+    save: (change, ahead) => saveTogether(change, leased, fetched, ahead),
   });
-  return changeIfMember(context, leased.member_id, (change) => saveTogether(change, leased, fetched, ahead));
 }
 
-async function saveTogether(
-  change: MemberChange,
-  leased: Leased,
-  fetched: Folded,
-  ahead?: PlannedAhead,
-): Promise<Saved> {
+async function saveTogether(change: MemberChange, leased: Leased, fetched: Folded, ahead?: DoneAhead): Promise<Saved> {
   const { cursor, historyComplete, connection, fromTheStart, listed, reports, removedIds } = fetched;
   const now = Date.now();
   const plan = await planListing(change, { login: leased, listed, asOf: connection.dataAsOf ?? now });

@@ -5,6 +5,7 @@ import type { Millis } from '../db/columns';
 import { scrub } from '../db/scrub';
 import { removeOldUpgradeCopy } from '../db/upgradeCopy';
 import type { Job } from '../jobs/runner';
+import { finishErasures } from '../ledger/erasing';
 import { eraseLeavers } from '../membership/leaving';
 
 const EVERY_MS = 60_000;
@@ -37,6 +38,7 @@ export function pruningJob(context: Context): Job<Millis> {
         .execute();
       await db.deleteFrom('invites').where('expires_at', '<', now).execute();
       await forgetLapsedGuesses(db);
+      await finishErasures(context);
       await eraseLeavers(context);
       if (dataDir) removeOldUpgradeCopy(dataDir);
       await scrub(db, { serving: true });

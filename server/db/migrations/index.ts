@@ -13,6 +13,7 @@ import * as statements from './012-statements';
 import * as upkeep from './013-upkeep';
 import * as continuity from './014-continuity';
 import * as leaving from './015-leaving';
+import * as erasures from './016-erasures';
 
 export const MIGRATIONS = {
   '001-members': members,
@@ -30,4 +31,5 @@ export const MIGRATIONS = {
   '013-upkeep': upkeep,
   '014-continuity': continuity,
   '015-leaving': leaving,
+  '016-erasures': erasures,
 };

@@ -18,6 +18,8 @@ interface MembersTable extends AlertColumns, FormulaColumns {
   awaits_upgrade: Generated<Flag>;
   /** They have deleted their account and can no longer sign in, and their records are being erased. */
   leaving: Generated<Flag>;
+  /** JSON of the rows that are to go. While it is set, a change is half done and no one may see their ledger. */
+  erasure: string | null;
   last_arrival: Generated<number>;
   last_message: Generated<number>;
   /** Kept by triggers on `transactions`, so that no write can leave it behind. */
