@@ -28,6 +28,7 @@ export function* matchBills(
   const accountIds = new Set(accounts.map(({ id }) => id));
   for (const record of records) refreshTies(record, tied, accountIds);
   reattachTies(records, movements);
+  yield;
   const returns = findReturns(records, movements);
   for (const record of records) applyReturns(record, returns, since);
 
@@ -35,6 +36,7 @@ export function* matchBills(
   bills.forEach(relearn);
   yield;
   const round = new MatchingRound(bills, accounts, movements, returns, since);
+  yield;
   // What one step teaches a bill can let a stronger step tie more, so that goes again first.
   for (let count = 0; count < MOST_ROUNDS; count++) {
     const known = whatIsKnown(bills);

@@ -1,8 +1,9 @@
 import type { Account } from '../../core/accounts/api';
 import { cardBillFields } from '../../core/balance/formulaChoices';
 import type { CardPlan } from '../../core/balance/schemas';
-import { addBill, editBill } from '../bills/editing';
+import { adding, editing } from '../bills/editing';
 import { readBills } from '../bills/reading';
+import { reviseWithin } from '../bills/revising';
 import { invalid, notFound } from '../http/refusals';
 import type { MemberChange } from '../members/changeMember';
 import { readHoldings } from '../members/holdings';
@@ -13,12 +14,12 @@ async function savePayment(
   card: Account,
   accounts: readonly Account[],
   { billId, ...fields }: NonNullable<CardPlan['payment']>,
-): Promise<unknown> {
+): Promise<void> {
   const bill = (await readBills(change.tx, change.member.id)).find(({ id }) => id === billId);
-  if (bill) return editBill(change, billId, { ...fields, paysCardId: card.id });
+  if (bill) return reviseWithin(change, editing(billId, { ...fields, paysCardId: card.id }));
   const { amountCents, dueDay } = fields;
   if (!amountCents || !dueDay) throw invalid({ cards: `Give the payment for ${card.name} an amount and a due day.` });
-  return addBill(change, { id: billId, amountCents, dueDay, ...cardBillFields(card, accounts) });
+  return reviseWithin(change, adding(billId, { amountCents, dueDay, ...cardBillFields(card, accounts) }));
 }
 
 /** How each card is paid, with the bill that pays one down. */

@@ -12,12 +12,12 @@ export const balanceFollower: LedgerFollower = {
   async follow(given, news) {
     const change = news.reshaped ? await restoreDebts(given) : given;
     if (!change.accounts.some(({ type, carriedCents }) => type === 'creditCard' || carriedCents !== null)) return;
-    const entries = [...news.added, ...news.changed.flatMap(({ before, after }) => [before, after])];
+    const entries = news.added.concat(news.changed.flatMap(({ before, after }) => [before, after]));
     const billed = await readCardBillPayments(change.tx, change.member.id);
     const tiedIds = new Set(billed.flatMap(({ transactionIds }) => transactionIds));
     // With no news, the member may have tied a payment to a card's bill, or untied one.
     const mayHaveMoved = entries.length
-      ? entries.some(({ id }) => tiedIds.has(id)) || (await touchesCardPayments(change, entries))
+      ? (tiedIds.size > 0 && entries.some(({ id }) => tiedIds.has(id))) || (await touchesCardPayments(change, entries))
       : billed.length > 0 || (await readSettlingPayments(change)).length > 0;
     let tracing: Promise<CardTrace> | undefined;
     const trace = (): Promise<CardTrace> => (tracing ??= traceCards(change, billed));

@@ -1,5 +1,5 @@
 // Home offers paying down once for each card, when it is charged interest.
-import { daysBetween } from '../../core/days';
+import { shiftDay } from '../../core/days';
 import type { Movement } from '../../core/movements/api';
 import { readsAsInterest } from '../../core/movements/kinds';
 import { notFound } from '../http/refusals';
@@ -11,13 +11,11 @@ const RECENT_DAYS = 40;
 
 export async function noteInterest(change: ChangeInView, movements: readonly Movement[]): Promise<void> {
   const { tx, member, today, liveAccounts } = change;
+  const from = shiftDay(today, -RECENT_DAYS);
+  const recent = movements.filter(({ date }) => date >= from);
   for (const card of liveAccounts.filter(({ type, carriedCents }) => type === 'creditCard' && carriedCents === null)) {
-    const charge = movements.findLast(
-      (movement) =>
-        movement.accountId === card.id &&
-        movement.amountCents < 0 &&
-        daysBetween(movement.date, today) <= RECENT_DAYS &&
-        readsAsInterest(movement),
+    const charge = recent.findLast(
+      (movement) => movement.accountId === card.id && movement.amountCents < 0 && readsAsInterest(movement),
     );
     if (!charge) continue;
     await tx

@@ -7,15 +7,15 @@ import type { MemberChange } from '../members/changeMember';
 import { cardPaidBy } from './cardLinks';
 import { assertRoomFor } from './editing';
 import { readArrived } from './ledgerReads';
-import { momentOf, ownRecord, reviseBills } from './revising';
+import { momentOf, ownRecord, reviseWithin, type Revision } from './revising';
 
 export interface FoundBill extends NewBill {
   paymentIds: readonly string[];
 }
 
 /** One whose id the member already has is passed over. A first due date that has passed waits. */
-export async function adoptBills(change: MemberChange, found: readonly FoundBill[]): Promise<void> {
-  await reviseBills(change, async (before, view) => {
+export const adopting = (found: readonly FoundBill[]): Revision => ({
+  async revise(before, view) {
     let records = before;
     for (const { paymentIds, ...fields } of found) {
       if (records.some(({ terms }) => terms.id === fields.id)) continue;
@@ -27,12 +27,12 @@ export async function adoptBills(change: MemberChange, found: readonly FoundBill
       records = withPayments([...records, record], fields.id, payments);
     }
     return records;
-  });
-}
+  },
+});
 
 /** Teaches a typed bill its payee, unless it has one or the member has ruled out one of these payments. */
 export async function joinBill(change: MemberChange, billId: string, paymentIds: readonly string[]): Promise<void> {
-  await reviseBills(change, async (before, view) => {
+  const revise: Revision['revise'] = async (before, view) => {
     const record = ownRecord(before, billId);
     const ruledOut = record.ties.some(
       ({ role, payment }) => role === 'rejected' && paymentIds.includes(payment.id ?? ''),
@@ -40,5 +40,6 @@ export async function joinBill(change: MemberChange, billId: string, paymentIds:
     return ruledOut || lessonsOf(record).payee
       ? before
       : withPayments(before, billId, await readArrived(view, paymentIds));
-  });
+  };
+  await reviseWithin(change, { revise });
 }

@@ -5,19 +5,13 @@ import { type Arrived, type BillRecord, paymentsOn } from '../../core/bills/reco
 import { dueDates } from '../../core/bills/schedule';
 import { type Day, daysApart, isDay } from '../../core/days';
 import { invalid, limitReached, notFound } from '../http/refusals';
-import type { MemberChange } from '../members/changeMember';
 import type { MemberView } from '../members/readMember';
 import { findTransaction } from '../transactions/transactionRows';
-import { ownRecord, reviseBills, throughNews } from './revising';
+import { ownRecord, type Revision, throughNews } from './revising';
 
 const NAMING: readonly BillDecision['decision'][] = ['paid', 'part', 'notThisOne', 'auto'];
 
-export async function decideOccurrence(
-  change: MemberChange,
-  billId: string,
-  dueDate: string,
-  { decision, transactionId }: BillDecision,
-): Promise<void> {
+export function deciding(billId: string, dueDate: string, { decision, transactionId }: BillDecision): Revision {
   const named = NAMING.includes(decision) ? transactionId : null;
   const revise = async (before: readonly BillRecord[], view: MemberView): Promise<BillRecord[]> => {
     const record = ownRecord(before, billId);
@@ -36,7 +30,7 @@ export async function decideOccurrence(
     }
     return decide(before, { billId, dueDate, decision, row, today: view.today, accounts: view.liveAccounts });
   };
-  await reviseBills(change, revise, throughNews);
+  return { revise, reachOn: throughNews };
 }
 
 function isOccurrence({ terms, ties, marks }: BillRecord, dueDate: Day, today: Day): boolean {

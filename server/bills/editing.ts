@@ -1,19 +1,16 @@
 import { isSpendingType } from '../../core/accounts/counting';
 import type { Bill } from '../../core/bills/api';
 import { editRecord, newRecord, withPayments } from '../../core/bills/editing';
-import { billOf } from '../../core/bills/lessons';
 import type { Arrived, BillRecord } from '../../core/bills/records';
 import { monthlyOn, tidySchedule } from '../../core/bills/schedule';
 import type { BillChange, BillRequest } from '../../core/bills/schemas';
 import { LIMITS_OF_USE } from '../../core/limits';
-import { newId } from '../db/ids';
 import { invalid, limitReached } from '../http/refusals';
-import type { MemberChange } from '../members/changeMember';
 import type { MemberView } from '../members/readMember';
 import { cardPaidBy } from './cardLinks';
 import { ownPayment } from './decisions';
 import { forgetFormerLinks } from './formerLinks';
-import { momentOf, ownRecord, reviseBills, throughHistory, throughNews } from './revising';
+import { momentOf, ownRecord, type Revision, throughHistory, throughNews } from './revising';
 
 type Links = Pick<Bill, 'accountId' | 'paysCardId'>;
 
@@ -23,9 +20,8 @@ export function assertRoomFor(count: number): void {
 }
 
 /** An id that the member already has changes nothing. */
-export async function addBill(change: MemberChange, request: BillRequest): Promise<Bill> {
-  const { id = newId(), dueDay = 1, transactionId, ...fields } = request;
-  const records = await reviseBills(change, async (before, view) => {
+export const adding = (id: string, { dueDay = 1, transactionId, ...fields }: BillRequest): Revision => ({
+  async revise(before, view) {
     if (before.some(({ terms }) => terms.id === id)) return before;
     assertRoomFor(before.length + 1);
     assertLinks(view, fields, {});
@@ -34,34 +30,29 @@ export async function addBill(change: MemberChange, request: BillRequest): Promi
     const paysCardId = fields.paysCardId === undefined ? await cardPaidBy(view, madeFrom) : fields.paysCardId;
     const record: BillRecord = newRecord({ ...fields, id, schedule, paysCardId }, momentOf(view));
     return withPayments([...before, record], id, madeFrom);
-  });
-  return billOf(ownRecord(records, id));
-}
+  },
+});
 
-export async function editBill(change: MemberChange, id: string, fields: BillChange): Promise<Bill> {
-  const recastsHistory = [fields.name, fields.schedule, fields.dueDay, fields.varies].some(
-    (field) => field !== undefined,
-  );
-  const records = await reviseBills(
-    change,
-    (before, view) => {
-      const record = ownRecord(before, id);
-      assertLinks(view, fields, record.terms);
-      return before.map((each) => (each === record ? editRecord(record, fields, momentOf(view)) : each));
-    },
-    recastsHistory ? throughHistory : throughNews,
-  );
-  await forgetFormerLinks(change, id, fields);
-  return billOf(ownRecord(records, id));
-}
+const recastsHistory = ({ name, schedule, dueDay, varies }: BillChange): boolean =>
+  [name, schedule, dueDay, varies].some((field) => field !== undefined);
 
-export async function deleteBill(change: MemberChange, id: string): Promise<void> {
-  const without = (before: readonly BillRecord[]): BillRecord[] => {
+export const editing = (id: string, fields: BillChange): Revision => ({
+  revise(before, view) {
+    const record = ownRecord(before, id);
+    assertLinks(view, fields, record.terms);
+    return before.map((each) => (each === record ? editRecord(record, fields, momentOf(view)) : each));
+  },
+  reachOn: recastsHistory(fields) ? throughHistory : throughNews,
+  alsoSave: (change) => forgetFormerLinks(change, id, fields),
+});
+
+export const deleting = (id: string): Revision => ({
+  revise(before) {
     const record = ownRecord(before, id);
     return before.filter((each) => each !== record);
-  };
-  await reviseBills(change, without, throughNews);
-}
+  },
+  reachOn: throughNews,
+});
 
 /** A link that the bill already has may stay, even if that account has since been retyped. */
 function assertLinks(

@@ -34,7 +34,7 @@ async function follow(change: ChangeInView, news: LedgerNews): Promise<void> {
     const movements = await readMovementsFrom(change, earliestPayment(records, today));
     records = upgradeRecords(records, change.liveAccounts, movements, momentOf(change));
   }
-  await stored.save(await rematch(change, records, reach));
+  await stored.save(tx, await rematch(change, records, reach));
 }
 
 /** How far back this news calls for matching, or null if it has nothing to do with bills. */

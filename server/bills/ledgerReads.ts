@@ -20,7 +20,7 @@ const DAYS_OF_CONTEXT = 60;
 const DAYS_OF_YEARLY_CONTEXT = 380;
 const RARE_TURNS_BACK = [0, 1, 2];
 const DAYS_AROUND_A_RARE_DATE = 14;
-const ROWS_PER_PAGE = 4000;
+const ROWS_PER_PAGE = 2000;
 
 const COLUMNS = [...MOVEMENT_COLUMNS, 'arrival', 'transfer_account_id'] as const;
 

@@ -10,16 +10,16 @@ import { readTiesAndMarks, tieColumns, tieOfRow } from './tieRows';
 export interface StoredRecords {
   records: readonly BillRecord[];
   /** Writes what differs. */
-  save(records: readonly BillRecord[]): Promise<void>;
+  save(tx: Db, records: readonly BillRecord[]): Promise<void>;
 }
 
-export async function openRecords(tx: Db, memberId: string, justRead?: Row<'bills'>[]): Promise<StoredRecords> {
-  const rows = justRead ?? (await readBillRows(tx, { memberId }));
-  const known = await readTiesAndMarks(tx, { memberId });
+export async function openRecords(db: Db, memberId: string, justRead?: Row<'bills'>[]): Promise<StoredRecords> {
+  const rows = justRead ?? (await readBillRows(db, { memberId }));
+  const known = await readTiesAndMarks(db, { memberId });
   const records = rows.map((row) => ({ terms: termsOfRow(row), ...known.of(row.id) }));
   return {
     records,
-    async save(after) {
+    async save(tx, after) {
       await saveBills(tx, memberId, rows, after);
       await saveMarks(tx, memberId, records, after);
       await saveTies(tx, memberId, known.tieRows, after);

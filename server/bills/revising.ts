@@ -3,9 +3,11 @@ import { lessonsOf } from '../../core/bills/lessons';
 import { matchBills } from '../../core/bills/matching';
 import type { BillRecord, Moment } from '../../core/bills/records';
 import { type Day, shiftDay } from '../../core/days';
+import type { Context } from '../context';
 import { notFound } from '../http/refusals';
 import { inTurns } from '../jobs/inTurns';
 import type { MemberChange } from '../members/changeMember';
+import { readThenChange } from '../members/following';
 import { type MemberView, viewWithin } from '../members/readMember';
 import { type Reach, readMatchingLedger } from './ledgerReads';
 import { openRecords } from './recordStore';
@@ -41,24 +43,36 @@ export async function rematch(view: MemberView, records: readonly BillRecord[], 
   return learned ? rematch(view, matched, throughHistory(view.today)) : matched;
 }
 
-type Revision = (
-  records: readonly BillRecord[],
-  view: MemberView,
-) => readonly BillRecord[] | Promise<readonly BillRecord[]>;
+/** Every write to bills: revise the records, match again, and save what differs. */
+export interface Revision {
+  /** It only reads. Giving the records back as they are saves nothing. */
+  revise(records: readonly BillRecord[], view: MemberView): readonly BillRecord[] | Promise<readonly BillRecord[]>;
+  reachOn?(today: Day): Reach;
+  /** What else belongs in the same transaction. */
+  alsoSave?(change: MemberChange): Promise<void>;
+}
 
-/** Every write to bills: revise the records, match again, and save what differs. Giving them back as they are saves nothing. */
-export async function reviseBills(
-  { tx, installation, member }: MemberChange,
-  revise: Revision,
-  reachOn: (today: Day) => Reach = throughHistory,
-): Promise<readonly BillRecord[]> {
-  const view = await viewWithin(tx, installation, member.id);
-  const stored = await openRecords(tx, member.id);
+type Saving = (change: MemberChange) => Promise<readonly BillRecord[]>;
+
+export async function workOut(view: MemberView, revision: Revision): Promise<Saving> {
+  const { revise, reachOn = throughHistory, alsoSave } = revision;
+  const stored = await openRecords(view.tx, view.member.id);
   const revised = await revise(stored.records, view);
-  if (revised === stored.records) return revised;
-  const matched = await rematch(view, revised, reachOn(view.today));
-  await stored.save(matched);
-  return matched;
+  const matched = revised === stored.records ? revised : await rematch(view, revised, reachOn(view.today));
+  return async (change) => {
+    if (matched !== stored.records) await stored.save(change.tx, matched);
+    await alsoSave?.(change);
+    return matched;
+  };
+}
+
+export const reviseBills = (context: Context, memberId: string, revision: Revision): Promise<readonly BillRecord[]> =>
+  readThenChange(context, memberId, (view) => workOut(view, revision));
+
+/** For a revision that is one step of a larger change. */
+export async function reviseWithin(change: MemberChange, revision: Revision): Promise<void> {
+  const save = await workOut(await viewWithin(change.tx, change.installation, change.member.id), revision);
+  await save(change);
 }
 
 export function ownRecord(records: readonly BillRecord[], id: string): BillRecord {

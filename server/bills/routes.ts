@@ -1,30 +1,33 @@
 import type { FastifyInstance } from 'fastify';
 import type { Listing } from '../../core/api';
 import type { Bill, BillPayment, Occurrence } from '../../core/bills/api';
+import { billOf } from '../../core/bills/lessons';
 import { billChangeSchema, billDecisionSchema, billSchema, paymentsQuerySchema } from '../../core/bills/schemas';
 import type { Context } from '../context';
+import { newId } from '../db/ids';
 import type { WithParams } from '../http/params';
 import { validate } from '../http/validate';
-import { changeAndFollow } from '../members/following';
 import { readMember } from '../members/readMember';
-import { decideOccurrence } from './decisions';
-import { addBill, deleteBill, editBill } from './editing';
+import { deciding } from './decisions';
+import { adding, deleting, editing } from './editing';
 import { readBillPayments } from './reading';
+import { ownRecord, reviseBills } from './revising';
 import { readBillHistory } from './snapshotPart';
 
 export function billRoutes(app: FastifyInstance, context: Context): void {
   app.post('/bills', async ({ member, body }): Promise<Bill> => {
     const fields = validate(billSchema, body);
-    return changeAndFollow(context, member.id, (change) => addBill(change, fields));
+    const { id = newId() } = fields;
+    return billOf(ownRecord(await reviseBills(context, member.id, adding(id, fields)), id));
   });
 
   app.patch<WithParams>('/bills/:id', async ({ member, params, body }): Promise<Bill> => {
     const fields = validate(billChangeSchema, body);
-    return changeAndFollow(context, member.id, (change) => editBill(change, params.id, fields));
+    return billOf(ownRecord(await reviseBills(context, member.id, editing(params.id, fields)), params.id));
   });
 
   app.delete<WithParams>('/bills/:id', async ({ member, params }, reply) => {
-    await changeAndFollow(context, member.id, (change) => deleteBill(change, params.id));
+    await reviseBills(context, member.id, deleting(params.id));
     return reply.code(204).send();
   });
 
@@ -39,9 +42,7 @@ export function billRoutes(app: FastifyInstance, context: Context): void {
 
   app.put<WithParams<'id' | 'dueDate'>>('/bills/:id/occurrences/:dueDate', async ({ member, params, body }, reply) => {
     const decision = validate(billDecisionSchema, body);
-    await changeAndFollow(context, member.id, (change) =>
-      decideOccurrence(change, params.id, params.dueDate, decision),
-    );
+    await reviseBills(context, member.id, deciding(params.id, params.dueDate, decision));
     return reply.code(204).send();
   });
 }

@@ -6,13 +6,17 @@ import { billsToOffer, payToOffer } from '../../core/finding/offers';
 import type { Acceptance } from '../../core/finding/schemas';
 import { savePayday } from '../balance/payday';
 import { readLedger } from '../balance/readLedger';
-import { adoptBills } from '../bills/adopting';
+import { adopting } from '../bills/adopting';
+import { workOut } from '../bills/revising';
+import type { Context } from '../context';
 import type { MemberChange } from '../members/changeMember';
-import { viewWithin } from '../members/readMember';
+import { readThenChange } from '../members/following';
+import { type MemberView, viewWithin } from '../members/readMember';
 import { readFindings, saveDismissals } from './findings';
 
-async function readChosen({ tx, member, installation, today }: MemberChange, ids: readonly string[]) {
-  const ledger = await readLedger(await viewWithin(tx, installation, member.id));
+async function readChosen(view: MemberView, ids: readonly string[]) {
+  const { tx, member, today } = view;
+  const ledger = await readLedger(view);
   const findings = await readFindings(tx, member.id);
   return {
     findings,
@@ -21,12 +25,11 @@ async function readChosen({ tx, member, installation, today }: MemberChange, ids
   };
 }
 
-export async function acceptOffers(change: MemberChange, { ids, changes = [] }: Acceptance): Promise<void> {
-  const { bills, pay } = await readChosen(change, ids);
-  const changeTo = (offerId: string) => changes.find(({ id }) => id === offerId);
-  await adoptBills(
-    change,
-    bills.map(({ id, name, amountCents, schedule, varies, accountId, paysCardId, payments }) => ({
+export async function acceptOffers(context: Context, memberId: string, acceptance: Acceptance): Promise<void> {
+  const changeTo = (offerId: string) => acceptance.changes?.find(({ id }) => id === offerId);
+  await readThenChange(context, memberId, async (view) => {
+    const { bills, pay } = await readChosen(view, acceptance.ids);
+    const found = bills.map(({ id, name, amountCents, schedule, varies, accountId, paysCardId, payments }) => ({
       id,
       name: changeTo(id)?.name ?? asBillName(name),
       amountCents: changeTo(id)?.amountCents ?? amountCents,
@@ -35,15 +38,19 @@ export async function acceptOffers(change: MemberChange, { ids, changes = [] }: 
       accountId,
       paysCardId,
       paymentIds: payments.map((payment) => payment.id),
-    })),
-  );
-  if (!pay) return;
-  const amountCents = changeTo(PAY_OFFER_ID)?.amountCents ?? pay.amountCents;
-  await savePayday(change, { date: pay.date, every: pay.every, amountCents });
+    }));
+    const alsoSave = async (change: MemberChange): Promise<void> => {
+      if (!pay) return;
+      const amountCents = changeTo(PAY_OFFER_ID)?.amountCents ?? pay.amountCents;
+      await savePayday(change, { date: pay.date, every: pay.every, amountCents });
+    };
+    return workOut(view, { ...adopting(found), alsoSave });
+  });
 }
 
 export async function dismissOffers(change: MemberChange, ids: readonly string[]): Promise<void> {
-  const { findings, bills, pay } = await readChosen(change, ids);
+  const view = await viewWithin(change.tx, change.installation, change.member.id);
+  const { findings, bills, pay } = await readChosen(view, ids);
   const likenesses = findings.bills
     .filter((found) => bills.some(({ id }) => id.startsWith(found.id)))
     .map(({ payee, amountCents, varies, schedule }) => ({ payee, amountCents, varies, schedule }));

@@ -6,7 +6,6 @@ import { readLedger } from '../balance/readLedger';
 import type { Context } from '../context';
 import { validate } from '../http/validate';
 import { changeMember } from '../members/changeMember';
-import { changeAndFollow } from '../members/following';
 import { readMember } from '../members/readMember';
 import { acceptOffers, dismissOffers } from './answering';
 import { readFindings } from './findings';
@@ -27,7 +26,7 @@ export async function addFinding(app: FastifyInstance, context: Context): Promis
   app.post('/bills/suggestions/accept', async ({ member, body }, reply) => {
     const acceptance = validate(acceptanceSchema, body);
     await catchUp(context, member.id);
-    await changeAndFollow(context, member.id, (change) => acceptOffers(change, acceptance));
+    await acceptOffers(context, member.id, acceptance);
     return reply.code(204).send();
   });
 

@@ -37,6 +37,7 @@ const raisedThePrice = (bill: ReturnType<BillPayments['get']>): boolean =>
 class Judge {
   private bills: BillPayments = new Map();
   private nearby = new Map<string, Transaction[]>();
+  private readonly habits = new Map<string, Transaction[]>();
   private purchases?: Transaction[];
   private readonly judged: ReadonlySet<string>;
 
@@ -97,7 +98,9 @@ class Judge {
     const { tx, member } = this.change;
     if (this.bills.has(charge.id) && (await readBillPayments(tx, member.id, [first.id])).size) return true;
     const span = { from: shiftDay(charge.date, -DOUBLE.habitDays), through: charge.date };
-    const there = await readPurchasesLike(tx, charge, { memberId: member.id, ...span });
+    const key = JSON.stringify([charge.merchant, charge.bankText, charge.date]);
+    const there = this.habits.get(key) ?? (await readPurchasesLike(tx, charge, { memberId: member.id, ...span }));
+    this.habits.set(key, there);
     return doublesAreAHabit(
       charge,
       there.filter((other) => newestFirst(charge, other) < 0),

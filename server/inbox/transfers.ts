@@ -20,6 +20,8 @@ import { MOVEMENT_COLUMNS, movementOf, TRANSACTION_COLUMNS, transactionOf } from
 import type { Span } from './purchases';
 
 const ALL_TIME: Span = { from: '0000-01-01', through: '9999-12-31' };
+/** More is most of a history. */
+const MOST_NEWS_TO_SIFT = 5_000;
 const UNTIED = { transfer_id: null, transfer_account_id: null };
 
 const sides = (db: Db) =>
@@ -160,8 +162,9 @@ export const transferFollower: LedgerFollower = {
           changedNow.map(({ id }) => id),
         );
     const freed = await untieBroken(tx, pairs, accounts);
+    const everywhere = reshaped || added.length > MOST_NEWS_TO_SIFT;
     if (accounts.size > 1)
-      await tieSingles(change, accounts, reshaped ? undefined : [...added, ...changedNow, ...freed]);
+      await tieSingles(change, accounts, everywhere ? undefined : [...added, ...changedNow, ...freed]);
   },
 };
 

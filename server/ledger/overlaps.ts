@@ -1,5 +1,6 @@
 // Whether two accounts have had the same transactions lately.
 import { shiftDay } from '../../core/days';
+import { remembering } from '../../core/text';
 import type { AccountRow } from '../db/tables/ledger';
 import type { MemberChange } from '../members/changeMember';
 import { todayOf } from '../members/clock';
@@ -43,21 +44,21 @@ export async function readOverlaps(
   const overlaps = new Map<string, Overlap>();
   if (lastHeard) {
     const days = { from: shiftDay(lastHeard.from, -RECENT.days), through: shiftDay(lastHeard.through, DRIFT_DAYS) };
-    const chargesOn = new Map<AccountRow, Charge[]>();
-    for (const account of new Set(pairs.flatMap(({ older, newer }) => [older, newer]))) {
+    const chargesOn = remembering(async (account: AccountRow): Promise<Charge[]> => {
       const stored = (await readAccountDays(tx, account, days)).filter(counts);
       const storedIds = new Set(stored.map((row) => row.provider_txn_id));
       const coming = reports.filter(
         ({ item }) => item.accountId === account.provider_account_id && item.date >= days.from,
       );
-      chargesOn.set(account, [
+      return [
         ...stored.map((row) => chargeOfRow(row, null, '')),
         ...coming.flatMap(({ item }) => (storedIds.has(item.id) ? [] : chargeOfItem(item, null, ''))),
-      ]);
-    }
+      ];
+    });
     for (const { older, newer } of pairs) {
-      const olds = chargesOn.get(older)?.slice(-RECENT.rows) ?? [];
-      overlaps.set(`${older.id} ${newer.id}`, await overlapOf(olds, chargesOn.get(newer) ?? []));
+      const news = await chargesOn(newer);
+      const olds = news.length ? (await chargesOn(older)).slice(-RECENT.rows) : [];
+      overlaps.set(`${older.id} ${newer.id}`, await overlapOf(olds, news));
     }
   }
   return (older, newer) => overlaps.get(`${older.id} ${newer.id}`) ?? NO_OVERLAP;

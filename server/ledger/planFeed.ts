@@ -60,12 +60,13 @@ export async function planFeed(input: FeedInput): Promise<FeedPlan> {
 
 async function draftsOf({ stored, accounts }: FeedInput): Promise<Draft[]> {
   const accountOf = new Map(accounts.map((account) => [account.id, account]));
-  const drafts: Draft[] = [];
+  // Whole-number keys come out in order, with no sort to keep others waiting.
+  const byArrival: Record<number, Draft> = {};
   await eachInTurns(stored, (row) => {
     const account = accountOf.get(row.account_id);
-    if (account) drafts.push(draftOf(row, account));
+    if (account) byArrival[row.arrival] = draftOf(row, account);
   });
-  return drafts.sort((one, other) => one.row.arrival - other.row.arrival);
+  return Object.values(byArrival);
 }
 
 async function arrivalsOf({ reports, accounts }: FeedInput): Promise<Arrival[]> {

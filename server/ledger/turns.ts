@@ -3,7 +3,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const ITEMS_PER_TURN = 1_000;
 /** For work that can be committed in parts. Other members' writes wait for one part at most. */
-export const ROWS_PER_TRANSACTION = 1_000;
+export const ROWS_PER_TRANSACTION = 500;
+
+/** In a long ledger nearly every row changes a page of its own in the index of the bank's ids. A short one has few. */
+export const rowsPerWrite = (ledgerRows: number): number => (ledgerRows > 25_000 ? ROWS_PER_TRANSACTION : 1_500);
 
 // One count for all, since many short lists in a row take as long as one long one.
 let itemsDone = 0;

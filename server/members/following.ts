@@ -1,9 +1,11 @@
 // What follows from a change to the ledger is stored in the same transaction, so that reads only read.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ReviewState } from '../../core/inbox/api';
 import type { Movement } from '../../core/movements/api';
 import type { Ranges } from '../../core/statements/ranges';
 import type { Context } from '../context';
-import { changeMember, type MemberChange } from './changeMember';
+import { notSignedIn } from '../http/refusals';
+import { changeInParts, changeMember, type MemberChange } from './changeMember';
 import { type MemberView, viewWithin } from './readMember';
 
 export interface LedgerEntry extends Movement {
@@ -52,12 +54,16 @@ export interface LedgerFollower {
   follow(change: ChangeInView, news: LedgerNews): Promise<void>;
 }
 
+const MOST_NEWS_IN_ONE_TURN = 20_000;
 const NO_NEWS: LedgerNews = { added: [], changed: [], alerting: [], reshaped: false, upgraded: false };
 
 export async function followLedger(change: MemberChange, news: Partial<LedgerNews> = {}): Promise<void> {
   const { tx, member, installation } = change;
   const inView = { ...change, ...(await viewWithin(tx, installation, member.id)) };
-  for (const follower of installation.followers) await follower.follow(inView, { ...NO_NEWS, ...news });
+  for (const follower of installation.followers) {
+    if ((news.added?.length ?? 0) > MOST_NEWS_IN_ONE_TURN) await nextTurn();
+    await follower.follow(inView, { ...NO_NEWS, ...news });
+  }
 }
 
 /** `changeMember`, for a write that can move the number. */
@@ -71,4 +77,28 @@ export function changeAndFollow<Result>(
     await followLedger(change);
     return result;
   });
+}
+
+/**
+ * `changeAndFollow`, for a change that takes long to work out. `read` runs with no transaction open and gives the step
+ * that saves. It runs again under the lock if another process has changed the member meanwhile.
+ */
+export async function readThenChange<Result>(
+  context: Context,
+  memberId: string,
+  read: (view: MemberView) => Promise<(change: MemberChange) => Promise<Result>>,
+): Promise<Result> {
+  const done = await changeInParts(context, memberId, async (part) => {
+    const view = await viewWithin(context.reader.free(), context, memberId);
+    const ahead = view.member.erasure ? undefined : await read(view);
+    return part(async (change) => {
+      const isCurrent = change.member.revision === view.member.revision + 1;
+      const save = (isCurrent && ahead) || (await read(await viewWithin(change.tx, context, memberId)));
+      const result = await save(change);
+      await followLedger(change);
+      return { result };
+    });
+  });
+  if (!done) throw notSignedIn();
+  return done.result;
 }
