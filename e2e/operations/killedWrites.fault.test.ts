@@ -16,7 +16,7 @@ for (const [database, processes] of [
   ['SQLite', 1],
   ['PostgreSQL', 2],
 ] as const) {
-  test(`on ${database}, a kill loses and doubles nothing of an import, accepted bills or a settled deposit`, (t) =>
+  test(`on ${database}, a kill loses and doubles nothing of imports, their undoing, bills or a deposit`, (t) =>
     surviveKilledWrites(t, database, processes));
 
   test(`on ${database}, kills in the middle of the upgrade from the first release lose nothing`, async (t) => {

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { signUp } from '../testing/client';
 import { serverFor } from '../testing/testServer';
-import { changeMember } from './changeMember';
+import { changeMember, changeMembers } from './changeMember';
+import { readThenChange } from './following';
 
 test('a member’s backlog of writes keeps its order, outlasts a failure, and lets another member’s write go first', async (t) => {
   const server = await serverFor(t);
@@ -18,4 +19,21 @@ test('a member’s backlog of writes keeps its order, outlasts a failure, and le
     done.filter((each) => each !== 'other'),
     [...backlog.keys()].filter((index) => index !== 3),
   );
+});
+
+test('a change that was worked out ahead is worked out again if the member changed meanwhile', async (t) => {
+  const server = await serverFor(t);
+  const { context } = server;
+  const { id } = await signUp(server);
+  const zoneAfter = (meanwhile?: string) =>
+    readThenChange(context, id, async ({ member }) => {
+      if (meanwhile && member.time_zone !== meanwhile) {
+        await changeMembers(context, async (lock) =>
+          (await lock(id))!.tx.updateTable('members').set({ time_zone: meanwhile }).execute(),
+        );
+      }
+      return async () => member.time_zone;
+    });
+  assert.equal(await zoneAfter('America/Denver'), 'America/Denver');
+  assert.equal(await zoneAfter(), 'America/Denver');
 });

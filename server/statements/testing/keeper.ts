@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import type { TestContext } from 'node:test';
 import type { Account } from '../../../core/accounts/api';
+import { shiftDay } from '../../../core/days';
 import type { Transaction } from '../../../core/inbox/api';
 import type { ImportOutcome } from '../../../core/statements/api';
 import { signUp, type TestMember } from '../../testing/client';
@@ -9,6 +10,13 @@ import { travel } from '../../testing/time';
 import { TODAY } from './files';
 
 type Query = Record<string, string>;
+
+/** Ten rows a day back from 1 March, each with its own amount and merchant. Files that share numbers share rows. */
+export function longFile(count: number, first = 0) {
+  const row = (number: number) =>
+    `${shiftDay('2027-03-01', -Math.floor(number / 10))},Shop ${number},-${(1 + number / 100).toFixed(2)}`;
+  return ['Date,Description,Amount', ...Array.from({ length: count }, (_, index) => row(first + index))].join('\n');
+}
 
 export async function postFile(
   server: { url: string },

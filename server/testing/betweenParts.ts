@@ -1,0 +1,17 @@
+// Looks at the tables between the transactions of a change that is made in parts.
+import type { Context } from '../context';
+import type { Db } from '../db/tables';
+
+export function afterEachCommit(context: Context, memberId: string, look: () => unknown) {
+  const { wakeDevices } = context;
+  context.wakeDevices = async (id) => {
+    if (id === memberId) await look();
+    await wakeDevices(id);
+  };
+}
+
+/** All members' transactions, whether or not they count yet. */
+export async function countRows(holder: { db: Db } | { tx: Db }) {
+  const rows = ('tx' in holder ? holder.tx : holder.db).selectFrom('transactions');
+  return (await rows.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+}
