@@ -79,11 +79,11 @@ export async function saveListing(
 }
 
 /** Gives the login as it then stands, or null when nothing was recognised. */
-async function joinRecognised(
+export async function joinRecognised(
   change: MemberChange,
   login: Login,
   reports: readonly Report[],
-  freshIds: Set<string>,
+  freshIds = new Set<string>(),
 ): Promise<Login | null> {
   const all = await readHoldingRows(change.tx, change.member.id);
   const holdings = { ...all, logins: all.logins.filter((each) => !isRetired(each, all.logins, change.installation)) };

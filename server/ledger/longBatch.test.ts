@@ -8,8 +8,9 @@ import { changeMembers } from '../members/changeMember';
 import { longFile, postFile } from '../statements/testing/keeper';
 import { afterEachCommit, countRows } from '../testing/betweenParts';
 import { signUp } from '../testing/client';
-import { linkedScene, unlinkedScene } from '../testing/feedScene';
+import { holdNextSync, linkedScene, unlinkedScene } from '../testing/feedScene';
 import type { ScriptedBank } from '../testing/scriptedBank';
+import { eventually } from '../testing/time';
 
 const ROWS = 3100;
 
@@ -31,6 +32,19 @@ function failOnNews(t: TestContext, context: Context) {
 }
 
 const isPartway = (rows: number) => rows > 0 && rows < ROWS;
+
+async function relinking(t: TestContext) {
+  const scene = await linkedScene(t, { beforeLinking: addHistory });
+  const { context } = scene.server;
+  const rows = () => context.db.selectFrom('transactions').select(['id', 'generation']).orderBy('id').execute();
+  const idsBefore = (await rows()).map(({ id }) => id);
+  const renumbered = async () => (await rows()).filter(({ generation }) => generation > 0).length;
+  const assertSameRows = async (added = 0) => {
+    const ids = (await rows()).map(({ id }) => id);
+    assert.deepEqual([ids.slice(0, ROWS), ids.length], [idsBefore, ROWS + added]);
+  };
+  return { ...scene, context, renumbered, assertSameRows };
+}
 
 test('between the parts of a long download others can write, and its member sees all of it or none', async (t) => {
   const { server, me, pine } = await unlinkedScene(t);
@@ -80,15 +94,44 @@ test('a job that comes between the parts passes the member over, and the downloa
   assert.deepEqual([await countRows(context), await me.toReview()], [ROWS, 1]);
 });
 
-test('a long download that shows its account to be an old one doubles nothing', async (t) => {
-  const accounts = { checking: { name: 'Everyday', type: 'checking', balanceCents: 500_00, mask: '4821' } } as const;
-  const { server, me, pine } = await linkedScene(t, { accounts, beforeLinking: addHistory });
-  const books = await me.transaction('Birch Books');
-  pine.loseConnections();
-  Object.assign(pine.accounts.checking!, { name: 'Total Checking', mask: '9100', balanceCents: 480_00 });
-  await server.link(me, pine);
-  assert.equal((await me.snapshot()).accounts.length, 1);
-  assert.deepEqual([await countRows(server.context), (await me.transaction('Birch Books')).id], [ROWS, books!.id]);
+for (const lost of [true, false]) {
+  test(`a long history that shows a ${lost ? 'lost' : 'working'} login to be the same one is saved in parts, once`, async (t) => {
+    const { server, me, pine, context, renumbered, assertSameRows } = await relinking(t);
+    if (lost) pine.loseConnections();
+    Object.assign(pine.accounts.checking!, { name: 'Total Checking', mask: '9100', balanceCents: 1180_00 });
+    pine.add('checking', -20_00, 'Fern Florist', { past: true });
+    const counts: number[] = [];
+    afterEachCommit(context, me.id, async () => counts.push(await renumbered()));
+    await server.link(me, pine);
+
+    assert.ok(counts.some(isPartway), String(counts));
+    await assertSameRows(1);
+    const { institutions, accounts } = await me.snapshot();
+    assert.deepEqual([institutions.length, accounts.length, await me.total()], [1, 2, 880_00]);
+  });
+}
+
+test('a long download that brings an account too is saved whole', async (t) => {
+  const { server, me, pine } = await linkedScene(t);
+  addHistory(pine);
+  pine.accounts.spare = { name: 'Spare', type: 'savings', balanceCents: 50_00 };
+  pine.add('spare', 5_00, 'Interest', { past: true });
+  await server.sync(pine);
+  assert.deepEqual([(await me.snapshot()).accounts.length, await countRows(server.context)], [3, ROWS + 1]);
+});
+
+test('a long sync that has lost its lease gives no row its id', async (t) => {
+  const { server, me, pine, context, renumbered } = await relinking(t);
+  const sync = holdNextSync(pine);
+  await me.call('POST', '/links', {});
+  await server.finishLink([pine]);
+  await sync.reached;
+  await context.db.updateTable('institutions').set({ lease_id: 'another' }).execute();
+  let commits = 0;
+  afterEachCommit(context, me.id, () => commits++);
+  sync.release();
+  await eventually(() => assert.ok(commits >= 3));
+  assert.equal(await renumbered(), 0);
 });
 
 test('a long file that fails leaves no new account either, and sent again it makes one', async (t) => {
@@ -119,19 +162,6 @@ test('with little room on the disk no row is written ahead', async (t) => {
   await server.link(me, pine);
   assert.deepEqual([...counts], [0, ROWS]);
 });
-
-async function relinking(t: TestContext) {
-  const scene = await linkedScene(t, { beforeLinking: addHistory });
-  const { context } = scene.server;
-  const rows = () => context.db.selectFrom('transactions').select(['id', 'generation']).orderBy('id').execute();
-  const idsBefore = (await rows()).map(({ id }) => id);
-  const renumbered = async () => (await rows()).filter(({ generation }) => generation > 0).length;
-  const assertSameRows = async (added = 0) => {
-    const ids = (await rows()).map(({ id }) => id);
-    assert.deepEqual([ids.slice(0, ROWS), ids.length], [idsBefore, ROWS + added]);
-  };
-  return { ...scene, context, renumbered, assertSameRows };
-}
 
 test('a long relink commits its new ids in parts, and keeps a review that is sent between them', async (t) => {
   const { server, me, pine, context, renumbered, assertSameRows } = await relinking(t);

@@ -30,6 +30,9 @@ interface Saving<Result> {
 
 type InParts = (rows: FeedRow[], write: (change: MemberChange, some: FeedRow[]) => Promise<void>) => Promise<void>;
 
+export const takesParts = ({ db }: Context, rowCount: number): boolean =>
+  rowCount > ROWS_OF_A_LONG_BATCH && !isPostgres(db);
+
 /** All or nothing. Gives nothing for a member who has been deleted. */
 export async function saveBatch<Result>(
   context: Context,
@@ -37,7 +40,7 @@ export async function saveBatch<Result>(
   saving: Saving<Result>,
 ): Promise<Result | undefined> {
   const atOnce = (): Promise<Result | undefined> => changeIfMember(context, memberId, saving.save);
-  if (saving.rowCount <= ROWS_OF_A_LONG_BATCH || isPostgres(context.db)) return atOnce();
+  if (!takesParts(context, saving.rowCount)) return atOnce();
   return changeInParts(context, memberId, (part) => saveInParts(context, undisturbed(part), saving)).catch(
     (error: unknown) => (error instanceof PlanOutdated ? atOnce() : Promise.reject(error as Error)),
   );

@@ -1,10 +1,12 @@
 import type { Context } from '../context';
+import type { AccountRow } from '../db/tables/ledger';
 import { applyBatch } from '../ledger/applyBatch';
 import type { DoneAhead } from '../ledger/doneAhead';
 import type { FoldedChanges } from '../ledger/foldChanges';
-import { fedBy, planListing, saveListing } from '../ledger/listings';
-import { saveBatch } from '../ledger/longBatch';
-import type { MemberChange } from '../members/changeMember';
+import { fedBy, joinRecognised, planListing, saveListing } from '../ledger/listings';
+import { saveBatch, takesParts } from '../ledger/longBatch';
+import { changeIfMember, type MemberChange } from '../members/changeMember';
+import { followLedger } from '../members/following';
 import { isRetired, readHoldingRows } from '../members/holdings';
 import type { Trouble } from '../providers/bankProvider';
 import { healthAfter, HEALTHY } from './connectionHealth';
@@ -18,19 +20,36 @@ type Saved = { institution: Leased | undefined } | { joining: string[] };
 type Folded = Omit<Fetched, 'changes'> & FoldedChanges;
 
 /** Gives nothing for a member who has been deleted. */
-export function saveSync(context: Context, leased: Leased, fetched: Folded): Promise<Saved | undefined> {
+export async function saveSync(context: Context, leased: Leased, fetched: Folded): Promise<Saved | undefined> {
   const { reports, removedIds, historyComplete } = fetched;
+  const rowCount = reports.length + removedIds.size;
+  const joined =
+    takesParts(context, rowCount) &&
+    (await changeIfMember(context, leased.member_id, (change) => joinFirst(change, leased, fetched)));
+  if (joined) return { institution: joined };
   return saveBatch(context, leased.member_id, {
-    rowCount: reports.length + removedIds.size,
-    async expect({ tx, member }) {
-      const held = await readHoldingRows(tx, member.id);
-      // A sync that has lost its lease tells of a connection that may have been replaced.
-      if (!held.logins.some(({ id, lease_id }) => id === leased.id && lease_id === leased.lease_id)) return undefined;
-      const accounts = fedBy(leased, held.accounts);
-      return { source: 'feed', accounts, freshIds: new Set(), reshaped: false, reports, removedIds, historyComplete };
+    rowCount,
+    async expect(change) {
+      const accounts = await accountsFedBy(change, leased);
+      const asExpected = { freshIds: new Set<string>(), reshaped: false };
+      return accounts && { source: 'feed', accounts, ...asExpected, reports, removedIds, historyComplete };
     },
     save: (change, ahead) => saveTogether(change, leased, fetched, ahead),
   });
+}
+
+/** Nothing if the sync has lost its lease, as it then tells of a connection that may have been replaced. */
+async function accountsFedBy({ tx, member }: MemberChange, leased: Leased): Promise<AccountRow[] | undefined> {
+  const { logins, accounts } = await readHoldingRows(tx, member.id);
+  const isOurs = logins.some(({ id, lease_id }) => id === leased.id && lease_id === leased.lease_id);
+  return isOurs ? fedBy(leased, accounts) : undefined;
+}
+
+/** Accounts that a long history shows to be old ones are joined alone. The sync keeps its lease, and starts again. */
+async function joinFirst(change: MemberChange, leased: Leased, { reports }: Folded): Promise<Leased | null> {
+  const survivor = (await accountsFedBy(change, leased)) ? await joinRecognised(change, leased, reports) : null;
+  if (survivor) await followLedger(change, { reshaped: true });
+  return survivor;
 }
 
 async function saveTogether(change: MemberChange, leased: Leased, fetched: Folded, ahead?: DoneAhead): Promise<Saved> {

@@ -1,4 +1,4 @@
-// A sync is three steps: fetch from the provider, plan, and save in one transaction.
+// A sync is three steps: fetch from the provider, plan, and save all or nothing.
 import type { Context } from '../context';
 import type { Job } from '../jobs/runner';
 import { foldChanges } from '../ledger/foldChanges';
