@@ -1,6 +1,7 @@
 // Checks an installation and changes nothing in it.
-import { existsSync, statfsSync, statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { countOf } from '../../core/text';
+import { freeBytes } from '../db/diskRoom';
 import { isUpToDate } from '../db/migrate';
 import { placeOf, sqlitePath } from '../db/open';
 import type { Db } from '../db/tables';
@@ -67,11 +68,11 @@ async function overdueSyncs(db: Db, { plaid }: ServerSettings): Promise<string> 
 
 function diskRoom({ dataDir, databaseUrl }: ServerSettings): string {
   if (databaseUrl || !dataDir || !existsSync(sqlitePath(dataDir))) return 'No SQLite file is in use.';
-  const { bavail, bsize } = statfsSync(dataDir);
-  const words = `${countOf(Math.floor((bavail * bsize) / MEGABYTE), 'megabyte')} free.`;
+  const free = freeBytes({ dataDir, databaseUrl });
+  const words = `${countOf(Math.floor(free / MEGABYTE), 'megabyte')} free.`;
   // An upgrade makes a copy, and rewrites the file through its log.
   const needed = 2 * statSync(sqlitePath(dataDir)).size + SPARE_BYTES;
-  if (bavail * bsize < needed) throw new Error(`${words} Keep at least ${Math.ceil(needed / MEGABYTE)}.`);
+  if (free < needed) throw new Error(`${words} Keep at least ${Math.ceil(needed / MEGABYTE)}.`);
   return words;
 }
 

@@ -1,8 +1,9 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type Options, stringify } from 'csv-stringify/sync';
-import type { Transaction, TransactionPage } from '../../core/inbox/api';
-import type { Db } from '../db/tables';
+import type { Transaction } from '../../core/inbox/api';
+import type { Context } from '../context';
+import { type MemberView, readMember } from '../members/readMember';
 import { listTransactions } from './listing';
 
 const HEADINGS = [
@@ -33,40 +34,34 @@ const FOR_SPREADSHEETS: Options = {
 const statusOf = ({ released, pending }: Transaction): string =>
   released ? 'Released' : pending ? 'Pending' : 'Posted';
 
-async function* csvPages(db: Db, memberId: string): AsyncGenerator<string> {
-  const accounts = await db
-    .selectFrom('accounts')
-    .leftJoin('institutions', 'institutions.id', 'accounts.institution_id')
-    .select(['accounts.id', 'accounts.name', 'accounts.mask', 'institutions.name as bank'])
-    .where('accounts.member_id', '=', memberId)
-    .execute();
+function recordsOf(items: readonly Transaction[], { accounts, institutions }: MemberView): unknown[][] {
   const accountsById = new Map(accounts.map((account) => [account.id, account]));
-  const recordOf = (item: Transaction) => {
+  const bankNames = new Map<unknown, string>(institutions.map(({ id, name }) => [id, name]));
+  return items.map((item) => {
     const { date, merchant, amountCents, accountId, state, note, bankText } = item;
-    const account = accountsById.get(accountId);
+    const { name, mask, institutionId } = accountsById.get(accountId) ?? {};
     const reviewed = state === 'reviewed' ? 'Yes' : 'No';
     // With its dots, so that a spreadsheet keeps a leading zero.
-    const digits = account?.mask && `••${account.mask}`;
-    return [
-      date,
-      merchant,
-      amountCents,
-      account?.name,
-      statusOf(item),
-      reviewed,
-      note,
-      account?.bank,
-      digits,
-      bankText,
-    ];
-  };
+    const digits = mask && `••${mask}`;
+    const bank = bankNames.get(institutionId);
+    return [date, merchant, amountCents, name, statusOf(item), reviewed, note, bank, digits, bankText];
+  });
+}
+
+async function readPage(view: MemberView, cursor: string): Promise<{ text: string; nextCursor: string | null }> {
+  const { items, nextCursor } = await listTransactions(view.tx, view.member.id, { cursor, size: 'long' });
+  return { text: stringify(recordsOf(items, view), FOR_SPREADSHEETS), nextCursor };
+}
+
+async function* csvPages(context: Context, memberId: string): AsyncGenerator<string> {
+  const pageAt = (cursor: string) => readMember(context, memberId, (view) => readPage(view, cursor));
   yield stringify([HEADINGS], { ...FOR_SPREADSHEETS, bom: true });
   for (let cursor: string | null = ''; cursor !== null; await nextTurn()) {
-    const page: TransactionPage = await listTransactions(db, memberId, { cursor, size: 'long' });
-    yield stringify(page.items.map(recordOf), FOR_SPREADSHEETS);
-    cursor = page.nextCursor;
+    const { text, nextCursor } = await pageAt(cursor);
+    yield text;
+    cursor = nextCursor;
   }
 }
 
-export const transactionsCsv = (db: Db, memberId: string): Readable =>
-  Readable.from(csvPages(db, memberId), { objectMode: false });
+export const transactionsCsv = (context: Context, memberId: string): Readable =>
+  Readable.from(csvPages(context, memberId), { objectMode: false });

@@ -22,7 +22,7 @@ import { refuseTransfer } from './transfers';
 import { readWeek } from './week';
 
 export function transactionRoutes(app: FastifyInstance, context: Context): void {
-  const { db, reader } = context;
+  const { reader } = context;
 
   app.get('/transactions', async ({ member, query }): Promise<TransactionPage> => {
     return listTransactions(reader.free(), member.id, validate(pageRequestSchema, givenValues(query)));
@@ -76,6 +76,6 @@ export function transactionRoutes(app: FastifyInstance, context: Context): void 
 
   app.get('/me/transactions.csv', async ({ member }, reply) => {
     reply.type('text/csv; charset=utf-8').header('content-disposition', 'attachment; filename="transactions.csv"');
-    return reply.send(transactionsCsv(db, member.id));
+    return reply.send(transactionsCsv(context, member.id));
   });
 }

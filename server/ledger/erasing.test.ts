@@ -4,7 +4,7 @@ import { shiftDay } from '../../core/days';
 import { changeMember } from '../members/changeMember';
 import { readMember } from '../members/readMember';
 import { keeperFor, longFile } from '../statements/testing/keeper';
-import { afterEachCommit, countRows } from '../testing/betweenParts';
+import { afterEachCommit, countRows, leaveLittleRoom } from '../testing/betweenParts';
 import { linkedScene } from '../testing/feedScene';
 import { finishErasures } from './erasing';
 
@@ -50,6 +50,14 @@ test('a bank with a long history goes in parts, and a read between them finds it
   await assertOnlyOak();
 });
 
+test('with little room on the disk a bank goes in one transaction', async (t) => {
+  const { context, remove, assertOnlyOak } = await twoBanks(t);
+  leaveLittleRoom(t, context);
+  const laterParts = t.mock.method(context, 'erasePart');
+  assert.deepEqual([(await remove()).status, laterParts.mock.callCount()], [204, 0]);
+  await assertOnlyOak();
+});
+
 for (const finisher of ['a read', 'a write', 'pruning'] as const) {
   test(`a removal that is cut off is finished by ${finisher}`, async (t) => {
     const { server, context, me, remove, assertOnlyOak } = await twoBanks(t);
@@ -57,6 +65,7 @@ for (const finisher of ['a read', 'a write', 'pruning'] as const) {
     t.mock.method(server.app.log, 'child', () => context.log);
     t.mock.method(context.log, 'error', () => {});
     assert.equal((await remove()).status, 500);
+    await assert.doesNotReject(finishErasures(context), 'the rest of pruning goes on');
     assert.ok((await countRows(context)) > 1);
     failing.mock.restore();
 

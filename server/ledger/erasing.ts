@@ -2,12 +2,16 @@
 import { sql } from 'kysely';
 import { isInRanges } from '../../core/statements/ranges';
 import type { Context } from '../context';
+import { freeBytes } from '../db/diskRoom';
 import { equalsUnindexed, isAnyOf } from '../db/portable';
 import type { Db, Row } from '../db/tables';
-import { type MemberChange, untilWhole } from '../members/changeMember';
+import { type Installation, type MemberChange, untilWhole } from '../members/changeMember';
 import { type Erasure, followLedger } from '../members/following';
 import { tidyKeptByHand } from './accountStore';
 import { ROWS_PER_TRANSACTION, slicesInTurns } from './turns';
+
+/** A row with its indexes takes under a kilobyte, and the log is cut back to 64 MiB. */
+const ROOM = { bytesPerRow: 2_000, spareBytes: 128 * 2 ** 20 };
 
 type Place = Pick<Row<'transactions'>, 'date' | 'arrival'>;
 
@@ -33,6 +37,10 @@ export async function deleteOldestTransactions({ tx, member }: MemberChange): Pr
   return numDeletedRows >= ROWS_PER_TRANSACTION;
 }
 
+/** A full disk would leave a change half done, and its member unable to read until there was room. */
+export const hasRoomForParts = ({ settings }: Installation, rowsAdded = 0): boolean =>
+  freeBytes(settings) > ROOM.spareBytes + rowsAdded * ROOM.bytesPerRow;
+
 export const notedErasure = ({ member }: MemberChange): Noted =>
   member.erasure ? (JSON.parse(member.erasure) as Noted) : { accountIds: [] };
 
@@ -57,6 +65,7 @@ export async function erase(change: MemberChange, erasure: Erasure): Promise<voi
     .where(({ exists }) => exists(onTheseAccounts))
     .execute();
   await erasePart(change, erasure);
+  if (!hasRoomForParts(installation)) while (member.erasure) await erasePart(change);
 }
 
 /** By date, which is the order of most indexes. */
@@ -103,5 +112,7 @@ export async function erasePart(change: MemberChange, noted: Noted = notedErasur
 /** Finishes those that a crash or a full disk cut off. */
 export async function finishErasures(context: Context): Promise<void> {
   const members = await context.db.selectFrom('members').select('id').where('erasure', 'is not', null).execute();
-  for (const { id } of members) await untilWhole(context, id);
+  for (const { id } of members) {
+    await untilWhole(context, id).catch((err: unknown) => context.log.error({ err, member: id }, 'An erasure failed'));
+  }
 }

@@ -34,6 +34,8 @@ function differInShape(rows: readonly AccountRow[], before: readonly AccountRow[
   return rows.some((row) => !before.some((stored) => SHAPE.every((column) => row[column] === stored[column])));
 }
 
+export const changesShape = ({ rows, before }: PlannedListing): boolean => differInShape(rows, before.accounts);
+
 export const fedBy = ({ id }: Login, accounts: readonly AccountRow[]): AccountRow[] =>
   accounts.filter((row) => row.institution_id === id && !row.foreign_currency);
 
@@ -71,8 +73,7 @@ export async function saveListing(
 
   const mayHoldOldOnes = before.logins.length > 1 || rows.some(({ closed }) => closed);
   const survivor = mayHoldOldOnes && (await joinRecognised(change, login, reports, freshIds));
-  if (!survivor)
-    return { login, accounts: fedBy(login, rows), freshIds, reshaped: differInShape(rows, before.accounts) };
+  if (!survivor) return { login, accounts: fedBy(login, rows), freshIds, reshaped: changesShape(plan) };
   const { accounts } = await readHoldingRows(tx, member.id);
   const reshaped = accounts.length !== before.accounts.length || differInShape(accounts, before.accounts);
   return { login: survivor, accounts: fedBy(survivor, accounts), freshIds, reshaped };

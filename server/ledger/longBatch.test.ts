@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs';
-import { tmpdir } from 'node:os';
+import { text } from 'node:stream/consumers';
 import { test, type TestContext } from 'node:test';
 import { shiftDay } from '../../core/days';
 import type { Context } from '../context';
+import { transactionsCsv } from '../inbox/csvExport';
 import { changeMembers } from '../members/changeMember';
 import { longFile, postFile } from '../statements/testing/keeper';
-import { afterEachCommit, countRows } from '../testing/betweenParts';
+import { afterEachCommit, countRows, leaveLittleRoom } from '../testing/betweenParts';
 import { signUp } from '../testing/client';
 import { holdNextSync, linkedScene, unlinkedScene } from '../testing/feedScene';
 import type { ScriptedBank } from '../testing/scriptedBank';
@@ -80,18 +80,38 @@ test('a long download that fails at its end leaves no row, and the next sync bri
   assert.deepEqual([await countRows(server.context), await me.toReview()], [ROWS, 1]);
 });
 
-test('a job that comes between the parts passes the member over, and the download still lands once', async (t) => {
+for (const intruder of ['a job for many members', 'another process'] as const) {
+  test(`when ${intruder} comes between the parts, the download still lands once`, async (t) => {
+    const { server, me, pine } = await unlinkedScene(t);
+    const { context } = server;
+    addHistory(pine);
+    const counts: number[] = [];
+    afterEachCommit(context, me.id, async () => {
+      counts.push(await countRows(context));
+      if (counts.filter(isPartway).length !== 1) return;
+      if (intruder === 'another process') await context.db.updateTable('members').set({ revision: 1000 }).execute();
+      else assert.equal(await changeMembers(context, (lock) => lock(me.id)), undefined);
+    });
+    await server.link(me, pine);
+    const wasTakenBack = counts.some((count, index) => count < counts[index - 1]!);
+    assert.deepEqual(
+      [wasTakenBack, await countRows(context), await me.toReview()],
+      [intruder === 'another process', ROWS, 1],
+    );
+  });
+}
+
+test('an export that is under way gets no row that was only written ahead', async (t) => {
   const { server, me, pine } = await unlinkedScene(t);
   const { context } = server;
   addHistory(pine);
-  const locks: unknown[] = [];
+  failOnNews(t, context);
+  const exports: Promise<string>[] = [];
   afterEachCommit(context, me.id, async () => {
-    if (!isPartway(await countRows(context)) || locks.length) return;
-    locks.push(changeMembers(context, (lock) => lock(me.id)));
+    if (isPartway(await countRows(context))) exports.push(text(transactionsCsv(context, me.id)));
   });
   await server.link(me, pine);
-  assert.deepEqual(await Promise.all(locks), [undefined]);
-  assert.deepEqual([await countRows(context), await me.toReview()], [ROWS, 1]);
+  assert.deepEqual(new Set((await Promise.all(exports)).map((csv) => csv.trim().split('\n').length)), new Set([1]));
 });
 
 for (const lost of [true, false]) {
@@ -155,8 +175,7 @@ test('with little room on the disk no row is written ahead', async (t) => {
   const { server, me, pine } = await unlinkedScene(t);
   const { context } = server;
   addHistory(pine);
-  context.settings = { ...context.settings, dataDir: tmpdir() };
-  t.mock.method(fs, 'statfsSync', () => ({ bavail: 100, bsize: 4096 }));
+  leaveLittleRoom(t, context);
   const counts = new Set<number>();
   afterEachCommit(context, me.id, async () => counts.add(await countRows(context)));
   await server.link(me, pine);

@@ -1,12 +1,11 @@
 // SQLite has one writer, so a long batch is planned, and most of it written, before the transaction that makes it count.
-import fs from 'node:fs';
 import type { Context } from '../context';
 import { isPostgres } from '../db/portable';
 import { changeIfMember, changeInParts, type MemberChange, type Part } from '../members/changeMember';
 import type { Batch } from './batch';
 import { type DoneAhead, PlanOutdated } from './doneAhead';
 import { FEED_COLUMNS, type FeedRow } from './drafts';
-import { notedErasure, noteErasure } from './erasing';
+import { hasRoomForParts, notedErasure, noteErasure } from './erasing';
 import type { LedgerPlan } from './plan';
 import { planBatch } from './planBatch';
 import { newsOf, writeRows } from './transactionStore';
@@ -14,8 +13,6 @@ import { eachInTurns, filterInTurns, rowsPerWrite, setInTurns, slicesInTurns } f
 
 /** A shorter batch is saved in a few hundredths of a second. */
 const ROWS_OF_A_LONG_BATCH = 2_000;
-/** With its indexes, its copy in the log and as much again to spare. */
-const BYTES_PER_ROW = 4_000;
 
 const ID_COLUMNS = ['provider_txn_id', 'hold_txn_id', 'generation'] as const;
 const OTHER_COLUMNS = FEED_COLUMNS.filter((column) => !ID_COLUMNS.some((id) => id === column));
@@ -96,14 +93,8 @@ async function saveNewIds(inParts: InParts, plan: LedgerPlan): Promise<void> {
   await inParts(renumbered, (change, some) => writeRows(change, some, ID_COLUMNS));
 }
 
-async function canWriteAhead(
-  { settings: { dataDir } }: Context,
-  { added, changed, merged }: LedgerPlan,
-): Promise<boolean> {
-  if (added.length <= ROWS_OF_A_LONG_BATCH) return false;
-  // On a full disk they could not be taken back, and would keep their member from reading.
-  const disk = dataDir && fs.statfsSync(dataDir);
-  if (disk && disk.bavail * disk.bsize < added.length * BYTES_PER_ROW) return false;
+async function canWriteAhead(context: Context, { added, changed, merged }: LedgerPlan): Promise<boolean> {
+  if (added.length <= ROWS_OF_A_LONG_BATCH || !hasRoomForParts(context, added.length)) return false;
   const giving = [...changed.map(({ stored }) => stored), ...merged.map(({ gone }) => gone)];
   const idsNotYetFree = await setInTurns(giving, (row) => row.provider_txn_id);
   return !(await filterInTurns(added, (row) => idsNotYetFree.has(row.provider_txn_id))).length;

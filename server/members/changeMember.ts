@@ -24,43 +24,55 @@ export interface MemberChange {
   afterCommit(work: FollowUp): void;
 }
 
-/** Locks a member for the rest of the transaction. */
-type LockMember = (memberId: string) => Promise<MemberChange | undefined>;
+interface Locking extends OfMember {
+  /** Passes over a member who has a change half done, and leaves that change undisturbed. */
+  ifWhole?: true;
+}
 
-async function inTransaction<Result>(context: Context, work: (lock: LockMember) => Promise<Result>): Promise<Result> {
+/** Locks a member for the rest of the transaction, and gives nothing for one who has been deleted. */
+type Lock<Whom> = (whom: Whom) => Promise<MemberChange | undefined>;
+
+async function inTransaction<Result>(
+  context: Context,
+  work: (lock: Lock<Locking>) => Promise<Result>,
+): Promise<Result> {
   const followUps: FollowUp[] = [];
-  const result = await context.db.transaction().execute((tx) => work((id) => lockMember(context, tx, id, followUps)));
+  const result = await context.db
+    .transaction()
+    .execute((tx) => work((whom) => lockMember(context, tx, whom, followUps)));
   for (const followUp of followUps) context.jobs.inBackground('after commit', Promise.resolve(context).then(followUp));
   return result;
 }
 
 /**
  * One transaction for several members. Lock them in the order of their ids, so that two of these never deadlock.
- * A lock gives nothing for one who has been deleted or has a change half done, so keep their work under a lease.
+ * A lock also gives nothing for one who has a change half done, so keep their work under a lease.
  */
-export function changeMembers<Result>(context: Context, work: (lock: LockMember) => Promise<Result>): Promise<Result> {
-  return inTransaction(context, (lock) =>
-    work((id) => lock(id).then((change) => (change?.member.erasure ? undefined : change))),
-  );
+export function changeMembers<Result>(
+  context: Context,
+  work: (lock: Lock<string>) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(context, (lock) => work((memberId) => lock({ memberId, ifWhole: true })));
 }
 
-const raiseRevision = prepared((tx, { memberId }: OfMember) =>
+const raiseRevision = prepared((tx, { memberId, ifWhole }: Locking) =>
   tx
     .updateTable('members')
     .set('revision', (eb) => eb('revision', '+', 1))
     .where('id', '=', memberId)
+    .$if(!!ifWhole, (update) => update.where('erasure', 'is', null))
     .returningAll(),
 );
 
 async function lockMember(
   installation: Installation,
   tx: Db,
-  memberId: string,
+  whom: Locking,
   followUps: FollowUp[],
 ): Promise<MemberChange | undefined> {
-  const [member] = await raiseRevision(tx, { memberId });
+  const [member] = await raiseRevision(tx, whom);
   if (!member) return undefined;
-  followUps.push(({ wakeDevices }) => wakeDevices(memberId));
+  followUps.push(({ wakeDevices }) => wakeDevices(member.id));
   return {
     tx,
     member,
@@ -92,7 +104,7 @@ export function changeInParts<Result>(
   const part: Part = async (some) => {
     for (; ; await nextTurn()) {
       const done = await inTransaction(context, async (lock) => {
-        const change = await lock(memberId);
+        const change = await lock({ memberId });
         if (change && isLeftOver(change)) return context.erasePart(change).then(() => undefined);
         return { member: change?.member, result: change && (await some(change)) };
       });

@@ -3,7 +3,7 @@ import type { AccountRow } from '../db/tables/ledger';
 import { applyBatch } from '../ledger/applyBatch';
 import type { DoneAhead } from '../ledger/doneAhead';
 import type { FoldedChanges } from '../ledger/foldChanges';
-import { fedBy, joinRecognised, planListing, saveListing } from '../ledger/listings';
+import { changesShape, fedBy, joinRecognised, planListing, saveListing } from '../ledger/listings';
 import { saveBatch, takesParts } from '../ledger/longBatch';
 import { changeIfMember, type MemberChange } from '../members/changeMember';
 import { followLedger } from '../members/following';
@@ -46,8 +46,10 @@ async function accountsFedBy({ tx, member }: MemberChange, leased: Leased): Prom
 }
 
 /** Accounts that a long history shows to be old ones are joined alone. The sync keeps its lease, and starts again. */
-async function joinFirst(change: MemberChange, leased: Leased, { reports }: Folded): Promise<Leased | null> {
-  const survivor = (await accountsFedBy(change, leased)) ? await joinRecognised(change, leased, reports) : null;
+async function joinFirst(change: MemberChange, leased: Leased, { listed, reports }: Folded): Promise<Leased | null> {
+  if (!(await accountsFedBy(change, leased))) return null;
+  const plan = await planListing(change, { login: leased, listed, asOf: Date.now() });
+  const survivor = changesShape(plan) ? null : await joinRecognised(change, leased, reports);
   if (survivor) await followLedger(change, { reshaped: true });
   return survivor;
 }
