@@ -8,5 +8,7 @@ export function newId(): string {
   const now = Date.now();
   sequence = now > lastMillis ? 0 : sequence + 1;
   lastMillis = Math.max(now, lastMillis);
-  return lastMillis.toString(36).padStart(9, '0') + sequence.toString(36).padStart(4, '0') + randomUUID().slice(-12);
+  const time = lastMillis.toString(36).padStart(9, '0');
+  // Joined, since a sum of strings keeps all of its pieces in memory.
+  return [time, sequence.toString(36).padStart(4, '0'), randomUUID().slice(-12)].join('');
 }

@@ -1,7 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 /** On PostgreSQL another member's request waits a turn for each of its queries. */
 const MS_PER_TURN = 2;
+/** A step that cannot pause is followed by a rest, in which such a request can finish. */
+const LONG_STEP = { ms: 15, restMs: 10 };
 
 /** Runs long computing to its end, and lets other work run at its pauses when it has had its turn. */
 export async function inTurns<Result, Step>(
@@ -13,8 +15,9 @@ export async function inTurns<Result, Step>(
     const step = steps.next();
     if (step.done) return step.value;
     each?.(step.value);
-    if (performance.now() - turnStart < MS_PER_TURN) continue;
-    await nextTurn();
+    const ms = performance.now() - turnStart;
+    if (ms < MS_PER_TURN) continue;
+    await (ms < LONG_STEP.ms ? nextTurn() : sleep(LONG_STEP.restMs));
     turnStart = performance.now();
   }
 }

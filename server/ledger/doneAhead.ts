@@ -8,7 +8,7 @@ export interface DoneAhead {
   batch: Batch;
   plan: BatchPlan;
   news: Omit<LedgerNews, 'upgraded'>;
-  /** How many of the plan's added rows are in the table already. */
+  /** How many new rows are in the table already. The plan no longer holds them. */
   rowsWritten: number;
 }
 

@@ -57,8 +57,13 @@ function undisturbed(part: Part): Part {
 
 async function saveInParts<Result>(context: Context, part: Part, saving: Saving<Result>): Promise<Result | undefined> {
   const start = await part(async (change) => ({ ...change, batch: await saving.expect(change) }));
-  if (!start?.batch) return part(saving.save);
-  const { member, today, batch } = start;
+  const ahead = start?.batch && (await workAhead(context, part, { ...saving, ...start, batch: start.batch }));
+  return part((change) => saving.save(change, ahead));
+}
+
+type Work = Pick<MemberChange, 'member' | 'today'> & Pick<Saving<unknown>, 'onProgress'> & { batch: Batch };
+
+async function workAhead(context: Context, part: Part, { member, today, batch, onProgress }: Work): Promise<DoneAhead> {
   const plan = await planBatch(context.reader.free(), member, batch);
   const inParts: InParts = (rows, write) =>
     slicesInTurns(
@@ -67,14 +72,17 @@ async function saveInParts<Result>(context: Context, part: Part, saving: Saving<
       rowsPerWrite(member.last_arrival + plan.added.length),
     );
   await saveNewIds(inParts, plan);
-  const written = (await canWriteAhead(context, plan)) ? plan.added : [];
-  if (written.length) await part((change) => noteNewRows(change, written.length));
   let rowsWritten = 0;
-  await inParts(written, (change, some) =>
-    writeRows(change, some, [], (count) => saving.onProgress?.((rowsWritten += count))),
-  );
-  const ahead = { batch, plan, rowsWritten: written.length, news: await newsOf(plan, today) };
-  return part((change) => saving.save(change, ahead));
+  if (await canWriteAhead(context, plan)) {
+    await part((change) => noteNewRows(change, plan.added.length));
+    await inParts(plan.added, async (change, some) => {
+      await writeRows(change, some, []);
+      rowsWritten += some.length;
+      onProgress?.(rowsWritten);
+    });
+  }
+  const unwritten = { ...plan, added: plan.added.slice(rowsWritten) };
+  return { batch, plan: unwritten, rowsWritten, news: await newsOf(plan, today) };
 }
 
 const isOnlyRenumbered = ({ stored, row }: LedgerPlan['changed'][number]): boolean =>

@@ -60,9 +60,9 @@ export async function savePlan(
     columns,
     onWritten,
   );
-  await writeRows(change, added.slice(writtenAhead), [], onWritten);
-  if (!added.length) return;
-  member.last_arrival += added.length;
+  await writeRows(change, added, [], onWritten);
+  if (!added.length && !writtenAhead) return;
+  member.last_arrival += added.length + writtenAhead;
   await noteArrivals(tx, { memberId: member.id, last: member.last_arrival });
 }
 

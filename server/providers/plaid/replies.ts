@@ -3,7 +3,7 @@ import type { AccountBase, ItemGetResponse, LinkTokenGetResponse, Transaction, T
 import type { AccountType } from '../../../core/accounts/api';
 import { type Day, isDay } from '../../../core/days';
 import { centsFromDollars } from '../../../core/money';
-import { singleLine } from '../../../core/text';
+import { remembering, singleLine } from '../../../core/text';
 import type { BankAccount, BankChange, BankTransaction, LinkVisit } from '../bankProvider';
 import { readCategory } from './categories';
 import { readOrRefuse, troubleFromCode, unreadableReply } from './troubles';
@@ -21,13 +21,19 @@ export function readToken(value: unknown): string {
   return value;
 }
 
+// A download repeats a few accounts and merchants. Remembered, each is held in memory once.
+const readAccountId = remembering(readToken);
+const boundedLine = remembering((text) => {
+  const line = singleLine(text.replace(HALF_CHARACTERS, ''));
+  if (line.length <= LONGEST_TEXT) return line || null;
+  return `${line.slice(0, LONGEST_TEXT - 1).replace(HALF_CHARACTERS, '')}…`;
+});
+
 /** One bounded line that both databases can store, or null when nothing is left. */
 export function readText(value: unknown): string | null {
   if (value === null || value === undefined) return null;
   if (typeof value !== 'string') throw unreadableReply();
-  const line = singleLine(value.replace(HALF_CHARACTERS, ''));
-  if (line.length <= LONGEST_TEXT) return line || null;
-  return `${line.slice(0, LONGEST_TEXT - 1).replace(HALF_CHARACTERS, '')}…`;
+  return boundedLine(value);
 }
 
 function readCents(dollars: unknown): number {
@@ -83,7 +89,7 @@ function readTransaction(row: Transaction): BankTransaction {
   const merchant = readText(row.merchant_name) ?? bankText ?? 'Unnamed transaction';
   return {
     id: readToken(row.transaction_id),
-    accountId: readToken(row.account_id),
+    accountId: readAccountId(row.account_id),
     pendingId: row.pending_transaction_id ? readToken(row.pending_transaction_id) : null,
     // Plaid counts money out as positive.
     amountCents: 0 - readCents(row.amount),
