@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 import { LIMITS_OF_USE } from '../../core/limits';
-import { changeMember } from '../members/changeMember';
 import { signUp } from '../testing/client';
 import { everyday, seedBank } from '../testing/seed';
-import { adoptBills } from './adopting';
+import { adopting } from './adopting';
+import { reviseBills } from './revising';
 
 async function withPhoneBill(t: TestContext) {
   const scene = await everyday(t);
@@ -115,7 +115,7 @@ test('bills added together stop at the limit', async (t) => {
     schedule,
     paymentIds: [],
   }));
-  await changeMember(server.context, me.id, (change) => adoptBills(change, bills));
+  await reviseBills(server.context, me.id, adopting(bills));
   const replies = await Promise.all([add(), add(), add(), add()]);
   assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 200, 409, 409]);
 });

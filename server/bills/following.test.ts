@@ -8,7 +8,8 @@ import { signUp } from '../testing/client';
 import { linkedScene, unlinkedScene } from '../testing/feedScene';
 import type { ScriptedBank } from '../testing/scriptedBank';
 import { everyday } from '../testing/seed';
-import { adoptBills } from './adopting';
+import { adopting } from './adopting';
+import { reviseBills } from './revising';
 import { readBillPayments } from './reading';
 
 const past = (pine: ScriptedBank, cents: number, merchant: string, ...dates: string[]) =>
@@ -231,7 +232,7 @@ test('the most bills, all paid every week, fit the snapshot and stay paid', asyn
     ),
   );
   const found = bills.map((bill) => ({ ...bill, paymentIds: ids.splice(0, dates.length) }));
-  await changeMember(server.context, me.id, (change) => adoptBills(change, found));
+  await reviseBills(server.context, me.id, adopting(found));
 
   const { bills: listed, occurrences, smartBalance } = await me.snapshot();
   assert.ok(occurrences.length <= BILL_LIMITS.occurrencesInSnapshot);

@@ -70,7 +70,7 @@ test('with every limit filled in the widest letters, the snapshot is under 1 MB 
         marks: new Map(times(20, (week) => [shiftDay(today, 70 + 7 * week), 'skipped' as const])),
       };
     });
-    await (await openRecords(tx, me.id)).save(bills);
+    await (await openRecords(tx, me.id)).save(tx, bills);
   });
 
   const snapshot = await me.snapshot();
