@@ -11,7 +11,7 @@ import type { Job } from '../jobs/runner';
 import { alertSettingsOf } from '../members/alertSettings';
 import { changeMembers, type MemberChange } from '../members/changeMember';
 import { todayOf } from '../members/clock';
-import { type MemberView, viewWithin } from '../members/readMember';
+import { type MemberView, viewOf } from '../members/readMember';
 import { enqueueMessages, type MessageDraft } from '../push/outbox';
 import { nextMorningLook, thisMorning, watchNumber } from './watching';
 
@@ -45,7 +45,7 @@ export function morningLookJob(context: Context): Job<string[]> {
 }
 
 async function look(change: MemberChange): Promise<void> {
-  const view = await viewWithin(change.tx, change.installation, change.member.id);
+  const view = await viewOf(change);
   const ledger = await readLedger(view);
   const { headsUps } = await watchNumber(view, ledger, nextMorningLook(view, ledger));
   // A look that was missed yesterday waits for today's 9:00.

@@ -4,7 +4,7 @@ import { billsOf } from '../bills/formerLinks';
 import { isAnyOf } from '../db/portable';
 import type { MemberChange } from '../members/changeMember';
 import type { ChangeInView, Erasure } from '../members/following';
-import { viewWithin } from '../members/readMember';
+import { viewOf } from '../members/readMember';
 import { payDownOf, saveDebt } from './carriedDebt';
 
 export async function rememberDebts(change: MemberChange, { accountIds }: Erasure): Promise<void> {
@@ -29,7 +29,7 @@ export async function rememberDebts(change: MemberChange, { accountIds }: Erasur
 
 /** Gives the change with its accounts as they then stand. */
 export async function restoreDebts(change: ChangeInView): Promise<ChangeInView> {
-  const { tx, member, installation, today } = change;
+  const { tx, member, today } = change;
   const bills = await tx
     .selectFrom('bills')
     .select(['id', 'pays_card_id', 'former_debt'])
@@ -43,5 +43,5 @@ export async function restoreDebts(change: ChangeInView): Promise<ChangeInView> 
     if (canResume(debt, today)) await saveDebt(tx, member.id, pays_card_id, debt);
     await billsOf(change).set({ former_debt: null }).where('id', '=', id).execute();
   }
-  return bills.length ? { ...change, ...(await viewWithin(tx, installation, member.id)) } : change;
+  return bills.length ? { ...change, ...(await viewOf(change)) } : change;
 }

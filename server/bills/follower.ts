@@ -5,7 +5,7 @@ import { isWithinOnePercent } from '../../core/bills/records';
 import { isAnyOf } from '../db/portable';
 import type { MemberChange } from '../members/changeMember';
 import type { ChangeInView, Erasure, LedgerFollower, LedgerNews, Merger } from '../members/following';
-import { viewWithin } from '../members/readMember';
+import { viewOf } from '../members/readMember';
 import { billOfRow, readBillRows } from './billRows';
 import { moveLinks, rememberLinks, restoreLinks } from './formerLinks';
 import { type Reach, readMovementsFrom } from './ledgerReads';
@@ -97,8 +97,8 @@ async function beforeMerger(change: MemberChange, { accounts, transactions }: Me
 /** A real payment stays on record when its bank is removed. One of an account that had stopped counting does not. */
 async function beforeErasure(change: MemberChange, { accountIds }: Erasure): Promise<void> {
   if (accountIds.length === 0) return;
-  const { tx, installation, member } = change;
-  const view = await viewWithin(tx, installation, member.id);
+  const { tx } = change;
+  const view = await viewOf(change);
   const going = view.liveAccounts.filter(({ id }) => accountIds.includes(id));
   await rememberLinks(view, going);
   const retiredIds = accountIds.filter((id) => !going.some((account) => account.id === id));

@@ -8,7 +8,7 @@ import { notFound } from '../http/refusals';
 import { inTurns } from '../jobs/inTurns';
 import type { MemberChange } from '../members/changeMember';
 import { readThenChange } from '../members/following';
-import { type MemberView, viewWithin } from '../members/readMember';
+import { type MemberView, viewOf } from '../members/readMember';
 import { type Reach, readMatchingLedger } from './ledgerReads';
 import { openRecords } from './recordStore';
 
@@ -71,7 +71,7 @@ export const reviseBills = (context: Context, memberId: string, revision: Revisi
 
 /** For a revision that is one step of a larger change. */
 export async function reviseWithin(change: MemberChange, revision: Revision): Promise<void> {
-  const save = await workOut(await viewWithin(change.tx, change.installation, change.member.id), revision);
+  const save = await workOut(await viewOf(change), revision);
   await save(change);
 }
 

@@ -11,7 +11,7 @@ import { workOut } from '../bills/revising';
 import type { Context } from '../context';
 import type { MemberChange } from '../members/changeMember';
 import { readThenChange } from '../members/following';
-import { type MemberView, viewWithin } from '../members/readMember';
+import { type MemberView, viewOf } from '../members/readMember';
 import { readFindings, saveDismissals } from './findings';
 
 async function readChosen(view: MemberView, ids: readonly string[]) {
@@ -49,7 +49,7 @@ export async function acceptOffers(context: Context, memberId: string, acceptanc
 }
 
 export async function dismissOffers(change: MemberChange, ids: readonly string[]): Promise<void> {
-  const view = await viewWithin(change.tx, change.installation, change.member.id);
+  const view = await viewOf(change);
   const { findings, bills, pay } = await readChosen(view, ids);
   const likenesses = findings.bills
     .filter((found) => bills.some(({ id }) => id.startsWith(found.id)))

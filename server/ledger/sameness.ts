@@ -8,7 +8,7 @@ import type { MemberChange } from '../members/changeMember';
 import { isInList, mayReplace } from '../members/doubts';
 import { followLedger } from '../members/following';
 import { accountOf, readHoldingRows } from '../members/holdings';
-import { type MemberView, viewWithin } from '../members/readMember';
+import { type MemberView, viewOf } from '../members/readMember';
 import { findAccount, ownAccount, saveAccount } from './accountStore';
 import { joinAccounts, readAndPlanJoin } from './joinAccounts';
 import { replaceLogin } from './logins';
@@ -38,7 +38,7 @@ export async function previewJoin(view: MemberView, id: string, otherId: string)
 }
 
 export async function answerAboutAccounts(change: MemberChange, ids: [string, string], same: boolean): Promise<void> {
-  const { tx, member, installation } = change;
+  const { tx, member } = change;
   const [one, other] = [await findAccount(tx, member.id, ids[0]), await findAccount(tx, member.id, ids[1])];
   if (!one && !other) throw notFound('account');
   // Joining them left only one.
@@ -46,7 +46,7 @@ export async function answerAboutAccounts(change: MemberChange, ids: [string, st
   const pair = byAge(one, other);
   const { older, newer } = pair;
   if (same) {
-    assertJoinable(pair, await viewWithin(tx, installation, member.id));
+    assertJoinable(pair, await viewOf(change));
     await joinAccounts(change, pair);
   } else if (!isInList(newer.apart_from, older.id)) {
     const existing = (await readHoldingRows(tx, member.id)).accounts.filter(({ id }) => isInList(newer.apart_from, id));

@@ -6,7 +6,7 @@ import type { Ranges } from '../../core/statements/ranges';
 import type { Context } from '../context';
 import { notSignedIn } from '../http/refusals';
 import { changeInParts, changeMember, type MemberChange } from './changeMember';
-import { type MemberView, viewWithin } from './readMember';
+import { type MemberView, viewOf, viewWithin } from './readMember';
 
 export interface LedgerEntry extends Movement {
   pending: boolean;
@@ -58,9 +58,8 @@ const MOST_NEWS_IN_ONE_TURN = 20_000;
 const NO_NEWS: LedgerNews = { added: [], changed: [], alerting: [], reshaped: false, upgraded: false };
 
 export async function followLedger(change: MemberChange, news: Partial<LedgerNews> = {}): Promise<void> {
-  const { tx, member, installation } = change;
-  const inView = { ...change, ...(await viewWithin(tx, installation, member.id)) };
-  for (const follower of installation.followers) {
+  const inView = { ...change, ...(await viewOf(change)) };
+  for (const follower of change.installation.followers) {
     if ((news.added?.length ?? 0) > MOST_NEWS_IN_ONE_TURN) await nextTurn();
     await follower.follow(inView, { ...NO_NEWS, ...news });
   }
@@ -93,7 +92,7 @@ export async function readThenChange<Result>(
     const ahead = view.member.erasure ? undefined : await read(view);
     return part(async (change) => {
       const isCurrent = change.member.revision === view.member.revision + 1;
-      const save = (isCurrent && ahead) || (await read(await viewWithin(change.tx, context, memberId)));
+      const save = (isCurrent && ahead) || (await read(await viewOf(change)));
       const result = await save(change);
       await followLedger(change);
       return { result };

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { readTogether } from '../db/portable';
 import type { Db, Row } from '../db/tables';
 import { notSignedIn } from '../http/refusals';
-import { type Installation, untilWhole } from './changeMember';
+import { type Installation, type MemberChange, untilWhole } from './changeMember';
 import { todayOf } from './clock';
 import { type Holdings, readHoldings } from './holdings';
 import { findMember } from './memberRows';
@@ -20,6 +20,10 @@ export async function viewWithin(tx: Db, installation: Installation, memberId: s
   if (!member) throw notSignedIn();
   return { tx, member, today: todayOf(member), ...(await readHoldings(tx, memberId, installation)) };
 }
+
+/** The member's records as they now stand in this change. */
+export const viewOf = ({ tx, installation, member }: MemberChange): Promise<MemberView> =>
+  viewWithin(tx, installation, member.id);
 
 export async function readMember<Result>(
   context: Context,
